@@ -1,0 +1,59 @@
+import { generateBuildings } from './buildings';
+import { createEllipse } from './curves';
+import { generateLocalStreets } from './localStreets';
+import { MAIN_STREETS, ROUNDABOUT_RADIUS_M, ROUNDABOUTS } from './mainStreets';
+import { OsmBuilder } from './osmBuilder';
+import { generateParks, PARK_CORES } from './parks';
+import { PLACES, SETTLEMENTS } from './places';
+import { SegmentIndex } from './segmentIndex';
+import { addStreetWays } from './streetWays';
+import { CORRIDORS, type Feature, NATURAL_AREAS, RIVER_AND_RAILWAY } from './terrain';
+import type { OsmData } from '../../../server/src/osm/pbfEncoder';
+import { getDistance, type Point } from '../planarGeometry';
+
+function getLines(features: Feature[]): Point[][] {
+  return features.map(({ points }) => points);
+}
+
+function createRoundaboutRings(radiusM: number): Point[][] {
+  return ROUNDABOUTS.map(({ point }) => createEllipse(point, [radiusM, radiusM]));
+}
+
+function findNearestAddress(point: Point, buildings: Feature[]): Feature['tags'] {
+  const { tags } = buildings.reduce((nearest, building) =>
+    getDistance(point, building.points[0]) < getDistance(point, nearest.points[0])
+      ? building
+      : nearest,
+  );
+  return { 'addr:street': tags['addr:street'], 'addr:housenumber': tags['addr:housenumber'] };
+}
+
+/** Generates the invented town of Wrenford. Every call returns the same data. */
+export function generateSampleTown(): OsmData {
+  const obstacleRings = [
+    ...CORRIDORS,
+    ...getLines(NATURAL_AREAS),
+    ...createRoundaboutRings(1.5 * ROUNDABOUT_RADIUS_M),
+  ];
+  const streets = [...MAIN_STREETS, ...generateLocalStreets([...obstacleRings, ...PARK_CORES])];
+  const streetIndex = new SegmentIndex(getLines(streets));
+  const parks = generateParks(streetIndex);
+  const buildings = generateBuildings(streets, streetIndex, [
+    ...obstacleRings,
+    ...getLines(parks.areas),
+  ]);
+  const islands = createRoundaboutRings(ROUNDABOUT_RADIUS_M - 4).map((points) => ({
+    tags: { landuse: 'grass' },
+    points,
+  }));
+
+  const builder = new OsmBuilder();
+  addStreetWays(builder, streets, streetIndex);
+  const features = [RIVER_AND_RAILWAY, NATURAL_AREAS, parks.areas, parks.paths, islands, buildings];
+  for (const feature of features.flat()) builder.addWay(feature);
+  for (const [{ name, point }, tags] of SETTLEMENTS) builder.addNode(point, { ...tags, name });
+  for (const [{ name, point }, tags] of PLACES) {
+    builder.addNode(point, { ...tags, ...findNearestAddress(point, buildings), name });
+  }
+  return builder.data;
+}

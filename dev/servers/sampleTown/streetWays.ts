@@ -1,0 +1,77 @@
+import { LANDMARKS } from './landmarks';
+import { ROUNDABOUT_RADIUS_M, ROUNDABOUTS } from './mainStreets';
+import type { OsmBuilder } from './osmBuilder';
+import type { SegmentIndex } from './segmentIndex';
+import { CORRIDORS, type Feature } from './terrain';
+import {
+  containsPoint,
+  getDistance,
+  getSegments,
+  interpolatePoint,
+  type Point,
+  type Segment,
+} from '../planarGeometry';
+
+type SegmentKind = 'ground' | 'bridge' | 'roundaboutIsland';
+
+const RESTRICTED_JUNCTION = LANDMARKS.noLeftTurn.point;
+
+function isSamePoint(first: Point, second: Point): boolean {
+  return getDistance(first, second) < 1e-4;
+}
+
+function insertJunctions(line: Point[], streetIndex: SegmentIndex): Point[] {
+  return getSegments(line)
+    .flatMap((segment) => [segment[0], ...streetIndex.findIntersections(segment, line), segment[1]])
+    .filter((point, index, points) => index === 0 || !isSamePoint(point, points[index - 1]));
+}
+
+function classifySegment({ tags }: Feature, [start, end]: Segment): SegmentKind {
+  if (tags.junction || tags.highway === 'residential') return 'ground';
+  const midpoint = interpolatePoint(start, end, 0.5);
+  if (ROUNDABOUTS.some(({ point }) => getDistance(point, midpoint) < ROUNDABOUT_RADIUS_M - 0.3)) {
+    return 'roundaboutIsland';
+  }
+  return CORRIDORS.some((ring) => containsPoint(ring, midpoint)) ? 'bridge' : 'ground';
+}
+
+/** Splits at bridges and at the turn restriction, and drops what lies inside a roundabout. */
+function splitIntoWays(street: Feature, streetIndex: SegmentIndex): Feature[] {
+  const ways: Feature[] = [];
+  let previousKind: SegmentKind | null = null;
+  for (const [start, end] of getSegments(insertJunctions(street.points, streetIndex))) {
+    const kind = classifySegment(street, [start, end]);
+    const isNewWay = kind !== previousKind || isSamePoint(start, RESTRICTED_JUNCTION);
+    previousKind = kind;
+    if (kind === 'roundaboutIsland') continue;
+    const tags = kind === 'bridge' ? { ...street.tags, bridge: 'yes', layer: '1' } : street.tags;
+    if (isNewWay) ways.push({ tags, points: [start] });
+    ways[ways.length - 1].points.push(end);
+  }
+  return ways;
+}
+
+/** Adds the streets as connected ways, with the turn restriction between two of them. */
+export function addStreetWays(
+  builder: OsmBuilder,
+  streets: Feature[],
+  streetIndex: SegmentIndex,
+): void {
+  const ways = streets.flatMap((street) => splitIntoWays(street, streetIndex));
+  const wayIds = ways.map((way) => builder.addWay(way));
+  const fromIndex = ways.findIndex(
+    ({ tags, points }) =>
+      tags.name === LANDMARKS.noLeftTurn.name &&
+      isSamePoint(points[points.length - 1], RESTRICTED_JUNCTION),
+  );
+  const toIndex = ways.findIndex(
+    ({ tags, points }) =>
+      tags.name === LANDMARKS.northOfNoLeftTurn.name && isSamePoint(points[0], RESTRICTED_JUNCTION),
+  );
+  builder.addTurnRestriction(
+    'no_left_turn',
+    wayIds[fromIndex],
+    RESTRICTED_JUNCTION,
+    wayIds[toIndex],
+  );
+}
