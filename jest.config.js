@@ -1,0 +1,27 @@
+// Jest runs `*.test.tsx`, once for each phone platform. Vitest runs `*.test.ts`.
+const GESTURE_HANDLER_SOURCE = '<rootDir>/node_modules/react-native-gesture-handler/src';
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    setupFiles: ['<rootDir>/test/screens/mockNativeModules.ts'],
+    // The package's entry points must share one copy of its handler registry.
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': `${GESTURE_HANDLER_SOURCE}/index.ts`,
+      '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
+      '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@gorhom|@shopify))',
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+};
