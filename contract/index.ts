@@ -1,0 +1,4 @@
+export * from './coordinate';
+export * from './error';
+export * from './route';
+export * from './search';

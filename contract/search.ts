@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { latitudeSchema, longitudeSchema } from './coordinate';
+
+export const MAX_QUERY_LENGTH = 200;
+export const MAX_SEARCH_LIMIT = 10;
+
+export type PlaceCategory =
+  | 'settlement'
+  | 'street'
+  | 'address'
+  | 'food'
+  | 'shop'
+  | 'fuel'
+  | 'parking'
+  | 'lodging'
+  | 'health'
+  | 'education'
+  | 'transit'
+  | 'park'
+  | 'attraction'
+  | 'other';
+
+/** Query string of `GET /search`. */
+export const searchRequestSchema = z.strictObject({
+  q: z.string().max(MAX_QUERY_LENGTH),
+  limit: z.coerce.number().int().min(1).max(MAX_SEARCH_LIMIT).default(MAX_SEARCH_LIMIT),
+});
+export type SearchRequest = z.infer<typeof searchRequestSchema>;
+
+export const placeSchema = z.object({
+  name: z.string(),
+  address: z.string(),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  /** A `PlaceCategory`. Clients treat an unknown value as `other`. */
+  category: z.string().optional(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const searchResponseSchema = z.array(placeSchema);
