@@ -1,0 +1,2 @@
+export * from './mercator';
+export * from './spherical';

@@ -1,0 +1,26 @@
+export const common = {
+  appName: 'Pacenote',
+  /** BCP 47 tag of this catalog, which also selects the speech voice. */
+  languageTag: 'en-GB',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading',
+  notNow: 'Not now',
+  openSettings: 'Open settings',
+  retry: 'Retry',
+  openFailed: 'That couldn’t be opened on this phone',
+  missingValue: '—',
+  units: {
+    feet: 'ft',
+    hours: 'h',
+    kilometers: 'km',
+    kilometersPerHour: 'km/h',
+    meters: 'm',
+    miles: 'mi',
+    minutes: 'min',
+    seconds: 's',
+  },
+};

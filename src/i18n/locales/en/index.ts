@@ -1,0 +1,27 @@
+import { about } from './about';
+import { app } from './app';
+import { car } from './car';
+import { common } from './common';
+import { log } from './log';
+import { map } from './map';
+import { navigation } from './navigation';
+import { recording } from './recording';
+import { search } from './search';
+import { settings } from './settings';
+import { subscription } from './subscription';
+import { voice } from './voice';
+
+export const en = {
+  about,
+  app,
+  car,
+  common,
+  log,
+  map,
+  navigation,
+  recording,
+  search,
+  settings,
+  subscription,
+  voice,
+};

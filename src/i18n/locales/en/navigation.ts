@@ -1,0 +1,42 @@
+import type { ApiFailure } from '../../../types/api';
+
+const routeFailures: Record<ApiFailure, { title: string; body: string }> = {
+  network: { title: 'Couldn’t calculate a route', body: 'Check your connection and try again.' },
+  server: {
+    title: 'Couldn’t calculate a route',
+    body: 'Routing is having trouble. Try again in a moment.',
+  },
+  refused: {
+    title: 'Couldn’t calculate a route',
+    body: 'The request was turned down. Try again in a moment.',
+  },
+  noRoadNearOrigin: {
+    title: 'No road near you',
+    body: 'You’re over 1 km from any road that Pacenote covers.',
+  },
+  noRoadNearDestination: {
+    title: 'No road nearby',
+    body: 'Choose a spot within 1 km of a road that Pacenote covers.',
+  },
+  noRoute: { title: 'No route by car', body: 'No roads connect you to this place.' },
+};
+
+export const navigation = {
+  routeFailures,
+  time: 'Time',
+  distance: 'Distance',
+  arrive: 'Arrive',
+  then: 'Then',
+  end: 'End',
+  recalculating: 'Recalculating…',
+  recalculatingBody: 'Finding a new route from here',
+  offRoute: 'Off route',
+  offRouteBody: 'Head for the line on the map',
+  noSignal: 'Waiting for signal, retrying',
+  noSignalBody: 'Your last route stays on the map',
+  gpsLost: 'Searching for GPS',
+  arrived: 'You’ve arrived',
+  mute: 'Mute voice guidance',
+  unmute: 'Unmute voice guidance',
+  milestoneToast: (percent: number): string => `${percent}% of the route complete`,
+};

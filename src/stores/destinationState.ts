@@ -1,0 +1,18 @@
+import type { Place, RouteResponse } from '@pacenote/contract';
+
+import type { ApiFailure } from '../types/api';
+
+export type RoutePlan =
+  | { status: 'noLocation'; place: Place }
+  | { status: 'routing'; place: Place }
+  | { status: 'failed'; place: Place; failure: ApiFailure }
+  | { status: 'ready'; place: Place; route: RouteResponse };
+
+export interface DestinationState {
+  /** The destination being previewed. A trip in progress continues until this one starts. */
+  plan: RoutePlan | null;
+  /** Newest first. */
+  recentPlaces: Place[];
+}
+
+export const INITIAL_DESTINATION_STATE: DestinationState = { plan: null, recentPlaces: [] };

@@ -1,0 +1,25 @@
+import type { Drive, DriveStats } from '../types/drive';
+
+export type StopResult =
+  { outcome: 'saved'; drive: Drive } | { outcome: 'discarded' } | { outcome: 'failed' };
+
+export interface LiveDrive {
+  /** Advances every second, also while no fix arrives. */
+  stats: DriveStats;
+  /** `unarmed` while the car is moving outside a run. */
+  zeroToHundredPhase: 'unarmed' | 'ready' | 'timing';
+}
+
+export interface RecordingState {
+  status: 'idle' | 'starting' | 'recording' | 'saving' | 'saveFailed';
+  /** Set from `recording` until the drive is saved or discarded. */
+  liveDrive: LiveDrive | null;
+  /** Result of the latest Stop, from the phone or the car. A new object for each Stop. */
+  stopResult: StopResult | null;
+}
+
+export const INITIAL_RECORDING_STATE: RecordingState = {
+  status: 'idle',
+  liveDrive: null,
+  stopResult: null,
+};

@@ -1,0 +1,3 @@
+/** `network` and `server` failures can pass by themselves; the others are refusals (4xx). */
+export type ApiFailure =
+  'network' | 'server' | 'noRoadNearOrigin' | 'noRoadNearDestination' | 'noRoute' | 'refused';

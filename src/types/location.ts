@@ -1,0 +1,36 @@
+/** One GPS sample. */
+export interface LocationFix {
+  /** Epoch milliseconds. */
+  ts: number;
+  lat: number;
+  lon: number;
+  speedKmh: number | null;
+  accuracyM: number;
+  headingDeg: number | null;
+}
+
+export type LocationPermission = 'undetermined' | 'denied' | 'whileUsing' | 'always';
+
+export interface LocationAccess {
+  permission: LocationPermission;
+  /** False when only approximate location is granted. */
+  isPrecise: boolean;
+  /** False when location services are off for the whole phone. */
+  isServiceEnabled: boolean;
+}
+
+/** `foreground` updates pause with the app; `background` updates continue under a locked screen. */
+export type LocationUpdateMode = 'off' | 'foreground' | 'background';
+
+/** Resolves once the fixes are stored, so a background task can wait for it. */
+export type FixHandler = (fixes: LocationFix[]) => Promise<void>;
+
+export interface LocationProvider {
+  /** The handler receives raw batches: fixes can be repeated, stale or out of order. */
+  setFixHandler(handler: FixHandler): void;
+  /** Any mode but `background` also stops a task left registered by a killed process. */
+  setUpdateMode(mode: LocationUpdateMode): Promise<void>;
+  getAccess(): Promise<LocationAccess>;
+  requestForegroundPermission(): Promise<void>;
+  requestBackgroundPermission(): Promise<void>;
+}

@@ -1,0 +1,53 @@
+import type { Coordinate } from '@pacenote/contract';
+import type { ReactElement } from 'react';
+
+import type { RouteLine } from './navigation';
+
+export interface MapCamera {
+  /** The coordinate at the middle of the view. */
+  center: Coordinate;
+  /** Web Mercator zoom at which the world is `256 × 2^zoom` points wide. */
+  zoom: number;
+  /** The compass direction that points up. */
+  bearingDeg: number;
+}
+
+export interface CameraTransition {
+  camera: MapCamera;
+  /** 0 jumps. Transitions are linear, so one per fix gives continuous motion. */
+  durationMs: number;
+}
+
+export interface MapMarker {
+  id: string;
+  /** The middle of `content` is drawn here. */
+  coordinate: Coordinate;
+  /** Clockwise, relative to the screen. */
+  rotationDeg: number;
+  /** Has a fixed size, and does not change for a given `id`. */
+  content: ReactElement;
+}
+
+export interface MapRoute {
+  line: RouteLine;
+  color: string;
+  casingColor: string;
+  width: number;
+  casingWidth: number;
+}
+
+/** The map view draws its props and nothing else. Users can pan and zoom, but not rotate or tilt. */
+export interface MapViewProps {
+  /** Contains `{z}`, `{x}` and `{y}`. A tile covers 256 points with 512 pixels. */
+  tileUrlTemplate: string;
+  /** Shows wherever no tile has loaded. */
+  backgroundColor: string;
+  /** Runs whenever its identity changes. The first one is the initial camera. */
+  cameraTransition: CameraTransition;
+  route: MapRoute | null;
+  markers: MapMarker[];
+  onLongPress?: (coordinate: Coordinate) => void;
+  /** The user is panning or zooming. Can fire repeatedly during one gesture. */
+  onGesture?: () => void;
+  onGestureEnd?: (center: Coordinate) => void;
+}
