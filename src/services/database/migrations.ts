@@ -1,0 +1,63 @@
+/**
+ * `MIGRATIONS[n]` upgrades a database from `user_version` n to n + 1. Released entries never
+ * change: append a new one instead.
+ */
+export const MIGRATIONS: string[] = [
+  `
+  CREATE TABLE drives (
+    id TEXT PRIMARY KEY,
+    status TEXT NOT NULL CHECK (status IN ('recording', 'saved')),
+    startedAt TEXT NOT NULL,
+    endedAt TEXT,
+    distanceM REAL NOT NULL DEFAULT 0,
+    topSpeedKmh REAL NOT NULL DEFAULT 0,
+    avgSpeedKmh REAL NOT NULL DEFAULT 0,
+    movingS INTEGER NOT NULL DEFAULT 0,
+    stoppedS INTEGER NOT NULL DEFAULT 0,
+    durationS INTEGER NOT NULL DEFAULT 0,
+    zeroToHundredS REAL,
+    speedProfileKmh TEXT NOT NULL DEFAULT '[]'
+  );
+  CREATE INDEX drivesByStart ON drives (status, startedAt, id);
+
+  CREATE TABLE trackPoints (
+    id INTEGER PRIMARY KEY,
+    driveId TEXT NOT NULL REFERENCES drives (id) ON DELETE CASCADE,
+    ts INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    speedKmh REAL,
+    accuracyM REAL NOT NULL,
+    UNIQUE (driveId, ts)
+  );
+
+  CREATE TABLE routes (
+    id TEXT PRIMARY KEY,
+    destLabel TEXT NOT NULL,
+    destLat REAL NOT NULL,
+    destLon REAL NOT NULL,
+    totalDistanceM REAL NOT NULL,
+    totalTimeS INTEGER NOT NULL,
+    drivingSide TEXT NOT NULL,
+    tracking INTEGER NOT NULL,
+    completedDistanceM REAL NOT NULL,
+    createdAt TEXT NOT NULL,
+    steps TEXT NOT NULL,
+    geometry TEXT NOT NULL
+  );
+
+  -- Separate from routes, so that saving progress does not rewrite the geometry.
+  CREATE TABLE routeProgress (
+    routeId TEXT PRIMARY KEY REFERENCES routes (id) ON DELETE CASCADE,
+    progressM REAL NOT NULL,
+    milestonesFired TEXT NOT NULL
+  );
+
+  CREATE TABLE entitlement (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    carActive INTEGER NOT NULL,
+    expiresAt TEXT,
+    checkedAt TEXT NOT NULL
+  );
+  `,
+];

@@ -1,0 +1,24 @@
+import type { Stores } from '../stores';
+import type { Toast } from '../stores/toastState';
+
+const TOAST_DURATION_MS = 5000;
+
+/** Shows one toast at a time; a newer one replaces it. */
+export class ToastService {
+  private toastCount = 0;
+  private dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly dependencies: { stores: Stores }) {}
+
+  showToast(toast: Toast): void {
+    clearTimeout(this.dismissTimer);
+    this.toastCount += 1;
+    this.dependencies.stores.toast.setState({ toast: { ...toast, id: this.toastCount } });
+    this.dismissTimer = setTimeout(() => this.dismissToast(), TOAST_DURATION_MS);
+  }
+
+  dismissToast(): void {
+    clearTimeout(this.dismissTimer);
+    this.dependencies.stores.toast.setState({ toast: null });
+  }
+}

@@ -1,0 +1,64 @@
+import type { Place, RouteRequest, RouteResponse } from '@pacenote/contract';
+import axios, { type AxiosAdapter, AxiosError } from 'axios';
+
+import { buildCornerRoute } from '../builders/routes';
+
+export const API_URL = 'https://api.pacenote.test';
+export const TILE_BASE_URL = 'https://tiles.pacenote.test';
+
+interface BackendRequest {
+  method: string;
+  path: string;
+  query: Record<string, string>;
+  headers: Record<string, unknown>;
+  body: RouteRequest | undefined;
+  sentAtMs: number;
+}
+
+/** An axios adapter that answers as the backend and the tile server do. */
+export class FakeNetwork {
+  readonly backendRequests: BackendRequest[] = [];
+  isOnline = true;
+  latencyMs = 0;
+  /** When set, the backend answers every request with it. */
+  forcedResponse: { status: number; data: unknown } | null = null;
+  places: Place[] = [];
+  calculateRoute = ({ from, to }: RouteRequest): RouteResponse => buildCornerRoute(from, to);
+
+  readonly adapter: AxiosAdapter = async (config) => {
+    const url = new URL(axios.getUri(config));
+    const { isOnline } = this;
+    let answer: { status: number; data: unknown } = { status: 200, data: '' };
+    if (url.origin === API_URL) {
+      const request = {
+        method: String(config.method).toUpperCase(),
+        path: url.pathname,
+        query: Object.fromEntries(url.searchParams),
+        headers: config.headers.toJSON(),
+        body: config.data && JSON.parse(config.data),
+        sentAtMs: Date.now(),
+      };
+      this.backendRequests.push(request);
+      answer = this.forcedResponse ?? { status: 200, data: this.getResponseBody(request) };
+    }
+    if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
+    if (!isOnline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+
+    const response = { ...answer, statusText: '', headers: {}, config };
+    if (config.validateStatus?.(answer.status) === false) {
+      throw new AxiosError(
+        `HTTP ${answer.status}`,
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        null,
+        response,
+      );
+    }
+    return response;
+  };
+
+  private getResponseBody({ query, body }: BackendRequest) {
+    if (body) return this.calculateRoute(body);
+    return this.places.filter((place) => place.name.toLowerCase().includes(query.q.toLowerCase()));
+  }
+}
