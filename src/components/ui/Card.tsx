@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { usePalette } from '../../contexts/ColorSchemeContext';
+import { type ColorName, getFloatingShadow, radius, spacing } from '../../theme';
+
+/** `inset` sits on another card or a sheet; `floating` sits on the map. */
+type Elevation = 'outlined' | 'accent' | 'inset' | 'floating';
+
+interface CardProps extends ViewProps {
+  variant?: Elevation;
+}
+
+const VARIANT_COLORS: Record<Elevation, { fill: ColorName; border: ColorName }> = {
+  outlined: { fill: 'surface', border: 'outline' },
+  floating: { fill: 'surface', border: 'outline' },
+  accent: { fill: 'primaryContainer', border: 'primaryOutline' },
+  inset: { fill: 'surfaceVariant', border: 'surfaceVariant' },
+};
+
+export function Card({ variant = 'outlined', style, ...viewProps }: CardProps): ReactElement {
+  const palette = usePalette();
+  const { fill, border } = VARIANT_COLORS[variant];
+
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: palette[fill], borderColor: palette[border] },
+        variant === 'inset' && styles.inset,
+        variant === 'floating' && { boxShadow: getFloatingShadow(palette.shadow) },
+        style,
+      ]}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg, borderRadius: radius.card, borderWidth: 1 },
+  inset: { paddingVertical: spacing.md, borderRadius: radius.button },
+});

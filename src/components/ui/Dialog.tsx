@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { usePalette } from '../../contexts/ColorSchemeContext';
+import { messages } from '../../i18n';
+import { radius, spacing, type Tone } from '../../theme';
+
+interface DialogProps {
+  isVisible: boolean;
+  icon: IconName;
+  /** `error` marks the confirmation as destructive. */
+  tone?: Tone;
+  title: string;
+  body: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  /** Also called by Android's back button. */
+  onCancel: () => void;
+}
+
+export function Dialog({
+  isVisible,
+  icon,
+  tone,
+  title,
+  body,
+  confirmLabel,
+  cancelLabel = messages.common.cancel,
+  onConfirm,
+  onCancel,
+}: DialogProps): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onCancel}
+    >
+      <ScrollView
+        style={{ backgroundColor: palette.scrim }}
+        contentContainerStyle={styles.scrim}
+        alwaysBounceVertical={false}
+      >
+        <Card variant="floating" style={styles.dialog} onAccessibilityEscape={onCancel}>
+          <IconTile icon={icon} tone={tone} />
+          <View style={styles.group}>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            <Text color="onSurfaceVariant">{body}</Text>
+          </View>
+          <View style={styles.group}>
+            <Button
+              label={confirmLabel}
+              variant={tone === 'error' ? 'destructive' : 'filled'}
+              size="large"
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="tonal" size="large" onPress={onCancel} />
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxxl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+  },
+  group: { gap: spacing.sm },
+});

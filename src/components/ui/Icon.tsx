@@ -1,0 +1,19 @@
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+import type { ReactElement } from 'react';
+
+import { usePalette } from '../../contexts/ColorSchemeContext';
+import type { ColorName } from '../../theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside an icon carries its label. */
+export function Icon({ name, size = 22, color = 'onSurface' }: IconProps): ReactElement {
+  const palette = usePalette();
+  return <Ionicons name={name} size={size} color={palette[color]} aria-hidden />;
+}

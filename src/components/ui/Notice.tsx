@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { FadeInView } from './FadeInView';
+import { IconMessage, type IconMessageProps } from './IconMessage';
+import { spacing } from '../../theme';
+
+interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface NoticeProps extends IconMessageProps {
+  action: NoticeAction;
+  dismissAction?: NoticeAction;
+}
+
+/** A card over the map that explains a condition and offers the next step. */
+export function Notice({ action, dismissAction, ...messageProps }: NoticeProps): ReactElement {
+  return (
+    <FadeInView>
+      <Card variant="floating" style={styles.card}>
+        <IconMessage {...messageProps} />
+        <View style={styles.actions}>
+          {dismissAction && <Button variant="tonal" {...dismissAction} style={styles.action} />}
+          <Button {...action} style={styles.action} />
+        </View>
+      </Card>
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+});
