@@ -1,20 +1,32 @@
-import RBush from 'rbush';
-
+import type { AreaIndex } from './areaIndex';
+import { hasFrontage, MAIN_STREETS, RESIDENTIAL } from './mainStreets';
 import { createRandom, type RandomInRange } from './random';
 import type { SegmentIndex } from './segmentIndex';
 import type { Feature } from './terrain';
 import {
-  type BoundingBox,
-  containsPoint,
-  getBoundingBox,
-  interpolatePoint,
+  getAngle,
+  getDistanceToSegment,
+  getSegments,
   MeasuredLine,
   type Point,
   translatePoint,
 } from '../planarGeometry';
 
-const STREET_CLEARANCE_M = 6.5;
+const STREET_CLEARANCE_M = 6;
 const RETRY_STEP_M = 4;
+
+/** Floor plans in a unit square, with x along the street and y away from it. */
+// prettier-ignore
+const HOUSE_PLANS: Point[][] = [
+  [[0, 0], [1, 0], [1, 0.5], [1, 1], [0, 1], [0, 0.5]],
+  [[0, 0], [1, 0], [1, 1], [0.5, 1], [0.5, 0.65], [0, 0.65]],
+  [[0, 0], [1, 0], [1, 0.75], [0.6, 0.75], [0.6, 1], [0, 1]],
+];
+// prettier-ignore
+const PUBLIC_BUILDING_PLAN: Point[] = [
+  [0, 0], [0.22, 0], [0.22, 0.2], [0.78, 0.2], [0.78, 0], [1, 0],
+  [1, 0.8], [0.68, 0.8], [0.68, 1], [0.32, 1], [0.32, 0.8], [0, 0.8],
+];
 
 interface Lot {
   widthM: number;
@@ -23,84 +35,88 @@ interface Lot {
   gapM: number;
 }
 
-type OccupiedArea = BoundingBox & { ring: Point[] };
-
 /** Terraces in the center give way to detached houses, which thin out toward the ring road. */
 function chooseLot([x, y]: Point, getRandom: RandomInRange): Lot {
   const radiusM = Math.hypot(x, y * 1.15) + getRandom(-120, 120);
   if (radiusM < 900) {
-    return { widthM: getRandom(11, 28), depthM: getRandom(14, 27), setbackM: 7.5, gapM: 0.6 };
+    return { widthM: getRandom(10, 24), depthM: getRandom(15, 25), setbackM: 7, gapM: 0.7 };
   }
-  const gapM = radiusM < 1600 ? getRandom(4, 9) : getRandom(30, 160);
-  return {
-    widthM: getRandom(12, 22),
-    depthM: getRandom(10, 15),
-    setbackM: getRandom(10, 13),
-    gapM,
-  };
+  const gapM = radiusM < 1800 ? getRandom(4, 9) : getRandom(30, 160);
+  return { widthM: getRandom(13, 22), depthM: getRandom(12, 17), setbackM: getRandom(9, 12), gapM };
 }
 
-function createFootprint(line: MeasuredLine, startM: number, side: number, lot: Lot): Point[] {
-  const getCorner = (distanceM: number, offsetM: number): Point => {
-    const { point, angle } = line.getPose(distanceM);
-    return translatePoint(point, angle + Math.PI / 2, side * offsetM);
-  };
-  return [
-    getCorner(startM, lot.setbackM),
-    getCorner(startM + lot.widthM, lot.setbackM),
-    getCorner(startM + lot.widthM, lot.setbackM + lot.depthM),
-    getCorner(startM, lot.setbackM + lot.depthM),
-  ];
+/** The buildings on the left (`side` 1) or right (`side` -1) of a street, in order. */
+function generateRow(
+  street: Feature,
+  side: 1 | -1,
+  getRandom: RandomInRange,
+  claimGround: (footprint: Point[]) => boolean,
+): Point[][] {
+  const line = new MeasuredLine(street.points);
+  const extraSetbackM = street.tags.highway === RESIDENTIAL.highway ? 0 : 3.5;
+  const footprints: Point[][] = [];
+  for (let startM = STREET_CLEARANCE_M + 1; startM < line.length - 10;) {
+    const lot = chooseLot(line.getPose(startM).point, getRandom);
+    const plan = HOUSE_PLANS[Math.floor(getRandom(0, HOUSE_PLANS.length))];
+    const footprint = plan.map(([x, y]) => {
+      const { point, angle } = line.getPose(startM + x * lot.widthM);
+      const offsetM = extraSetbackM + lot.setbackM + y * lot.depthM;
+      return translatePoint(point, angle + Math.PI / 2, side * offsetM);
+    });
+    const isBuilt = claimGround(footprint);
+    if (isBuilt) footprints.push(footprint);
+    startM += isBuilt ? lot.widthM + lot.gapM : RETRY_STEP_M;
+  }
+  return footprints;
 }
 
-function toOccupiedArea(ring: Point[]): OccupiedArea {
-  const { minX, minY, maxX, maxY } = getBoundingBox(ring);
-  return { minX, minY, maxX, maxY, ring };
+function createBuilding(footprint: Point[], tags?: Feature['tags']): Feature {
+  return { tags: { building: 'yes', ...tags }, points: [...footprint, footprint[0]] };
 }
 
-function isVacant(corners: Point[], streets: SegmentIndex, occupied: RBush<OccupiedArea>): boolean {
-  const probes = [...corners, interpolatePoint(corners[0], corners[2], 0.5)];
-  const overlapsFootprint = ({ ring }: OccupiedArea): boolean =>
-    probes.some((probe) => containsPoint(ring, probe)) ||
-    (ring.length === corners.length && ring.some((corner) => containsPoint(corners, corner)));
-  return (
-    probes.every((probe) => streets.findWithin(probe, STREET_CLEARANCE_M).length === 0) &&
-    !occupied.search(getBoundingBox(corners)).some(overlapsFootprint)
-  );
-}
-
-/** Lines both sides of each street with numbered buildings, odd on the left. */
+/** Lines each street with numbered buildings, odd on the left, and adds them to `occupied`. */
 export function generateBuildings(
   streets: Feature[],
   streetIndex: SegmentIndex,
-  reservedRings: Point[][],
+  occupied: AreaIndex,
 ): Feature[] {
   const getRandom = createRandom(11);
-  const occupied = new RBush<OccupiedArea>().load(reservedRings.map(toOccupiedArea));
-
-  const generateRow = ({ tags, points }: Feature, side: 1 | -1): Feature[] => {
-    const line = new MeasuredLine(points);
-    const row: Feature[] = [];
-    for (let startM = 0; startM < line.length - 10;) {
-      const lot = chooseLot(line.getPose(startM).point, getRandom);
-      if (tags.highway !== 'residential') lot.setbackM += 3.5;
-      const corners = createFootprint(line, startM, side, lot);
-      if (!isVacant(corners, streetIndex, occupied)) {
-        startM += RETRY_STEP_M;
-        continue;
-      }
-      const houseNumber = String(2 * row.length + (side === 1 ? 1 : 2));
-      row.push({
-        tags: { building: 'yes', 'addr:street': tags.name, 'addr:housenumber': houseNumber },
-        points: [...corners, corners[0]],
-      });
-      occupied.insert(toOccupiedArea(corners));
-      startM += lot.widthM + lot.gapM;
-    }
-    return row;
+  const claimGround = (footprint: Point[]): boolean => {
+    const isVacant =
+      !footprint.some((point) => streetIndex.findWithin(point, STREET_CLEARANCE_M).length > 0) &&
+      !occupied.overlapsRing(footprint);
+    if (isVacant) occupied.addRing(footprint);
+    return isVacant;
   };
 
-  return streets
-    .filter(({ tags }) => !tags.junction && tags.highway !== 'trunk')
-    .flatMap((street) => [...generateRow(street, 1), ...generateRow(street, -1)]);
+  return streets.filter(hasFrontage).flatMap((street) =>
+    ([1, -1] as const).flatMap((side, sideIndex) =>
+      generateRow(street, side, getRandom, claimGround).map((footprint, index) =>
+        createBuilding(footprint, {
+          'addr:street': street.tags.name,
+          'addr:housenumber': String(2 * index + sideIndex + 1),
+        }),
+      ),
+    ),
+  );
+}
+
+/** A large building around `center` that faces the nearest main street. */
+export function createPublicBuilding(center: Point, widthM: number, depthM: number): Feature {
+  const frontage = MAIN_STREETS.flatMap(({ points }) => getSegments(points)).reduce(
+    (nearest, segment) =>
+      getDistanceToSegment(center, segment) < getDistanceToSegment(center, nearest)
+        ? segment
+        : nearest,
+  );
+  const streetAngle = getAngle(...frontage);
+  const side = Math.sign(Math.sin(getAngle(frontage[0], center) - streetAngle));
+  const depthAngle = streetAngle + (side * Math.PI) / 2;
+  const frontOffsetM = 2 * STREET_CLEARANCE_M - getDistanceToSegment(center, frontage);
+  return createBuilding(
+    PUBLIC_BUILDING_PLAN.map(([x, y]) => {
+      const point = translatePoint(center, streetAngle, (x - 0.5) * widthM);
+      return translatePoint(point, depthAngle, frontOffsetM + y * depthM);
+    }),
+  );
 }

@@ -1,9 +1,10 @@
-import { generateBuildings } from './buildings';
+import { AreaIndex } from './areaIndex';
+import { createPublicBuilding, generateBuildings } from './buildings';
 import { createEllipse } from './curves';
 import { generateLocalStreets } from './localStreets';
 import { MAIN_STREETS, ROUNDABOUT_RADIUS_M, ROUNDABOUTS } from './mainStreets';
 import { OsmBuilder } from './osmBuilder';
-import { generateParks, PARK_CORES } from './parks';
+import { generateParks } from './parks';
 import { PLACES, SETTLEMENTS } from './places';
 import { SegmentIndex } from './segmentIndex';
 import { addStreetWays } from './streetWays';
@@ -30,18 +31,18 @@ function findNearestAddress(point: Point, buildings: Feature[]): Feature['tags']
 
 /** Generates the invented town of Wrenford. Every call returns the same data. */
 export function generateSampleTown(): OsmData {
+  const parks = generateParks(new SegmentIndex(getLines(MAIN_STREETS)));
+  const publicBuildings = PLACES.flatMap(([{ point }, , sizeM]) =>
+    sizeM ? [createPublicBuilding(point, ...sizeM)] : [],
+  );
   const obstacleRings = [
     ...CORRIDORS,
-    ...getLines(NATURAL_AREAS),
-    ...createRoundaboutRings(1.5 * ROUNDABOUT_RADIUS_M),
+    ...getLines([...NATURAL_AREAS, ...parks.areas, ...publicBuildings]),
+    ...createRoundaboutRings(1.3 * ROUNDABOUT_RADIUS_M),
   ];
-  const streets = [...MAIN_STREETS, ...generateLocalStreets([...obstacleRings, ...PARK_CORES])];
+  const streets = [...MAIN_STREETS, ...generateLocalStreets(new AreaIndex(obstacleRings))];
   const streetIndex = new SegmentIndex(getLines(streets));
-  const parks = generateParks(streetIndex);
-  const buildings = generateBuildings(streets, streetIndex, [
-    ...obstacleRings,
-    ...getLines(parks.areas),
-  ]);
+  const buildings = generateBuildings(streets, streetIndex, new AreaIndex(obstacleRings));
   const islands = createRoundaboutRings(ROUNDABOUT_RADIUS_M - 4).map((points) => ({
     tags: { landuse: 'grass' },
     points,
@@ -49,7 +50,15 @@ export function generateSampleTown(): OsmData {
 
   const builder = new OsmBuilder();
   addStreetWays(builder, streets, streetIndex);
-  const features = [RIVER_AND_RAILWAY, NATURAL_AREAS, parks.areas, parks.paths, islands, buildings];
+  const features = [
+    RIVER_AND_RAILWAY,
+    NATURAL_AREAS,
+    parks.areas,
+    parks.paths,
+    islands,
+    publicBuildings,
+    buildings,
+  ];
   for (const feature of features.flat()) builder.addWay(feature);
   for (const [{ name, point }, tags] of SETTLEMENTS) builder.addNode(point, { ...tags, name });
   for (const [{ name, point }, tags] of PLACES) {

@@ -1,6 +1,7 @@
 // Local streets are streamlines of a direction field that follows the main streets, so they curve
 // with them and meet them at right angles.
-import { MAIN_STREETS } from './mainStreets';
+import type { AreaIndex } from './areaIndex';
+import { hasFrontage, MAIN_STREETS, RESIDENTIAL } from './mainStreets';
 import { createRandom } from './random';
 import { SegmentIndex } from './segmentIndex';
 import type { Feature } from './terrain';
@@ -27,7 +28,7 @@ const NAME_STEMS =
 const NAME_SUFFIXES = ['Street', 'Lane', 'Road', 'Row', 'Terrace', 'Place'];
 
 /** Angles are multiplied by 4 so that directions 90° apart reinforce each other when summed. */
-const FIELD_SAMPLES = MAIN_STREETS.filter(({ tags }) => !tags.junction && tags.highway !== 'trunk')
+const FIELD_SAMPLES = MAIN_STREETS.filter(hasFrontage)
   .flatMap(({ points }) => getSegments(points).filter((_, index) => index % 4 === 2))
   .map(([start, end]) => {
     const angle = 4 * getAngle(start, end);
@@ -49,12 +50,17 @@ function getFieldAngle({ point, angle }: Pose): number {
 }
 
 function isBuiltUp([x, y]: Point): boolean {
-  return Math.hypot(x / 1560, y / 1340) < 1 + 0.08 * Math.sin(5 * Math.atan2(y, x));
+  return Math.hypot(x / 1700, y / 1460) < 1 + 0.08 * Math.sin(5 * Math.atan2(y, x));
 }
 
 /** Blocks are smallest in the old town. */
 function getSpacingM(point: Point): number {
-  return Math.min(88, 66 + Math.hypot(...point) / 40);
+  return Math.min(88, 60 + Math.hypot(...point) / 40);
+}
+
+/** A triangle that spans the width of the street at `pose` and points ahead. */
+function getClearanceRing({ point, angle }: Pose): Point[] {
+  return [-Math.PI / 2, 0, Math.PI / 2].map((turn) => translatePoint(point, angle + turn, 7));
 }
 
 function hasParallelStreet(streets: SegmentIndex, pose: Pose, radiusM: number): boolean {
@@ -71,7 +77,7 @@ function traceStreet(
   start: Pose,
   targetLengthM: number,
   streets: SegmentIndex,
-  obstacles: SegmentIndex,
+  obstacles: AreaIndex,
 ): { allPoints: Point[]; throughPoints: Point[] } {
   const allPoints = [start.point];
   let throughPoints: Point[] = [];
@@ -85,7 +91,7 @@ function traceStreet(
     const isBlocked =
       !isBuiltUp(next.point) ||
       allPoints.length * STEP_M > 2 * targetLengthM ||
-      obstacles.findWithin(next.point, STEP_M / 2).length > 0 ||
+      obstacles.overlapsRing(getClearanceRing(next)) ||
       hasParallelStreet(streets, next, 0.6 * getSpacingM(next.point));
     if (isBlocked) break;
     allPoints.push(next.point);
@@ -100,14 +106,13 @@ function getStreetName(index: number): string {
 }
 
 /**
- * Branches streets off the main streets, then off those branches, outside `obstacleRings`. Only a
+ * Branches streets off the main streets, then off those branches, outside `obstacles`. Only a
  * street with a junction at both ends may be one-way, so every street stays reachable.
  */
-export function generateLocalStreets(obstacleRings: Point[][]): Feature[] {
+export function generateLocalStreets(obstacles: AreaIndex): Feature[] {
   const getRandom = createRandom(7);
-  const obstacles = new SegmentIndex(obstacleRings);
   const streets = new SegmentIndex(MAIN_STREETS.map(({ points }) => points));
-  const queue = MAIN_STREETS.filter(({ tags }) => !tags.junction && tags.highway !== 'trunk');
+  const queue = MAIN_STREETS.filter(hasFrontage);
   const mainStreetCount = queue.length;
 
   for (const parent of queue) {
@@ -120,7 +125,7 @@ export function generateLocalStreets(obstacleRings: Point[][]): Feature[] {
         if (hasParallelStreet(streets, probe, getSpacingM(point))) return [];
         const start = { point, angle: branchAngle };
         const trace = traceStreet(start, getRandom(120, 480), streets, obstacles);
-        const isThrough = trace.throughPoints.length > 0 || Math.hypot(...point) < 800;
+        const isThrough = trace.throughPoints.length > 0 || Math.hypot(...point) < 620;
         const points = isThrough ? trace.throughPoints : trace.allPoints;
         return new MeasuredLine(points).length < MIN_LENGTH_M ? [] : points.slice(1);
       });
@@ -130,7 +135,7 @@ export function generateLocalStreets(obstacleRings: Point[][]): Feature[] {
       const name = getStreetName(queue.length);
       const oneway = isOldTown && getRandom(0, 1) < 0.3 ? 'yes' : 'no';
       streets.addLine(points);
-      queue.push({ tags: { highway: 'residential', maxspeed: '30', name, oneway }, points });
+      queue.push({ tags: { ...RESIDENTIAL, name, oneway }, points });
     }
   }
   return queue.slice(mainStreetCount);

@@ -1,12 +1,14 @@
 import { createEllipse, createSpline } from './curves';
 import { createLandmark, LANDMARKS } from './landmarks';
+import { SegmentIndex } from './segmentIndex';
 import { createBankLine, type Feature } from './terrain';
-import type { Point } from '../planarGeometry';
+import { getSegments, type Point } from '../planarGeometry';
 
 const TRUNK = { highway: 'trunk', maxspeed: '100' };
 const PRIMARY = { highway: 'primary', maxspeed: '50' };
 const SECONDARY = { highway: 'secondary', maxspeed: '50' };
 const TERTIARY = { highway: 'tertiary', maxspeed: '40' };
+export const RESIDENTIAL = { highway: 'residential', maxspeed: '30' };
 const ONE_WAY = { ...TERTIARY, oneway: 'yes' };
 
 export const ROUNDABOUT_RADIUS_M = 30;
@@ -16,6 +18,11 @@ export const ROUNDABOUTS = [
   createLandmark('Eastgate Roundabout', 1980, 120),
   createLandmark('Westgate Roundabout', -1830, 600),
 ];
+
+/** No local street or building adjoins the ring road or a roundabout. */
+export function hasFrontage({ tags }: Feature): boolean {
+  return !tags.junction && tags.highway !== TRUNK.highway;
+}
 
 function createStreet(name: string, tags: Feature['tags'], ...controlPoints: Point[]): Feature {
   return { tags: { ...tags, name }, points: createSpline(...controlPoints) };
@@ -30,7 +37,7 @@ const { townCenter, noLeftTurn, northOfNoLeftTurn, oneWayStart, oneWayEnd, bridg
 
 /** Streets join where they cross or share a control point. */
 // prettier-ignore
-export const MAIN_STREETS: Feature[] = [
+const ARTERIALS: Feature[] = [
   createStreet('Ring Road', TRUNK,
     [1980, 120], LANDMARKS.ringRoadEast.point, [1450, 1280], [820, 1580], [0, 1720], [-800, 1560],
     [-1450, 1200], [-1830, 600], LANDMARKS.ringRoadWest.point, [-1750, -950], [-1250, -1420],
@@ -56,10 +63,46 @@ export const MAIN_STREETS: Feature[] = [
   createStreet('Lakeside Drive', TERTIARY, [545, 350], [760, 560], [1080, 710], [1400, 540], [1450, 140]),
   createStreet('Highfield Way', TERTIARY, [-1400, 470], [-1130, 900], [-640, 1150], [0, 1060], [690, 1230]),
   createStreet('Meadow Way', TERTIARY, [-900, -1000], [-520, -1200], [-40, -1150], [300, -1120], [560, -960]),
-  createQuay('Merchants Quay', 1, -1300, 1500),
-  createQuay('South Embankment', -1, -1050, 1250),
+  createQuay('Merchants Quay', 1, -1600, 1600),
+  createQuay('South Embankment', -1, -1250, 1400),
   ...ROUNDABOUTS.map(({ name, point }) => ({
     tags: { ...PRIMARY, name, junction: 'roundabout', maxspeed: '30' },
     points: createEllipse(point, [ROUNDABOUT_RADIUS_M, ROUNDABOUT_RADIUS_M]),
   })),
+];
+
+const arterialIndex = new SegmentIndex(ARTERIALS.map(({ points }) => points));
+
+/** The control points overshoot an arterial at each end, and the street is cut off there. */
+function createSideStreet(name: string, ...controlPoints: Point[]): Feature {
+  const line = createSpline(...controlPoints);
+  const junctions = getSegments(line).map((segment) => arterialIndex.findIntersections(segment)[0]);
+  const firstIndex = junctions.findIndex(Boolean);
+  const lastIndex = junctions.findLastIndex(Boolean);
+  return {
+    tags: { ...RESIDENTIAL, name },
+    points: [
+      junctions[firstIndex],
+      ...line.slice(firstIndex + 1, lastIndex + 1),
+      junctions[lastIndex],
+    ],
+  };
+}
+
+/** The arterials, and the side streets that enclose the parks and the square. */
+// prettier-ignore
+export const MAIN_STREETS = [
+  ...ARTERIALS,
+  createSideStreet('Guildhall Lane', [5, -240], [-36, -8], [-72, 170]),
+  createSideStreet('Watergate', [-90, -260], [-126, -25], [-150, 160]),
+  createSideStreet('Old Wharf', [-185, -280], [-205, -150], [-215, -10]),
+  createSideStreet('Abbey Walk', [20, 300], [160, 370], [310, 360], [375, 240], [395, 50]),
+  createSideStreet('Cloister Street', [50, 185], [140, 190], [175, 130], [195, 10]),
+  createSideStreet('Barbican Street', [-450, 10], [-465, -150], [-430, -330]),
+  createSideStreet('Station Crescent', [-290, 590], [-220, 470], [-110, 440], [30, 465]),
+  createSideStreet('Ferry Crescent', [-105, -360], [-90, -500], [-10, -585], [140, -600]),
+  createSideStreet('Common Crescent', [-960, 140], [-860, 380], [-920, 560], [-1100, 560], [-1270, 330]),
+  createSideStreet('Mill Crescent', [780, -470], [880, -280], [1060, -290], [1130, -440], [1020, -660]),
+  createSideStreet('Jubilee Crescent', [110, -1180], [130, -990], [260, -920], [370, -980], [430, -1100]),
+  createSideStreet('Heron Walk', [690, 540], [830, 340], [1080, 270], [1470, 330]),
 ];

@@ -1,6 +1,10 @@
 import { createLandmark, type Landmark, LANDMARKS } from './landmarks';
 
-type TaggedLandmark = [landmark: Landmark, tags: Record<string, string>];
+type TaggedLandmark = [
+  landmark: Landmark,
+  tags: Record<string, string>,
+  buildingSizeM?: [width: number, depth: number],
+];
 
 export const SETTLEMENTS: TaggedLandmark[] = [
   [LANDMARKS.townCenter, { place: 'town', population: '28000' }],
@@ -14,32 +18,36 @@ export const SETTLEMENTS: TaggedLandmark[] = [
 
 /** Each takes the address of the nearest building. */
 export const PLACES: TaggedLandmark[] = [
-  [LANDMARKS.centralStation, { railway: 'station', public_transport: 'station' }],
-  [LANDMARKS.marketHall, { amenity: 'marketplace' }],
+  [LANDMARKS.centralStation, { railway: 'station', public_transport: 'station' }, [120, 46]],
+  [LANDMARKS.marketHall, { amenity: 'marketplace' }, [72, 48]],
   [LANDMARKS.accentedPlace, { amenity: 'cafe' }],
-  [LANDMARKS.longNamePlace, { tourism: 'museum' }],
-  [LANDMARKS.hospital, { amenity: 'hospital' }],
+  [LANDMARKS.longNamePlace, { tourism: 'museum' }, [96, 50]],
+  [LANDMARKS.hospital, { amenity: 'hospital' }, [130, 84]],
   [LANDMARKS.fuelStation, { amenity: 'fuel' }],
   [createLandmark('Market Street Pharmacy', -300, 112), { amenity: 'pharmacy' }],
   [createLandmark('Market Tavern', -10, 182), { amenity: 'pub' }],
   [createLandmark('Market Gate Car Park', -470, 215), { amenity: 'parking' }],
-  [createLandmark('Town Hall', 20, -85), { amenity: 'townhall' }],
-  [createLandmark('Central Library', -230, -70), { amenity: 'library' }],
-  [createLandmark('Wrenford Castle', -560, -110), { historic: 'castle', tourism: 'attraction' }],
-  [createLandmark('St Aldwin’s Church', 70, 340), { amenity: 'place_of_worship' }],
+  [createLandmark('Town Hall', 14, -88), { amenity: 'townhall' }, [70, 44]],
+  [createLandmark('Central Library', -262, -76), { amenity: 'library' }, [52, 38]],
+  [createLandmark('Wrenford Castle', -560, -190), { historic: 'castle', tourism: 'attraction' }],
+  [
+    createLandmark('St Aldwin’s Church', -12, 320),
+    { amenity: 'place_of_worship', religion: 'christian' },
+    [34, 56],
+  ],
   [createLandmark('Lantern Theatre', 400, -110), { amenity: 'theatre' }],
-  [createLandmark('Regent Cinema', 500, 370), { amenity: 'cinema' }],
+  [createLandmark('Regent Cinema', 490, 360), { amenity: 'cinema' }, [48, 40]],
   [createLandmark('Bridge House Hotel', 150, -160), { tourism: 'hotel' }],
-  [createLandmark('The Railway Inn', 130, 575), { tourism: 'guest_house' }],
-  [createLandmark('The Boathouse', 1090, 685), { amenity: 'restaurant' }],
+  [createLandmark('The Railway Inn', 130, 572), { tourism: 'guest_house' }],
+  [createLandmark('The Boathouse', 1090, 735), { amenity: 'restaurant' }],
   [createLandmark('Ferryman’s Kitchen', 220, -390), { amenity: 'restaurant' }],
   [createLandmark('Crust & Crumb', -420, -10), { shop: 'bakery' }],
-  [createLandmark('Greenbasket Supermarket', -1010, 165), { shop: 'supermarket' }],
+  [createLandmark('Greenbasket Supermarket', -1020, 158), { shop: 'supermarket' }, [84, 52]],
   [createLandmark('Apex Tyres', 1250, 70), { shop: 'car_repair' }],
   [createLandmark('Southfield Services', -20, -1500), { amenity: 'fuel' }],
   [createLandmark('Coach Station', 130, -640), { amenity: 'bus_station' }],
-  [createLandmark('Highfield School', -330, 1085), { amenity: 'school' }],
-  [createLandmark('Wrenford College', 540, 950), { amenity: 'college' }],
-  [createLandmark('Spinney Sports Centre', -830, -900), { leisure: 'sports_centre' }],
+  [createLandmark('Highfield School', -330, 1075), { amenity: 'school' }, [90, 44]],
+  [createLandmark('Wrenford College', 540, 950), { amenity: 'college' }, [120, 66]],
+  [createLandmark('Spinney Sports Centre', -830, -900), { leisure: 'sports_centre' }, [80, 56]],
   [createLandmark('Beacon Viewpoint', -700, 1420), { tourism: 'viewpoint' }],
 ];

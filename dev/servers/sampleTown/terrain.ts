@@ -38,6 +38,10 @@ function createTrackLine(offsetM: number): Point[] {
   return offsetLine(RAILWAY, () => offsetM);
 }
 
+function createPlatformEdge(offsetM: number): Point[] {
+  return createTrackLine(offsetM).filter(([x]) => x > -300 && x < 0);
+}
+
 /** Strips along the river and the railway. A main street crosses them on a bridge. */
 export const CORRIDORS = [
   createRiverRing(14),
@@ -51,11 +55,11 @@ function createWood(name: string, center: Point, radii: [number, number]): Featu
 export const NATURAL_AREAS: Feature[] = [
   {
     tags: { natural: 'water', water: 'lake', name: 'Heron Lake' },
-    points: createEllipse([1060, 470], [190, 105], 0.14),
+    points: createEllipse([1070, 480], [175, 105], 0.13),
   },
-  { tags: { natural: 'water', water: 'pond' }, points: createEllipse([265, 290], [40, 24], 0.12) },
-  createWood('Foxglove Wood', [20, 1480], [480, 260]),
-  createWood('Badger Copse', [-1480, -720], [330, 290]),
+  { tags: { natural: 'water', water: 'pond' }, points: createEllipse([270, 300], [38, 20], 0.12) },
+  createWood('Foxglove Wood', [20, 1600], [480, 270]),
+  createWood('Badger Copse', [-1560, -700], [300, 290]),
   createWood('Kingsholt Forest', [2350, 1700], [800, 420]),
   createWood('Long Spinney', [-1750, -1700], [700, 330]),
   createWood('Owl Wood', [-2000, 1600], [520, 330]),
@@ -69,4 +73,8 @@ export const RIVER_AND_RAILWAY: Feature[] = [
   { tags: { waterway: 'river', name: 'River Wren' }, points: RIVER_CENTERLINE },
   { tags: { railway: 'rail' }, points: createTrackLine(4) },
   { tags: { railway: 'rail' }, points: createTrackLine(-4) },
+  {
+    tags: { railway: 'platform' },
+    points: createRing(createPlatformEdge(16), createPlatformEdge(-16)),
+  },
 ];

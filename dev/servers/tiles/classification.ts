@@ -36,7 +36,6 @@ const SETTLEMENT_RULES = {
 /** Keys are Material Icons ligatures. */
 const LANDMARK_ICON_RULES = {
   train: { railway: /^station$/ },
-  directions_bus: { amenity: /^bus_station$/ },
   local_hospital: { amenity: /^hospital$/ },
   local_gas_station: { amenity: /^fuel$/ },
   account_balance: { amenity: /^townhall$/ },
@@ -45,8 +44,9 @@ const LANDMARK_ICON_RULES = {
 };
 
 const PLACE_ICON_RULES = {
+  directions_bus: { amenity: /^bus_station$/ },
   museum: { tourism: /^museum$/ },
-  church: { building: /^(church|cathedral)$/ },
+  church: { religion: /^christian$/ },
   theater_comedy: { amenity: /^(theatre|cinema)$/ },
   school: { amenity: /^(school|college|university)$/ },
   local_library: { amenity: /^library$/ },

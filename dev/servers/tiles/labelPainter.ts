@@ -7,7 +7,6 @@ import type { Palette } from './palettes';
 import type { Viewport } from './viewport';
 
 const HALO_WIDTH_PX = 2.6;
-const ICON_SIZE_PX = 10;
 /** The distance from the middle of a line of text to its baseline, as a fraction of the size. */
 const BASELINE_OFFSET = 0.3;
 
@@ -35,11 +34,7 @@ export function paintLabel(
   if (!iconCenter || !source.icon) return;
 
   const [x, y] = [iconCenter[0] - viewport.minX, iconCenter[1] - viewport.minY];
-  context.beginPath();
-  context.arc(x, y, ICON_RADIUS_PX, 0, 2 * Math.PI);
-  context.stroke();
-  context.fill();
-  context.font = `${ICON_SIZE_PX}px MapIcons`;
-  context.fillStyle = palette.halo;
-  context.fillText(source.icon, x, y + ICON_SIZE_PX / 2);
+  context.font = `${2 * ICON_RADIUS_PX}px MapIcons`;
+  context.strokeText(source.icon, x, y + ICON_RADIUS_PX);
+  context.fillText(source.icon, x, y + ICON_RADIUS_PX);
 }

@@ -9,7 +9,7 @@ import {
   type Pose,
 } from '../planarGeometry';
 
-export const ICON_RADIUS_PX = 8;
+export const ICON_RADIUS_PX = 7;
 const MAX_ROW_LENGTH = 18;
 const MAX_ROW_COUNT = 3;
 const MAX_LINE_LABEL_WIDTH_PX = 260;
@@ -48,7 +48,7 @@ export function shapePointLabel(
   const rows = wrapText(style.isUppercase ? text.toUpperCase() : text);
   const rowHeightPx = style.sizePx * 1.12;
   const [x, y] = center;
-  const top = hasIcon ? y + ICON_RADIUS_PX + 2 : y - (rows.length * rowHeightPx) / 2;
+  const top = hasIcon ? y + ICON_RADIUS_PX + 1 : y - (rows.length * rowHeightPx) / 2;
   const halfWidthPx = Math.max(0, ...rows.map((row) => measureTextWidth(row, style))) / 2;
   const corners: Point[] = [
     [x - halfWidthPx, hasIcon ? y - ICON_RADIUS_PX : top],

@@ -33,7 +33,7 @@ export const LABEL_STYLES: LabelStyle[] = [
   { kind: 'town', minZoom: 3, maxZoom: 14, sizePx: 17, color: 'strongLabel', paddingPx: 4 },
   { kind: 'village', minZoom: 10, maxZoom: 15, sizePx: 14, color: 'strongLabel', paddingPx: 4 },
   { kind: 'suburb', minZoom: 13, maxZoom: 15, sizePx: 11, color: 'label', isUppercase: true, paddingPx: 6 },
-  { kind: 'landmark', minZoom: 15, sizePx: 11, color: 'placeLabel', paddingPx: 4 },
+  { kind: 'landmark', minZoom: 15, sizePx: 11, color: 'placeLabel', paddingPx: 10 },
   { kind: 'river', minZoom: 14, sizePx: 13, color: 'waterLabel', isItalic: true, paddingPx: 4 },
   { kind: 'water', minZoom: 12, sizePx: 12, color: 'waterLabel', isItalic: true, paddingPx: 4 },
   { kind: 'highway', minZoom: 14, sizePx: 11, color: 'label', paddingPx: 5 },

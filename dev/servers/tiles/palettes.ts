@@ -29,13 +29,13 @@ export const PALETTES = new Map<string, Palette>([
     land: '#0f1122', field: '#0f1622', park: '#10261f', wood: '#0f221d', water: '#16224a', paved: '#1b1e38',
     buildings: ['#181b32', '#1a1d36', '#171a30'], buildingOutline: '#1e223d', path: '#22333a', railway: '#2e3254',
     minorRoad: '#2a2e50', majorRoad: '#3b4070', highway: '#4a5090', casing: '#0b0d1b',
-    label: '#9aa5c0', strongLabel: '#e2e8f0', placeLabel: '#9ba1dd', parkLabel: '#5fa889', waterLabel: '#7391d6', halo: '#0f1122',
+    label: '#9aa5c0', strongLabel: '#e2e8f0', placeLabel: '#8d93c8', parkLabel: '#5fa889', waterLabel: '#7391d6', halo: '#0f1122',
   }],
   ['mapbox/navigation-day-v1', {
     land: '#f1f1f7', field: '#e9f0e9', park: '#d3ebd5', wood: '#c5e3ca', water: '#b9d4f5', paved: '#f8f6f6',
     buildings: ['#e4e4ee', '#e1e1ec', '#e6e6ef'], buildingOutline: '#d9d9e7', path: '#fafcfa', railway: '#bfc1d4',
     minorRoad: '#ffffff', majorRoad: '#ffffff', highway: '#fdeec2', casing: '#d3d4e4',
-    label: '#565c76', strongLabel: '#1a1b2e', placeLabel: '#595bab', parkLabel: '#33704a', waterLabel: '#35609f', halo: '#fbfbfe',
+    label: '#565c76', strongLabel: '#1a1b2e', placeLabel: '#63669f', parkLabel: '#33704a', waterLabel: '#35609f', halo: '#fbfbfe',
   }],
   ['mapbox/dark-v11', {
     land: '#1f1f1f', field: '#20221f', park: '#222923', wood: '#202621', water: '#131313', paved: '#292929',
