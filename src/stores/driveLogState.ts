@@ -1,9 +1,23 @@
 import type { Drive } from '../types/drive';
 
+export interface DriveTotals {
+  driveCount: number;
+  distanceM: number;
+  bestZeroToHundredS: number | null;
+}
+
 export interface DriveLogState {
   status: 'loading' | 'ready' | 'failed';
   /** The pages read so far, newest first. */
   drives: Drive[];
+  nextPageStatus: 'none' | 'available' | 'failed';
+  /** Over every saved drive. Read after the rows; null until then, and when that read fails. */
+  totals: DriveTotals | null;
 }
 
-export const INITIAL_DRIVE_LOG_STATE: DriveLogState = { status: 'loading', drives: [] };
+export const INITIAL_DRIVE_LOG_STATE: DriveLogState = {
+  status: 'loading',
+  drives: [],
+  nextPageStatus: 'none',
+  totals: null,
+};
