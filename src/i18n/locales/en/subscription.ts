@@ -1,1 +1,70 @@
-export const subscription = {};
+export const subscription = {
+  productName: 'Pacenote Car',
+  subscribe: 'Subscribe',
+  restore: 'Restore',
+  manage: 'Manage',
+  status: {
+    checking: 'Checking…',
+    restoring: 'Restoring…',
+    notSubscribed: 'Not subscribed',
+    subscribed: 'Subscribed',
+    subscribedUntil: (date: string) => `Subscribed until ${date}`,
+    unknown: 'Couldn’t check with the store',
+  },
+  restoreResults: {
+    restored: 'Pacenote Car restored',
+    nothingToRestore: 'No subscription to restore on this store account',
+    failed: 'Your purchases couldn’t be restored. Try again.',
+    offline: 'Restoring needs a connection',
+    unavailable: 'The store isn’t available on this phone',
+  },
+  paywall: {
+    headline: { lead: 'Put every drive on', accent: 'your car’s screen' },
+    subscribedHeadline: { lead: 'You’re all set for', accent: 'your car’s screen' },
+    illustration: 'A car display showing a themed map, the route and the next turn',
+    benefits: {
+      navigation: 'Turn-by-turn on your themed map',
+      search: 'Search and start from the dashboard',
+      recording: 'Live speed, distance and summary',
+    },
+    plans: 'Plans',
+    loadingPlans: 'Loading plans',
+    periods: { month: 'month', year: 'year' },
+    planLabel: (title: string, price: string, period: string) => `${title}, ${price} a ${period}`,
+    renewal: (price: string, period: string) =>
+      `Renews automatically at ${price} a ${period} until you cancel in your store account.`,
+    purchasing: 'Waiting for the store…',
+    terms: 'Terms',
+    privacy: 'Privacy',
+    subscribed: {
+      title: 'Pacenote Car is active',
+      body: 'Connect your phone to the car and open Pacenote on its display.',
+    },
+    planFailures: {
+      offline: { title: 'Plans need a connection', body: 'Check your signal and try again.' },
+      unavailable: {
+        title: 'The store isn’t available',
+        body: 'Pacenote Car can’t be bought here right now. Everything on your phone stays free.',
+      },
+      failed: { title: 'Plans couldn’t be loaded', body: 'The store had a problem. Try again.' },
+    },
+    purchaseFailures: {
+      offline: {
+        title: 'Subscribing needs a connection',
+        body: 'Check your signal and try again.',
+      },
+      unavailable: {
+        title: 'The store isn’t available',
+        body: 'Check that purchases are allowed on this phone.',
+      },
+      failed: {
+        title: 'The purchase didn’t go through',
+        body: 'Check your payment method and try again.',
+      },
+      unconfirmed: {
+        title: 'The store hasn’t confirmed yet',
+        body: 'There’s no need to buy again. Tap Restore in a moment.',
+      },
+    },
+  },
+};
