@@ -1,1 +1,56 @@
-export const car = {};
+export const car = {
+  subscribeMessage: 'Subscribe on your phone to use the car display',
+  search: {
+    open: 'Search',
+    placeholder: 'Where to?',
+    recent: 'Recent',
+    results: 'Results',
+    empty: { title: 'Find a destination', body: 'Search by name or address.' },
+    tooShort: {
+      title: 'Keep typing',
+      body: (minLength: number): string => `Enter at least ${minLength} characters.`,
+    },
+    noResults: { title: 'No places found', body: 'Check the spelling or try fewer words.' },
+    offline: { title: 'Search needs a connection', body: 'Try again when you have signal.' },
+    failed: { title: 'Search is having trouble', body: 'Try again in a moment.' },
+  },
+  destinations: {
+    title: 'Destinations',
+    go: 'Go',
+    trackRoute: 'Track route',
+    calculating: 'Calculating route…',
+    noLocation: {
+      title: 'Finding your location',
+      body: 'The route appears as soon as there’s a GPS signal.',
+    },
+  },
+  themes: 'Map theme',
+  overview: 'Show whole route',
+  follow: 'Follow the car',
+  progress: (percent: number): string => `${percent}% complete`,
+  resume: { title: 'Resume your route?', confirm: 'Resume' },
+  locationBlocked: {
+    title: 'Location is unavailable',
+    undetermined: 'Pacenote hasn’t been given location access yet.',
+    denied: 'Location access is turned off for Pacenote.',
+    servicesOff: 'Location services are turned off.',
+    approximate: 'Precise location is turned off for Pacenote.',
+  },
+  recording: {
+    record: 'Record',
+    stop: 'Stop',
+    retrySave: 'Save',
+    speed: 'Speed',
+    distance: 'Distance',
+    topSpeed: 'Top speed',
+    duration: 'Duration',
+    whileUsing: {
+      title: 'Location is set to “While using”',
+      body: 'Recording stops when the phone’s screen locks.',
+    },
+    startFailed: { title: 'Couldn’t start recording', body: 'Nothing is being recorded.' },
+    saved: { title: 'Drive saved', body: 'It’s in your log.' },
+    discarded: { title: 'Drive too short to save', body: 'Drives need at least 10 s and 20 m.' },
+    saveFailed: { title: 'Couldn’t save this drive', body: 'Nothing has been lost.' },
+  },
+};

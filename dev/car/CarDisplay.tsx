@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { CarActionContext } from './CarControls';
+import { CAR_HEIGHT, CAR_WIDTH } from './carLayout';
+import { CarMap } from './CarMap';
+import { DestinationsView } from './DestinationsView';
+import { MapOverlay } from './MapOverlay';
+import { MessageView } from './MessageView';
+import type { OnScreenCarSurface } from './onScreenCarSurface';
+import { SearchView } from './SearchView';
+import { ThemesView } from './ThemesView';
+import { EmptyState } from '../../src/components/ui';
+import { usePalette } from '../../src/contexts/ColorSchemeContext';
+import { radius } from '../../src/theme';
+import type { CarTemplate } from '../../src/types/car';
+
+interface CarDisplayProps {
+  carSurface: OnScreenCarSurface;
+  width: number;
+}
+
+/** Draws the current template on an 800×480 head unit, scaled to `width`. */
+export function CarDisplay({ carSurface, width }: CarDisplayProps): ReactElement {
+  const palette = usePalette();
+  const { isConnected, template } = useStore(carSurface.store);
+  const scale = width / CAR_WIDTH;
+
+  return (
+    <View
+      role="region"
+      aria-label="Car display"
+      style={[styles.frame, { width, height: CAR_HEIGHT * scale }]}
+    >
+      <View
+        style={[styles.screen, { backgroundColor: palette.background, transform: [{ scale }] }]}
+      >
+        <CarActionContext value={(action) => carSurface.dispatchAction(action)}>
+          {isConnected ? (
+            <TemplateView template={template} />
+          ) : (
+            <EmptyState icon="car-sport" title="No car connected" />
+          )}
+        </CarActionContext>
+      </View>
+    </View>
+  );
+}
+
+/** The map stays mounted under every template of a subscriber, as a head unit's root view does. */
+function TemplateView({ template }: { template: CarTemplate | null }): ReactElement {
+  if (template === null || template.kind === 'message')
+    return <MessageView text={template?.text} />;
+  return (
+    <>
+      <CarMap template={template} />
+      {template.kind === 'map' && <MapOverlay {...template} />}
+      {template.kind === 'search' && <SearchView {...template} />}
+      {template.kind === 'destinations' && <DestinationsView {...template} />}
+      {template.kind === 'themes' && <ThemesView {...template} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radius.card, overflow: 'hidden' },
+  screen: {
+    position: 'absolute',
+    width: CAR_WIDTH,
+    height: CAR_HEIGHT,
+    transformOrigin: 'top left',
+  },
+});

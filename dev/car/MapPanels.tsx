@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from './CarControls';
+import { StatRow } from './StatRow';
+import { ManeuverCard } from '../../src/components/navigation/ManeuverCard';
+import { StatusCard } from '../../src/components/navigation/StatusCard';
+import { ThenChip } from '../../src/components/navigation/ThenChip';
+import { Card, Text } from '../../src/components/ui';
+import { usePalette } from '../../src/contexts/ColorSchemeContext';
+import { getFloatingShadow, radius, spacing } from '../../src/theme';
+import type { CarGuidance, CarPanel, CarTrip } from '../../src/types/car';
+
+export function GuidancePanel({ guidance }: { guidance: CarGuidance }): ReactElement {
+  if (guidance.kind === 'status') {
+    return (
+      <>
+        <StatusCard status={guidance.status} />
+        {guidance.retryButton && <ActionButton button={guidance.retryButton} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <ManeuverCard {...guidance.maneuver} distance={guidance.formattedDistance} />
+      {guidance.thenManeuver && <ThenChip {...guidance.thenManeuver} />}
+    </>
+  );
+}
+
+export function EtaPanel({ etaPanel, progress }: CarTrip): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <Card variant="floating" style={[styles.panel, styles.etaPanel]}>
+      {progress && (
+        <View style={styles.row}>
+          <View style={[styles.track, { backgroundColor: palette.outline }]}>
+            <View style={{ width: `${progress.percent}%`, backgroundColor: palette.primary }} />
+          </View>
+          <Text weight="bold" color="primaryLabel">
+            {progress.label}
+          </Text>
+        </View>
+      )}
+      <PanelContent {...etaPanel} />
+    </Card>
+  );
+}
+
+export function RecordingPanel(panel: CarPanel): ReactElement {
+  const palette = usePalette();
+
+  if (panel.stats.length === 0) {
+    const boxShadow = getFloatingShadow(palette.shadow);
+    return <ActionButton button={panel.button} style={[styles.recordButton, { boxShadow }]} />;
+  }
+  return (
+    <Card variant="floating" style={[styles.panel, styles.recordingPanel]}>
+      <PanelContent {...panel} />
+    </Card>
+  );
+}
+
+function PanelContent({ stats, button }: CarPanel): ReactElement {
+  return (
+    <View style={[styles.row, styles.content]}>
+      <StatRow stats={stats} style={styles.stats} />
+      <ActionButton button={button} style={styles.panelButton} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: spacing.sm, paddingRight: spacing.md },
+  etaPanel: { marginTop: 'auto' },
+  recordingPanel: { width: 304 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: { minHeight: 65 },
+  stats: { flex: 1 },
+  panelButton: { minWidth: 72, paddingHorizontal: spacing.md },
+  recordButton: { borderRadius: radius.pill },
+  track: {
+    flex: 1,
+    flexDirection: 'row',
+    height: 6,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BackButton } from './CarControls';
+import { CAR_BOTTOM_MARGIN, CAR_MARGIN, SIDE_PANEL_WIDTH } from './carLayout';
+import { Card, Text } from '../../src/components/ui';
+import { spacing } from '../../src/theme';
+
+interface SidePanelProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** A full-height list beside the map. */
+export function SidePanel({ title, children }: SidePanelProps): ReactElement {
+  return (
+    <Card variant="floating" style={styles.panel}>
+      <View style={styles.header}>
+        <BackButton />
+        <Text variant="headline" role="heading">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    position: 'absolute',
+    top: CAR_MARGIN,
+    bottom: CAR_BOTTOM_MARGIN,
+    left: CAR_MARGIN,
+    width: SIDE_PANEL_WIDTH,
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,151 @@
+import type { Place } from '@pacenote/contract';
+
+import { CAR_STORE_NAMES, type CarSnapshot } from './carSnapshot';
+import { buildCarTemplate } from './carTemplate';
+import { CarViewModel } from './carViewModel';
+import { getListedPlaces } from './searchTemplate';
+import type { Stores } from '../../stores';
+import type { CarAction, CarTemplate } from '../../types/car';
+import type { AppDependencies } from '../../types/dependencies';
+import type { Unsubscribe } from '../../types/device';
+import type { ApiClient } from '../api/apiClient';
+import type { DestinationService } from '../navigation/destinationService';
+import type { NavigationService } from '../navigation/navigationService';
+import type { RecordingService } from '../recording/recordingService';
+import { PlaceSearch } from '../search/placeSearch';
+import type { SettingsService } from '../settingsService';
+
+export interface CarControllerDependencies extends Pick<
+  AppDependencies,
+  'clock' | 'operatingSystem'
+> {
+  apiClient: ApiClient;
+  destinationService: DestinationService;
+  navigationService: NavigationService;
+  recordingService: RecordingService;
+  settingsService: SettingsService;
+  stores: Stores;
+}
+
+/** Turns store changes into templates and actions into service calls, for one subscriber's car. */
+export class CarController {
+  private readonly placeSearch: PlaceSearch;
+  private readonly viewModel: CarViewModel;
+  private readonly is24Hour: boolean;
+  private readonly subscriptions: Unsubscribe[];
+
+  constructor(
+    private readonly dependencies: CarControllerDependencies,
+    onTemplate: (template: CarTemplate) => void,
+  ) {
+    const { operatingSystem, stores } = dependencies;
+    this.placeSearch = new PlaceSearch(dependencies);
+    this.viewModel = new CarViewModel(stores);
+    this.is24Hour = operatingSystem.uses24HourClock();
+
+    const emitTemplate = (): void => onTemplate(buildCarTemplate(this.getSnapshot()));
+    this.subscriptions = [
+      ...CAR_STORE_NAMES.map((name) => stores[name]),
+      this.placeSearch.store,
+      this.viewModel.store,
+    ].map((store) => store.subscribe(emitTemplate));
+    emitTemplate();
+  }
+
+  stopListening(): void {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.viewModel.stopListening();
+    this.placeSearch.cancelSearch();
+  }
+
+  async handleAction(action: CarAction): Promise<unknown> {
+    const { destinationService, navigationService, recordingService, settingsService, stores } =
+      this.dependencies;
+    const viewStore = this.viewModel.store;
+    switch (action.type) {
+      case 'goBack':
+        return this.goBack();
+      case 'openSearch':
+        this.placeSearch.setQuery('');
+        return viewStore.setState({ screen: 'search' });
+      case 'openThemes':
+        return viewStore.setState({ screen: 'themes' });
+      case 'dismissAlert':
+        return this.viewModel.dismissAlert();
+      case 'changeQuery':
+        return this.placeSearch.setQuery(action.query);
+      case 'submitQuery':
+        return this.placeSearch.submitQuery();
+      case 'selectPlace':
+        return this.selectPlace(action.place);
+      case 'selectTheme':
+        return settingsService.updateSetting('themeId', action.themeId);
+      case 'retryRoute':
+        return destinationService.retryRoute();
+      case 'startTrip':
+        viewStore.setState({ isOverview: false });
+        return destinationService.startPlannedTrip(viewStore.getState().isTracking);
+      case 'retryReroute':
+        return navigationService.retryReroute();
+      case 'endTrip':
+        return navigationService.endTrip();
+      case 'resumeTrip':
+        return navigationService.resumeTrip();
+      case 'discardResumableRoute':
+        return navigationService.discardResumableRoute();
+      case 'toggleVoice':
+        return settingsService.updateSetting('voiceOn', !stores.settings.getState().voiceOn);
+      case 'toggleOverview':
+        return viewStore.setState(({ isOverview }) => ({ isOverview: !isOverview }));
+      case 'toggleTracking':
+        return viewStore.setState(({ isTracking }) => ({ isTracking: !isTracking }));
+      case 'startRecording':
+        return this.startRecording();
+      case 'stopRecording':
+        return recordingService.stopRecording();
+    }
+  }
+
+  private getSnapshot(): CarSnapshot {
+    const { clock, stores } = this.dependencies;
+    return {
+      destination: stores.destination.getState(),
+      location: stores.location.getState(),
+      navigation: stores.navigation.getState(),
+      recording: stores.recording.getState(),
+      settings: stores.settings.getState(),
+      toast: stores.toast.getState(),
+      search: this.placeSearch.store.getState(),
+      view: this.viewModel.store.getState(),
+      timeMs: clock.getTimeMs(),
+      is24Hour: this.is24Hour,
+    };
+  }
+
+  private goBack(): void {
+    const { screen, candidatePlaces } = this.viewModel.store.getState();
+    const isOpenedFromSearch = screen === 'destinations' && candidatePlaces.length > 0;
+    this.viewModel.store.setState({ screen: isOpenedFromSearch ? 'search' : 'map' });
+    if (screen === 'destinations') this.dependencies.destinationService.clearPlan();
+  }
+
+  private async selectPlace(place: Place): Promise<void> {
+    const snapshot = this.getSnapshot();
+    const routeRequest = this.dependencies.destinationService.selectPlace(place);
+    // The list is copied, because selecting a place reorders the recent destinations.
+    if (snapshot.view.screen === 'search') {
+      const candidatePlaces = getListedPlaces(snapshot);
+      this.viewModel.store.setState({ screen: 'destinations', candidatePlaces });
+    }
+    await routeRequest;
+  }
+
+  /** `RecordingService` reports a failed start in a toast, which only the phone shows. */
+  private async startRecording(): Promise<void> {
+    const { recordingService, stores } = this.dependencies;
+    await recordingService.startRecording();
+    if (stores.recording.getState().status === 'idle') {
+      this.viewModel.showAlert({ outcome: 'startFailed' });
+    }
+  }
+}

@@ -1,0 +1,90 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import { CarController, type CarControllerDependencies } from './carController';
+import { messages } from '../../i18n';
+import type { CarTemplate } from '../../types/car';
+import type { AppDependencies } from '../../types/dependencies';
+import type { LocationService } from '../location/locationService';
+import type { SubscriptionService } from '../subscription/subscriptionService';
+
+interface Dependencies
+  extends CarControllerDependencies, Pick<AppDependencies, 'carSurface' | 'logger'> {
+  locationService: LocationService;
+  subscriptionService: SubscriptionService;
+}
+
+interface Connection {
+  isEntitlementRefreshed: boolean;
+  lastTemplate: CarTemplate | null;
+}
+
+/** `pending` covers both no car and a car whose entitlement is not known yet. */
+type Access = 'pending' | 'locked' | 'unlocked';
+
+/** Follows the car's connection and gates the display on the entitlement. */
+export class CarDisplayService {
+  private connection: Connection | null = null;
+  private access: Access = 'pending';
+  /** Exists only while `access` is `unlocked`, so no other car's actions reach a service. */
+  private controller: CarController | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Call once. Also serves a car that is already connected. */
+  startListening(): void {
+    const { carSurface, stores } = this.dependencies;
+    carSurface.addConnectionListener((isConnected) => void this.handleConnection(isConnected));
+    carSurface.addActionListener((action) => void this.controller?.handleAction(action));
+    stores.subscription.subscribe(() => this.updateAccess());
+    void this.handleConnection(carSurface.isConnected());
+  }
+
+  private async handleConnection(isConnected: boolean): Promise<void> {
+    this.connection = null;
+    this.updateAccess();
+    if (!isConnected) return;
+
+    const connection: Connection = { isEntitlementRefreshed: false, lastTemplate: null };
+    this.connection = connection;
+    this.updateAccess();
+    await this.dependencies.subscriptionService.refreshEntitlement();
+    connection.isEntitlementRefreshed = true;
+    this.updateAccess();
+  }
+
+  private getAccess(): Access {
+    if (this.connection === null) return 'pending';
+    if (this.dependencies.stores.subscription.getState().carActive) return 'unlocked';
+    return this.connection.isEntitlementRefreshed ? 'locked' : 'pending';
+  }
+
+  private updateAccess(): void {
+    const { locationService, subscriptionService } = this.dependencies;
+    const access = this.getAccess();
+    if (access === this.access) return;
+    this.access = access;
+
+    this.controller?.stopListening();
+    this.controller =
+      access === 'unlocked'
+        ? new CarController(this.dependencies, (template) => this.sendTemplate(template))
+        : null;
+    if (access === 'locked') {
+      this.sendTemplate({ kind: 'message', text: messages.car.subscribeMessage });
+    }
+    subscriptionService.setUpgradePromptVisible(access === 'locked');
+    void locationService.setConsumerActive('car', access === 'unlocked');
+  }
+
+  private sendTemplate(template: CarTemplate): void {
+    const { carSurface, logger } = this.dependencies;
+    if (this.connection === null || isDeepEqual(template, this.connection.lastTemplate)) return;
+    try {
+      carSurface.showTemplate(template);
+      this.connection.lastTemplate = template;
+    } catch (error) {
+      // This runs inside a store update, so an exception would abort recording or guidance.
+      logger.logError(`Failed to show car template of kind "${template.kind}"`, error);
+    }
+  }
+}

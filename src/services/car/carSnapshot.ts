@@ -1,0 +1,44 @@
+import type { Place } from '@pacenote/contract';
+
+import type { StoreStates } from '../../stores';
+import type { StopResult } from '../../stores/recordingState';
+import type { PlaceSearch } from '../search/placeSearch';
+
+export type RecordingResult = StopResult | { outcome: 'startFailed' };
+
+/** The only state that the car does not share with the phone. It lasts for one connection. */
+export interface CarViewState {
+  screen: 'map' | 'search' | 'destinations' | 'themes';
+  /** The places that the destination list offers. */
+  candidatePlaces: Place[];
+  isOverview: boolean;
+  /** Whether Go starts a tracked route. */
+  isTracking: boolean;
+  /** Shown as an alert until it is dismissed. */
+  recordingResult: RecordingResult | null;
+}
+
+export const INITIAL_CAR_VIEW_STATE: CarViewState = {
+  screen: 'map',
+  candidatePlaces: [],
+  isOverview: false,
+  isTracking: false,
+  recordingResult: null,
+};
+
+export const CAR_STORE_NAMES = [
+  'destination',
+  'location',
+  'navigation',
+  'recording',
+  'settings',
+  'toast',
+] as const;
+
+/** Everything that a template is derived from. */
+export interface CarSnapshot extends Pick<StoreStates, (typeof CAR_STORE_NAMES)[number]> {
+  view: CarViewState;
+  search: ReturnType<PlaceSearch['store']['getState']>;
+  timeMs: number;
+  is24Hour: boolean;
+}

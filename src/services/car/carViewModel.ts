@@ -1,0 +1,69 @@
+import { createStore } from 'zustand/vanilla';
+
+import { INITIAL_CAR_VIEW_STATE, type RecordingResult } from './carSnapshot';
+import type { Stores } from '../../stores';
+import type { DestinationState } from '../../stores/destinationState';
+import type { NavigationState } from '../../stores/navigationState';
+import type { RecordingState } from '../../stores/recordingState';
+import type { Unsubscribe } from '../../types/device';
+
+const TRIP_ALERT_TIMEOUT_MS = 15_000;
+
+/** Holds the car's view state and keeps it in step with changes made on the phone. */
+export class CarViewModel {
+  readonly store = createStore(() => INITIAL_CAR_VIEW_STATE);
+  private readonly subscriptions: Unsubscribe[];
+  private alertTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly stores: Stores) {
+    this.subscriptions = [
+      stores.destination.subscribe((state) => this.handlePlanChange(state)),
+      stores.navigation.subscribe((state, previous) => this.handleTripChange(state, previous)),
+      stores.recording.subscribe((state, previous) => this.handleRecordingChange(state, previous)),
+    ];
+    this.handlePlanChange(stores.destination.getState());
+  }
+
+  stopListening(): void {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearTimeout(this.alertTimer);
+  }
+
+  /** An alert covers the map, so during a trip it closes after `TRIP_ALERT_TIMEOUT_MS`. */
+  showAlert(recordingResult: RecordingResult): void {
+    clearTimeout(this.alertTimer);
+    this.store.setState({ recordingResult });
+    if (this.stores.navigation.getState().trip !== null) {
+      this.alertTimer = setTimeout(() => this.dismissAlert(), TRIP_ALERT_TIMEOUT_MS);
+    }
+  }
+
+  dismissAlert(): void {
+    this.store.setState({ recordingResult: null });
+  }
+
+  /** A destination chosen on the phone opens on an idle map, but never covers guidance. */
+  private handlePlanChange({ plan }: DestinationState): void {
+    const { screen } = this.store.getState();
+    const hasTrip = this.stores.navigation.getState().trip !== null;
+    if (plan === null && screen === 'destinations') {
+      this.store.setState({ screen: 'map' });
+    } else if (plan !== null && screen === 'map' && !hasTrip) {
+      this.store.setState({ screen: 'destinations', candidatePlaces: [] });
+    }
+  }
+
+  private handleTripChange({ trip }: NavigationState, previous: NavigationState): void {
+    if (trip !== null && previous.trip === null) this.store.setState(INITIAL_CAR_VIEW_STATE);
+    if (trip === null && previous.trip !== null) this.store.setState({ isOverview: false });
+  }
+
+  private handleRecordingChange(state: RecordingState, previous: RecordingState): void {
+    const { status, stopResult } = state;
+    if (stopResult !== null && stopResult !== previous.stopResult) {
+      this.showAlert(stopResult);
+    } else if (status !== previous.status && (status === 'starting' || status === 'saving')) {
+      this.dismissAlert();
+    }
+  }
+}

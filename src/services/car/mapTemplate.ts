@@ -1,0 +1,72 @@
+import type { CarSnapshot } from './carSnapshot';
+import { buildLocationNotice } from './locationNotice';
+import { buildRecordingAlert, buildRecordingPanel } from './recordingPanels';
+import { buildCarTrip } from './tripPanels';
+import { messages } from '../../i18n';
+import type { CarMapButton, CarMapTemplate, CarNotice } from '../../types/car';
+import type { Route } from '../../types/navigation';
+
+export function buildMapTemplate(snapshot: CarSnapshot): CarMapTemplate {
+  const { trip } = snapshot.navigation;
+  const { isOverview, recordingResult } = snapshot.view;
+  return {
+    kind: 'map',
+    themeId: snapshot.settings.themeId,
+    cameraMode: isOverview ? 'overview' : 'headingUp',
+    mapButtons: [
+      { icon: 'search', label: messages.car.search.open, action: { type: 'openSearch' } },
+      { icon: 'themes', label: messages.car.themes, action: { type: 'openThemes' } },
+      ...(trip ? buildTripButtons(snapshot) : []),
+    ],
+    trip: trip && buildCarTrip(trip, snapshot),
+    recordingPanel: buildRecordingPanel(snapshot),
+    notice: buildMapNotice(snapshot),
+    alert: recordingResult && buildRecordingAlert(recordingResult),
+  };
+}
+
+function buildTripButtons({ settings, view }: CarSnapshot): CarMapButton[] {
+  return [
+    {
+      icon: settings.voiceOn ? 'voiceOn' : 'voiceOff',
+      label: settings.voiceOn ? messages.navigation.mute : messages.navigation.unmute,
+      action: { type: 'toggleVoice' },
+    },
+    {
+      icon: view.isOverview ? 'follow' : 'overview',
+      label: view.isOverview ? messages.car.follow : messages.car.overview,
+      action: { type: 'toggleOverview' },
+    },
+  ];
+}
+
+/** The most urgent notice that applies. */
+function buildMapNotice({ location, navigation, recording, toast }: CarSnapshot): CarNotice | null {
+  const { trip, resumableRoute } = navigation;
+  if (location.blocker !== null) return buildLocationNotice(location.blocker);
+  if (trip && toast.toast?.tone === 'milestone') {
+    const title = toast.toast.message;
+    return { icon: 'milestone', tone: 'primary', title, body: trip.route.destLabel };
+  }
+  if (recording.status === 'recording' && location.access?.permission === 'whileUsing') {
+    return { icon: 'location', tone: 'warning', ...messages.car.recording.whileUsing };
+  }
+  return !trip && resumableRoute ? buildResumeNotice(resumableRoute) : null;
+}
+
+function buildResumeNotice(route: Route): CarNotice {
+  return {
+    icon: 'follow',
+    tone: 'primary',
+    title: messages.car.resume.title,
+    body: route.destLabel,
+    buttons: [
+      {
+        label: messages.common.dismiss,
+        variant: 'tonal',
+        action: { type: 'discardResumableRoute' },
+      },
+      { label: messages.car.resume.confirm, action: { type: 'resumeTrip' } },
+    ],
+  };
+}

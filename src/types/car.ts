@@ -1,0 +1,187 @@
+import type { DrivingSide, Place } from '@pacenote/contract';
+
+import type { Unsubscribe } from './device';
+import type { MapThemeId } from './settings';
+import type { TripStatus } from '../services/navigation/tripStatus';
+import type { Tone } from '../theme';
+import type { Quantity, RoundedDistance } from '../utils/format';
+
+/** A head unit's screen. It draws one template at a time and holds no state of the app. */
+export interface CarSurface {
+  isConnected(): boolean;
+  addConnectionListener(listener: (isConnected: boolean) => void): Unsubscribe;
+  addActionListener(listener: (action: CarAction) => void): Unsubscribe;
+  /** Called only while connected, and never with a template equal to the one on screen. */
+  showTemplate(template: CarTemplate): void;
+}
+
+/** Buttons and rows carry their action. The surface creates only `goBack` and the query actions. */
+export type CarAction =
+  | { type: 'goBack' | 'openSearch' | 'openThemes' | 'dismissAlert' }
+  | { type: 'changeQuery'; query: string }
+  | { type: 'submitQuery' }
+  | { type: 'selectPlace'; place: Place }
+  | { type: 'selectTheme'; themeId: MapThemeId }
+  | { type: 'retryRoute' | 'startTrip' | 'retryReroute' | 'endTrip' }
+  | { type: 'resumeTrip' | 'discardResumableRoute' }
+  | { type: 'toggleVoice' | 'toggleOverview' | 'toggleTracking' }
+  | { type: 'startRecording' | 'stopRecording' };
+
+export type CarIcon =
+  | 'error'
+  | 'follow'
+  | 'information'
+  | 'location'
+  | 'milestone'
+  | 'offline'
+  | 'overview'
+  | 'place'
+  | 'recent'
+  | 'record'
+  | 'search'
+  | 'success'
+  | 'themes'
+  | 'voiceOff'
+  | 'voiceOn';
+
+export interface CarButton {
+  label: string;
+  action: CarAction;
+  variant?: 'filled' | 'destructive' | 'tonal';
+  icon?: CarIcon;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+}
+
+/** Shows only its icon. */
+export type CarMapButton = Required<Pick<CarButton, 'label' | 'action' | 'icon'>>;
+
+export interface CarStat {
+  label: string;
+  quantity: Quantity;
+  /** The same value in another unit. */
+  secondaryQuantity?: Quantity;
+}
+
+export interface CarNotice {
+  icon: CarIcon;
+  tone: Tone;
+  title: string;
+  body: string;
+  /** At most two. */
+  buttons?: CarButton[];
+}
+
+export interface CarAlert extends CarNotice {
+  stats?: CarStat[];
+}
+
+export interface CarManeuver {
+  /** Differs after a reroute, because CarPlay updates only the distance of a known id. */
+  id: string;
+  maneuverType: string;
+  drivingSide: DrivingSide;
+  instruction: string;
+}
+
+/** Head units format distances themselves, so each is given as a number and as text. */
+export type CarGuidance =
+  | {
+      kind: 'maneuver';
+      maneuver: CarManeuver;
+      thenManeuver: CarManeuver | null;
+      distance: RoundedDistance;
+      formattedDistance: Quantity;
+    }
+  | { kind: 'status'; status: TripStatus; retryButton: CarButton | null };
+
+export interface CarPanel {
+  stats: CarStat[];
+  button: CarButton;
+}
+
+export interface CarTrip {
+  routeId: string;
+  guidance: CarGuidance;
+  remainingDistance: RoundedDistance;
+  /** Rounded to a whole minute. */
+  remainingTimeS: number;
+  /** Null unless the route is tracked. */
+  progress: { percent: number; label: string } | null;
+  etaPanel: CarPanel;
+}
+
+export interface CarPlaceRow {
+  icon: CarIcon;
+  title: string;
+  subtitle: string;
+  /** Straight-line distance from the car. Null without a position. */
+  distance: Quantity | null;
+  action: CarAction;
+}
+
+export interface CarThemeRow {
+  themeId: MapThemeId;
+  title: string;
+  action: CarAction;
+}
+
+export interface CarMessageTemplate {
+  kind: 'message';
+  text: string;
+}
+
+/** The root template. It hosts `DrivingMap`, which reads position and geometry from the stores. */
+export interface CarMapTemplate {
+  kind: 'map';
+  themeId: MapThemeId;
+  cameraMode: 'headingUp' | 'overview';
+  /** At most four. */
+  mapButtons: CarMapButton[];
+  trip: CarTrip | null;
+  /** Has no stats until a recording starts. */
+  recordingPanel: CarPanel;
+  notice: CarNotice | null;
+  alert: CarAlert | null;
+}
+
+export interface CarSearchTemplate {
+  kind: 'search';
+  placeholder: string;
+  query: string;
+  isLoading: boolean;
+  sectionTitle: string;
+  rows: CarPlaceRow[];
+  /** Explains why `rows` is empty. */
+  notice: CarNotice | null;
+}
+
+/** The head unit's trip selector, over the map of the selected destination's route. */
+export interface CarDestinationsTemplate {
+  kind: 'destinations';
+  title: string;
+  rows: CarPlaceRow[];
+  selectedIndex: number;
+  /** Time, distance and arrival of the route. */
+  stats: CarStat[];
+  /** Replaces `stats` when no route can be calculated. */
+  notice: CarNotice | null;
+  trackingToggle: { label: string; isOn: boolean; action: CarAction };
+  /** Go, or Retry after a failure. */
+  button: CarButton;
+}
+
+export interface CarThemesTemplate {
+  kind: 'themes';
+  title: string;
+  rows: CarThemeRow[];
+  selectedIndex: number;
+}
+
+/** Plain data of bounded size: no functions and no route geometry. */
+export type CarTemplate =
+  | CarMessageTemplate
+  | CarMapTemplate
+  | CarSearchTemplate
+  | CarDestinationsTemplate
+  | CarThemesTemplate;
