@@ -1,0 +1,2 @@
+export { matchFixToRoute, type RouteMatch } from './routeMatching';
+export { createRoutePolyline, getPositionAtDistance, type RoutePolyline } from './routePolyline';
