@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import type { TransformCallback } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -80,14 +81,15 @@ async function assertPbfSignature(sourcePath: string): Promise<void> {
 export async function readOsmElements(
   sourcePath: string,
   onElement: (element: OsmElement) => void,
-  onBytesRead?: (byteCount: number) => void,
+  onProgress?: (fraction: number) => void,
 ): Promise<void> {
   await assertPbfSignature(sourcePath);
+  const { size } = await stat(sourcePath);
   const file = createReadStream(sourcePath);
   await pipeline(file, new PbfParser(sourcePath), async (blocks: AsyncIterable<ParsedItem[]>) => {
     for await (const block of blocks) {
       for (const item of block) if (item.type) onElement(item);
-      onBytesRead?.(file.bytesRead);
+      onProgress?.(file.bytesRead / size);
     }
   });
 }

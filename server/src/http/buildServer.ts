@@ -1,0 +1,93 @@
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import underPressure from '@fastify/under-pressure';
+import { routeRequestSchema, searchRequestSchema } from '@pacenote/contract';
+import { fastify, type FastifyInstance } from 'fastify';
+
+import { createErrorHandler, MAX_BODY_BYTES } from './errorResponse';
+import { ApiError } from '../apiError';
+import { DEFAULT_MAX_PENDING_ROUTES, DEFAULT_RATE_LIMIT_PER_MINUTE } from '../config';
+import { type LogWriter, writeLog } from '../log';
+import { openRegion, type Region } from '../region/openRegion';
+import { searchPlaces } from '../search/searchPlaces';
+
+interface ServerOptions {
+  regionDirectory: string;
+  rateLimitPerMinute?: number;
+  maxPendingRoutes?: number;
+  /** Addresses or CIDR ranges whose `X-Forwarded-For` header identifies the client. */
+  trustedProxies?: string[];
+  writeLog?: LogWriter;
+}
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const MAX_EVENT_LOOP_DELAY_MS = 2000;
+/** Asynchronous zlib shares the thread pool with Valhalla and would queue behind pending routes. */
+const MAX_SYNC_COMPRESSION_BYTES = 256 * 1024;
+
+async function registerPlugins(server: FastifyInstance, rateLimitPerMinute: number): Promise<void> {
+  await server.register(underPressure, {
+    maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS,
+    pressureHandler: () => Promise.reject(new ApiError('overloaded', 'the server is overloaded')),
+  });
+  await server.register(rateLimit, {
+    max: rateLimitPerMinute,
+    timeWindow: 60_000,
+    errorResponseBuilder: () =>
+      new ApiError('rate_limited', `the limit is ${rateLimitPerMinute} requests per minute`),
+  });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+    globalDecompression: false,
+  });
+}
+
+function registerRoutes(server: FastifyInstance, { manifest, searchIndex, router }: Region): void {
+  server.get('/health', { config: { rateLimit: false } }, () => ({
+    status: 'ok',
+    region: manifest,
+  }));
+  server.get('/search', (request) => {
+    const { q, limit } = searchRequestSchema.parse(request.query);
+    return searchPlaces(searchIndex, q, limit);
+  });
+  server.post('/route', (request) => router.findRoute(routeRequestSchema.parse(request.body)));
+  server.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'the endpoints are GET /search, POST /route and GET /health');
+  });
+}
+
+/** Returns a server with its region opened and warmed up. The caller starts listening. */
+export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
+  const {
+    regionDirectory,
+    rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
+    maxPendingRoutes = DEFAULT_MAX_PENDING_ROUTES,
+    trustedProxies = [],
+  } = options;
+  const region = await openRegion(regionDirectory, maxPendingRoutes);
+  const handleError = createErrorHandler(options.writeLog ?? writeLog);
+
+  const server = fastify({
+    // Fastify and its plugins log URLs and client addresses, so their logger stays off.
+    logger: false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: handleError,
+    // Requests on open connections are served during shutdown, with `Connection: close`.
+    return503OnClosing: false,
+  });
+  server.removeContentTypeParser('text/plain');
+  server.setErrorHandler(handleError);
+  server.addHook('onRequest', async (_request, reply) => {
+    // Keeps queries and routes out of the caches of proxies and phones.
+    reply.header('cache-control', 'no-store');
+  });
+  server.addHook('onClose', async () => region.searchIndex.close());
+  await registerPlugins(server, rateLimitPerMinute);
+  registerRoutes(server, region);
+  return server;
+}

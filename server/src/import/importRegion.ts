@@ -1,0 +1,78 @@
+import { copyFile } from 'node:fs/promises';
+
+import type { DrivingSide } from '@pacenote/contract';
+
+import { buildPlaces } from './buildPlaces';
+import { createFallbackBoundary, resolveDrivingSide } from './drivingSide';
+import { findRegionCenter } from './findRegionCenter';
+import { readExtract } from './readExtract';
+import { replaceRegionDirectory } from './replaceRegionDirectory';
+import { RoutingGraphBuilder } from './routingGraphBuilder';
+import {
+  getRegionPaths,
+  REGION_FORMAT_VERSION,
+  type RegionManifest,
+  writeRegionManifest,
+} from '../region/manifest';
+import { writeSearchIndex } from '../search/writeSearchIndex';
+
+interface ImportOptions {
+  sourcePath: string;
+  outputDirectory: string;
+  /** Required when the extract lacks the complete boundary of its country. */
+  drivingSide?: DrivingSide;
+  /** Receives a line such as "Reading the extract: 40%" whenever that line changes. */
+  onProgress?: (message: string) => void;
+  signal?: AbortSignal;
+}
+
+type ProgressReporter = (stage: string, fraction?: number) => void;
+
+function createProgressReporter({ onProgress, signal }: ImportOptions): ProgressReporter {
+  let previousMessage = '';
+  return (stage, fraction) => {
+    signal?.throwIfAborted();
+    const message = fraction === undefined ? stage : `${stage}: ${Math.floor(fraction * 10) * 10}%`;
+    if (message !== previousMessage) onProgress?.(message);
+    previousMessage = message;
+  };
+}
+
+/** Builds a region from an `.osm.pbf` file. An existing region is replaced only on success. */
+export async function importRegion(options: ImportOptions): Promise<RegionManifest> {
+  const { sourcePath, outputDirectory, signal } = options;
+  const reportProgress = createProgressReporter(options);
+
+  return replaceRegionDirectory(outputDirectory, async (regionDirectory, workDirectory) => {
+    const paths = getRegionPaths(regionDirectory);
+    const extract = await readExtract(sourcePath, (fraction) =>
+      reportProgress('Reading the extract', fraction),
+    );
+    await copyFile(sourcePath, paths.sourceExtract);
+
+    reportProgress('Reading country boundaries');
+    const graphBuilder = new RoutingGraphBuilder(paths.sourceExtract, workDirectory, signal);
+    const countries = await graphBuilder.findCountries();
+    const drivingSide = resolveDrivingSide(countries, extract.roadPoints, options.drivingSide);
+
+    reportProgress('Building the routing graph');
+    const fallbackBoundary = createFallbackBoundary(extract.roadBounds, drivingSide);
+    await graphBuilder.writeGraph(paths.routingGraph, fallbackBoundary);
+
+    reportProgress('Resolving addresses');
+    const places = buildPlaces(extract);
+    await writeSearchIndex(paths.searchIndex, places, (fraction) =>
+      reportProgress('Building the search index', fraction),
+    );
+
+    const manifest: RegionManifest = {
+      formatVersion: REGION_FORMAT_VERSION,
+      bounds: extract.roadBounds,
+      center: findRegionCenter(extract),
+      drivingSide,
+      counts: { ...extract.counts, places: places.length },
+    };
+    await writeRegionManifest(regionDirectory, manifest);
+    return manifest;
+  });
+}

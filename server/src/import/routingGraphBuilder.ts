@@ -1,0 +1,81 @@
+import { execFile } from 'node:child_process';
+import { readdir, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import Database from 'libsql';
+import { create as createTar } from 'tar';
+
+import type { Country } from './drivingSide';
+import { encodeOsmPbf, type OsmData } from '../osm/pbfEncoder';
+
+// The package's own launcher exits 0 when a builder aborts, so the builders are spawned directly.
+const TOOL_DIRECTORY = path.join(
+  path.dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs')),
+  process.platform,
+  process.arch,
+);
+const REPORTED_LOG_LINE_COUNT = 5;
+
+/** Runs Valhalla's command-line builders, with intermediate files in `workDirectory`. */
+export class RoutingGraphBuilder {
+  private readonly adminDatabasePath: string;
+  private readonly tileDirectory: string;
+
+  constructor(
+    private readonly sourcePath: string,
+    private readonly workDirectory: string,
+    private readonly signal?: AbortSignal,
+  ) {
+    this.adminDatabasePath = path.join(workDirectory, 'admins.sqlite');
+    this.tileDirectory = path.join(workDirectory, 'tiles');
+  }
+
+  async findCountries(): Promise<Country[]> {
+    await this.runTool('valhalla_build_admins', [this.sourcePath]);
+    const database = new Database(this.adminDatabasePath);
+    const countries = database
+      .prepare(
+        `SELECT iif(drive_on_right, 'right', 'left') AS drivingSide,
+                xmin AS west, ymin AS south, xmax AS east, ymax AS north
+         FROM admins JOIN idx_admins_geom ON pkid = admins.rowid
+         WHERE admin_level = 2`,
+      )
+      .all() as Country[];
+    database.close();
+    return countries;
+  }
+
+  /** Writes one archive, which Valhalla memory-maps, so threads and replicas share its pages. */
+  async writeGraph(archivePath: string, fallbackBoundary: OsmData): Promise<void> {
+    const boundaryPath = path.join(this.workDirectory, 'boundary.osm.pbf');
+    await writeFile(boundaryPath, encodeOsmPbf(fallbackBoundary));
+    await this.runTool('valhalla_build_admins', [this.sourcePath, boundaryPath]);
+    await this.runTool('valhalla_build_tiles', [this.sourcePath]);
+    await createTar(
+      { file: archivePath, cwd: this.tileDirectory, portable: true },
+      await readdir(this.tileDirectory),
+    );
+  }
+
+  private async runTool(toolName: string, inputPaths: string[]): Promise<void> {
+    const config = {
+      logging: { type: 'std_err', color: false },
+      mjolnir: {
+        tile_dir: this.tileDirectory,
+        admin: this.adminDatabasePath,
+        include_bicycle: false,
+        include_pedestrian: false,
+      },
+    };
+    await promisify(execFile)(
+      path.join(TOOL_DIRECTORY, toolName),
+      ['--inline-config', JSON.stringify(config), ...inputPaths],
+      { cwd: this.workDirectory, signal: this.signal, maxBuffer: Infinity },
+    ).catch((cause: Error & { stderr?: string }) => {
+      const logTail = cause.stderr?.trim().split('\n').slice(-REPORTED_LOG_LINE_COUNT).join('\n');
+      throw new Error(`${toolName} failed: ${logTail || cause.message}`, { cause });
+    });
+  }
+}

@@ -1,0 +1,67 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { coordinateSchema, drivingSideSchema } from '@pacenote/contract';
+import { z } from 'zod';
+
+export const DEFAULT_REGION_DIRECTORY = 'data/region';
+
+/** Increment when the search schema, the tokenizer or Valhalla's tile format changes. */
+export const REGION_FORMAT_VERSION = 1;
+
+const versionedSchema = z.object({ formatVersion: z.number().int() });
+
+const manifestSchema = versionedSchema.extend({
+  /** Extent of the drivable roads. */
+  bounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
+  /** A point on a drivable road in the most important settlement. */
+  center: coordinateSchema,
+  drivingSide: drivingSideSchema,
+  counts: z.object({
+    nodes: z.number(),
+    ways: z.number(),
+    relations: z.number(),
+    places: z.number(),
+  }),
+});
+export type RegionManifest = z.infer<typeof manifestSchema>;
+
+type RegionPaths = Record<'manifest' | 'searchIndex' | 'routingGraph' | 'sourceExtract', string>;
+
+export function getRegionPaths(regionDirectory: string): RegionPaths {
+  return {
+    manifest: path.resolve(regionDirectory, 'pacenote-region.json'),
+    searchIndex: path.resolve(regionDirectory, 'search.sqlite'),
+    routingGraph: path.resolve(regionDirectory, 'routing.tar'),
+    sourceExtract: path.resolve(regionDirectory, 'source.osm.pbf'),
+  };
+}
+
+/** Rejects when `regionDirectory` holds no region, or one of another format version. */
+export async function readRegionManifest(regionDirectory: string): Promise<RegionManifest> {
+  const paths = getRegionPaths(regionDirectory);
+  const content = await readFile(paths.manifest, 'utf8')
+    .then((text) => versionedSchema.loose().parse(JSON.parse(text)))
+    .catch((cause: unknown) => {
+      throw new Error(
+        `${regionDirectory} is not a region: ${path.basename(paths.manifest)} is missing or ` +
+          'invalid. Build one with: npm run import-region -- FILE.osm.pbf',
+        { cause },
+      );
+    });
+  if (content.formatVersion !== REGION_FORMAT_VERSION) {
+    throw new Error(
+      `${regionDirectory} has formatVersion ${content.formatVersion}, expected ` +
+        `${REGION_FORMAT_VERSION}. Rebuild it with: npm run import-region -- ` +
+        `${paths.sourceExtract} --output ${regionDirectory}`,
+    );
+  }
+  return manifestSchema.parse(content);
+}
+
+export async function writeRegionManifest(
+  regionDirectory: string,
+  manifest: RegionManifest,
+): Promise<void> {
+  await writeFile(getRegionPaths(regionDirectory).manifest, JSON.stringify(manifest, null, 2));
+}

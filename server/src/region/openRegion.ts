@@ -1,0 +1,31 @@
+import { getRegionPaths, readRegionManifest, type RegionManifest } from './manifest';
+import { Router } from '../routing/router';
+import { createValhallaActor } from '../routing/valhallaActor';
+import { SearchIndex } from '../search/searchIndex';
+import { searchPlaces } from '../search/searchPlaces';
+
+export interface Region {
+  manifest: RegionManifest;
+  searchIndex: SearchIndex;
+  router: Router;
+}
+
+/** Opens a region read-only and warms it up, so a damaged one fails here and not in a request. */
+export async function openRegion(
+  regionDirectory: string,
+  maxPendingRoutes: number,
+): Promise<Region> {
+  const manifest = await readRegionManifest(regionDirectory);
+  const paths = getRegionPaths(regionDirectory);
+  try {
+    const actor = createValhallaActor(paths.routingGraph);
+    const router = new Router(actor, manifest.drivingSide, maxPendingRoutes);
+    await router.warmUp(manifest.center);
+    const searchIndex = new SearchIndex(paths.searchIndex);
+    searchPlaces(searchIndex, 'warm up', 1);
+    return { manifest, searchIndex, router };
+  } catch (cause) {
+    const reason = (cause as Error).message;
+    throw new Error(`${regionDirectory} is damaged (${reason}). Import it again`, { cause });
+  }
+}

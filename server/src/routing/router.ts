@@ -1,0 +1,92 @@
+import polylineCodec from '@googlemaps/polyline-codec';
+import type { Coordinate, DrivingSide, RouteRequest, RouteResponse } from '@pacenote/contract';
+import type { Actor } from '@valhallajs/valhallajs';
+
+import { buildSteps } from './buildSteps';
+import type { ValhallaManeuver } from './maneuver';
+import { MAX_ROAD_DISTANCE_M } from './valhallaActor';
+import { ApiError } from '../apiError';
+
+interface ValhallaLeg {
+  /** Polyline with 6 decimals, latitude first. */
+  shape: string;
+  maneuvers: ValhallaManeuver[];
+}
+
+const SHAPE_PRECISION = 6;
+/** Distance limit exceeded, disconnected regions, no road nearby, unreachable, no path. */
+const NO_ROUTE_CODES: unknown[] = [154, 170, 171, 441, 442, 443];
+/** Several per worker thread, each of which opens the graph on its first call. */
+const WARM_UP_CALL_COUNT = 16;
+
+export class Router {
+  private pendingRouteCount = 0;
+
+  constructor(
+    private readonly actor: Pick<Actor, 'route' | 'locate'>,
+    private readonly drivingSide: DrivingSide,
+    private readonly maxPendingRoutes: number,
+  ) {}
+
+  /** Rejects when the graph has no road at `roadPoint`, which means that it is damaged. */
+  async warmUp(roadPoint: Coordinate): Promise<void> {
+    const legs = await Promise.all(
+      Array.from({ length: WARM_UP_CALL_COUNT }, () => this.requestLeg(roadPoint, roadPoint)),
+    );
+    if (legs.includes(undefined)) {
+      throw new Error('the routing graph has no road at the region center');
+    }
+  }
+
+  async findRoute(request: RouteRequest): Promise<RouteResponse> {
+    if (this.pendingRouteCount >= this.maxPendingRoutes) {
+      throw new ApiError('overloaded', `${this.pendingRouteCount} routes are already pending`);
+    }
+    this.pendingRouteCount++;
+    const leg = await this.findLeg(request).finally(() => this.pendingRouteCount--);
+
+    const steps = buildSteps(leg.maneuvers);
+    return {
+      distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
+      timeS: steps.reduce((sum, step) => sum + step.timeS, 0),
+      geometry: polylineCodec.decode(leg.shape, SHAPE_PRECISION).map(([lat, lon]) => [lon, lat]),
+      steps,
+      drivingSide: this.drivingSide,
+    };
+  }
+
+  private async findLeg({ from, to }: RouteRequest): Promise<ValhallaLeg> {
+    // A car can start in a tunnel, but a destination above one is not reached through it.
+    const leg = await this.requestLeg(from, { ...to, search_filter: { exclude_tunnel: true } });
+    if (leg) return leg;
+
+    const noRoadMessage = `has no road within ${MAX_ROAD_DISTANCE_M} m`;
+    if (!(await this.hasRoadNearby(from))) {
+      throw new ApiError('no_road_near_origin', `from ${noRoadMessage}`);
+    }
+    if (!(await this.hasRoadNearby(to))) {
+      throw new ApiError('no_road_near_destination', `to ${noRoadMessage}`);
+    }
+
+    // The nearest road can be a fragment that a gate or the edge of the region cuts off.
+    const widerSearch = { radius: 200, minimum_reachability: 500 };
+    const widerLeg = await this.requestLeg({ ...from, ...widerSearch }, { ...to, ...widerSearch });
+    if (widerLeg) return widerLeg;
+    throw new ApiError('no_route', 'no drivable path connects from and to');
+  }
+
+  private async requestLeg(...locations: object[]): Promise<ValhallaLeg | undefined> {
+    try {
+      const request = { locations, costing: 'auto', directions_type: 'maneuvers' };
+      return (await this.actor.route(request)).trip.legs[0];
+    } catch (error) {
+      if (NO_ROUTE_CODES.includes((error as { code?: unknown }).code)) return undefined;
+      throw error;
+    }
+  }
+
+  private async hasRoadNearby(point: Coordinate): Promise<boolean> {
+    const locations = await this.actor.locate({ locations: [point], costing: 'auto' });
+    return locations[0].edges?.length > 0;
+  }
+}

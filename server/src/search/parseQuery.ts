@@ -1,0 +1,157 @@
+import { MAX_INDEXED_PREFIX_LENGTH } from './indexSchema';
+import type { SearchIndex } from './searchIndex';
+import { generateTypoVariants, getSpellingKey } from './spelling';
+import { foldWord, isSyllable, splitWords } from './tokenize';
+import { getSynonyms, isStopWord } from './vocabulary';
+
+/** One interpretation of a query word. A place satisfies it by containing all of `terms`. */
+export interface Expansion {
+  terms: string[];
+  isPrefix: boolean;
+  /** 1 for the word as typed, less for a looser interpretation. */
+  quality: number;
+}
+
+export interface QueryToken {
+  word: string;
+  term: string;
+  isLast: boolean;
+  isOptional: boolean;
+  /** Empty when the index has nothing like the word. */
+  expansions: Expansion[];
+}
+
+export interface Query {
+  /** The words in their own script, without separators. */
+  text: string;
+  /** Comparable with a name key. */
+  key: string;
+  tokens: QueryToken[];
+}
+
+const MAX_TOKEN_COUNT = 10;
+const MAX_EXPANSION_COUNT = 16;
+const MIN_INNER_PREFIX_LENGTH = 3;
+const MIN_SPELLING_LENGTH = 4;
+const MIN_TYPO_LENGTH = 3;
+const MIN_TYPO_PREFIX_LENGTH = 5;
+const MAX_TYPO_LENGTH = 32;
+
+const VARIANT_QUALITY = 0.95;
+export const TYPO_QUALITY = 0.7;
+
+export function getPrefixQuality(prefixLength: number, termLength: number): number {
+  return prefixLength >= termLength ? 1 : 0.6 + (0.3 * prefixLength) / termLength;
+}
+
+function createExpansion(term: string, quality: number): Expansion {
+  return { terms: [term], isPrefix: false, quality };
+}
+
+/**
+ * FTS5 answers an unindexed prefix by merging whole posting lists, but reads the lists of exact
+ * terms lazily. A long prefix therefore becomes its completions when those are few.
+ */
+function expandPrefix(index: SearchIndex, prefix: string, quality: number): Expansion[] {
+  const maxCompletionCount = prefix.length > MAX_INDEXED_PREFIX_LENGTH ? MAX_EXPANSION_COUNT : 0;
+  const completions = index.findTermsByPrefix(prefix, maxCompletionCount + 1);
+  if (completions.length > maxCompletionCount)
+    return [{ terms: [prefix], isPrefix: true, quality }];
+  return completions.map((term) =>
+    createExpansion(term, quality * getPrefixQuality(prefix.length, term.length)),
+  );
+}
+
+function expandExact(index: SearchIndex, terms: string[], quality: number): Expansion[] {
+  return index.filterKnownTerms(terms).map((term) => createExpansion(term, quality));
+}
+
+function expandSpellings(index: SearchIndex, term: string, allowPrefix: boolean): Expansion[] {
+  const key = getSpellingKey(term);
+  return index
+    .findTermsBySpellingPrefix(key, MAX_EXPANSION_COUNT)
+    .filter((variant) => !variant.startsWith(term))
+    .flatMap((variant) => {
+      const quality = getPrefixQuality(key.length, getSpellingKey(variant).length);
+      const isAccepted = quality === 1 || (allowPrefix && key.length >= MIN_SPELLING_LENGTH);
+      return isAccepted ? createExpansion(variant, quality * VARIANT_QUALITY) : [];
+    });
+}
+
+/** Reads "burgerking" as "burger king". */
+function expandCompound(index: SearchIndex, term: string): Expansion[] {
+  const pairs = Array.from(term.slice(1), (_, offset) => [
+    term.slice(0, offset + 1),
+    term.slice(offset + 1),
+  ]).filter((pair) => pair.every((part) => part.length > 1 || /\d/.test(term)));
+  const knownTerms = new Set(index.filterKnownTerms(pairs.flat()));
+  return pairs
+    .filter((pair) => pair.every((part) => knownTerms.has(part)))
+    .map((terms) => ({ terms, isPrefix: false, quality: VARIANT_QUALITY }));
+}
+
+function isNumber(term: string): boolean {
+  return /^\d+$/.test(term);
+}
+
+/** Reads "land strasse" as "landstrasse". Returns the terms joined with each neighbor. */
+function joinNeighbors(terms: string[], position: number): string[] {
+  return [terms.slice(Math.max(position - 1, 0), position + 1), terms.slice(position, position + 2)]
+    .filter((pair) => pair.length === 2 && !pair.every(isNumber))
+    .map((pair) => pair.join(''));
+}
+
+function createToken(index: SearchIndex, words: string[], position: number): QueryToken {
+  const word = words[position];
+  const terms = words.map(foldWord);
+  const term = terms[position];
+  const isLast = position === words.length - 1;
+  if (isSyllable(word)) {
+    return { word, term, isLast, isOptional: false, expansions: expandExact(index, [term], 1) };
+  }
+
+  const allowPrefix = isLast || (term.length >= MIN_INNER_PREFIX_LENGTH && !isNumber(term));
+  const variants = [...getSynonyms(term), ...joinNeighbors(terms, position)];
+  const expansions = [
+    ...(allowPrefix ? expandPrefix(index, term, 1) : expandExact(index, [term], 1)),
+    ...expandExact(index, variants, VARIANT_QUALITY),
+    ...(term.length >= MIN_SPELLING_LENGTH ? expandSpellings(index, term, isLast) : []),
+  ];
+  if (expansions.length === 0 && !isNumber(term)) expansions.push(...expandCompound(index, term));
+  // The last word may be the start of a longer one, so it is never a stop word.
+  return { word, term, isLast, isOptional: !isLast && isStopWord(term), expansions };
+}
+
+export function parseQuery(index: SearchIndex, text: string): Query {
+  const words = splitWords(text).filter(foldWord);
+  const tokenWords = words.slice(0, MAX_TOKEN_COUNT);
+  return {
+    text: words.join(''),
+    key: words.map(foldWord).join(''),
+    tokens: tokenWords.map((_, position) => createToken(index, tokenWords, position)),
+  };
+}
+
+function expandTypos(index: SearchIndex, token: QueryToken): Expansion[] {
+  const { word, term, isLast, expansions } = token;
+  const hasTypoLength = word.length >= MIN_TYPO_LENGTH && word.length <= MAX_TYPO_LENGTH;
+  if (!hasTypoLength || isNumber(term)) return [];
+
+  const variants = generateTypoVariants(word);
+  const corrections = expandExact(index, variants, TYPO_QUALITY);
+  const isUnknown = corrections.length === 0 && expansions.length === 0;
+  if (!isUnknown || !isLast || word.length < MIN_TYPO_PREFIX_LENGTH) return corrections;
+  return index
+    .filterKnownPrefixes(variants)
+    .flatMap((prefix) => expandPrefix(index, prefix, TYPO_QUALITY))
+    .slice(0, MAX_EXPANSION_COUNT);
+}
+
+/** Returns `query` with each word also matching the terms that are one typo away. */
+export function addTypoExpansions(index: SearchIndex, query: Query): Query {
+  const tokens = query.tokens.map((token) => ({
+    ...token,
+    expansions: [...token.expansions, ...expandTypos(index, token)],
+  }));
+  return { ...query, tokens };
+}

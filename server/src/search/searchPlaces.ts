@@ -1,0 +1,120 @@
+import { MAX_SEARCH_LIMIT, type Place } from '@pacenote/contract';
+
+import { FIELD_MARKERS, type SearchField } from './indexSchema';
+import {
+  addTypoExpansions,
+  parseQuery,
+  type Query,
+  type QueryToken,
+  TYPO_QUALITY,
+} from './parseQuery';
+import { hasKeywordMatch, matchNames, scoreCandidate } from './scoreCandidate';
+import type { Candidate, SearchIndex } from './searchIndex';
+import { generateTypoVariants } from './spelling';
+
+interface Result {
+  candidate: Candidate;
+  score: number;
+  nameCoverage: number;
+}
+
+const TOKEN_CANDIDATE_LIMIT = 80;
+const KEY_CANDIDATE_LIMIT = 20;
+const MIN_NAME_TYPO_LENGTH = 3;
+const MAX_NAME_TYPO_LENGTH = 48;
+const MIN_PARTIAL_MATCH_COVERAGE = 0.65;
+
+function buildTokenExpression({ expansions }: QueryToken, fields: SearchField[]): string {
+  const alternatives = fields.flatMap((field) =>
+    expansions.map(({ terms, isPrefix }) =>
+      terms.map((term) => `"${FIELD_MARKERS[field]}${term}"${isPrefix ? '*' : ''}`).join(' AND '),
+    ),
+  );
+  return `(${[...new Set(alternatives)].join(' OR ')})`;
+}
+
+/** Returns the most important places that have every required token in one of `fields`. */
+function findByTokens(
+  index: SearchIndex,
+  tokens: QueryToken[],
+  fields: SearchField[],
+): Candidate[] {
+  const required = tokens.filter(({ isOptional }) => !isOptional);
+  if (required.length === 0 || required.some(({ expansions }) => expansions.length === 0))
+    return [];
+  const expression = required.map((token) => buildTokenExpression(token, fields)).join(' AND ');
+  return index.findByExpression(expression, TOKEN_CANDIDATE_LIMIT);
+}
+
+/** Drops places that only lie in the queried street or town, and houses without a queried number. */
+function rankCandidates(query: Query, candidates: Candidate[]): Result[] {
+  const hasNumber = /\d/.test(query.key);
+  const distinctCandidates = new Map(candidates.map((candidate) => [candidate.id, candidate]));
+  return [...distinctCandidates.values()].flatMap((candidate) => {
+    if (candidate.place.category === 'address' && !hasNumber) return [];
+    const matches = matchNames(query, candidate);
+    const nameCoverage = Math.max(0, ...matches.map((match) => match.nameCoverage));
+    if (nameCoverage === 0 && !hasKeywordMatch(query, candidate)) return [];
+    return { candidate, nameCoverage, score: scoreCandidate(query, candidate, matches) };
+  });
+}
+
+function searchAllWords(index: SearchIndex, query: Query): Result[] {
+  const candidates = findByTokens(index, query.tokens, ['name']);
+  // A lookup of its own keeps name matches from being displaced by the places around them.
+  if (query.tokens.length > 1 || candidates.length < TOKEN_CANDIDATE_LIMIT) {
+    candidates.push(...findByTokens(index, query.tokens, ['name', 'context']));
+  }
+  candidates.push(...index.findByKeyPrefix(query.key, KEY_CANDIDATE_LIMIT));
+  return rankCandidates(query, candidates);
+}
+
+/** Finds whole names one typo away, including a typo at a space or one that forms a real word. */
+function searchMistypedName(index: SearchIndex, query: Query): Result[] {
+  const { length } = query.text;
+  if (length < MIN_NAME_TYPO_LENGTH || length > MAX_NAME_TYPO_LENGTH) return [];
+  const match = { queryQuality: TYPO_QUALITY, nameCoverage: 1 };
+  return index
+    .findByKeys(generateTypoVariants(query.text), KEY_CANDIDATE_LIMIT)
+    .map((candidate) => ({
+      candidate,
+      nameCoverage: match.nameCoverage,
+      score: scoreCandidate(query, candidate, [match]),
+    }));
+}
+
+/** Ignores one word, such as a country or an unmapped house number, if the rest is a name. */
+function searchAllButOneWord(index: SearchIndex, query: Query): Result[] {
+  const candidates = query.tokens.flatMap((ignoredToken) => {
+    const tokens = query.tokens.filter((token) => token !== ignoredToken);
+    return ignoredToken.isOptional ? [] : findByTokens(index, tokens, ['name', 'context']);
+  });
+  return rankCandidates(query, candidates).filter(
+    ({ nameCoverage, candidate }) =>
+      nameCoverage >= (candidate.place.category === 'address' ? 1 : MIN_PARTIAL_MATCH_COVERAGE),
+  );
+}
+
+/** Each looser interpretation of the query runs only when the stricter ones found too little. */
+function findResults(index: SearchIndex, query: Query): Result[] {
+  const literalResults = searchAllWords(index, query);
+  const hasWholeName = literalResults.some(({ nameCoverage }) => nameCoverage === 1);
+  if (hasWholeName || literalResults.length >= MAX_SEARCH_LIMIT) return literalResults;
+
+  const mistypedNames = searchMistypedName(index, query);
+  if (literalResults.length > 0) return [...literalResults, ...mistypedNames];
+
+  const typoResults = [...mistypedNames, ...searchAllWords(index, addTypoExpansions(index, query))];
+  return typoResults.length > 0 ? typoResults : searchAllButOneWord(index, query);
+}
+
+/** Returns up to `limit` places for `text` as a person typed it, best first. */
+export function searchPlaces(index: SearchIndex, text: string, limit: number): Place[] {
+  const query = parseQuery(index, text);
+  if (query.tokens.length === 0) return [];
+  const results = findResults(index, query).sort(
+    (first, second) => second.score - first.score || first.candidate.id - second.candidate.id,
+  );
+  const placesById = new Map(results.map(({ candidate }) => [candidate.id, candidate.place]));
+  return [...placesById.values()].slice(0, limit);
+}
