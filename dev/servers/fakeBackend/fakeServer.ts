@@ -1,0 +1,87 @@
+import {
+  type Place,
+  type PlaceCategory,
+  type RouteRequest,
+  routeRequestSchema,
+  type RouteResponse,
+  routeResponseSchema,
+  type SearchRequest,
+  searchRequestSchema,
+  searchResponseSchema,
+} from '@pacenote/contract';
+import { fastify, type FastifyInstance } from 'fastify';
+
+import { createErrorHandler } from '../../../server/src/http/errorResponse';
+import { writeLog } from '../../../server/src/log';
+import { tokenizeText } from '../../../server/src/search/tokenize';
+import { getDistanceM, toLonLat } from '../../../src/domain/geo/spherical';
+import { type Landmark, LANDMARKS } from '../sampleTown/landmarks';
+
+const SPEED_M_PER_S = 40 / 3.6;
+
+function createPlace(
+  { name, coordinate }: Landmark,
+  address: string,
+  category: PlaceCategory,
+): Place {
+  return { name, address, ...coordinate, category };
+}
+
+const CANNED_PLACES = [
+  createPlace(LANDMARKS.centralStation, 'Station Road, Wrenford', 'transit'),
+  createPlace(LANDMARKS.marketHall, 'Market Street, Wrenford', 'shop'),
+  createPlace(LANDMARKS.marketSquare, 'Wrenford', 'street'),
+  createPlace(LANDMARKS.accentedPlace, 'High Street, Wrenford', 'food'),
+  createPlace(LANDMARKS.longNamePlace, 'Museum Avenue, Wrenford', 'attraction'),
+  createPlace(LANDMARKS.hospital, 'Infirmary Road, Wrenford', 'health'),
+  createPlace(LANDMARKS.fuelStation, 'Eastgate Road, Wrenford', 'fuel'),
+  createPlace(LANDMARKS.suburb, 'Wrenford', 'settlement'),
+];
+
+function searchPlaces({ q, limit }: SearchRequest): Place[] {
+  const queryTokens = tokenizeText(q);
+  if (queryTokens.length === 0) return [];
+  return CANNED_PLACES.filter(({ name, address }) => {
+    const text = tokenizeText(`${name} ${address}`).join(' ');
+    return queryTokens.every((token) => text.includes(token));
+  }).slice(0, limit);
+}
+
+function createStraightRoute({ from, to }: RouteRequest): RouteResponse {
+  const distanceM = Math.round(getDistanceM(from, to));
+  const timeS = Math.round(distanceM / SPEED_M_PER_S);
+  return {
+    distanceM,
+    timeS,
+    geometry: [toLonLat(from), toLonLat(to)],
+    steps: [
+      {
+        instruction: 'Drive straight to your destination',
+        maneuverType: 'depart',
+        distanceM,
+        timeS,
+        fromIndex: 0,
+      },
+      {
+        instruction: 'You have arrived at your destination',
+        maneuverType: 'arrive',
+        distanceM: 0,
+        timeS: 0,
+        fromIndex: 1,
+      },
+    ],
+  };
+}
+
+/** Builds a backend that needs no region: canned search results and straight-line routes. */
+export function buildFakeServer(): FastifyInstance {
+  const server = fastify();
+  server.setErrorHandler(createErrorHandler(writeLog));
+  server.get('/search', ({ query }) =>
+    searchResponseSchema.parse(searchPlaces(searchRequestSchema.parse(query))),
+  );
+  server.post('/route', ({ body }) =>
+    routeResponseSchema.parse(createStraightRoute(routeRequestSchema.parse(body))),
+  );
+  return server;
+}
