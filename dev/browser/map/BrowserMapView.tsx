@@ -1,0 +1,50 @@
+import type { Map as MapLibreMap } from 'maplibre-gl';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { createMap, toCameraOptions } from './createMap';
+import { addGestureListeners } from './gestures';
+import { MarkerPortal } from './MarkerPortal';
+import { RoutePartLayer } from './RoutePartLayer';
+import { TileLayer } from './TileLayer';
+import type { MapViewProps } from '../../../src/types/map';
+
+/** The app's map view on maplibre-gl. */
+export function BrowserMapView(props: MapViewProps): ReactElement {
+  const { tileUrlTemplate, backgroundColor, cameraTransition, route, markers } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const getLatestProps = useEffectEvent(() => props);
+
+  useEffect(() => {
+    if (containerRef.current === null) return;
+    const newMap = createMap(containerRef.current, getLatestProps().cameraTransition.camera);
+    addGestureListeners(newMap, () => getLatestProps());
+    newMap.on('style.load', () => setMap(newMap));
+    // React runs this cleanup before those of the children, which still need the map.
+    return () => queueMicrotask(() => newMap.remove());
+  }, []);
+
+  useEffect(() => {
+    map?.easeTo({
+      ...toCameraOptions(cameraTransition.camera),
+      duration: cameraTransition.durationMs,
+      easing: (progress) => progress,
+    });
+  }, [map, cameraTransition]);
+
+  return (
+    <div ref={containerRef} style={{ position: 'absolute', inset: 0, backgroundColor }}>
+      {map && (
+        <>
+          <TileLayer map={map} urlTemplate={tileUrlTemplate} />
+          {route?.line.map((positions, index) => (
+            <RoutePartLayer key={index} map={map} positions={positions} route={route} />
+          ))}
+          {markers.map((marker) => (
+            <MarkerPortal key={marker.id} map={map} {...marker} />
+          ))}
+        </>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,52 @@
+import { type CameraOptions, Map as MapLibreMap } from 'maplibre-gl';
+
+import type { MapCamera } from '../../../src/types/map';
+import { MAX_ZOOM, MIN_ZOOM } from '../../../src/utils/tileUrl';
+
+/** MapLibre's world is 512 points wide at zoom 0, and the app's is 256. */
+const ZOOM_OFFSET = -1;
+
+/** Hidden layers, bottom first. Inserting a layer before one of them fixes its drawing order. */
+export const LAYER_SLOTS = { tiles: 'tile-slot', casings: 'casing-slot', lines: 'line-slot' };
+
+export function toCameraOptions({ center, zoom, bearingDeg }: MapCamera): CameraOptions {
+  return { center, zoom: zoom + ZOOM_OFFSET, bearing: bearingDeg };
+}
+
+export function createMap(container: HTMLElement, camera: MapCamera): MapLibreMap {
+  const map = new MapLibreMap({
+    container,
+    ...toCameraOptions(camera),
+    minZoom: MIN_ZOOM + ZOOM_OFFSET,
+    maxZoom: MAX_ZOOM + ZOOM_OFFSET,
+    attributionControl: false,
+    bearingSnap: 0,
+    dragRotate: false,
+    keyboard: false,
+    touchPitch: false,
+    trackResize: false,
+    style: {
+      version: 8,
+      sources: {},
+      layers: Object.values(LAYER_SLOTS).map((id) => ({
+        id,
+        type: 'background',
+        layout: { visibility: 'none' },
+      })),
+    },
+  });
+  map.touchZoomRotate.disableRotation();
+
+  // A hidden screen has no size. The map keeps its last one, and with it its tiles.
+  const resizeObserver = new ResizeObserver(() => {
+    if (container.clientWidth > 0) map.resize();
+  });
+  resizeObserver.observe(container);
+  map.on('remove', () => resizeObserver.disconnect());
+
+  // A failed tile leaves the background showing, as it does on the phone.
+  map.on('error', (event) => {
+    if (!('tile' in event)) console.error(event.error);
+  });
+  return map;
+}

@@ -1,0 +1,44 @@
+import * as indexedDbStorage from 'idb-keyval';
+
+import type { SqlConnection } from '../../src/types/device';
+import { createSqlJsConnection, openSqlJsDatabase } from '../sql/sqlJsConnection';
+
+const STORAGE_KEY = 'pacenote.db';
+
+interface FileStorage {
+  get(key: string): Promise<Uint8Array | undefined>;
+  set(key: string, fileBytes: Uint8Array): Promise<void>;
+}
+
+/** An in-memory database whose writes resolve only after its file is in `storage`. */
+export async function openPersistentSqlConnection(
+  storage: FileStorage = indexedDbStorage,
+): Promise<SqlConnection> {
+  const database = await openSqlJsDatabase(await storage.get(STORAGE_KEY));
+  const connection = createSqlJsConnection(database);
+  let pragmaScript = '';
+  let isInTransaction = false;
+
+  async function storeFile(): Promise<void> {
+    // export() closes and reopens the database, which ends a transaction and resets pragmas.
+    if (isInTransaction) return;
+    const fileBytes = database.export();
+    database.exec(pragmaScript);
+    await storage.set(STORAGE_KEY, fileBytes);
+  }
+
+  return {
+    selectRows: connection.selectRows,
+    async executeScript(sql) {
+      const keyword = sql.trim().split(/\W/)[0];
+      if (keyword === 'PRAGMA') pragmaScript += `${sql};`;
+      if (['BEGIN', 'COMMIT', 'ROLLBACK'].includes(keyword)) isInTransaction = keyword === 'BEGIN';
+      await connection.executeScript(sql);
+      await storeFile();
+    },
+    async runStatement(sql, parameters) {
+      await connection.runStatement(sql, parameters);
+      await storeFile();
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
+import { applyStandIns, type Platform } from './standIns';
+import { StandInsContext } from './StandInsContext';
+import { registerApp } from '../../src/registerApp';
+
+/** Starts the app on `platform` and the stand-ins. `Shell` lays the panel out around the app. */
+export function registerDevApp(platform: Platform, Shell: ComponentType<PropsWithChildren>): void {
+  const { dependencies, standIns } = applyStandIns(platform);
+  const app = registerApp(dependencies, ({ children }) => (
+    <StandInsContext value={standIns}>
+      <Shell>{children}</Shell>
+    </StandInsContext>
+  ));
+  void standIns.simulator.startSimulation(app);
+}

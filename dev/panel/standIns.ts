@@ -1,0 +1,67 @@
+import { ApiClient } from '../../src/services/api/apiClient';
+import type { AppDependencies } from '../../src/types/dependencies';
+import type { LocationProvider } from '../../src/types/location';
+import { FakeBilling } from '../billing/fakeBilling';
+import { OnScreenCarSurface } from '../car/onScreenCarSurface';
+import { type DeviceEventStore, observeDevices } from '../simulator/deviceEvents';
+import { createSimulatedHttpAdapter, SLOW_LATENCY_MS } from '../simulator/simulatedNetwork';
+import { createSimulatedSqlConnection } from '../simulator/simulatedStorage';
+import { Simulator } from '../simulator/simulator';
+import { createWorld, type World } from '../simulator/world';
+
+const BILLING_LATENCY_MS = 400;
+
+/** What a dev entry supplies. The other dependencies are the same in both entries. */
+export interface Platform extends Omit<
+  AppDependencies,
+  'billing' | 'carSurface' | 'clock' | 'locationProvider'
+> {
+  /** The phone's own GPS. */
+  locationProvider?: LocationProvider;
+  /** Resolves to the text of the file that the user picks, or null on cancel. */
+  pickTextFile: () => Promise<string | null>;
+}
+
+/** What the panel controls. */
+export interface StandIns {
+  billing: FakeBilling;
+  carSurface: OnScreenCarSurface;
+  eventStore: DeviceEventStore;
+  platform: Platform;
+  simulator: Simulator;
+  world: World;
+}
+
+export function applyStandIns(platform: Platform): {
+  dependencies: AppDependencies;
+  standIns: StandIns;
+} {
+  const { config, httpAdapter, keyValueStorage } = platform;
+  const world = createWorld({ usesDeviceGps: platform.locationProvider !== undefined });
+  // Cruising stands in for real roads, so its routes bypass the simulated network.
+  const simulator = new Simulator({ ...platform, routeSource: new ApiClient(platform), world });
+  const billing = new FakeBilling({ clock: simulator.clock, keyValueStorage });
+  const carSurface = new OnScreenCarSurface();
+  const { devices, eventStore } = observeDevices(platform);
+
+  billing.latencyMs = BILLING_LATENCY_MS;
+  world.subscribe(({ billingOutcome, networkCondition }) => {
+    billing.outcome = networkCondition === 'offline' ? 'offline' : billingOutcome;
+    billing.latencyMs = networkCondition === 'slow' ? SLOW_LATENCY_MS : BILLING_LATENCY_MS;
+  });
+
+  return {
+    standIns: { billing, carSurface, eventStore, platform, simulator, world },
+    dependencies: {
+      ...platform,
+      ...devices,
+      billing,
+      carSurface,
+      clock: simulator.clock,
+      httpAdapter: createSimulatedHttpAdapter(world, httpAdapter, config.apiUrl),
+      locationProvider: simulator.locationProvider,
+      openSqlConnection: async () =>
+        createSimulatedSqlConnection(world, await platform.openSqlConnection()),
+    },
+  };
+}
