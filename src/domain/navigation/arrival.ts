@@ -1,0 +1,36 @@
+import { ARRIVAL_RADIUS_M, isAtDestination } from './destination';
+import type { GuidanceState, GuidanceUpdate } from './guidanceState';
+import { setProgress } from './progress';
+import { isRerouting } from './rerouting';
+
+const ARRIVAL_PERCENT = 99;
+/** A round trip starts at its destination, and must not stay `arrived` once it is under way. */
+const DEPARTURE_DISTANCE_M = 100;
+
+/** `arrived` can begin with road still ahead. Guidance finishes only at the end of the route. */
+export function updateArrival(state: GuidanceState): GuidanceUpdate {
+  const { route, routePolyline, navState, lastFix } = state;
+  if (isRerouting(navState)) return { state, events: [] };
+  if (routePolyline.lengthM - navState.progressM <= ARRIVAL_RADIUS_M) return finishGuidance(state);
+
+  const isInRadius = lastFix !== null && isAtDestination(route, lastFix);
+  const hasDeparted = route.completedDistanceM + navState.progressM > DEPARTURE_DISTANCE_M;
+  const hasReachedDestination = state.hasReachedDestination || (isInRadius && hasDeparted);
+  const isArrived = isInRadius || hasReachedDestination || navState.percent >= ARRIVAL_PERCENT;
+  return {
+    state: {
+      ...state,
+      navState: { ...navState, state: isArrived ? 'arrived' : 'navigating' },
+      hasReachedDestination,
+    },
+    events: [],
+  };
+}
+
+function finishGuidance(state: GuidanceState): GuidanceUpdate {
+  const endState = setProgress(state, state.routePolyline.lengthM);
+  return {
+    state: { ...endState, navState: { ...endState.navState, state: 'arrived' }, isFinished: true },
+    events: [{ type: 'speak', prompt: { kind: 'arrival' } }, { type: 'finished' }],
+  };
+}

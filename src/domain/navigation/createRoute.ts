@@ -1,0 +1,46 @@
+import type { RouteResponse } from '@pacenote/contract';
+
+import { createRoutePolyline } from './routePolyline';
+import type { Route, Step } from '../../types/navigation';
+
+export type TripOptions = Pick<Route, 'destLabel' | 'destLat' | 'destLon' | 'tracking'>;
+
+interface RouteOptions extends TripOptions, Pick<Route, 'id' | 'createdAt'> {
+  /** Instruction of the final step when `response` has no `arrive` step. */
+  arrivalInstruction: string;
+}
+
+export function createRoute(response: RouteResponse, options: RouteOptions): Route {
+  const { id, createdAt, destLabel, destLat, destLon, tracking } = options;
+  return {
+    id,
+    createdAt,
+    destLabel,
+    destLat,
+    destLon,
+    tracking,
+    geometry: response.geometry,
+    // Progress is measured on the geometry, so `response.distanceM` would never give exactly 100%.
+    totalDistanceM: createRoutePolyline(response.geometry).lengthM,
+    totalTimeS: Math.round(response.timeS),
+    steps: createSteps(response, options.arrivalInstruction),
+    drivingSide: response.drivingSide ?? 'right',
+    milestonesFired: [],
+    completedDistanceM: 0,
+  };
+}
+
+/** The steps in route order, always ending with an `arrive` step. */
+function createSteps({ geometry, steps }: RouteResponse, arrivalInstruction: string): Step[] {
+  const orderedSteps = [...steps].sort((first, second) => first.fromIndex - second.fromIndex);
+  if (orderedSteps.at(-1)?.maneuverType !== 'arrive') {
+    orderedSteps.push({
+      instruction: arrivalInstruction,
+      maneuverType: 'arrive',
+      distanceM: 0,
+      timeS: 0,
+      fromIndex: geometry.length - 1,
+    });
+  }
+  return orderedSteps.map((step, index) => ({ ...step, index }));
+}

@@ -1,0 +1,19 @@
+import type { Coordinate } from '@pacenote/contract';
+
+import type { Route } from '../../types/navigation';
+import { getDistanceM, toCoordinate } from '../geo';
+
+export const ARRIVAL_RADIUS_M = 30;
+
+export function getDestination({ destLat, destLon }: Route): Coordinate {
+  return { lat: destLat, lon: destLon };
+}
+
+/** The route's last point counts too, because many places lie far from a road. */
+export function isAtDestination(route: Route, coordinate: Coordinate): boolean {
+  const lastPoint = toCoordinate(route.geometry[route.geometry.length - 1]);
+  return (
+    getDistanceM(coordinate, getDestination(route)) <= ARRIVAL_RADIUS_M ||
+    getDistanceM(coordinate, lastPoint) <= ARRIVAL_RADIUS_M
+  );
+}

@@ -1,0 +1,67 @@
+import type { Coordinate } from '@pacenote/contract';
+
+import type { Maneuver } from './maneuvers';
+import type { TrimmedLine } from './routeLine';
+import type { RouteMatch } from './routeMatching';
+import type { RoutePolyline } from './routePolyline';
+import type { ApiFailure } from '../../types/api';
+import type { LocationFix } from '../../types/location';
+import type { Milestone, NavState, Route, Step } from '../../types/navigation';
+
+export interface GuidanceState {
+  route: Route;
+  routePolyline: RoutePolyline;
+  maneuvers: Maneuver[];
+
+  navState: NavState;
+  lastFix: LocationFix | null;
+  match: RouteMatch;
+  nextManeuverIndex: number;
+  trimmedLine: TrimmedLine;
+  voice: VoiceState;
+
+  offRouteFixCount: number;
+  /** Where the car was at the latest reroute request of this trip. */
+  rerouteOrigin: Coordinate | null;
+  /** Set while a retry is scheduled. */
+  retryAtMs: number | null;
+  rerouteFailure: ApiFailure | null;
+
+  /** The car has driven to within the arrival radius, and stayed on the route since. */
+  hasReachedDestination: boolean;
+  isFinished: boolean;
+}
+
+export interface VoiceState {
+  /** The maneuver that was next at the previous update on the route. */
+  maneuverIndex: number | null;
+  /** Distance at which its next prompt is due: 0 before the final prompt, and null after it. */
+  thresholdM: number | null;
+  /** Announce the next maneuver however far away it is, because nothing was said of this route. */
+  isOpeningDue: boolean;
+}
+
+export type VoicePrompt =
+  | { kind: 'depart'; step: Step }
+  | { kind: 'uTurn' }
+  /** `distanceM` is null at the maneuver itself. */
+  | { kind: 'maneuver'; step: Step; distanceM: number | null; thenSteps: Step[] }
+  | { kind: 'arrival' };
+
+export type GuidanceEvent =
+  | { type: 'routeStarted' }
+  | { type: 'speak'; prompt: VoicePrompt }
+  | { type: 'discardWaitingPrompt' }
+  | { type: 'milestone'; milestone: Milestone }
+  | { type: 'wentOffRoute' }
+  /** Replaces any request in flight or scheduled retry. */
+  | { type: 'requestRoute'; from: Coordinate; to: Coordinate }
+  | { type: 'scheduleRetry'; delayMs: number }
+  | { type: 'cancelReroute' }
+  | { type: 'finished' };
+
+export interface GuidanceUpdate {
+  state: GuidanceState;
+  /** Effects for the caller to carry out, in order. */
+  events: GuidanceEvent[];
+}

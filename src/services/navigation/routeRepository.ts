@@ -1,0 +1,86 @@
+import { drivingSideSchema, lonLatSchema, routeStepSchema } from '@pacenote/contract';
+import { z } from 'zod';
+
+import { MILESTONES } from '../../domain/navigation';
+import type { Route } from '../../types/navigation';
+import type { Database } from '../database/database';
+
+export interface StoredRoute {
+  route: Route;
+  progressM: number;
+}
+
+const jsonColumnSchema = z.string().transform((json): unknown => JSON.parse(json));
+
+const rowSchema = z.object({
+  id: z.string(),
+  destLabel: z.string(),
+  destLat: z.number(),
+  destLon: z.number(),
+  totalDistanceM: z.number(),
+  totalTimeS: z.number(),
+  drivingSide: drivingSideSchema,
+  tracking: z.number().transform(Boolean),
+  completedDistanceM: z.number(),
+  createdAt: z.string(),
+  steps: jsonColumnSchema.pipe(z.array(routeStepSchema.extend({ index: z.number() })).min(1)),
+  geometry: jsonColumnSchema.pipe(z.array(lonLatSchema).min(1)),
+  progressM: z.number(),
+  milestonesFired: jsonColumnSchema.pipe(z.array(z.literal(MILESTONES))),
+});
+
+/** Holds at most one route: that of the trip in progress. */
+export class RouteRepository {
+  constructor(private readonly database: Database) {}
+
+  async readRoute(): Promise<StoredRoute | null> {
+    const rows = await this.database.selectRows<unknown>(
+      'SELECT * FROM routes JOIN routeProgress ON routeProgress.routeId = routes.id',
+    );
+    if (rows.length === 0) return null;
+    const { progressM, ...route } = rowSchema.parse(rows[0]);
+    return { route, progressM };
+  }
+
+  async replaceRoute({ route, progressM }: StoredRoute): Promise<void> {
+    await this.database.runTransaction(async (connection) => {
+      await connection.runStatement('DELETE FROM routes');
+      await connection.runStatement(
+        `INSERT INTO routes (id, destLabel, destLat, destLon, totalDistanceM, totalTimeS,
+           drivingSide, tracking, completedDistanceM, createdAt, steps, geometry)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+        [
+          route.id,
+          route.destLabel,
+          route.destLat,
+          route.destLon,
+          route.totalDistanceM,
+          route.totalTimeS,
+          route.drivingSide,
+          Number(route.tracking),
+          route.completedDistanceM,
+          route.createdAt,
+          JSON.stringify(route.steps),
+          JSON.stringify(route.geometry),
+        ],
+      );
+      await connection.runStatement(
+        'INSERT INTO routeProgress (routeId, progressM, milestonesFired) VALUES (?, ?, ?)',
+        [route.id, progressM, JSON.stringify(route.milestonesFired)],
+      );
+    });
+    await this.database.truncateWriteAheadLog();
+  }
+
+  updateProgress({ route, progressM }: StoredRoute): Promise<void> {
+    return this.database.runStatement(
+      'UPDATE routeProgress SET progressM = ?, milestonesFired = ? WHERE routeId = ?',
+      [progressM, JSON.stringify(route.milestonesFired), route.id],
+    );
+  }
+
+  async deleteRoute(): Promise<void> {
+    await this.database.runStatement('DELETE FROM routes');
+    await this.database.truncateWriteAheadLog();
+  }
+}

@@ -1,0 +1,52 @@
+import type { AppDependencies } from '../../types/dependencies';
+
+/** Highest first. Only the newest text of each priority waits. */
+const PRIORITIES = ['opening', 'turn', 'milestone'] as const;
+type SpeechPriority = (typeof PRIORITIES)[number];
+
+type Dependencies = Pick<AppDependencies, 'logger' | 'speechSynthesizer'>;
+
+/** Speaks one sentence at a time, and lets the sentence in progress finish. */
+export class SpeechQueue {
+  private readonly waitingTexts = new Map<SpeechPriority, string>();
+  private activeCall: Promise<void> | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  enqueueText(priority: SpeechPriority, text: string): void {
+    this.waitingTexts.set(priority, text);
+    if (this.activeCall === null) this.speakNextText();
+  }
+
+  discardWaitingText(priority: SpeechPriority): void {
+    this.waitingTexts.delete(priority);
+  }
+
+  /** Text enqueued afterwards waits for the engine to stop, so it is not cut off too. */
+  stopSpeech(): void {
+    this.waitingTexts.clear();
+    void this.awaitEngineCall(this.dependencies.speechSynthesizer.stopSpeech());
+  }
+
+  private speakNextText(): void {
+    for (const priority of PRIORITIES) {
+      const text = this.waitingTexts.get(priority);
+      if (text === undefined) continue;
+      this.waitingTexts.delete(priority);
+      void this.awaitEngineCall(this.dependencies.speechSynthesizer.speakText(text));
+      return;
+    }
+  }
+
+  private async awaitEngineCall(call: Promise<void>): Promise<void> {
+    this.activeCall = call;
+    try {
+      await call;
+    } catch (error) {
+      this.dependencies.logger.logError('The speech engine failed', error);
+    }
+    if (this.activeCall !== call) return;
+    this.activeCall = null;
+    this.speakNextText();
+  }
+}

@@ -1,0 +1,58 @@
+import { type Place, placeSchema } from '@pacenote/contract';
+import { z } from 'zod';
+
+import { messages } from '../../i18n';
+import type { Stores } from '../../stores';
+import type { AppDependencies } from '../../types/dependencies';
+import { readStoredValue } from '../storedValue';
+import type { ToastService } from '../toastService';
+
+const STORAGE_KEY = 'recentPlaces';
+const MAX_RECENT_PLACES = 10;
+
+interface Dependencies extends Pick<AppDependencies, 'keyValueStorage' | 'logger'> {
+  stores: Stores;
+  toastService: ToastService;
+}
+
+export class RecentPlacesService {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  async loadPlaces(): Promise<void> {
+    const storedValue = await readStoredValue(this.dependencies, STORAGE_KEY, z.array(placeSchema));
+    if (storedValue.status === 'valid') {
+      this.dependencies.stores.destination.setState({ recentPlaces: storedValue.value });
+    }
+  }
+
+  /** Puts `place` first. If the write fails, it stays listed until the app closes. */
+  async addPlace(place: Place): Promise<void> {
+    const { keyValueStorage, logger, stores } = this.dependencies;
+    const otherPlaces = stores.destination
+      .getState()
+      .recentPlaces.filter((recentPlace) => !isSamePlace(recentPlace, place));
+    const recentPlaces = [place, ...otherPlaces].slice(0, MAX_RECENT_PLACES);
+    stores.destination.setState({ recentPlaces });
+    try {
+      await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(recentPlaces));
+    } catch (error) {
+      logger.logError('Failed to store recent places', error);
+    }
+  }
+
+  /** The list empties only once the stored copy is gone. A failure shows a toast. */
+  async clearPlaces(): Promise<void> {
+    const { keyValueStorage, logger, stores, toastService } = this.dependencies;
+    try {
+      await keyValueStorage.removeItem(STORAGE_KEY);
+      stores.destination.setState({ recentPlaces: [] });
+    } catch (error) {
+      logger.logError('Failed to clear recent places', error);
+      toastService.showToast({ message: messages.app.settingSaveFailed, tone: 'error' });
+    }
+  }
+}
+
+function isSamePlace(first: Place, second: Place): boolean {
+  return first.name === second.name && first.lat === second.lat && first.lon === second.lon;
+}
