@@ -1,0 +1,125 @@
+import { EMPTY_SPEED_PROFILE, extendSpeedProfile, type SpeedProfile } from './speedProfile';
+import {
+  createTimer,
+  disarmTimer,
+  updateTimer,
+  type ZeroToHundredTimer,
+} from './zeroToHundredTimer';
+import type { LocationFix } from '../../types/location';
+import { clamp } from '../../utils/math';
+import { KMH_PER_MPS } from '../../utils/units';
+import { getDistanceM } from '../geo';
+import {
+  advanceTrack,
+  EMPTY_TRACK,
+  getDisplacementSpeedKmh,
+  isWithinDriftRadius,
+  MAX_FIX_INTERVAL_MS,
+  MIN_MOVING_SPEED_KMH,
+  type Track,
+  type TrackStep,
+} from '../location';
+
+/** Running totals of one drive. Its size does not depend on the length of the drive. */
+export interface DriveAccumulator {
+  startedAtMs: number;
+  /** End of the time that has been classified as moving or stopped. */
+  countedUntilMs: number;
+  track: Track;
+  /** The position up to which `distanceM` is counted. */
+  countedFix: LocationFix | null;
+  distanceM: number;
+  movingMs: number;
+  /** Classification of the latest interval. */
+  isMoving: boolean;
+  /** The last two speeds, oldest first. */
+  recentSpeedsKmh: [number, number];
+  topSpeedKmh: number;
+  timer: ZeroToHundredTimer;
+  speedProfile: SpeedProfile;
+}
+
+export function createDriveAccumulator(startedAtMs: number): DriveAccumulator {
+  return {
+    startedAtMs,
+    countedUntilMs: startedAtMs,
+    track: EMPTY_TRACK,
+    countedFix: null,
+    distanceM: 0,
+    movingMs: 0,
+    isMoving: false,
+    recentSpeedsKmh: [0, 0],
+    topSpeedKmh: 0,
+    timer: createTimer(startedAtMs),
+    speedProfile: EMPTY_SPEED_PROFILE,
+  };
+}
+
+/**
+ * The one update behind live recording, Stop and recovery. `fix` must be an accepted fix, later
+ * than the one before and not earlier than `startedAtMs`.
+ */
+export function addFix(accumulator: DriveAccumulator, fix: LocationFix): DriveAccumulator {
+  const { track, steps } = advanceTrack(accumulator.track, fix);
+  return steps.reduce(addTrackStep, { ...accumulator, track });
+}
+
+function addTrackStep(accumulator: DriveAccumulator, step: TrackStep): DriveAccumulator {
+  const { recentSpeedsKmh } = accumulator;
+  const speedKmh = step.speedKmh ?? 0;
+  const intervalMs = step.fix.ts - accumulator.countedUntilMs;
+  const intervalSpeedKmh = intervalMs > MAX_FIX_INTERVAL_MS ? getGapSpeedKmh(step) : speedKmh;
+  const isMoving = intervalSpeedKmh >= MIN_MOVING_SPEED_KMH;
+  const { countedFix, distanceM } = countDistance(accumulator, step, isMoving);
+  return {
+    startedAtMs: accumulator.startedAtMs,
+    countedUntilMs: step.fix.ts,
+    track: accumulator.track,
+    countedFix,
+    distanceM,
+    movingMs: accumulator.movingMs + (isMoving ? intervalMs : 0),
+    isMoving,
+    recentSpeedsKmh: [recentSpeedsKmh[1], speedKmh],
+    topSpeedKmh: Math.max(accumulator.topSpeedKmh, getMedian(speedKmh, ...recentSpeedsKmh)),
+    timer: advanceTimer(accumulator, step),
+    speedProfile: extendSpeedProfile(accumulator.speedProfile, intervalMs, intervalSpeedKmh),
+  };
+}
+
+/** Mean speed across a gap in the signal, or 0 without evidence of movement. */
+function getGapSpeedKmh({ fix, previousFix, speedKmh }: TrackStep): number {
+  if (previousFix === null) return 0;
+  const isDrift = (speedKmh ?? 0) < MIN_MOVING_SPEED_KMH && isWithinDriftRadius(previousFix, fix);
+  return isDrift ? 0 : getDisplacementSpeedKmh(previousFix, fix);
+}
+
+function countDistance(
+  { startedAtMs, countedFix, distanceM }: DriveAccumulator,
+  { fix, previousFix, speedKmh }: TrackStep,
+  isMoving: boolean,
+): Pick<DriveAccumulator, 'countedFix' | 'distanceM'> {
+  if (countedFix === null) {
+    // The first interval has no start position. Moving time without its distance would lower
+    // the average speed, so the distance comes from the speed.
+    const movingS = isMoving ? (fix.ts - startedAtMs) / 1000 : 0;
+    return { countedFix: fix, distanceM: ((speedKmh ?? 0) / KMH_PER_MPS) * movingS };
+  }
+  if (previousFix === null) return { countedFix: fix, distanceM };
+  if (!isMoving && isWithinDriftRadius(countedFix, fix)) return { countedFix, distanceM };
+  return { countedFix: fix, distanceM: distanceM + getDistanceM(countedFix, fix) };
+}
+
+function advanceTimer(
+  { timer, countedFix }: DriveAccumulator,
+  { fix, previousFix, speedKmh }: TrackStep,
+): ZeroToHundredTimer {
+  const isReferenceReplaced = previousFix === null && countedFix !== null;
+  // A receiver that reports 0 for a moving car cannot show when a standstill ended.
+  const isFalseStandstill = fix.speedKmh === 0 && speedKmh !== 0;
+  if (speedKmh === null || isReferenceReplaced || isFalseStandstill) return disarmTimer(timer);
+  return updateTimer(timer, { ts: fix.ts, speedKmh });
+}
+
+function getMedian(first: number, second: number, third: number): number {
+  return clamp(first, Math.min(second, third), Math.max(second, third));
+}

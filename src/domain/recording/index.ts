@@ -1,0 +1,3 @@
+export { addFix, createDriveAccumulator, type DriveAccumulator } from './driveAccumulator';
+export { computeDriveStats, type DriveTotals, finishDrive, isDriveTooShort } from './driveStats';
+export { getLiveDriveStats } from './liveDriveStats';
