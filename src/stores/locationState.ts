@@ -7,6 +7,8 @@ export interface LocationState {
   /** Null until it has been read from the system. */
   access: LocationAccess | null;
   blocker: LocationBlocker | null;
+  /** The system refused to start updates. They are requested again in the foreground. */
+  hasStartFailed: boolean;
   /** Best current position for the map and for route origins. Indoors it can be coarser than 30 m. */
   lastFix: LocationFix | null;
   /** Null when no fix was accepted in the last 5 s. */
@@ -18,6 +20,7 @@ export interface LocationState {
 export const INITIAL_LOCATION_STATE: LocationState = {
   access: null,
   blocker: null,
+  hasStartFailed: false,
   lastFix: null,
   speedKmh: null,
   headingDeg: null,

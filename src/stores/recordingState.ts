@@ -16,10 +16,13 @@ export interface RecordingState {
   liveDrive: LiveDrive | null;
   /** Result of the latest Stop, from the phone or the car. A new object for each Stop. */
   stopResult: StopResult | null;
+  /** The latest interrupted drive that recovery has saved. */
+  recoveredDriveId: string | null;
 }
 
 export const INITIAL_RECORDING_STATE: RecordingState = {
   status: 'idle',
   liveDrive: null,
   stopResult: null,
+  recoveredDriveId: null,
 };
