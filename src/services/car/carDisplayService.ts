@@ -18,7 +18,7 @@ interface Connection {
   lastTemplate: CarTemplate | null;
 }
 
-/** `pending` covers both no car and a car whose entitlement is not known yet. */
+/** Nothing is sent while `pending`: no car is connected, or its entitlement is being refreshed. */
 type Access = 'pending' | 'locked' | 'unlocked';
 
 /** Follows the car's connection and gates the display on the entitlement. */
@@ -40,22 +40,19 @@ export class CarDisplayService {
   }
 
   private async handleConnection(isConnected: boolean): Promise<void> {
-    this.connection = null;
-    this.updateAccess();
-    if (!isConnected) return;
-
-    const connection: Connection = { isEntitlementRefreshed: false, lastTemplate: null };
+    const connection = isConnected ? { isEntitlementRefreshed: false, lastTemplate: null } : null;
     this.connection = connection;
     this.updateAccess();
+    if (connection === null) return;
+
     await this.dependencies.subscriptionService.refreshEntitlement();
     connection.isEntitlementRefreshed = true;
     this.updateAccess();
   }
 
   private getAccess(): Access {
-    if (this.connection === null) return 'pending';
-    if (this.dependencies.stores.subscription.getState().carActive) return 'unlocked';
-    return this.connection.isEntitlementRefreshed ? 'locked' : 'pending';
+    if (!this.connection?.isEntitlementRefreshed) return 'pending';
+    return this.dependencies.stores.subscription.getState().carActive ? 'unlocked' : 'locked';
   }
 
   private updateAccess(): void {

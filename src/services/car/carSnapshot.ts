@@ -2,7 +2,7 @@ import type { Place } from '@pacenote/contract';
 
 import type { StoreStates } from '../../stores';
 import type { StopResult } from '../../stores/recordingState';
-import type { PlaceSearch } from '../search/placeSearch';
+import type { PlaceSearchState } from '../search/placeSearch';
 
 export type RecordingResult = StopResult | { outcome: 'startFailed' };
 
@@ -38,7 +38,7 @@ export const CAR_STORE_NAMES = [
 /** Everything that a template is derived from. */
 export interface CarSnapshot extends Pick<StoreStates, (typeof CAR_STORE_NAMES)[number]> {
   view: CarViewState;
-  search: ReturnType<PlaceSearch['store']['getState']>;
+  search: PlaceSearchState;
   timeMs: number;
   is24Hour: boolean;
 }

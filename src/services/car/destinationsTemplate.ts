@@ -8,9 +8,13 @@ import { messages } from '../../i18n';
 import type { RoutePlan } from '../../stores/destinationState';
 import type { CarButton, CarDestinationsTemplate } from '../../types/car';
 
-const texts = messages.car.destinations;
+const texts = messages.navigation;
 
-const GO_BUTTON: CarButton = { label: texts.go, icon: 'follow', action: { type: 'startTrip' } };
+const GO_BUTTON: CarButton = {
+  label: messages.car.go,
+  icon: 'follow',
+  action: { type: 'startTrip' },
+};
 
 type PlanDetails = Pick<CarDestinationsTemplate, 'stats' | 'notice' | 'button'>;
 
@@ -24,7 +28,7 @@ export function buildDestinationsTemplate(
   const places = candidateIndex === -1 ? [plan.place] : candidatePlaces;
   return {
     kind: 'destinations',
-    title: texts.title,
+    title: messages.car.destinations,
     rows: places.map((place) => buildPlaceRow(place, snapshot, 'place')),
     selectedIndex: Math.max(0, candidateIndex),
     trackingToggle: {
@@ -53,7 +57,7 @@ function buildPlanDetails(plan: RoutePlan, snapshot: CarSnapshot): PlanDetails {
         notice: {
           icon: 'error',
           tone: 'error',
-          ...messages.navigation.routeFailures[plan.failure],
+          ...texts.routeFailures[plan.failure],
         },
         button: { label: messages.common.retry, action: { type: 'retryRoute' } },
       };

@@ -34,7 +34,7 @@ function buildTripButtons({ settings, view }: CarSnapshot): CarMapButton[] {
     },
     {
       icon: view.isOverview ? 'follow' : 'overview',
-      label: view.isOverview ? messages.car.follow : messages.car.overview,
+      label: view.isOverview ? messages.car.follow : messages.navigation.overview,
       action: { type: 'toggleOverview' },
     },
   ];
@@ -58,15 +58,15 @@ function buildResumeNotice(route: Route): CarNotice {
   return {
     icon: 'follow',
     tone: 'primary',
-    title: messages.car.resume.title,
-    body: route.destLabel,
+    title: messages.navigation.resume.title,
+    body: messages.navigation.resume.body(route.destLabel),
     buttons: [
       {
         label: messages.common.dismiss,
         variant: 'tonal',
         action: { type: 'discardResumableRoute' },
       },
-      { label: messages.car.resume.confirm, action: { type: 'resumeTrip' } },
+      { label: messages.navigation.resume.action, action: { type: 'resumeTrip' } },
     ],
   };
 }

@@ -5,22 +5,22 @@ import { getDistanceM } from '../../domain/geo';
 import { messages } from '../../i18n';
 import type { CarButton, CarNotice, CarPlaceRow, CarSearchTemplate } from '../../types/car';
 import { formatRouteDistance } from '../../utils/format';
-import { MIN_QUERY_LENGTH } from '../search/placeSearch';
+import { MIN_QUERY_LENGTH, type PlaceSearchState } from '../search/placeSearch';
 
 /** The list length that every Android Auto host allows. */
 const MAX_ROW_COUNT = 6;
 
-const texts = messages.car.search;
+const texts = { ...messages.search, ...messages.car.search };
 
 const RETRY_BUTTON: CarButton = { label: messages.common.retry, action: { type: 'submitQuery' } };
 
-const EMPTY_LIST_NOTICES: Record<CarSnapshot['search']['status'], CarNotice | null> = {
-  empty: { icon: 'search', tone: 'primary', ...texts.empty },
+const EMPTY_LIST_NOTICES: Record<PlaceSearchState['status'], CarNotice | null> = {
+  empty: { icon: 'search', tone: 'primary', title: texts.noRecent.title, body: texts.noRecentBody },
   tooShort: {
     icon: 'search',
     tone: 'primary',
-    title: texts.tooShort.title,
-    body: texts.tooShort.body(MIN_QUERY_LENGTH),
+    title: texts.tooShortTitle,
+    body: texts.tooShort(MIN_QUERY_LENGTH),
   },
   loading: null,
   results: null,
