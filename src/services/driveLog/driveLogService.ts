@@ -11,9 +11,12 @@ import type { ToastService } from '../toastService';
 
 export const PAGE_SIZE = 30;
 
-export type DriveSummaryResult =
-  | { status: 'ready'; drive: Drive; personalBests: PersonalBests }
-  | { status: 'notFound' | 'failed' };
+export interface DriveSummary {
+  drive: Drive;
+  personalBests: PersonalBests;
+}
+
+type DriveSummaryResult = ({ status: 'ready' } & DriveSummary) | { status: 'notFound' | 'failed' };
 
 interface Dependencies {
   database: Database;

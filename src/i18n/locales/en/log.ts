@@ -19,6 +19,7 @@ export const log = {
     moving: 'Moving',
     stoppage: 'Stoppage',
     topSpeed: 'Top speed',
+    totalDistance: 'Total distance',
     zeroToHundred: '0–100 km/h',
     zeroToHundredShort: '0–100',
   },
@@ -41,7 +42,7 @@ export const log = {
     longestDrive: 'Longest drive',
     quickestZeroToHundred: 'Quickest 0–100',
     speed: 'Speed',
-    speedChart: (peakSpeed: string) => `Chart of speed over the drive, peaking at ${peakSpeed}`,
+    speedChart: 'Chart of speed over the drive',
     noSpeedProfile: 'Too few speed readings for a chart',
     notFound: {
       title: 'Drive not found',

@@ -1,0 +1,1 @@
+export { DriveSummaryScreen as default } from '../../src/screens/DriveSummaryScreen';

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { DriveCard } from './DriveCard';
+import { useApp } from '../../contexts/AppContext';
+import { messages } from '../../i18n';
+import { fixedColors, radius, SCREEN_MARGIN, spacing } from '../../theme';
+import type { Drive } from '../../types/drive';
+import { Icon, Text, Touchable } from '../ui';
+
+interface DriveRowProps {
+  drive: Drive;
+  todayMs: number;
+  /** True from the start of a swipe until the row closes. */
+  isOpen: boolean;
+  onOpenChange: (driveId: string, isOpen: boolean) => void;
+}
+
+/** A drive's card, which reveals Delete when swiped left. */
+export const DriveRow = memo(function DriveRow({
+  drive,
+  todayMs,
+  isOpen,
+  onOpenChange,
+}: DriveRowProps): ReactElement {
+  const { driveLogService } = useApp();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const wasOpenRef = useRef(false);
+
+  // The list recycles this row for other drives, which must not inherit its swipe offset.
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+    return () => onOpenChange(drive.id, false);
+  }, [drive.id, onOpenChange]);
+
+  useEffect(() => {
+    if (wasOpenRef.current && !isOpen) swipeableRef.current?.close();
+    wasOpenRef.current = isOpen;
+  }, [isOpen]);
+
+  function handlePress(): void {
+    if (!isOpen) router.navigate({ pathname: '/drive/[id]', params: { id: drive.id } });
+  }
+
+  function handleDelete(): void {
+    onOpenChange(drive.id, false);
+    void driveLogService.deleteDrive(drive);
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootFriction={8}
+      containerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => onOpenChange(drive.id, true)}
+      onSwipeableWillClose={() => onOpenChange(drive.id, false)}
+      renderRightActions={() => <DeleteAction isVisible={isOpen} onPress={handleDelete} />}
+    >
+      <DriveCard drive={drive} todayMs={todayMs} onPress={handlePress} onDelete={handleDelete} />
+    </ReanimatedSwipeable>
+  );
+});
+
+interface DeleteActionProps {
+  isVisible: boolean;
+  onPress: () => void;
+}
+
+function DeleteAction({ isVisible, onPress }: DeleteActionProps): ReactElement {
+  return (
+    <Touchable
+      aria-hidden={!isVisible}
+      disabled={!isVisible}
+      onPress={onPress}
+      style={styles.action}
+    >
+      <Icon name="trash-outline" color="onFill" />
+      <Text variant="caption" weight="semibold" color="onFill">
+        {messages.log.delete}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: spacing.md, paddingHorizontal: SCREEN_MARGIN },
+  action: {
+    width: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    // The card already ends `SCREEN_MARGIN` from the edge; this leaves a gap of `spacing.sm`.
+    marginLeft: spacing.sm - SCREEN_MARGIN,
+    marginRight: SCREEN_MARGIN,
+    borderRadius: radius.card,
+    backgroundColor: fixedColors.errorFill,
+  },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { messages } from '../../i18n';
+import { spacing } from '../../theme';
+import type { Drive } from '../../types/drive';
+import {
+  formatDuration,
+  formatSpeed,
+  formatZeroToHundred,
+  type Quantity,
+} from '../../utils/format';
+import { Card, type IconName, Stat } from '../ui';
+
+export function StatGrid({ drive }: { drive: Drive }): ReactElement {
+  const labels = messages.log.stats;
+  const stats: { icon: IconName; label: string; quantity: Quantity }[] = [
+    {
+      icon: 'speedometer-outline',
+      label: labels.topSpeed,
+      quantity: formatSpeed(drive.topSpeedKmh),
+    },
+    { icon: 'pulse-outline', label: labels.average, quantity: formatSpeed(drive.avgSpeedKmh) },
+    {
+      icon: 'stopwatch-outline',
+      label: labels.zeroToHundred,
+      quantity: formatZeroToHundred(drive.zeroToHundredS),
+    },
+    { icon: 'time-outline', label: labels.duration, quantity: formatDuration(drive.durationS) },
+  ];
+
+  return (
+    <View style={styles.grid}>
+      {stats.map((stat) => (
+        <Card key={stat.label} style={styles.card}>
+          <Stat {...stat} variant="headline" />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  card: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md, paddingRight: 0 },
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ClearHistoryButton } from '../components/log/ClearHistoryButton';
+import { DriveList } from '../components/log/DriveList';
+import { Button, EmptyState, Screen, ScreenTitle, Spinner } from '../components/ui';
+import { useApp, useAppStore } from '../contexts/AppContext';
+import { messages } from '../i18n';
+
+export function LogScreen(): ReactElement {
+  const { driveLogService } = useApp();
+  const status = useAppStore('driveLog', (state) =>
+    state.status === 'ready' && state.drives.length === 0 ? 'empty' : state.status,
+  );
+
+  useEffect(() => {
+    void driveLogService.reloadDrives();
+  }, [driveLogService]);
+
+  return (
+    <Screen isTab>
+      <ScreenTitle title={messages.log.title}>
+        <ClearHistoryButton isVisible={status === 'ready'} />
+      </ScreenTitle>
+      {status === 'loading' && (
+        <View style={styles.loading}>
+          <Spinner size="large" />
+        </View>
+      )}
+      {status === 'ready' && <DriveList />}
+      {status === 'empty' && (
+        <EmptyState icon="speedometer-outline" title={messages.log.empty}>
+          <Button
+            label={messages.log.openMap}
+            icon="map-outline"
+            size="large"
+            onPress={() => router.navigate('/')}
+          />
+        </EmptyState>
+      )}
+      {status === 'failed' && (
+        <EmptyState icon="alert-circle-outline" tone="error" {...messages.log.loadFailed}>
+          <Button
+            label={messages.common.retry}
+            icon="refresh"
+            size="large"
+            onPress={() => void driveLogService.reloadDrives()}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flex: 1, justifyContent: 'center' },
+});
