@@ -32,7 +32,8 @@ export const subscription = {
     periods: { month: 'month', year: 'year' },
     planLabel: (title: string, price: string, period: string) => `${title}, ${price} a ${period}`,
     renewal: (price: string, period: string) =>
-      `Renews automatically at ${price} a ${period} until you cancel in your store account.`,
+      `Renews automatically at ${price} a ${period}.\nCancel any time in your store account.`,
+    renewalWithoutPrice: 'Renews automatically.\nCancel any time in your store account.',
     purchasing: 'Waiting for the store…',
     terms: 'Terms',
     privacy: 'Privacy',

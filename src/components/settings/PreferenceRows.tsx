@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { RowGroup } from './RowGroup';
+import { useApp, useAppStore } from '../../contexts/AppContext';
+import { messages } from '../../i18n';
+import { ListRow, SegmentedControl, Switch } from '../ui';
+
+export function PreferenceRows(): ReactElement {
+  const { settingsService } = useApp();
+  const voiceOn = useAppStore('settings', (settings) => settings.voiceOn);
+  const routeUnits = useAppStore('settings', (settings) => settings.routeUnits);
+  const appearance = useAppStore('settings', (settings) => settings.appearance);
+  const labels = messages.settings;
+
+  return (
+    <RowGroup>
+      <ListRow icon="volume-high-outline" title={labels.voice}>
+        <Switch
+          label={labels.voice}
+          isOn={voiceOn}
+          onChange={(isOn) => void settingsService.updateSetting('voiceOn', isOn)}
+        />
+      </ListRow>
+      <ListRow icon="swap-horizontal-outline" title={labels.routeUnits}>
+        <SegmentedControl
+          label={labels.routeUnits}
+          options={[
+            { value: 'km', label: messages.common.units.kilometers },
+            { value: 'mi', label: messages.common.units.miles },
+          ]}
+          selectedValue={routeUnits}
+          onChange={(value) => void settingsService.updateSetting('routeUnits', value)}
+        />
+      </ListRow>
+      <ListRow icon="contrast-outline" title={labels.appearance}>
+        <SegmentedControl
+          label={labels.appearance}
+          options={[
+            { value: 'system', label: labels.appearances.system },
+            { value: 'light', label: labels.appearances.light },
+            { value: 'dark', label: labels.appearances.dark },
+          ]}
+          selectedValue={appearance}
+          onChange={(value) => void settingsService.updateSetting('appearance', value)}
+        />
+      </ListRow>
+    </RowGroup>
+  );
+}
