@@ -51,6 +51,8 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
+      // axios and fast-check document their default export.
+      'import/no-named-as-default-member': 'off',
       'no-empty': 'error',
       'no-nested-ternary': 'error',
     },

@@ -11,21 +11,20 @@ interface TextVariantStyle {
   fontSize: number;
   lineHeight: number;
   weight: FontWeight;
+  /** Upper bound on the system's text scale. Large numerals grow less than body text. */
+  maxFontScale: number;
 }
 
 export const textVariants = {
-  speed: { fontSize: 72, lineHeight: 84, weight: 'bold' },
-  hero: { fontSize: 56, lineHeight: 68, weight: 'bold' },
-  display: { fontSize: 36, lineHeight: 44, weight: 'bold' },
-  headline: { fontSize: 26, lineHeight: 32, weight: 'bold' },
-  title: { fontSize: 22, lineHeight: 28, weight: 'bold' },
-  subtitle: { fontSize: 18, lineHeight: 24, weight: 'semibold' },
-  body: { fontSize: 16, lineHeight: 22, weight: 'regular' },
-  caption: { fontSize: 14, lineHeight: 19, weight: 'regular' },
-  small: { fontSize: 12, lineHeight: 16, weight: 'semibold' },
+  speed: { fontSize: 72, lineHeight: 84, weight: 'bold', maxFontScale: 1 },
+  hero: { fontSize: 56, lineHeight: 68, weight: 'bold', maxFontScale: 1.1 },
+  display: { fontSize: 36, lineHeight: 44, weight: 'bold', maxFontScale: 1.15 },
+  headline: { fontSize: 26, lineHeight: 32, weight: 'bold', maxFontScale: 1.2 },
+  title: { fontSize: 22, lineHeight: 28, weight: 'bold', maxFontScale: 1.2 },
+  subtitle: { fontSize: 18, lineHeight: 24, weight: 'semibold', maxFontScale: 1.35 },
+  body: { fontSize: 16, lineHeight: 22, weight: 'regular', maxFontScale: 1.5 },
+  caption: { fontSize: 14, lineHeight: 19, weight: 'regular', maxFontScale: 1.5 },
+  small: { fontSize: 12, lineHeight: 16, weight: 'semibold', maxFontScale: 1.35 },
 } satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof textVariants;
-
-/** Upper bound on the system's text scale. */
-export const MAX_FONT_SCALE = 1.35;

@@ -18,6 +18,8 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export const FLOATING_BUTTON_SIZE = 48;
+
 export function IconButton({
   icon,
   label,
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
-  floating: { width: 48, height: 48 },
+  floating: { width: FLOATING_BUTTON_SIZE, height: FLOATING_BUTTON_SIZE },
 });

@@ -6,7 +6,6 @@ import {
   type ColorName,
   fontFamilies,
   type FontWeight,
-  MAX_FONT_SCALE,
   type TextVariant,
   textVariants,
 } from '../../theme';
@@ -28,12 +27,12 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const palette = usePalette();
-  const { fontSize, lineHeight, weight: variantWeight } = textVariants[variant];
+  const { fontSize, lineHeight, maxFontScale, weight: variantWeight } = textVariants[variant];
   const fontFamily = fontFamilies[weight ?? variantWeight];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         { fontFamily, fontSize, lineHeight, color: palette[color], textAlign: align },

@@ -16,6 +16,8 @@ export * from './QuantityText';
 export * from './Screen';
 export * from './ScreenTitle';
 export * from './SegmentedControl';
+export * from './Sheet';
+export * from './SheetHeader';
 export * from './Spinner';
 export * from './Stat';
 export * from './Switch';

@@ -5,6 +5,11 @@ export const app = {
     body: 'Recording and guidance continue while the screen is locked.',
   },
   settingSaveFailed: 'That setting couldn’t be saved for next time',
+  carUpgrade: {
+    title: 'Your car is connected',
+    body: 'Subscribe to Pacenote Car for maps, guidance and recording on its screen.',
+    action: 'See plans',
+  },
   startupFailed: {
     title: 'Your drives couldn’t be opened',
     body: 'Nothing has been deleted. Check that your phone has free storage and that Pacenote is up to date, then try again.',

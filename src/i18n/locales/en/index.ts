@@ -6,6 +6,7 @@ import { log } from './log';
 import { map } from './map';
 import { navigation } from './navigation';
 import { recording } from './recording';
+import { recordingControls } from './recordingControls';
 import { search } from './search';
 import { settings } from './settings';
 import { subscription } from './subscription';
@@ -20,6 +21,7 @@ export const en = {
   map,
   navigation,
   recording,
+  recordingControls,
   search,
   settings,
   subscription,

@@ -1,1 +1,41 @@
-export const map = {};
+import type { LocationBlocker } from '../../../stores/locationState';
+
+const locationBlockers: Record<LocationBlocker, { title: string; body: string; action: string }> = {
+  undetermined: {
+    title: 'Pacenote needs your location',
+    body: 'It shows your speed, records your drives and guides you. Your drives stay on this phone.',
+    action: 'Continue',
+  },
+  denied: {
+    title: 'Location is off',
+    body: 'Pacenote needs your location to record drives and guide you.',
+    action: 'Open settings',
+  },
+  servicesOff: {
+    title: 'Location services are off',
+    body: 'Turn on location for this phone to record drives and get directions.',
+    action: 'Open settings',
+  },
+  approximate: {
+    title: 'Precise location is off',
+    body: 'An approximate position can’t measure speed or tell you where to turn.',
+    action: 'Open settings',
+  },
+};
+
+export const map = {
+  locationBlockers,
+  locating: 'Finding your location…',
+  tilesUnavailable: 'Map can’t load right now',
+  speed: 'Speed',
+  recenter: 'Re-centre',
+  showNorthUp: 'Show north up',
+  showHeadingUp: 'Show heading up',
+  attribution: {
+    logo: 'Mapbox',
+    mapbox: '© Mapbox',
+    openStreetMap: '© OpenStreetMap',
+    imagery: '© Maxar',
+    feedback: 'Improve this map',
+  },
+};

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { ColorSchemeContext } from '../../contexts/ColorSchemeContext';
+import { useExternalAction } from '../../hooks/useExternalAction';
+import { useMapTheme } from '../../hooks/useMapTheme';
+import { messages } from '../../i18n';
+import { spacing } from '../../theme';
+import { Text, Touchable } from '../ui';
+
+const { attribution } = messages.map;
+
+const CREDIT_LINKS = [
+  { label: attribution.mapbox, url: 'https://www.mapbox.com/about/maps/' },
+  { label: attribution.openStreetMap, url: 'https://www.openstreetmap.org/copyright' },
+];
+const IMAGERY_LINK = { label: attribution.imagery, url: 'https://www.maxar.com/' };
+const FEEDBACK_LINK = { label: attribution.feedback, url: 'https://apps.mapbox.com/feedback/' };
+
+/** The logo and credits that Mapbox and OpenStreetMap require on every map. */
+export function MapAttribution(): ReactElement {
+  const mapTheme = useMapTheme();
+  const runExternalAction = useExternalAction();
+  const links = [
+    ...CREDIT_LINKS,
+    ...(mapTheme.hasSatelliteImagery ? [IMAGERY_LINK] : []),
+    FEEDBACK_LINK,
+  ];
+
+  return (
+    <ColorSchemeContext value={mapTheme.colorScheme}>
+      <View style={styles.row}>
+        <Image
+          source={require('../../../assets/images/mapbox-logo.png')}
+          alt={attribution.logo}
+          style={styles.logo}
+        />
+        <View style={styles.links}>
+          {links.map(({ label, url }) => (
+            <Touchable
+              key={url}
+              role="link"
+              hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
+              onPress={() => runExternalAction((operatingSystem) => operatingSystem.openUrl(url))}
+            >
+              <Text
+                variant="small"
+                color="onSurfaceVariant"
+                allowFontScaling={false}
+                style={[styles.link, { textShadowColor: mapTheme.backgroundColor }]}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, pointerEvents: 'box-none' },
+  logo: { width: 61, height: 16 },
+  links: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+    pointerEvents: 'box-none',
+  },
+  link: { fontSize: 10, textShadowRadius: 3 },
+});

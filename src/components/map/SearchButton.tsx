@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { messages } from '../../i18n';
+import { spacing } from '../../theme';
+import { Card, Icon, Text, Touchable } from '../ui';
+
+/** Looks like the search field, and opens it. */
+export function SearchButton(): ReactElement {
+  const router = useRouter();
+
+  return (
+    <Touchable aria-label={messages.search.placeholder} onPress={() => router.navigate('/search')}>
+      <Card variant="floating" style={styles.bar}>
+        <Icon name="search" color="primaryLabel" />
+        <Text variant="subtitle" weight="regular" color="onSurfaceVariant">
+          {messages.search.placeholder}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    height: 52,
+    paddingVertical: 0,
+  },
+});

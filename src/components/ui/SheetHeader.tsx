@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { messages } from '../../i18n';
+import { SCREEN_MARGIN, spacing } from '../../theme';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle: string;
+  onClose: () => void;
+}
+
+export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <Text variant="headline" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== '' && (
+          <Text color="onSurfaceVariant" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton icon="close" label={messages.common.close} onPress={onClose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: spacing.md,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { useExternalAction } from './useExternalAction';
+import { useApp } from '../contexts/AppContext';
+import { messages } from '../i18n';
+import type { LocationBlocker } from '../stores/locationState';
+
+/** Returns a function that gives the button which removes a blocker. */
+export function useLocationBlockerAction(): (blocker: LocationBlocker) => {
+  label: string;
+  onPress: () => void;
+} {
+  const { locationService } = useApp();
+  const runExternalAction = useExternalAction();
+
+  function resolveBlocker(blocker: LocationBlocker): void {
+    if (blocker === 'undetermined') {
+      void locationService.requestForegroundPermission();
+    } else if (blocker === 'servicesOff') {
+      runExternalAction((operatingSystem) => operatingSystem.openLocationSettings());
+    } else {
+      runExternalAction((operatingSystem) => operatingSystem.openAppSettings());
+    }
+  }
+
+  return (blocker) => ({
+    label: messages.map.locationBlockers[blocker].action,
+    onPress: () => resolveBlocker(blocker),
+  });
+}

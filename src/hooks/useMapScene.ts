@@ -1,0 +1,85 @@
+import type { Coordinate, LonLat } from '@pacenote/contract';
+import { useMemo } from 'react';
+
+import { useAppStore } from '../contexts/AppContext';
+import { type Bounds, getBounds } from '../domain/map/camera';
+import { isOffRoute } from '../services/navigation/tripStatus';
+import type { RoutePlan } from '../stores/destinationState';
+import type { LocationState } from '../stores/locationState';
+import type { Trip } from '../stores/navigationState';
+import type { Route, RouteLine } from '../types/navigation';
+
+interface Vehicle {
+  coordinate: Coordinate;
+  /** Null until the direction of travel is known. */
+  headingDeg: number | null;
+  speedKmh: number;
+}
+
+interface RouteExtent {
+  destination: Coordinate;
+  wholeLine: RouteLine;
+  /** Contains the whole line and the destination. */
+  bounds: Bounds;
+}
+
+/** What the map shows, apart from its tiles. */
+export interface MapScene {
+  activity: 'idle' | 'recording' | 'navigating';
+  vehicle: Vehicle | null;
+  route: (RouteExtent & { line: RouteLine; isStale: boolean }) | null;
+}
+
+/** A `plan` is shown in place of the trip. While `isPaused`, the scene is empty and a fix causes no render. */
+export function useMapScene(plan: RoutePlan | null, isPaused: boolean): MapScene {
+  const location = useAppStore('location', (state) => (isPaused ? null : state));
+  const trip = useAppStore('navigation', (state) => (isPaused || plan ? null : state.trip));
+  const isRecording = useAppStore('recording', (state) => state.status === 'recording');
+  const tripRoute = trip?.route;
+  const extent = useMemo(
+    () => (plan ? getPlanExtent(plan) : tripRoute && getTripExtent(tripRoute)),
+    [plan, tripRoute],
+  );
+  const restingActivity = isRecording ? 'recording' : 'idle';
+
+  return {
+    activity: trip ? 'navigating' : restingActivity,
+    vehicle: location && getVehicle(location, trip),
+    route: extent
+      ? {
+          ...extent,
+          line: trip?.routeLine ?? extent.wholeLine,
+          isStale: trip !== null && isOffRoute(trip),
+        }
+      : null,
+  };
+}
+
+function getVehicle(
+  { lastFix, headingDeg, speedKmh }: LocationState,
+  trip: Trip | null,
+): Vehicle | null {
+  const position = trip?.snappedPosition ?? lastFix;
+  if (position === null) return null;
+  return {
+    coordinate: { lat: position.lat, lon: position.lon },
+    headingDeg: trip?.snappedPosition?.bearingDeg ?? headingDeg,
+    speedKmh: speedKmh ?? lastFix?.speedKmh ?? 0,
+  };
+}
+
+function getPlanExtent(plan: RoutePlan): RouteExtent {
+  return getExtent(plan.status === 'ready' ? plan.route.geometry : [], plan.place);
+}
+
+function getTripExtent({ geometry, destLat, destLon }: Route): RouteExtent {
+  return getExtent(geometry, { lat: destLat, lon: destLon });
+}
+
+function getExtent(geometry: LonLat[], { lat, lon }: Coordinate): RouteExtent {
+  return {
+    destination: { lat, lon },
+    wholeLine: [geometry],
+    bounds: getBounds([...geometry, [lon, lat]]),
+  };
+}
