@@ -1,0 +1,1 @@
+export { NavigationScreen as default } from '../src/screens/NavigationScreen';

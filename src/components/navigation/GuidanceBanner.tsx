@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { ManeuverCard } from './ManeuverCard';
+import { StatusCard } from './StatusCard';
+import { useApp, useAppStore } from '../../contexts/AppContext';
+import { useRouteDistance } from '../../hooks/useRouteDistance';
+import { messages } from '../../i18n';
+import type { TripStatus } from '../../services/navigation/tripStatus';
+import type { Trip } from '../../stores/navigationState';
+import { LocationNotice } from '../map/LocationNotice';
+import { Notice } from '../ui';
+
+interface GuidanceBannerProps {
+  trip: Trip;
+  status: TripStatus | null;
+}
+
+/** The next maneuver, or the reason why there is none to show. */
+export function GuidanceBanner({ trip, status }: GuidanceBannerProps): ReactElement {
+  const { navigationService } = useApp();
+  const blocker = useAppStore('location', (state) => state.blocker);
+  const distance = useRouteDistance(trip.distanceToManeuverM);
+
+  if (blocker !== null) return <LocationNotice blocker={blocker} />;
+  if (status?.kind === 'rerouteRefused') {
+    const retryAction = {
+      label: messages.common.retry,
+      onPress: () => navigationService.retryReroute(),
+    };
+    return (
+      <Notice
+        icon="alert-circle-outline"
+        tone="error"
+        title={status.title}
+        body={status.body}
+        action={retryAction}
+      />
+    );
+  }
+  if (status !== null) return <StatusCard status={status} />;
+  return (
+    <ManeuverCard {...trip.nextStep} drivingSide={trip.route.drivingSide} distance={distance} />
+  );
+}

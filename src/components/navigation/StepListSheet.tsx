@@ -1,0 +1,76 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { DrivingSide } from '@pacenote/contract';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ManeuverIcon } from './ManeuverIcon';
+import { useRouteDistance } from '../../hooks/useRouteDistance';
+import { messages } from '../../i18n';
+import type { Trip } from '../../stores/navigationState';
+import { SCREEN_MARGIN, spacing } from '../../theme';
+import type { Step } from '../../types/navigation';
+import { Divider, QuantityText, Sheet, SheetHeader, Text } from '../ui';
+
+interface StepListSheetProps {
+  trip: Trip;
+  onClose: () => void;
+}
+
+interface StepRowProps {
+  step: Step;
+  drivingSide: DrivingSide;
+  /** From the previous maneuver, or from the car for the first row. */
+  distanceM: number;
+}
+
+const SNAP_POINTS = ['66%'];
+
+/** The maneuvers that are still ahead. */
+export function StepListSheet({ trip, onClose }: StepListSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { nextStep, route } = trip;
+  const stepsAhead = [nextStep, ...route.steps.slice(nextStep.index + 1)];
+
+  return (
+    <Sheet snapPoints={SNAP_POINTS} onClose={onClose}>
+      <SheetHeader title={messages.navigation.steps} subtitle={route.destLabel} onClose={onClose} />
+      <BottomSheetFlatList
+        data={stepsAhead}
+        keyExtractor={(step: Step) => String(step.index)}
+        renderItem={({ item, index }: { item: Step; index: number }) => (
+          <StepRow
+            step={item}
+            drivingSide={route.drivingSide}
+            distanceM={index === 0 ? trip.distanceToManeuverM : stepsAhead[index - 1].distanceM}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom }}
+      />
+    </Sheet>
+  );
+}
+
+const StepRow = memo(function StepRow({
+  step,
+  drivingSide,
+  distanceM,
+}: StepRowProps): ReactElement {
+  const distance = useRouteDistance(distanceM);
+
+  return (
+    <View accessible role="listitem" style={styles.row}>
+      <ManeuverIcon {...step} drivingSide={drivingSide} size={32} color="primaryLabel" />
+      <Text variant="subtitle" weight="regular" style={styles.instruction}>
+        {step.instruction}
+      </Text>
+      <QuantityText quantity={distance} variant="subtitle" />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  instruction: { flex: 1 },
+});

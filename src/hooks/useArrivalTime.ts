@@ -1,0 +1,20 @@
+import { useEffect, useReducer, useState } from 'react';
+
+import { useApp } from '../contexts/AppContext';
+import { formatClockTime, type Quantity } from '../utils/format';
+
+const REFRESH_INTERVAL_MS = 15_000;
+
+/** The clock time `remainingTimeS` from now. It keeps advancing while the car stands still. */
+export function useArrivalTime(remainingTimeS: number): Quantity {
+  const { clock, operatingSystem } = useApp();
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const [is24Hour] = useState(() => operatingSystem.uses24HourClock());
+
+  useEffect(() => {
+    const interval = setInterval(requestRender, REFRESH_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, []);
+
+  return formatClockTime(clock.getTimeMs() + remainingTimeS * 1000, is24Hour);
+}
