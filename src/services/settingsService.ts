@@ -55,6 +55,8 @@ export class SettingsService {
       await keyValueStorage.setItem(getStorageKey(key), JSON.stringify(value));
     } catch (error) {
       logger.logError(`Failed to store setting ${key}`, error);
+      // The user did not choose lastCenter, so its loss is not worth an interruption.
+      if (key === 'lastCenter') return;
       toastService.showToast({ message: messages.app.settingSaveFailed, tone: 'error' });
     }
   }

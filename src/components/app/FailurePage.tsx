@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { usePalette } from '../../contexts/ColorSchemeContext';
+import { messages } from '../../i18n';
+import { Button, EmptyState, type IconName } from '../ui';
+
+interface FailurePageProps {
+  icon: IconName;
+  title: string;
+  body: string;
+  onRetry: () => void;
+}
+
+/** Replaces the whole app, so it uses no navigator. */
+export function FailurePage({ onRetry, ...messageProps }: FailurePageProps): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <SafeAreaView style={[styles.page, { backgroundColor: palette.background }]}>
+      <EmptyState tone="error" {...messageProps}>
+        <Button label={messages.common.retry} icon="refresh" size="large" onPress={onRetry} />
+      </EmptyState>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});

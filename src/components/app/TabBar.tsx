@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../../contexts/ColorSchemeContext';
+import { messages } from '../../i18n';
+import { touchTarget } from '../../theme';
+import { Icon, type IconName, Text, Touchable } from '../ui';
+
+const { tabs } = messages.app;
+
+const TABS: Record<string, { label: string; icon: IconName; selectedIcon: IconName }> = {
+  index: { label: tabs.map, icon: 'map-outline', selectedIcon: 'map' },
+  log: { label: tabs.log, icon: 'time-outline', selectedIcon: 'time' },
+  settings: { label: tabs.settings, icon: 'settings-outline', selectedIcon: 'settings' },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          backgroundColor: palette.surface,
+          borderColor: palette.outline,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const { label, icon, selectedIcon } = TABS[route.name];
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primaryLabel' : 'onSurfaceVariant';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            style={styles.tab}
+          >
+            <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+            <Text variant="small" color={color}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: {
+    flex: 1,
+    minHeight: touchTarget.driving,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: 4,
+  },
+});

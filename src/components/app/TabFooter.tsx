@@ -1,0 +1,25 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TabBar } from './TabBar';
+import { useAppStore } from '../../contexts/AppContext';
+import { ReturnToRouteBar } from '../navigation/ReturnToRouteBar';
+
+/** The bars under every tab. The Destination sheet takes their space on Map. */
+export function TabFooter(props: BottomTabBarProps): ReactElement | null {
+  const hasPlan = useAppStore('destination', (state) => state.plan !== null);
+  const isMapTab = props.state.routes[props.state.index].name === 'index';
+  if (hasPlan && isMapTab) return null;
+
+  return (
+    <View>
+      <ReturnToRouteBar style={styles.returnBar} />
+      <TabBar {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  returnBar: { borderRadius: 0 },
+});

@@ -1,0 +1,64 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+
+import { FailurePage } from '../components/app/FailurePage';
+import { SplashView } from '../components/app/SplashView';
+import { useApp, useAppStore } from '../contexts/AppContext';
+import { useAppColorScheme, usePalette } from '../contexts/ColorSchemeContext';
+import { useAppFonts } from '../hooks/useAppFonts';
+import { messages } from '../i18n';
+import { startApp } from '../services/startApp';
+import { motionDurationMs } from '../theme';
+
+export function RootLayout(): ReactElement {
+  const app = useApp();
+  const colorScheme = useAppColorScheme();
+  const startupStatus = useAppStore('startup', (state) => state.status);
+  const isLoading = !useAppFonts() || startupStatus === 'starting';
+
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading) return <SplashView />;
+  return (
+    <>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {startupStatus === 'failed' ? (
+        <FailurePage
+          icon="server-outline"
+          {...messages.app.startupFailed}
+          onRetry={() => startApp(app)}
+        />
+      ) : (
+        <RootStack />
+      )}
+    </>
+  );
+}
+
+function RootStack(): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: palette.background },
+        animationDuration: motionDurationMs.medium,
+      }}
+    >
+      <Stack.Screen name="(tabs)" />
+      {/* An edge swipe would compete with panning the map. */}
+      <Stack.Screen name="navigation" options={{ animation: 'fade', gestureEnabled: false }} />
+      <Stack.Screen
+        name="search"
+        options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+      />
+      {/* Not a native modal: on iOS, Terms and Privacy would be pushed underneath it. */}
+      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,48 @@
+import { ApiClient } from './api/apiClient';
+import { CarDisplayService } from './car/carDisplayService';
+import { type Core, createCore } from './createCore';
+import { DriveLogService } from './driveLog/driveLogService';
+import { startKeepAwakeSync } from './keepAwakeSync';
+import { startLastCenterSync } from './lastCenterSync';
+import { LocationService } from './location/locationService';
+import { DestinationService } from './navigation/destinationService';
+import { NavigationService } from './navigation/navigationService';
+import { RecordingService } from './recording/recordingService';
+import { RecentPlacesService } from './search/recentPlacesService';
+import { SubscriptionService } from './subscription/subscriptionService';
+import type { AppDependencies } from '../types/dependencies';
+
+export interface App extends AppDependencies, Core {
+  apiClient: ApiClient;
+  carDisplayService: CarDisplayService;
+  destinationService: DestinationService;
+  driveLogService: DriveLogService;
+  locationService: LocationService;
+  navigationService: NavigationService;
+  recentPlacesService: RecentPlacesService;
+  recordingService: RecordingService;
+  subscriptionService: SubscriptionService;
+}
+
+/** Creates the services outside React, so they run with no screen mounted. */
+export function createApp(dependencies: AppDependencies): App {
+  const core = { ...dependencies, ...createCore(dependencies) };
+  const baseServices = {
+    ...core,
+    apiClient: new ApiClient(core),
+    locationService: new LocationService(core),
+    recentPlacesService: new RecentPlacesService(core),
+  };
+  const navigationService = new NavigationService(baseServices);
+  const phoneServices = {
+    ...baseServices,
+    navigationService,
+    destinationService: new DestinationService({ ...baseServices, navigationService }),
+    driveLogService: new DriveLogService(core),
+    recordingService: new RecordingService(baseServices),
+    subscriptionService: new SubscriptionService(core),
+  };
+  startKeepAwakeSync(core);
+  startLastCenterSync(core);
+  return { ...phoneServices, carDisplayService: new CarDisplayService(phoneServices) };
+}

@@ -1,0 +1,50 @@
+import { beforeEach, expect, it, vi } from 'vitest';
+
+import { buildCoordinate, buildFix, START_TIME_MS } from '../../test/builders/fixes';
+import { createTestApp } from '../../test/fakes/createTestApp';
+
+beforeEach(() => {
+  vi.useFakeTimers({ now: START_TIME_MS });
+});
+
+async function createRecordingApp() {
+  const app = await createTestApp();
+  await app.recordingService.startRecording();
+  return app;
+}
+
+it('keeps the screen on while recording', async () => {
+  const app = await createRecordingApp();
+
+  expect(app.keepAwake.isEnabled).toBe(true);
+});
+
+it('releases the screen after Stop', async () => {
+  const app = await createRecordingApp();
+
+  await app.recordingService.stopRecording();
+
+  expect(app.keepAwake.isEnabled).toBe(false);
+});
+
+it('keeps the screen on for a trip that outlasts the recording', async () => {
+  const app = await createRecordingApp();
+  await app.locationProvider.deliverFixes([buildFix()]);
+  await app.destinationService.dropPin(buildCoordinate(1000, 500));
+  await app.destinationService.startPlannedTrip(false);
+
+  await app.recordingService.stopRecording();
+
+  expect(app.keepAwake.isEnabled).toBe(true);
+});
+
+it('defers a change made in the background until the app is in the foreground', async () => {
+  const app = await createRecordingApp();
+  app.appLifecycle.setInForeground(false);
+  await app.recordingService.stopRecording();
+  expect(app.keepAwake.isEnabled).toBe(true);
+
+  app.appLifecycle.setInForeground(true);
+
+  expect(app.keepAwake.isEnabled).toBe(false);
+});
