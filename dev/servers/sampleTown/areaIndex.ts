@@ -2,17 +2,24 @@ import RBush from 'rbush';
 
 import { type BoundingBox, containsPoint, getBoundingBox, type Point } from '../planarGeometry';
 
+interface IndexedRing extends BoundingBox {
+  ring: Point[];
+}
+
+function toIndexedRing(ring: Point[]): IndexedRing {
+  return { ring, ...getBoundingBox(ring) };
+}
+
 /** A spatial index of the ground that is already taken. */
 export class AreaIndex {
-  private readonly tree = new RBush<BoundingBox & { ring: Point[] }>();
+  private readonly tree = new RBush<IndexedRing>();
 
   constructor(rings: Point[][]) {
-    for (const ring of rings) this.addRing(ring);
+    this.tree.load(rings.map(toIndexedRing));
   }
 
   addRing(ring: Point[]): void {
-    const { minX, minY, maxX, maxY } = getBoundingBox(ring);
-    this.tree.insert({ minX, minY, maxX, maxY, ring });
+    this.tree.insert(toIndexedRing(ring));
   }
 
   /** Whether a vertex of `candidate` is inside an area, or a vertex of an area inside it. */

@@ -14,6 +14,9 @@ import {
 
 const STREET_CLEARANCE_M = 6;
 const RETRY_STEP_M = 4;
+const ROW_SPACING_M = 27;
+/** Within this distance of the center, blocks are built up behind the street front as well. */
+const INFILL_RADIUS_M = 620;
 
 /** Floor plans in a unit square, with x along the street and y away from it. */
 // prettier-ignore
@@ -48,12 +51,14 @@ function chooseLot([x, y]: Point, getRandom: RandomInRange): Lot {
 /** The buildings on the left (`side` 1) or right (`side` -1) of a street, in order. */
 function generateRow(
   street: Feature,
-  side: 1 | -1,
+  side: number,
+  rowIndex: number,
   getRandom: RandomInRange,
   claimGround: (footprint: Point[]) => boolean,
 ): Point[][] {
   const line = new MeasuredLine(street.points);
-  const extraSetbackM = street.tags.highway === RESIDENTIAL.highway ? 0 : 3.5;
+  const isArterial = street.tags.highway !== RESIDENTIAL.highway;
+  const extraSetbackM = rowIndex * ROW_SPACING_M + (isArterial ? 3.5 : 0);
   const footprints: Point[][] = [];
   for (let startM = STREET_CLEARANCE_M + 1; startM < line.length - 10;) {
     const lot = chooseLot(line.getPose(startM).point, getRandom);
@@ -63,7 +68,8 @@ function generateRow(
       const offsetM = extraSetbackM + lot.setbackM + y * lot.depthM;
       return translatePoint(point, angle + Math.PI / 2, side * offsetM);
     });
-    const isBuilt = claimGround(footprint);
+    const isZoned = rowIndex === 0 || Math.hypot(...footprint[0]) < INFILL_RADIUS_M;
+    const isBuilt = isZoned && claimGround(footprint);
     if (isBuilt) footprints.push(footprint);
     startM += isBuilt ? lot.widthM + lot.gapM : RETRY_STEP_M;
   }
@@ -84,21 +90,27 @@ export function generateBuildings(
   const claimGround = (footprint: Point[]): boolean => {
     const isVacant =
       !footprint.some((point) => streetIndex.findWithin(point, STREET_CLEARANCE_M).length > 0) &&
-      !occupied.overlapsRing(footprint);
+      !occupied.overlapsRing(footprint) &&
+      getSegments(footprint).every((wall) => streetIndex.findIntersections(wall).length === 0);
     if (isVacant) occupied.addRing(footprint);
     return isVacant;
   };
 
-  return streets.filter(hasFrontage).flatMap((street) =>
-    ([1, -1] as const).flatMap((side, sideIndex) =>
-      generateRow(street, side, getRandom, claimGround).map((footprint, index) =>
-        createBuilding(footprint, {
-          'addr:street': street.tags.name,
-          'addr:housenumber': String(2 * index + sideIndex + 1),
-        }),
-      ),
+  const frontages = streets
+    .filter(hasFrontage)
+    .flatMap((street) => [1, -1].map((side) => ({ street, side })));
+  const frontBuildings = frontages.flatMap(({ street, side }) =>
+    generateRow(street, side, 0, getRandom, claimGround).map((footprint, index) =>
+      createBuilding(footprint, {
+        'addr:street': street.tags.name,
+        'addr:housenumber': String(2 * index + (side === 1 ? 1 : 2)),
+      }),
     ),
   );
+  const rearFootprints = frontages.flatMap(({ street, side }) =>
+    generateRow(street, side, 1, getRandom, claimGround),
+  );
+  return [...frontBuildings, ...rearFootprints.map((footprint) => createBuilding(footprint))];
 }
 
 /** A large building around `center` that faces the nearest main street. */

@@ -3,8 +3,8 @@ import { createPublicBuilding, generateBuildings } from './buildings';
 import { createEllipse } from './curves';
 import { generateLocalStreets } from './localStreets';
 import { MAIN_STREETS, ROUNDABOUT_RADIUS_M, ROUNDABOUTS } from './mainStreets';
+import { generateFields, generateParks } from './openSpaces';
 import { OsmBuilder } from './osmBuilder';
-import { generateParks } from './parks';
 import { PLACES, SETTLEMENTS } from './places';
 import { SegmentIndex } from './segmentIndex';
 import { addStreetWays } from './streetWays';
@@ -54,7 +54,8 @@ export function generateSampleTown(): OsmData {
     RIVER_AND_RAILWAY,
     NATURAL_AREAS,
     parks.areas,
-    parks.paths,
+    parks.details,
+    generateFields(),
     islands,
     publicBuildings,
     buildings,

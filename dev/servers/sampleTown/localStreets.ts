@@ -17,7 +17,7 @@ import {
 
 const STEP_M = 16;
 const MIN_LENGTH_M = 55;
-const OLD_TOWN_RADIUS_M = 520;
+const OLD_TOWN_RADIUS_M = 600;
 
 const NAME_STEMS =
   `Abbey Acorn Albion Alder Anchor Apple Aspen Baker Barley Beech Bell Birch Bramble
@@ -106,8 +106,8 @@ function getStreetName(index: number): string {
 }
 
 /**
- * Branches streets off the main streets, then off those branches, outside `obstacles`. Only a
- * street with a junction at both ends may be one-way, so every street stays reachable.
+ * Branches streets off the main streets, then off those branches, outside `obstacles`. A street
+ * that starts in the old town ends at junctions, so it can be one-way without trapping a car.
  */
 export function generateLocalStreets(obstacles: AreaIndex): Feature[] {
   const getRandom = createRandom(7);
@@ -125,7 +125,7 @@ export function generateLocalStreets(obstacles: AreaIndex): Feature[] {
         if (hasParallelStreet(streets, probe, getSpacingM(point))) return [];
         const start = { point, angle: branchAngle };
         const trace = traceStreet(start, getRandom(120, 480), streets, obstacles);
-        const isThrough = trace.throughPoints.length > 0 || Math.hypot(...point) < 620;
+        const isThrough = trace.throughPoints.length > 0 || isOldTown;
         const points = isThrough ? trace.throughPoints : trace.allPoints;
         return new MeasuredLine(points).length < MIN_LENGTH_M ? [] : points.slice(1);
       });

@@ -35,13 +35,16 @@ function createQuay(name: string, side: 1 | -1, minX: number, maxX: number): Fea
 
 const { townCenter, noLeftTurn, northOfNoLeftTurn, oneWayStart, oneWayEnd, bridge } = LANDMARKS;
 
+// prettier-ignore
+export const RING_ROAD = createStreet('Ring Road', TRUNK,
+  [1980, 120], LANDMARKS.ringRoadEast.point, [1450, 1280], [820, 1580], [0, 1720], [-800, 1560],
+  [-1450, 1200], [-1830, 600], LANDMARKS.ringRoadWest.point, [-1750, -950], [-1250, -1420],
+  [0, -1720], [1150, -1450], [1750, -900], [1980, 120]);
+
 /** Streets join where they cross or share a control point. */
 // prettier-ignore
 const ARTERIALS: Feature[] = [
-  createStreet('Ring Road', TRUNK,
-    [1980, 120], LANDMARKS.ringRoadEast.point, [1450, 1280], [820, 1580], [0, 1720], [-800, 1560],
-    [-1450, 1200], [-1830, 600], LANDMARKS.ringRoadWest.point, [-1750, -950], [-1250, -1420],
-    [0, -1720], [1150, -1450], [1750, -900], [1980, 120]),
+  RING_ROAD,
   createStreet('High Street', PRIMARY,
     [-620, 20], [-300, -45], townCenter.point, noLeftTurn.point, [330, 65], [620, 120]),
   createStreet('Westgate Road', PRIMARY, [-620, 20], [-1000, 190], [-1400, 470], [-1830, 600]),
@@ -94,7 +97,8 @@ function createSideStreet(name: string, ...controlPoints: Point[]): Feature {
 export const MAIN_STREETS = [
   ...ARTERIALS,
   createSideStreet('Guildhall Lane', [5, -240], [-36, -8], [-72, 170]),
-  createSideStreet('Watergate', [-90, -260], [-126, -25], [-150, 160]),
+  createSideStreet('Watergate', [-90, -260], [-126, -25], [-140, 150], [-95, 235], [70, 265]),
+  createSideStreet('Church Street', [-550, 345], [-330, 270], [-150, 300], [-40, 345], [45, 372]),
   createSideStreet('Old Wharf', [-185, -280], [-205, -150], [-215, -10]),
   createSideStreet('Abbey Walk', [20, 300], [160, 370], [310, 360], [375, 240], [395, 50]),
   createSideStreet('Cloister Street', [50, 185], [140, 190], [175, 130], [195, 10]),

@@ -31,9 +31,9 @@ export const PLACES: TaggedLandmark[] = [
   [createLandmark('Central Library', -262, -76), { amenity: 'library' }, [52, 38]],
   [createLandmark('Wrenford Castle', -560, -190), { historic: 'castle', tourism: 'attraction' }],
   [
-    createLandmark('St Aldwin’s Church', -12, 320),
+    createLandmark('St Aldwin’s Church', -40, 322),
     { amenity: 'place_of_worship', religion: 'christian' },
-    [34, 56],
+    [56, 32],
   ],
   [createLandmark('Lantern Theatre', 400, -110), { amenity: 'theatre' }],
   [createLandmark('Regent Cinema', 490, 360), { amenity: 'cinema' }, [48, 40]],

@@ -48,8 +48,10 @@ export class SegmentIndex {
 }
 
 function toIndexedSegments(line: Point[]): IndexedSegment[] {
-  return getSegments(line).map((segment) => {
-    const { minX, minY, maxX, maxY } = getBoundingBox(segment);
-    return { minX, minY, maxX, maxY, segment, angle: getAngle(...segment), line };
-  });
+  return getSegments(line).map((segment) => ({
+    segment,
+    angle: getAngle(...segment),
+    line,
+    ...getBoundingBox(segment),
+  }));
 }

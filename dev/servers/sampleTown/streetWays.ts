@@ -1,10 +1,10 @@
+import { AreaIndex } from './areaIndex';
 import { LANDMARKS } from './landmarks';
 import { ROUNDABOUT_RADIUS_M, ROUNDABOUTS } from './mainStreets';
 import type { OsmBuilder } from './osmBuilder';
 import type { SegmentIndex } from './segmentIndex';
 import { CORRIDORS, type Feature } from './terrain';
 import {
-  containsPoint,
   getDistance,
   getSegments,
   interpolatePoint,
@@ -15,9 +15,12 @@ import {
 type SegmentKind = 'ground' | 'bridge' | 'roundaboutIsland';
 
 const RESTRICTED_JUNCTION = LANDMARKS.noLeftTurn.point;
+const TOLERANCE_M = 1e-4;
+
+const corridorIndex = new AreaIndex(CORRIDORS);
 
 function isSamePoint(first: Point, second: Point): boolean {
-  return getDistance(first, second) < 1e-4;
+  return getDistance(first, second) < TOLERANCE_M;
 }
 
 function insertJunctions(line: Point[], streetIndex: SegmentIndex): Point[] {
@@ -27,21 +30,24 @@ function insertJunctions(line: Point[], streetIndex: SegmentIndex): Point[] {
 }
 
 function classifySegment({ tags }: Feature, [start, end]: Segment): SegmentKind {
-  if (tags.junction || tags.highway === 'residential') return 'ground';
+  if (tags.junction) return 'ground';
   const midpoint = interpolatePoint(start, end, 0.5);
   if (ROUNDABOUTS.some(({ point }) => getDistance(point, midpoint) < ROUNDABOUT_RADIUS_M - 0.3)) {
     return 'roundaboutIsland';
   }
-  return CORRIDORS.some((ring) => containsPoint(ring, midpoint)) ? 'bridge' : 'ground';
+  return corridorIndex.overlapsRing([midpoint]) ? 'bridge' : 'ground';
 }
 
-/** Splits at bridges and at the turn restriction, and drops what lies inside a roundabout. */
+/** Splits at junctions and bridges, and drops what lies inside a roundabout. */
 function splitIntoWays(street: Feature, streetIndex: SegmentIndex): Feature[] {
   const ways: Feature[] = [];
   let previousKind: SegmentKind | null = null;
   for (const [start, end] of getSegments(insertJunctions(street.points, streetIndex))) {
     const kind = classifySegment(street, [start, end]);
-    const isNewWay = kind !== previousKind || isSamePoint(start, RESTRICTED_JUNCTION);
+    const isJunction = streetIndex
+      .findWithin(start, TOLERANCE_M)
+      .some(({ line }) => line !== street.points);
+    const isNewWay = isJunction || kind !== previousKind;
     previousKind = kind;
     if (kind === 'roundaboutIsland') continue;
     const tags = kind === 'bridge' ? { ...street.tags, bridge: 'yes', layer: '1' } : street.tags;

@@ -1,5 +1,5 @@
 import { createEllipse, createSpline, offsetLine } from './curves';
-import type { Point } from '../planarGeometry';
+import { getSegments, type Point } from '../planarGeometry';
 
 export interface Feature {
   tags: Record<string, string>;
@@ -21,7 +21,7 @@ export function createBankLine(side: 1 | -1, marginM: number): Point[] {
   });
 }
 
-function createRing(leftEdge: Point[], rightEdge: Point[]): Point[] {
+export function createRing(leftEdge: Point[], rightEdge: Point[]): Point[] {
   return [...leftEdge, ...[...rightEdge].reverse(), leftEdge[0]];
 }
 
@@ -42,10 +42,18 @@ function createPlatformEdge(offsetM: number): Point[] {
   return createTrackLine(offsetM).filter(([x]) => x > -300 && x < 0);
 }
 
-/** Strips along the river and the railway. A main street crosses them on a bridge. */
+function createQuads(leftEdge: Point[], rightEdge: Point[]): Point[][] {
+  return getSegments(leftEdge).map((segment, index) => [
+    ...segment,
+    rightEdge[index + 1],
+    rightEdge[index],
+  ]);
+}
+
+/** The ground along the river and the railway. A main street crosses it on a bridge. */
 export const CORRIDORS = [
-  createRiverRing(14),
-  createRing(createTrackLine(18), createTrackLine(-18)),
+  ...createQuads(createBankLine(1, 14), createBankLine(-1, 14)),
+  ...createQuads(createTrackLine(18), createTrackLine(-18)),
 ];
 
 function createWood(name: string, center: Point, radii: [number, number]): Feature {
