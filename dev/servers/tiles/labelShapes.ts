@@ -10,7 +10,7 @@ import {
 } from '../planarGeometry';
 
 export const ICON_RADIUS_PX = 7;
-const MAX_ROW_LENGTH = 18;
+const MAX_ROW_LENGTH = 19;
 const MAX_ROW_COUNT = 3;
 const MAX_LINE_LABEL_WIDTH_PX = 260;
 const LINE_LABEL_SPACING_PX = 380;

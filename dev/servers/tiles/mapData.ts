@@ -1,3 +1,4 @@
+import type { Coordinate } from '@pacenote/contract';
 import RBush from 'rbush';
 
 import {
@@ -9,6 +10,8 @@ import {
   type PointClass,
 } from './classification';
 import { joinWays } from './joinWays';
+import { groupBy } from '../../../server/src/import/groupBy';
+import { CoordinateTable } from '../../../server/src/osm/coordinateTable';
 import {
   type OsmElement,
   type OsmRelation,
@@ -42,27 +45,28 @@ export interface MapData {
   labelSources: RBush<LabelSource>;
 }
 
+function toMercatorPoint(coordinate: Coordinate): Point {
+  const { x, y } = projectCoordinate(coordinate);
+  return [x, y];
+}
+
 function getLevel({ bridge = 'no', tunnel = 'no' }: OsmTags): MapFeature['level'] {
   if (bridge !== 'no') return 'bridge';
   return tunnel === 'no' ? 'ground' : 'tunnel';
 }
 
 class MapDataCollector {
-  private readonly nodePoints = new Map<number, Point>();
+  private readonly nodeCoordinates = new CoordinateTable();
   private readonly wayRefs = new Map<number, number[]>();
-  private readonly namedWays = new Map<
-    string,
-    { kind: LineClass; text: string; ways: number[][] }
-  >();
+  private readonly namedWays: { kind: LineClass; text: string; refs: number[] }[] = [];
   private readonly features: MapFeature[] = [];
   private readonly labelSources: LabelSource[] = [];
 
   addElement(element: OsmElement): void {
     const { tags } = element;
     if (element.type === 'node') {
-      const { x, y } = projectCoordinate(element);
-      this.nodePoints.set(element.id, [x, y]);
-      if (tags) this.addCenteredLabel(tags, [[x, y]]);
+      this.nodeCoordinates.add(element.id, element);
+      if (tags) this.addCenteredLabel(tags, [toMercatorPoint(element)]);
     } else if (element.type === 'way') {
       this.wayRefs.set(element.id, element.refs);
       if (tags) this.addWay(tags, element.refs);
@@ -72,8 +76,9 @@ class MapDataCollector {
   }
 
   buildIndexes(): MapData {
-    for (const { kind, text, ways } of this.namedWays.values()) {
-      for (const line of this.resolveLines(joinWays(ways))) {
+    for (const ways of groupBy(this.namedWays, (way) => `${way.kind}/${way.text}`).values()) {
+      const { kind, text } = ways[0];
+      for (const line of this.resolveLines(joinWays(ways.map(({ refs }) => refs)))) {
         this.addLabelSource({ kind, text, line }, line);
       }
     }
@@ -92,11 +97,7 @@ class MapDataCollector {
     // `footway` marks sidewalks and crossings, which only repeat the street beside them.
     if (tags.footway) return;
     this.addFeature(kind, tags, this.resolveLines([refs]));
-    if (!tags.name) return;
-    const key = `${kind}/${tags.name}`;
-    const group = this.namedWays.get(key) ?? { kind, text: tags.name, ways: [] };
-    group.ways.push(refs);
-    this.namedWays.set(key, group);
+    if (tags.name) this.namedWays.push({ kind, text: tags.name, refs });
   }
 
   private addMultipolygon(tags: OsmTags, members: OsmRelation['members']): void {
@@ -138,10 +139,9 @@ class MapDataCollector {
     this.labelSources.push({ ...getBoundingBox(points), id: this.labelSources.length, ...source });
   }
 
-  /** A clipped extract can lack some nodes of a way. */
   private resolveLines(lineRefs: number[][]): Point[][] {
     return lineRefs
-      .map((refs) => refs.map((id) => this.nodePoints.get(id)).filter((point) => !!point))
+      .map((refs) => this.nodeCoordinates.getCoordinates(refs).map(toMercatorPoint))
       .filter((line) => line.length > 1);
   }
 }
