@@ -1,16 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { parsePhoneScreen } from './phoneScreen';
 import { SystemBars } from './SystemBars';
-import { useAppStore } from '../../src/contexts/AppContext';
-import { usePalette } from '../../src/contexts/ColorSchemeContext';
 import { palettes } from '../../src/theme';
 
+const SCREEN = parsePhoneScreen(new URLSearchParams(location.search).get('size') ?? undefined);
 const BEZEL_WIDTH = 8;
-/** page.css clips dialogs to the same radius. */
-const SCREEN_RADIUS = 44;
-export const PHONE_FRAME_WIDTH = 390 + 2 * BEZEL_WIDTH;
-export const PHONE_FRAME_HEIGHT = 844 + 2 * BEZEL_WIDTH;
+export const PHONE_FRAME_WIDTH = SCREEN.width + 2 * BEZEL_WIDTH;
+export const PHONE_FRAME_HEIGHT = SCREEN.height + 2 * BEZEL_WIDTH;
+
+// react-native-safe-area-context reads its insets from the padding of a hidden element.
+// react-native-web appends each Modal to the body, so it is positioned over the screen from there.
+const FRAME_CSS = `
+  body > div[style*='safe-area-inset-top'] {
+    padding: ${SCREEN.topInset}px 0 ${SCREEN.bottomInset}px !important;
+  }
+  [data-testid='phone-frame'] {
+    anchor-name: --screen;
+  }
+  body > div:not(#root):has([aria-modal]) {
+    position: fixed;
+    position-anchor: --screen;
+    inset: anchor(top) anchor(right) anchor(bottom) anchor(left);
+    contain: paint;
+    border-radius: ${SCREEN.cornerRadius}px;
+  }
+`;
 
 interface PhoneFrameProps {
   /** When false, `children` fill the window. A change does not remount them. */
@@ -18,26 +34,14 @@ interface PhoneFrameProps {
   children: ReactNode;
 }
 
-/** What a phone draws around the app: bezel, system bars and splash screen. */
+/** What a phone puts around the app: bezel, safe areas and system bars. */
 export function PhoneFrame({ isFramed, children }: PhoneFrameProps): ReactElement {
-  const palette = usePalette();
-  const isStarting = useAppStore('startup', (startup) => startup.status === 'starting');
-  const background = { backgroundColor: palette.background };
-
   return (
     <View style={isFramed ? styles.bezel : styles.fill}>
-      <View
-        id={isFramed ? 'framed-screen' : undefined}
-        testID="phone-frame"
-        style={[styles.fill, isFramed && styles.framedScreen, background]}
-      >
+      {isFramed && <style>{FRAME_CSS}</style>}
+      <View testID="phone-frame" style={[styles.fill, isFramed && styles.framedScreen]}>
         {children}
-        {isStarting && (
-          <View testID="splash" style={[StyleSheet.absoluteFill, styles.splash, background]}>
-            <Image source={require('../../assets/images/splash-icon.png')} style={styles.logo} />
-          </View>
-        )}
-        {isFramed && <SystemBars />}
+        {isFramed && <SystemBars {...SCREEN} />}
       </View>
     </View>
   );
@@ -50,11 +54,9 @@ const styles = StyleSheet.create({
     height: '100%',
     maxHeight: PHONE_FRAME_HEIGHT,
     padding: BEZEL_WIDTH,
-    borderRadius: SCREEN_RADIUS + BEZEL_WIDTH,
+    borderRadius: SCREEN.cornerRadius + BEZEL_WIDTH,
     backgroundColor: 'black',
     boxShadow: `0 0 0 2px ${palettes.dark.outlineStrong}, 0 16px 48px ${palettes.dark.shadow}`,
   },
-  framedScreen: { borderRadius: SCREEN_RADIUS },
-  splash: { alignItems: 'center', justifyContent: 'center' },
-  logo: { width: 200, height: 200 },
+  framedScreen: { borderRadius: SCREEN.cornerRadius },
 });

@@ -16,13 +16,18 @@ import type { Unsubscribe } from '../../src/types/device';
 
 const MAP_PATHNAMES = ['/', '/navigation'];
 
+interface SystemBarsProps {
+  topInset: number;
+  bottomInset: number;
+}
+
 function subscribeToSeconds(listener: () => void): Unsubscribe {
   const timer = setInterval(listener, 1000);
   return () => clearInterval(timer);
 }
 
 /** The status bar, with the simulated time, and the home indicator. */
-export function SystemBars(): ReactElement {
+export function SystemBars({ topInset, bottomInset }: SystemBarsProps): ReactElement {
   const { clock, operatingSystem } = useApp();
   const palette = usePalette();
   const appScheme = useAppColorScheme();
@@ -37,7 +42,7 @@ export function SystemBars(): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       <ColorSchemeContext value={isOverMap ? mapScheme : appScheme}>
-        <View style={styles.statusBar}>
+        <View style={[styles.statusBar, { height: topInset }]}>
           <Text weight="semibold" style={styles.time}>
             {time}
           </Text>
@@ -45,7 +50,9 @@ export function SystemBars(): ReactElement {
           <Icon name="battery-full" size={24} />
         </View>
       </ColorSchemeContext>
-      <View style={[styles.homeIndicator, { backgroundColor: palette.onSurface }]} />
+      {bottomInset > 0 && (
+        <View style={[styles.homeIndicator, { backgroundColor: palette.onSurface }]} />
+      )}
     </View>
   );
 }
@@ -56,7 +63,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    height: 52,
     paddingLeft: 40,
     paddingRight: 30,
   },

@@ -1,7 +1,8 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { createMap, toCameraOptions } from './createMap';
+import { Camera } from './Camera';
+import { createMap } from './createMap';
 import { addGestureListeners } from './gestures';
 import { MarkerPortal } from './MarkerPortal';
 import { RoutePartLayer } from './RoutePartLayer';
@@ -24,18 +25,11 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
     return () => queueMicrotask(() => newMap.remove());
   }, []);
 
-  useEffect(() => {
-    map?.easeTo({
-      ...toCameraOptions(cameraTransition.camera),
-      duration: cameraTransition.durationMs,
-      easing: (progress) => progress,
-    });
-  }, [map, cameraTransition]);
-
   return (
     <div ref={containerRef} style={{ position: 'absolute', inset: 0, backgroundColor }}>
       {map && (
         <>
+          <Camera map={map} transition={cameraTransition} />
           <TileLayer map={map} urlTemplate={tileUrlTemplate} />
           {route?.line.map((positions, index) => (
             <RoutePartLayer key={index} map={map} positions={positions} route={route} />

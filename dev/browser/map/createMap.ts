@@ -44,6 +44,9 @@ export function createMap(container: HTMLElement, camera: MapCamera): MapLibreMa
   resizeObserver.observe(container);
   map.on('remove', () => resizeObserver.disconnect());
 
+  map.on('dataloading', () => container.setAttribute('aria-busy', 'true'));
+  map.on('idle', () => container.removeAttribute('aria-busy'));
+
   // A failed tile leaves the background showing, as it does on the phone.
   map.on('error', (event) => {
     if (!('tile' in event)) console.error(event.error);

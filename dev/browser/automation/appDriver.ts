@@ -1,0 +1,117 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** A position on the phone's screen, as fractions of its width and height. */
+type ScreenFraction = [x: number, y: number];
+
+/** One area of the page: the phone, a dialog, the car display or the panel. */
+export class AreaDriver {
+  constructor(readonly root: Locator) {}
+
+  getText(text: string | RegExp): Locator {
+    return this.root.getByText(text, { exact: true }).filter({ visible: true }).last();
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.root.getByRole('button', { name, exact: true }).first();
+  }
+
+  async waitForText(text: string | RegExp): Promise<void> {
+    await this.getText(text).waitFor();
+  }
+
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.getButton(name).click();
+  }
+
+  async selectOption(groupName: string, name: string): Promise<void> {
+    const group = this.root.getByRole('radiogroup', { name: groupName, exact: true });
+    await group.getByRole('radio', { name, exact: true }).click();
+  }
+
+  async setSwitch(name: string, isOn: boolean): Promise<void> {
+    await this.root.getByRole('switch', { name, checked: !isOn }).click();
+    await this.root.getByRole('switch', { name, checked: isOn }).waitFor();
+  }
+}
+
+/** Operates the browser entry as a user does, for end-to-end tests and screenshots. */
+export class AppDriver {
+  readonly phone: AreaDriver;
+  readonly dialog: AreaDriver;
+  readonly car: AreaDriver;
+  readonly panel: AreaDriver;
+  /** Uncaught exceptions and unhandled rejections. */
+  readonly pageErrors: Error[] = [];
+
+  constructor(readonly page: Page) {
+    this.phone = new AreaDriver(page.getByTestId('phone-frame'));
+    this.dialog = new AreaDriver(page.getByRole('dialog'));
+    this.car = new AreaDriver(page.getByRole('region', { name: 'Car display' }));
+    this.panel = new AreaDriver(page.getByTestId('dev-panel'));
+    page.on('pageerror', (error) => this.pageErrors.push(error));
+  }
+
+  async openTab(name: 'Map' | 'Log' | 'Settings'): Promise<void> {
+    await this.phone.root.getByRole('tab', { name }).click();
+  }
+
+  async typeQuery(query: string): Promise<void> {
+    await this.phone.root.getByRole('searchbox').fill(query);
+  }
+
+  /** Searches for `query` and opens the first result that contains it. */
+  async selectDestination(query: string): Promise<void> {
+    await this.phone.pressButton('Where to?');
+    await this.typeQuery(query);
+    await this.phone.root.getByRole('button', { name: query }).first().click();
+  }
+
+  async startTrip(query: string): Promise<void> {
+    await this.selectDestination(query);
+    await this.phone.pressButton('Start');
+    await this.phone.getButton('End').waitFor();
+  }
+
+  async startRecording(): Promise<void> {
+    await this.phone.pressButton('Record');
+    await this.phone.getButton(/recording details$/).waitFor();
+  }
+
+  async setTimeScale(timeScale: 1 | 5 | 20 | 50): Promise<void> {
+    await this.panel.selectOption('Time scale', `${timeScale}×`);
+  }
+
+  /** Waits until the recording overlay shows at least 0.1 mi. */
+  async waitForRecordedDistance(): Promise<void> {
+    await this.phone.waitForText(/^(?!0\.0)\d+\.\d\d mi/);
+  }
+
+  /** Presses the map until the sheet for the pin opens. */
+  async dropPin(position: ScreenFraction): Promise<void> {
+    await this.moveMouse(position);
+    await this.page.mouse.down();
+    await this.phone.waitForText('Dropped pin');
+    await this.page.mouse.up();
+  }
+
+  async dragMouse(from: ScreenFraction, to: ScreenFraction): Promise<void> {
+    await this.moveMouse(from);
+    await this.page.mouse.down();
+    await this.moveMouse(to, 8);
+    await this.page.mouse.up();
+  }
+
+  async moveMouse([x, y]: ScreenFraction, steps = 1): Promise<void> {
+    const box = await this.phone.root.boundingBox();
+    if (box === null) throw new Error('The phone frame is not visible');
+    await this.page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps });
+  }
+
+  /** Waits until the speed badge shows a number. */
+  async waitForFix(): Promise<void> {
+    await this.phone.root
+      .getByLabel(/^Speed: \d/)
+      .filter({ visible: true })
+      .waitFor();
+  }
+}
