@@ -1,0 +1,266 @@
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
+
+import { fromLatLng } from './conversions';
+import { buildCoordinate, ORIGIN } from '../../../test/builders/fixes';
+import { describeOnPlatform } from '../../../test/platform';
+import { INITIAL_CAMERA, renderPhoneMap } from '../../../test/screens/renderPhoneMap';
+import { getDistanceM } from '../../domain/geo';
+import type { MapCamera } from '../../types/map';
+import { MAX_ZOOM, MIN_ZOOM } from '../../utils/tileUrl';
+import { appLifecycle } from '../appLifecycle';
+import { consoleLogger } from '../consoleLogger';
+
+jest.mock(
+  'react-native-maps',
+  () => jest.requireActual('../../../test/fakes/fakeReactNativeMaps').reactNativeMapsModule,
+);
+
+const REGION = { latitude: 47.2, longitude: 9.6, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+
+function buildTransition(changes: Partial<MapCamera>, durationMs = 1000) {
+  return { cameraTransition: { camera: { ...INITIAL_CAMERA, ...changes }, durationMs } };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+describe('transitions', () => {
+  it('makes no camera call before the map is ready', async () => {
+    const { nativeMap, updateProps } = await renderPhoneMap({}, false);
+
+    updateProps(buildTransition({ zoom: 12 }));
+    jest.advanceTimersByTime(1000);
+
+    expect(nativeMap.cameraCalls).toEqual([]);
+  });
+
+  it('jumps to the latest camera once the map is ready', async () => {
+    const { nativeMap, emitEvent, updateProps } = await renderPhoneMap({}, false);
+    updateProps(buildTransition({ zoom: 12 }));
+
+    await emitEvent('mapReady');
+
+    expect(nativeMap.camera.zoom).toBe(12);
+  });
+
+  it('jumps when durationMs is 0', async () => {
+    const { nativeMap, updateProps } = await renderPhoneMap();
+
+    updateProps(buildTransition({ zoom: 12, bearingDeg: 90 }, 0));
+
+    expect(nativeMap.camera).toMatchObject({ zoom: 12, heading: 90, pitch: 0 });
+  });
+
+  it('moves at a constant speed across consecutive fixes', async () => {
+    const { nativeMap, updateProps } = await renderPhoneMap();
+    const start = fromLatLng(nativeMap.camera.center);
+    const distancesM = [];
+
+    for (const northM of [8, 16]) {
+      updateProps(buildTransition({ center: buildCoordinate(northM) }));
+      for (let sampleIndex = 0; sampleIndex < 4; sampleIndex++) {
+        jest.advanceTimersByTime(250);
+        distancesM.push(Math.round(getDistanceM(start, fromLatLng(nativeMap.camera.center))));
+      }
+    }
+
+    expect(distancesM).toEqual([2, 4, 6, 8, 10, 12, 14, 16]);
+  });
+
+  it('continues an interrupted transition from the displayed camera', async () => {
+    const { nativeMap, updateProps } = await renderPhoneMap();
+    updateProps(buildTransition({ zoom: 14 }));
+    jest.advanceTimersByTime(500);
+
+    updateProps(buildTransition({ zoom: 18 }));
+
+    expect(nativeMap.camera.zoom).toBeCloseTo(15, 1);
+  });
+
+  it('turns the shorter way through north', async () => {
+    const { nativeMap, updateProps } = await renderPhoneMap();
+
+    updateProps(buildTransition({ bearingDeg: 340 }));
+    jest.advanceTimersByTime(500);
+
+    expect(nativeMap.camera.heading).toBeCloseTo(350, 0);
+  });
+
+  it('crosses the antimeridian the shorter way', async () => {
+    const { nativeMap, updateProps } = await renderPhoneMap(
+      buildTransition({ center: { lat: 0, lon: 179 } }),
+    );
+
+    updateProps(buildTransition({ center: { lat: 0, lon: -177 } }));
+    jest.advanceTimersByTime(500);
+
+    expect(nativeMap.camera.center.longitude).toBeCloseTo(-179, 1);
+  });
+
+  it('requests no frame after a transition ends', async () => {
+    const { updateProps } = await renderPhoneMap();
+
+    updateProps(buildTransition({ zoom: 14 }));
+    jest.advanceTimersByTime(1100);
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('jumps while the app is in the background', async () => {
+    const { nativeMap, updateProps } = await renderPhoneMap();
+    jest.spyOn(appLifecycle, 'isInForeground').mockReturnValue(false);
+
+    updateProps(buildTransition({ zoom: 14 }));
+
+    expect(nativeMap.camera.zoom).toBe(14);
+  });
+});
+
+describe('gestures', () => {
+  it.each([
+    ['a pan', 'panDrag', []],
+    ['a double tap', 'doublePress', []],
+    ['a pinch', 'touchMove', [{ nativeEvent: { touches: [{}, {}] } }]],
+    ['a region change with isGesture', 'regionChangeStart', [REGION, { isGesture: true }]],
+  ])('reports %s', async (_description, eventName, eventArguments) => {
+    const { props, emitEvent } = await renderPhoneMap();
+
+    await emitEvent(eventName, ...eventArguments);
+
+    expect(props.onGesture).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not report a one-finger touch', async () => {
+    const { props, emitEvent } = await renderPhoneMap();
+
+    await emitEvent('touchStart', { nativeEvent: { touches: [{}] } });
+
+    expect(props.onGesture).not.toHaveBeenCalled();
+  });
+
+  it('does not report its own camera move', async () => {
+    const { props, emitEvent } = await renderPhoneMap();
+
+    await emitEvent('regionChangeStart', REGION, { isGesture: false });
+    await emitEvent('regionChangeComplete', REGION, { isGesture: false });
+
+    expect(props.onGesture).not.toHaveBeenCalled();
+    expect(props.onGestureEnd).not.toHaveBeenCalled();
+  });
+
+  it('reports the center when the map settles after a pan', async () => {
+    const { props, emitEvent } = await renderPhoneMap();
+
+    await emitEvent('panDrag');
+    await emitEvent('regionChangeComplete', REGION, { isGesture: false });
+
+    expect(props.onGestureEnd).toHaveBeenCalledWith({ lat: 47.2, lon: 9.6 });
+  });
+
+  it('reports a long press with its longitude wrapped', async () => {
+    const { props, emitEvent } = await renderPhoneMap();
+
+    await emitEvent('longPress', { nativeEvent: { coordinate: { latitude: 1, longitude: 181 } } });
+
+    expect(props.onLongPress).toHaveBeenCalledWith({ lat: 1, lon: -179 });
+  });
+
+  it('stops a transition when the user pans', async () => {
+    const { nativeMap, emitEvent, updateProps } = await renderPhoneMap();
+    updateProps(buildTransition({ zoom: 14 }));
+
+    await emitEvent('panDrag');
+    jest.advanceTimersByTime(1000);
+
+    expect(nativeMap.camera.zoom).toBe(16);
+  });
+
+  it('keeps the user’s pan when the native map is ready again', async () => {
+    const { nativeMap, emitEvent } = await renderPhoneMap();
+    await emitEvent('panDrag');
+    const expectedCallCount = nativeMap.cameraCalls.length;
+
+    await emitEvent('mapReady');
+
+    expect(nativeMap.cameraCalls).toHaveLength(expectedCallCount);
+  });
+
+  it('animates natively from where the user left the map', async () => {
+    const { nativeMap, emitEvent, updateProps } = await renderPhoneMap();
+    await emitEvent('panDrag');
+
+    updateProps(buildTransition({ zoom: 14 }));
+
+    expect(nativeMap.cameraCalls.at(-1)).toMatchObject({
+      method: 'animateCamera',
+      camera: { zoom: 14 },
+    });
+  });
+});
+
+describeOnPlatform('ios', () => {
+  it.each([0, 135])(
+    'draws the center at the middle of the view at bearing %d',
+    async (bearingDeg) => {
+      const { nativeMap } = await renderPhoneMap(buildTransition({ bearingDeg }));
+
+      const middle = await nativeMap.coordinateForPoint({ x: 200, y: 400 });
+
+      expect(getDistanceM(fromLatLng(middle), ORIGIN)).toBeLessThan(0.5);
+    },
+  );
+
+  it('sets the altitude that gives the scale of the zoom', async () => {
+    const { nativeMap } = await renderPhoneMap(buildTransition({ center: { lat: 60, lon: 0 } }));
+
+    const left = await nativeMap.coordinateForPoint({ x: 0, y: 400 });
+    const right = await nativeMap.coordinateForPoint({ x: 256, y: 400 });
+
+    // A tile at zoom 16 is 611 m wide at the equator, and half of that at latitude 60.
+    expect(getDistanceM(fromLatLng(left), fromLatLng(right))).toBeCloseTo(305.4, 0);
+  });
+
+  it('keeps a finite camera when the projection cannot be measured', async () => {
+    const logError = jest.spyOn(consoleLogger, 'logError').mockImplementation(() => {});
+    const { nativeMap, emitEvent } = await renderPhoneMap({}, false);
+    nativeMap.coordinateForPoint = async () => ({ latitude: 0, longitude: 0 });
+
+    await emitEvent('mapReady');
+
+    expect(nativeMap.camera).toEqual(nativeMap.props.initialCamera);
+    expect(logError).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    [MAX_ZOOM, 'minCenterCoordinateDistance'],
+    [MIN_ZOOM, 'maxCenterCoordinateDistance'],
+  ])('limits the zoom to %d through %s', async (zoom, limitName) => {
+    const { nativeMap, updateProps } = await renderPhoneMap();
+
+    updateProps(buildTransition({ center: { lat: 47, lon: 9 }, zoom }, 0));
+
+    expect(nativeMap.props.cameraZoomRange[limitName]).toBeCloseTo(nativeMap.camera.altitude);
+  });
+});
+
+describeOnPlatform('android', () => {
+  it('limits the zoom', async () => {
+    const { nativeMap } = await renderPhoneMap();
+
+    expect(nativeMap.props).toMatchObject({ minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM });
+  });
+
+  it('restores the camera of a recreated map', async () => {
+    const { nativeMap, emitEvent } = await renderPhoneMap();
+    nativeMap.camera = { ...nativeMap.camera, zoom: 5 };
+
+    await emitEvent('mapReady');
+
+    expect(nativeMap.camera.zoom).toBe(16);
+  });
+});

@@ -1,0 +1,207 @@
+import { beforeEach, expect, it, jest } from '@jest/globals';
+import type { LonLat } from '@pacenote/contract';
+import { act, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { ORIGIN } from '../../../test/builders/fixes';
+import { describeOnPlatform } from '../../../test/platform';
+import { renderPhoneMap } from '../../../test/screens/renderPhoneMap';
+import { mapThemes } from '../../theme';
+
+jest.mock(
+  'react-native-maps',
+  () => jest.requireActual('../../../test/fakes/fakeReactNativeMaps').reactNativeMapsModule,
+);
+
+function buildPart(...latitudes: number[]): LonLat[] {
+  return latitudes.map((lat) => [9, lat]);
+}
+
+const TAIL = buildPart(2, 3, 4);
+const ROUTE = {
+  line: [buildPart(1, 2), TAIL],
+  color: 'blue',
+  casingColor: 'navy',
+  width: 9,
+  casingWidth: 13,
+};
+const MARKER = { id: 'arrow', coordinate: ORIGIN, rotationDeg: 45, content: <Text>Arrow</Text> };
+const DAYLIGHT = {
+  tileUrlTemplate: 'https://tiles.test/daylight/{z}/{x}/{y}',
+  backgroundColor: mapThemes.daylight.backgroundColor,
+};
+
+function getElements(type: string) {
+  return screen.root.findAllByType(type);
+}
+
+function getProps(type: string) {
+  return getElements(type).map((element) => element.props);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+it('draws 512 px tiles from the URL template', async () => {
+  const { props } = await renderPhoneMap();
+
+  expect(getProps('UrlTile')).toMatchObject([
+    { urlTemplate: props.tileUrlTemplate, tileSize: 512 },
+  ]);
+});
+
+it('changes the theme without remounting the map or its tiles', async () => {
+  const { updateProps } = await renderPhoneMap();
+  const [tiles] = getElements('UrlTile');
+
+  updateProps(DAYLIGHT);
+
+  expect(tiles.props.urlTemplate).toBe(DAYLIGHT.tileUrlTemplate);
+});
+
+it('covers the map with the theme background only until it is ready', async () => {
+  const { props, emitEvent } = await renderPhoneMap({}, false);
+  expect(getElements('View').at(-1)).toHaveStyle({ backgroundColor: props.backgroundColor });
+  expect(screen.root.children).toHaveLength(2);
+
+  await emitEvent('mapReady');
+
+  expect(screen.root.children).toHaveLength(1);
+});
+
+it('draws the casings of all parts before their lines', async () => {
+  await renderPhoneMap({ route: ROUTE });
+
+  const casing = { strokeColor: 'navy', strokeWidth: 13, lineCap: 'butt' };
+  const line = { strokeColor: 'blue', strokeWidth: 9 };
+  expect(getProps('Polyline')).toMatchObject([casing, casing, line, line]);
+});
+
+it('stacks tiles, casing and line by zIndex', async () => {
+  await renderPhoneMap({ route: ROUTE });
+
+  const [casing, , line] = getProps('Polyline');
+  expect(casing.zIndex).toBeGreaterThan(getProps('UrlTile')[0].zIndex);
+  expect(line.zIndex).toBeGreaterThan(casing.zIndex);
+});
+
+it('converts longitude-first positions', async () => {
+  await renderPhoneMap({ route: ROUTE });
+
+  expect(getProps('Polyline')[0].coordinates).toEqual([
+    { latitude: 1, longitude: 9 },
+    { latitude: 2, longitude: 9 },
+  ]);
+});
+
+it('renders only the changed part again', async () => {
+  const { updateProps } = await renderPhoneMap({ route: ROUTE });
+  const previousProps = getProps('Polyline');
+
+  updateProps({ route: { ...ROUTE, line: [buildPart(1.5, 2), TAIL] } });
+
+  const changes = getProps('Polyline').map((props, index) => props !== previousProps[index]);
+  expect(changes).toEqual([true, false, true, false]);
+});
+
+it('keeps the polylines of an empty part mounted', async () => {
+  const { updateProps } = await renderPhoneMap({ route: ROUTE });
+  const [casing] = getElements('Polyline');
+
+  updateProps({ route: { ...ROUTE, line: [[], TAIL] } });
+
+  expect(casing.props.coordinates).toEqual([]);
+});
+
+it('adds the lines again when only the casing color changes', async () => {
+  const { updateProps } = await renderPhoneMap({ route: ROUTE });
+  const previousLine = getElements('Polyline').at(-1);
+
+  updateProps({ route: { ...ROUTE, casingColor: 'white' } });
+
+  expect(getElements('Polyline').includes(previousLine)).toBe(false);
+});
+
+it('centers a marker’s content on its coordinate', async () => {
+  await renderPhoneMap({ markers: [MARKER] });
+
+  expect(getElements('Marker')[0]).toHaveTextContent('Arrow');
+  expect(getProps('Marker')).toMatchObject([
+    { coordinate: { latitude: ORIGIN.lat, longitude: ORIGIN.lon }, anchor: { x: 0.5, y: 0.5 } },
+  ]);
+});
+
+it('keeps the last marker above one inserted before it', async () => {
+  const { updateProps } = await renderPhoneMap({ markers: [MARKER] });
+  const [{ zIndex: initialZIndex }] = getProps('Marker');
+
+  updateProps({ markers: [{ ...MARKER, id: 'destination' }, MARKER] });
+
+  expect(getProps('Marker')[0].zIndex).toBeLessThan(initialZIndex);
+});
+
+describeOnPlatform('ios', () => {
+  it('replaces the base map with the tiles', async () => {
+    await renderPhoneMap();
+
+    expect(getProps('UrlTile')).toMatchObject([{ shouldReplaceMapContent: true }]);
+  });
+
+  it.each(Object.values(mapThemes))('matches the empty grid to $name', async (theme) => {
+    const { nativeMap } = await renderPhoneMap({ backgroundColor: theme.backgroundColor });
+
+    expect(nativeMap.props.userInterfaceStyle).toBe(theme.colorScheme);
+  });
+
+  it('draws no background polygon', async () => {
+    await renderPhoneMap();
+
+    expect(getElements('Polygon')).toHaveLength(0);
+  });
+
+  it('rotates the content of a marker', async () => {
+    await renderPhoneMap({ markers: [MARKER] });
+
+    expect(getElements('View').at(-1)).toHaveStyle({ transform: [{ rotate: '45deg' }] });
+  });
+});
+
+describeOnPlatform('android', () => {
+  it('hides the base map', async () => {
+    const { nativeMap } = await renderPhoneMap();
+
+    expect(nativeMap.props.mapType).toBe('none');
+  });
+
+  it('fills the map with the theme background', async () => {
+    await renderPhoneMap(DAYLIGHT);
+
+    expect(getProps('Polygon')).toMatchObject([{ fillColor: DAYLIGHT.backgroundColor }]);
+  });
+
+  it('mounts new polylines on a recreated map', async () => {
+    const { emitEvent } = await renderPhoneMap({ route: ROUTE });
+    const [previousCasing] = getElements('Polyline');
+
+    await emitEvent('mapReady');
+
+    expect(getElements('Polyline').includes(previousCasing)).toBe(false);
+  });
+
+  it('rotates a marker and not its content', async () => {
+    await renderPhoneMap({ markers: [MARKER] });
+
+    expect(getProps('Marker')).toMatchObject([{ rotation: 45 }]);
+    expect(getProps('View').at(-1).style).toBeFalsy();
+  });
+
+  it('stops redrawing a marker’s bitmap once its content is drawn', async () => {
+    await renderPhoneMap({ markers: [MARKER] });
+    expect(getProps('Marker')).toMatchObject([{ tracksViewChanges: true }]);
+
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(getProps('Marker')).toMatchObject([{ tracksViewChanges: false }]);
+  });
+});

@@ -1,0 +1,99 @@
+import { Fragment, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, Platform, StyleSheet, View } from 'react-native';
+import MapView, { UrlTile } from 'react-native-maps';
+
+import { BackgroundPolygon } from './BackgroundPolygon';
+import { CameraAnimator } from './cameraAnimator';
+import { ContentMarker } from './ContentMarker';
+import { fromLatLng, toNativeCamera } from './conversions';
+import { getNativeMapOptions } from './nativeMapOptions';
+import { RoutePolylines } from './RoutePolylines';
+import { useMapGestures } from './useMapGestures';
+import { useMapProjection } from './useMapProjection';
+import { Z_INDEXES } from './zIndexes';
+import type { MapViewProps } from '../../types/map';
+
+const TILE_SIZE_PX = 512;
+
+/** The map on react-native-maps: MapKit on iOS and Google Maps on Android, under raster tiles. */
+export function PhoneMapView(props: MapViewProps): ReactElement {
+  const { backgroundColor, cameraTransition, onGesture, onGestureEnd, onLongPress } = props;
+  const mapRef = useRef<MapView>(null);
+  const [animator] = useState(() => new CameraAnimator());
+  const [initialCamera] = useState(cameraTransition.camera);
+  const [viewHeight, setViewHeight] = useState(0);
+  // Android recreates its map, and reports it ready again, whenever the screen is shown again.
+  const [readyCount, setReadyCount] = useState(0);
+  const projection = useMapProjection(mapRef, readyCount > 0, viewHeight);
+  const { containerHandlers, mapHandlers } = useMapGestures(() => {
+    animator.handleGesture();
+    onGesture?.();
+  }, onGestureEnd);
+
+  useEffect(() => {
+    if (readyCount === 0 || mapRef.current === null) return;
+    animator.runTransition(mapRef.current, cameraTransition, projection);
+    return () => animator.cancelFrame();
+  }, [animator, cameraTransition, projection, readyCount]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen can report a height of 0.
+    if (layout.height > 0) setViewHeight(layout.height);
+  }
+
+  const backgroundStyle = [StyleSheet.absoluteFill, { backgroundColor }];
+  return (
+    <View style={backgroundStyle} onLayout={handleLayout} {...containerHandlers}>
+      {viewHeight > 0 && (
+        <MapView
+          ref={mapRef}
+          style={StyleSheet.absoluteFill}
+          initialCamera={toNativeCamera(initialCamera, projection)}
+          onMapReady={() => setReadyCount((count) => count + 1)}
+          onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
+          {...mapHandlers}
+          {...getNativeMapOptions(backgroundColor, cameraTransition.camera.center.lat, projection)}
+        >
+          {readyCount > 0 && <MapOverlays {...props} readyCount={readyCount} />}
+        </MapView>
+      )}
+      {readyCount === 0 && <View style={backgroundStyle} />}
+    </View>
+  );
+}
+
+interface MapOverlaysProps extends MapViewProps {
+  readyCount: number;
+}
+
+function MapOverlays({
+  tileUrlTemplate,
+  backgroundColor,
+  route,
+  markers,
+  readyCount,
+}: MapOverlaysProps): ReactElement {
+  return (
+    <>
+      <UrlTile
+        urlTemplate={tileUrlTemplate}
+        tileSize={TILE_SIZE_PX}
+        shouldReplaceMapContent
+        zIndex={Z_INDEXES.tiles}
+      />
+      {/* A recreated Android map restores each shape with the props of its first render. */}
+      <Fragment key={readyCount}>
+        {Platform.OS === 'android' && <BackgroundPolygon color={backgroundColor} />}
+        {route && <RoutePolylines {...route} />}
+      </Fragment>
+      {markers.map((marker, index) => (
+        // Android reads a marker's zIndex only once, so that of the last marker is constant.
+        <ContentMarker
+          key={marker.id}
+          {...marker}
+          zIndex={Z_INDEXES.topMarker - (markers.length - 1 - index)}
+        />
+      ))}
+    </>
+  );
+}
