@@ -6,6 +6,7 @@ import { RecordButton } from './RecordButton';
 import { RecordingPanel } from './RecordingPanel';
 import { RecordingPill } from './RecordingPill';
 import { useAppStore } from '../../contexts/AppContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStopRecording } from '../../hooks/useStopRecording';
 import { messages } from '../../i18n';
 import type { LiveDrive } from '../../stores/recordingState';
