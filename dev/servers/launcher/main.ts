@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { setInterval } from 'node:timers';
 
 import { PROJECT_DIRECTORY, startDevServers } from './devServers';
 import { runExpo } from './expoProcess';
 import { parseLaunchOptions } from './launchOptions';
 import { assertPortAvailable } from './network';
+
+const PARENT_POLL_INTERVAL_MS = 500;
 
 async function runLauncher(signal: AbortSignal): Promise<number> {
   const environmentFile = path.join(PROJECT_DIRECTORY, '.env');
@@ -14,24 +17,32 @@ async function runLauncher(signal: AbortSignal): Promise<number> {
   await assertPortAvailable(host, appPort, 'APP_PORT');
 
   const servers = await startDevServers({ ...options, onProgress: console.log, signal });
-  try {
+  const printUrls = (appUrl: string): void => {
     console.log(`
   Backend  ${servers.apiUrl}${useFakeBackend ? ' (fake)' : ''}
   Tiles    ${servers.tileBaseUrl}
 
-  Open http://${host}:${appPort} in ${entry === 'browser' ? 'a browser' : 'the development build'}. Press Ctrl-C to stop.
+  Open ${appUrl} in ${entry === 'browser' ? 'a browser' : 'the development build'}. Press Ctrl-C to stop.
 `);
-    return await runExpo(options, servers.expoEnvironment, signal);
+  };
+  try {
+    return await runExpo(options, servers.expoEnvironment, signal, printUrls);
   } finally {
     await servers.close();
   }
 }
 
-// One Ctrl-C can arrive several times, from the terminal, npm and tsx, so the listeners stay on.
+// One Ctrl-C can arrive several times, from the terminal and from npm, so the listeners stay on.
 const shutdown = new AbortController();
 for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signalName, () => shutdown.abort());
 }
+
+// npm forwards SIGTERM to its shell, and some shells exit without passing it on.
+const initialParentPid = process.ppid;
+setInterval(() => {
+  if (process.ppid !== initialParentPid) shutdown.abort();
+}, PARENT_POLL_INTERVAL_MS).unref();
 
 process.exitCode = await runLauncher(shutdown.signal).catch((error: Error) => {
   if (shutdown.signal.aborted) return 0;
