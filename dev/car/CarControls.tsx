@@ -14,8 +14,6 @@ export const CAR_ICON_NAMES: Record<CarIcon, IconName> = {
   milestone: 'flag',
   offline: 'cloud-offline',
   overview: 'map',
-  place: 'location',
-  recent: 'time',
   record: 'radio-button-on',
   search: 'search',
   success: 'checkmark-circle',

@@ -11,8 +11,8 @@ import { MessageView } from './MessageView';
 import type { OnScreenCarSurface } from './onScreenCarSurface';
 import { SearchView } from './SearchView';
 import { ThemesView } from './ThemesView';
-import { EmptyState } from '../../src/components/ui';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
+import { useDoubleTapGuard } from '../../src/hooks/useDoubleTapGuard';
 import { radius } from '../../src/theme';
 import type { CarTemplate } from '../../src/types/car';
 
@@ -24,7 +24,7 @@ interface CarDisplayProps {
 /** Draws the current template on an 800×480 head unit, scaled to `width`. */
 export function CarDisplay({ carSurface, width }: CarDisplayProps): ReactElement {
   const palette = usePalette();
-  const { isConnected, template } = useStore(carSurface.store);
+  const template = useStore(carSurface.store, (state) => state.template);
   const scale = width / CAR_WIDTH;
 
   return (
@@ -37,11 +37,7 @@ export function CarDisplay({ carSurface, width }: CarDisplayProps): ReactElement
         style={[styles.screen, { backgroundColor: palette.background, transform: [{ scale }] }]}
       >
         <CarActionContext value={(action) => carSurface.dispatchAction(action)}>
-          {isConnected ? (
-            <TemplateView template={template} />
-          ) : (
-            <EmptyState icon="car-sport" title="No car connected" />
-          )}
+          <TemplateView template={template} />
         </CarActionContext>
       </View>
     </View>
@@ -50,21 +46,31 @@ export function CarDisplay({ carSurface, width }: CarDisplayProps): ReactElement
 
 /** The map stays mounted under every template of a subscriber, as a head unit's root view does. */
 function TemplateView({ template }: { template: CarTemplate | null }): ReactElement {
-  if (template === null || template.kind === 'message')
+  const isGuarded = useDoubleTapGuard(getLayoutKey(template));
+
+  if (template === null || template.kind === 'message') {
     return <MessageView text={template?.text} />;
+  }
   return (
-    <>
+    <View style={[StyleSheet.absoluteFill, isGuarded && styles.guarded]}>
       <CarMap template={template} />
       {template.kind === 'map' && <MapOverlay {...template} />}
       {template.kind === 'search' && <SearchView {...template} />}
       {template.kind === 'destinations' && <DestinationsView {...template} />}
       {template.kind === 'themes' && <ThemesView {...template} />}
-    </>
+    </View>
   );
+}
+
+/** Changes when one control replaces another, as End replaces Go and Stop replaces Record. */
+function getLayoutKey(template: CarTemplate | null): string {
+  if (template?.kind !== 'map') return template?.kind ?? 'none';
+  return template.recordingPanel.stats.length > 0 ? 'recording' : 'map';
 }
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card, overflow: 'hidden' },
+  guarded: { pointerEvents: 'none' },
   screen: {
     position: 'absolute',
     width: CAR_WIDTH,

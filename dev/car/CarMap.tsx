@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { CAR_MARGIN, SIDE_PANEL_WIDTH } from './carLayout';
 import { DrivingMap } from '../../src/components/map/DrivingMap';
 import { MapAttribution } from '../../src/components/map/MapAttribution';
+import { useAppStore } from '../../src/contexts/AppContext';
+import type { Insets } from '../../src/domain/map/camera';
 import { touchTarget } from '../../src/theme';
 import type { CarTemplate } from '../../src/types/car';
 
@@ -12,10 +14,19 @@ const SIDE_PANEL_INSETS = { ...NO_INSETS, left: CAR_MARGIN + SIDE_PANEL_WIDTH };
 const TRIP_INSETS = { ...SIDE_PANEL_INSETS, right: CAR_MARGIN + touchTarget.driving, bottom: 72 };
 
 export function CarMap({ template }: { template: CarTemplate }): ReactElement {
+  const plan = useAppStore('destination', (state) =>
+    template.kind === 'destinations' ? state.plan : null,
+  );
+
   return (
     <>
       <View style={[StyleSheet.absoluteFill, styles.map]}>
-        <DrivingMap cameraMode={getCameraMode(template)} insets={getInsets(template)} />
+        <DrivingMap
+          cameraMode={getCameraMode(template)}
+          insets={getInsets(template)}
+          plan={plan}
+          isPaused={template.kind === 'search'}
+        />
       </View>
       <View style={styles.attribution}>
         <MapAttribution />
@@ -29,7 +40,7 @@ function getCameraMode(template: CarTemplate): 'headingUp' | 'overview' {
   return template.kind === 'destinations' ? 'overview' : 'headingUp';
 }
 
-function getInsets(template: CarTemplate): typeof NO_INSETS {
+function getInsets(template: CarTemplate): Insets {
   if (template.kind !== 'map') return SIDE_PANEL_INSETS;
   return template.trip ? TRIP_INSETS : NO_INSETS;
 }

@@ -6,7 +6,8 @@ import { StatRow } from './StatRow';
 import { ManeuverCard } from '../../src/components/navigation/ManeuverCard';
 import { StatusCard } from '../../src/components/navigation/StatusCard';
 import { ThenChip } from '../../src/components/navigation/ThenChip';
-import { Card, Text } from '../../src/components/ui';
+import { TrackingProgress } from '../../src/components/navigation/TrackingProgress';
+import { Card } from '../../src/components/ui';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
 import { getFloatingShadow, radius, spacing } from '../../src/theme';
 import type { CarGuidance, CarPanel, CarTrip } from '../../src/types/car';
@@ -28,21 +29,10 @@ export function GuidancePanel({ guidance }: { guidance: CarGuidance }): ReactEle
   );
 }
 
-export function EtaPanel({ etaPanel, progress }: CarTrip): ReactElement {
-  const palette = usePalette();
-
+export function EtaPanel({ etaPanel, percent }: CarTrip): ReactElement {
   return (
     <Card variant="floating" style={[styles.panel, styles.etaPanel]}>
-      {progress && (
-        <View style={styles.row}>
-          <View style={[styles.track, { backgroundColor: palette.outline }]}>
-            <View style={{ width: `${progress.percent}%`, backgroundColor: palette.primary }} />
-          </View>
-          <Text weight="bold" color="primaryLabel">
-            {progress.label}
-          </Text>
-        </View>
-      )}
+      {percent !== null && <TrackingProgress percent={percent} />}
       <PanelContent {...etaPanel} />
     </Card>
   );
@@ -80,11 +70,4 @@ const styles = StyleSheet.create({
   stats: { flex: 1 },
   panelButton: { minWidth: 72, paddingHorizontal: spacing.md },
   recordButton: { borderRadius: radius.pill },
-  track: {
-    flex: 1,
-    flexDirection: 'row',
-    height: 6,
-    borderRadius: radius.pill,
-    overflow: 'hidden',
-  },
 });

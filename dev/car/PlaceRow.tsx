@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CAR_ICON_NAMES, useDispatchAction } from './CarControls';
+import { useDispatchAction } from './CarControls';
+import { getPlaceIcon } from '../../src/components/search/placeIcons';
 import { IconTile, QuantityText, Text, Touchable } from '../../src/components/ui';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
 import { radius, spacing } from '../../src/theme';
@@ -24,7 +25,7 @@ export function PlaceRow({ row, isSelected = false }: PlaceRowProps): ReactEleme
       onPress={() => dispatchAction(row.action)}
       style={[styles.row, isSelected && { backgroundColor: palette.primaryContainer }]}
     >
-      <IconTile icon={CAR_ICON_NAMES[row.icon]} />
+      <IconTile icon={getPlaceIcon(row)} />
       <View style={styles.texts}>
         <Text variant="subtitle" numberOfLines={1}>
           {row.title}

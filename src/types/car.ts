@@ -35,8 +35,6 @@ export type CarIcon =
   | 'milestone'
   | 'offline'
   | 'overview'
-  | 'place'
-  | 'recent'
   | 'record'
   | 'search'
   | 'success'
@@ -107,12 +105,11 @@ export interface CarTrip {
   /** Rounded to a whole minute. */
   remainingTimeS: number;
   /** Null unless the route is tracked. */
-  progress: { percent: number; label: string } | null;
+  percent: number | null;
   etaPanel: CarPanel;
 }
 
-export interface CarPlaceRow {
-  icon: CarIcon;
+export interface CarPlaceRow extends Pick<Place, 'category'> {
   title: string;
   subtitle: string;
   /** Straight-line distance from the car. Null without a position. */

@@ -58,12 +58,15 @@ describe('the recording panel', () => {
     );
   });
 
-  it('warns about the locked screen with while-using permission', async () => {
-    const app = await createRecordingApp();
-
+  it('warns about the locked screen for 10 s with while-using permission', async () => {
+    const app = await createConnectedApp();
     await setLocationAccess(app, { permission: 'whileUsing' });
-
+    await pressControl(app, 'Record');
     expect(app.carSurface.getTemplate('map').notice?.body).toMatch(/screen locks/);
+
+    await driveDistance(app, 200);
+
+    expect(app.carSurface.getTemplate('map').notice).toBeNull();
   });
 
   it.each<[Partial<LocationAccess>, string]>([

@@ -29,7 +29,7 @@ export function buildDestinationsTemplate(
   return {
     kind: 'destinations',
     title: messages.car.destinations,
-    rows: places.map((place) => buildPlaceRow(place, snapshot, 'place')),
+    rows: places.map((place) => buildPlaceRow(place, snapshot)),
     selectedIndex: Math.max(0, candidateIndex),
     trackingToggle: {
       label: texts.trackRoute,

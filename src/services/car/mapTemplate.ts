@@ -6,6 +6,8 @@ import { messages } from '../../i18n';
 import type { CarMapButton, CarMapTemplate, CarNotice } from '../../types/car';
 import type { Route } from '../../types/navigation';
 
+const LOCK_WARNING_DURATION_S = 10;
+
 export function buildMapTemplate(snapshot: CarSnapshot): CarMapTemplate {
   const { trip } = snapshot.navigation;
   const { isOverview, recordingResult } = snapshot.view;
@@ -48,7 +50,9 @@ function buildMapNotice({ location, navigation, recording, toast }: CarSnapshot)
     const title = toast.toast.message;
     return { icon: 'milestone', tone: 'primary', title, body: trip.route.destLabel };
   }
-  if (recording.status === 'recording' && location.access?.permission === 'whileUsing') {
+  const isNewRecording =
+    (recording.liveDrive?.stats.durationS ?? Infinity) < LOCK_WARNING_DURATION_S;
+  if (isNewRecording && location.access?.permission === 'whileUsing') {
     return { icon: 'location', tone: 'warning', ...messages.car.recording.whileUsing };
   }
   return !trip && resumableRoute ? buildResumeNotice(resumableRoute) : null;

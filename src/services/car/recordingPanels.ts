@@ -13,7 +13,7 @@ export function buildRecordingPanel({ location, recording }: CarSnapshot): CarPa
     return {
       stats: [],
       button: {
-        label: texts.record,
+        label: messages.recordingControls.record,
         icon: 'record',
         isLoading: status === 'starting',
         isDisabled: location.blocker !== null,
@@ -27,7 +27,7 @@ export function buildRecordingPanel({ location, recording }: CarSnapshot): CarPa
       buildDistanceStat(liveDrive.stats.distanceM),
     ],
     button: {
-      label: status === 'saveFailed' ? texts.retrySave : texts.stop,
+      label: status === 'saveFailed' ? texts.retrySave : messages.recordingControls.stop,
       variant: status === 'saveFailed' ? 'filled' : 'destructive',
       isDisabled: status === 'saving',
       action: { type: 'stopRecording' },

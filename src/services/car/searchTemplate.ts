@@ -31,16 +31,13 @@ const EMPTY_LIST_NOTICES: Record<PlaceSearchState['status'], CarNotice | null> =
 
 export function buildSearchTemplate(snapshot: CarSnapshot): CarSearchTemplate {
   const { query, status } = snapshot.search;
-  const isRecentList = status === 'empty';
-  const rows = getListedPlaces(snapshot).map((place) =>
-    buildPlaceRow(place, snapshot, isRecentList ? 'recent' : 'place'),
-  );
+  const rows = getListedPlaces(snapshot).map((place) => buildPlaceRow(place, snapshot));
   return {
     kind: 'search',
     placeholder: texts.placeholder,
     query,
     isLoading: status === 'loading',
-    sectionTitle: isRecentList ? texts.recent : texts.results,
+    sectionTitle: status === 'empty' ? texts.recent : texts.results,
     rows,
     notice: rows.length === 0 ? EMPTY_LIST_NOTICES[status] : null,
   };
@@ -55,10 +52,9 @@ export function getListedPlaces({ destination, search }: CarSnapshot): Place[] {
 export function buildPlaceRow(
   place: Place,
   { location: { lastFix }, settings }: CarSnapshot,
-  icon: 'place' | 'recent',
 ): CarPlaceRow {
   return {
-    icon,
+    category: place.category,
     title: place.name,
     subtitle: place.address,
     distance: lastFix && formatRouteDistance(getDistanceM(lastFix, place), settings.routeUnits),

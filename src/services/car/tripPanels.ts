@@ -21,9 +21,11 @@ export function buildCarTrip(trip: Trip, snapshot: CarSnapshot): CarTrip {
     guidance: buildGuidance(trip, snapshot),
     remainingDistance: roundRouteDistance(remainingDistanceM, snapshot.settings.routeUnits),
     remainingTimeS: roundToMultiple(remainingTimeS, 60),
-    progress: route.tracking ? { percent, label: messages.car.progress(percent) } : null,
+    percent: route.tracking ? percent : null,
     etaPanel: {
-      stats: buildEstimateStats({ distanceM: remainingDistanceM, timeS: remainingTimeS }, snapshot),
+      stats: trip.isGuidanceFinished
+        ? [buildTripDistanceStat(route, snapshot)]
+        : buildEstimateStats({ distanceM: remainingDistanceM, timeS: remainingTimeS }, snapshot),
       button:
         state === 'arrived'
           ? { label: messages.common.done, action: { type: 'endTrip' } }
@@ -42,6 +44,14 @@ export function buildEstimateStats(
     { label: time, quantity: formatTravelTime(timeS) },
     { label: distance, quantity: formatRouteDistance(distanceM, settings.routeUnits) },
   ];
+}
+
+function buildTripDistanceStat(route: Route, { settings }: CarSnapshot): CarStat {
+  const distanceM = route.completedDistanceM + route.totalDistanceM;
+  return {
+    label: messages.navigation.tripComplete,
+    quantity: formatRouteDistance(distanceM, settings.routeUnits),
+  };
 }
 
 function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): CarGuidance {

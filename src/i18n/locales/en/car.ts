@@ -10,7 +10,6 @@ export const car = {
   go: 'Go',
   themes: 'Map theme',
   follow: 'Follow the car',
-  progress: (percent: number): string => `${percent}% complete`,
   locationBlocked: {
     title: 'Location is unavailable',
     undetermined: 'Pacenote hasn’t been given location access yet.',
@@ -19,8 +18,6 @@ export const car = {
     approximate: 'Precise location is turned off for Pacenote.',
   },
   recording: {
-    record: 'Record',
-    stop: 'Stop',
     retrySave: 'Save',
     speed: 'Speed',
     distance: 'Distance',
