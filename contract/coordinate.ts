@@ -1,9 +1,17 @@
 import { z } from 'zod';
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+import { describeObject, describeValue } from './issueMessage';
 
-export const coordinateSchema = z.strictObject({ lat: latitudeSchema, lon: longitudeSchema });
+export const latitudeSchema = z.number(describeValue('a number from -90 to 90')).min(-90).max(90);
+export const longitudeSchema = z
+  .number(describeValue('a number from -180 to 180'))
+  .min(-180)
+  .max(180);
+
+export const coordinateSchema = z.strictObject(
+  { lat: latitudeSchema, lon: longitudeSchema },
+  describeObject('lat and lon'),
+);
 export type Coordinate = z.infer<typeof coordinateSchema>;
 
 /** A GeoJSON position: longitude first. */

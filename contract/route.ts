@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { coordinateSchema, lonLatSchema } from './coordinate';
+import { describeObject } from './issueMessage';
 
 export const MANEUVER_TYPES = [
   'depart',
@@ -30,7 +31,10 @@ export const drivingSideSchema = z.enum(['left', 'right']);
 export type DrivingSide = z.infer<typeof drivingSideSchema>;
 
 /** Body of `POST /route`. */
-export const routeRequestSchema = z.strictObject({ from: coordinateSchema, to: coordinateSchema });
+export const routeRequestSchema = z.strictObject(
+  { from: coordinateSchema, to: coordinateSchema },
+  describeObject('from and to'),
+);
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
 /** The maneuver happens at `geometry[fromIndex]`; `distanceM` and `timeS` follow it. */

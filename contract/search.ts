@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema } from './coordinate';
+import { describeObject, describeValue } from './issueMessage';
 
 export const MAX_QUERY_LENGTH = 200;
 export const MAX_SEARCH_LIMIT = 10;
@@ -22,10 +23,20 @@ export type PlaceCategory =
   | 'other';
 
 /** Query string of `GET /search`. */
-export const searchRequestSchema = z.strictObject({
-  q: z.string().max(MAX_QUERY_LENGTH),
-  limit: z.coerce.number().int().min(1).max(MAX_SEARCH_LIMIT).default(MAX_SEARCH_LIMIT),
-});
+export const searchRequestSchema = z.strictObject(
+  {
+    q: z
+      .string(describeValue(`a string of at most ${MAX_QUERY_LENGTH} characters`))
+      .max(MAX_QUERY_LENGTH),
+    limit: z.coerce
+      .number(describeValue(`an integer from 1 to ${MAX_SEARCH_LIMIT}`))
+      .int()
+      .min(1)
+      .max(MAX_SEARCH_LIMIT)
+      .default(MAX_SEARCH_LIMIT),
+  },
+  describeObject('q and limit'),
+);
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
 export const placeSchema = z.object({

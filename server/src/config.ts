@@ -3,14 +3,14 @@ import { z } from 'zod';
 import { DEFAULT_REGION_DIRECTORY } from './region/manifest';
 
 export const DEFAULT_RATE_LIMIT_PER_MINUTE = 600;
-export const DEFAULT_MAX_PENDING_ROUTES = 128;
+export const DEFAULT_MAX_PENDING_REQUESTS = 128;
 
 interface ServerConfig {
   regionDirectory: string;
   host: string;
   port: number;
   rateLimitPerMinute: number;
-  maxPendingRoutes: number;
+  maxPendingRequests: number;
   trustedProxies: string[];
 }
 
@@ -28,7 +28,7 @@ const environmentSchema = z.object({
     .default('127.0.0.1'),
   PORT: portSchema.default(3000),
   RATE_LIMIT_PER_MINUTE: countSchema.default(DEFAULT_RATE_LIMIT_PER_MINUTE),
-  MAX_PENDING_ROUTES: countSchema.default(DEFAULT_MAX_PENDING_ROUTES),
+  MAX_PENDING_REQUESTS: countSchema.default(DEFAULT_MAX_PENDING_REQUESTS),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
@@ -54,7 +54,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Se
     host: data.HOST,
     port: data.PORT,
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
-    maxPendingRoutes: data.MAX_PENDING_ROUTES,
+    maxPendingRequests: data.MAX_PENDING_REQUESTS,
     trustedProxies: data.TRUSTED_PROXIES,
   };
 }

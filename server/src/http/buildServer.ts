@@ -1,12 +1,12 @@
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
-import underPressure from '@fastify/under-pressure';
 import { routeRequestSchema, searchRequestSchema } from '@pacenote/contract';
 import { fastify, type FastifyInstance } from 'fastify';
 
 import { createErrorHandler, MAX_BODY_BYTES } from './errorResponse';
+import { LoadShedder } from './loadShedder';
 import { ApiError } from '../apiError';
-import { DEFAULT_MAX_PENDING_ROUTES, DEFAULT_RATE_LIMIT_PER_MINUTE } from '../config';
+import { DEFAULT_MAX_PENDING_REQUESTS, DEFAULT_RATE_LIMIT_PER_MINUTE } from '../config';
 import { type LogWriter, writeLog } from '../log';
 import { openRegion, type Region } from '../region/openRegion';
 import { searchPlaces } from '../search/searchPlaces';
@@ -14,22 +14,17 @@ import { searchPlaces } from '../search/searchPlaces';
 interface ServerOptions {
   regionDirectory: string;
   rateLimitPerMinute?: number;
-  maxPendingRoutes?: number;
+  maxPendingRequests?: number;
   /** Addresses or CIDR ranges whose `X-Forwarded-For` header identifies the client. */
   trustedProxies?: string[];
   writeLog?: LogWriter;
 }
 
 const REQUEST_TIMEOUT_MS = 10_000;
-const MAX_EVENT_LOOP_DELAY_MS = 2000;
 /** Asynchronous zlib shares the thread pool with Valhalla and would queue behind pending routes. */
 const MAX_SYNC_COMPRESSION_BYTES = 256 * 1024;
 
 async function registerPlugins(server: FastifyInstance, rateLimitPerMinute: number): Promise<void> {
-  await server.register(underPressure, {
-    maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS,
-    pressureHandler: () => Promise.reject(new ApiError('overloaded', 'the server is overloaded')),
-  });
   await server.register(rateLimit, {
     max: rateLimitPerMinute,
     timeWindow: 60_000,
@@ -44,16 +39,26 @@ async function registerPlugins(server: FastifyInstance, rateLimitPerMinute: numb
   });
 }
 
-function registerRoutes(server: FastifyInstance, { manifest, searchIndex, router }: Region): void {
+function registerRoutes(
+  server: FastifyInstance,
+  { manifest, searchIndex, router }: Region,
+  maxPendingRequests: number,
+): void {
+  const searchShedder = new LoadShedder(maxPendingRequests);
+  const routeShedder = new LoadShedder(maxPendingRequests);
+
   server.get('/health', { config: { rateLimit: false } }, () => ({
     status: 'ok',
     region: manifest,
   }));
   server.get('/search', (request) => {
     const { q, limit } = searchRequestSchema.parse(request.query);
-    return searchPlaces(searchIndex, q, limit);
+    return searchShedder.runTask(() => searchPlaces(searchIndex, q, limit));
   });
-  server.post('/route', (request) => router.findRoute(routeRequestSchema.parse(request.body)));
+  server.post('/route', (request) => {
+    const routeRequest = routeRequestSchema.parse(request.body);
+    return routeShedder.runTask(() => router.findRoute(routeRequest));
+  });
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'the endpoints are GET /search, POST /route and GET /health');
   });
@@ -64,10 +69,10 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const {
     regionDirectory,
     rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
-    maxPendingRoutes = DEFAULT_MAX_PENDING_ROUTES,
+    maxPendingRequests = DEFAULT_MAX_PENDING_REQUESTS,
     trustedProxies = [],
   } = options;
-  const region = await openRegion(regionDirectory, maxPendingRoutes);
+  const region = await openRegion(regionDirectory);
   const handleError = createErrorHandler(options.writeLog ?? writeLog);
 
   const server = fastify({
@@ -88,6 +93,6 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   });
   server.addHook('onClose', async () => region.searchIndex.close());
   await registerPlugins(server, rateLimitPerMinute);
-  registerRoutes(server, region);
+  registerRoutes(server, region, maxPendingRequests);
   return server;
 }

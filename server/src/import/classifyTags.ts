@@ -57,7 +57,7 @@ const RULES: Rule[] = [
   ['natural', ANY_VALUE, 'park', 0.25],
   ['waterway', ANY_VALUE, 'park', 0.2],
   ['mountain_pass', ANY_VALUE, 'attraction', 0.35],
-  ['place', /^(locality|isolated_dwelling|farm|island|islet|city_block|plot)$/, 'other', 0.25],
+  ['place', ANY_VALUE, 'other', 0.25],
   ['man_made', ANY_VALUE, 'other', 0.22],
   ['landuse', ANY_VALUE, 'other', 0.22],
   ['club', ANY_VALUE, 'other', 0.22],

@@ -114,7 +114,7 @@ class ExtractCollector {
 /** Reads `sourcePath` in one streaming pass. `onProgress` receives a fraction from 0 to 1. */
 export async function readExtract(
   sourcePath: string,
-  onProgress: (fraction: number) => void,
+  onProgress?: (fraction: number) => void,
 ): Promise<Extract> {
   const collector = new ExtractCollector();
   await readOsmElements(

@@ -1,22 +1,12 @@
-import { execFile } from 'node:child_process';
 import { readdir, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import Database from 'libsql';
 import { create as createTar } from 'tar';
 
 import type { Country } from './drivingSide';
+import { runValhallaTool } from './runValhallaTool';
 import { encodeOsmPbf, type OsmData } from '../osm/pbfEncoder';
-
-// The package's own launcher exits 0 when a builder aborts, so the builders are spawned directly.
-const TOOL_DIRECTORY = path.join(
-  path.dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs')),
-  process.platform,
-  process.arch,
-);
-const REPORTED_LOG_LINE_COUNT = 5;
 
 /** Runs Valhalla's command-line builders, with intermediate files in `workDirectory`. */
 export class RoutingGraphBuilder {
@@ -59,23 +49,13 @@ export class RoutingGraphBuilder {
     );
   }
 
-  private async runTool(toolName: string, inputPaths: string[]): Promise<void> {
-    const config = {
-      logging: { type: 'std_err', color: false },
-      mjolnir: {
-        tile_dir: this.tileDirectory,
-        admin: this.adminDatabasePath,
-        include_bicycle: false,
-        include_pedestrian: false,
-      },
+  private runTool(toolName: string, inputPaths: string[]): Promise<void> {
+    const graphConfig = {
+      tile_dir: this.tileDirectory,
+      admin: this.adminDatabasePath,
+      include_bicycle: false,
+      include_pedestrian: false,
     };
-    await promisify(execFile)(
-      path.join(TOOL_DIRECTORY, toolName),
-      ['--inline-config', JSON.stringify(config), ...inputPaths],
-      { cwd: this.workDirectory, signal: this.signal, maxBuffer: Infinity },
-    ).catch((cause: Error & { stderr?: string }) => {
-      const logTail = cause.stderr?.trim().split('\n').slice(-REPORTED_LOG_LINE_COUNT).join('\n');
-      throw new Error(`${toolName} failed: ${logTail || cause.message}`, { cause });
-    });
+    return runValhallaTool(toolName, graphConfig, inputPaths, this.signal);
   }
 }

@@ -11,15 +11,12 @@ export interface Region {
 }
 
 /** Opens a region read-only and warms it up, so a damaged one fails here and not in a request. */
-export async function openRegion(
-  regionDirectory: string,
-  maxPendingRoutes: number,
-): Promise<Region> {
+export async function openRegion(regionDirectory: string): Promise<Region> {
   const manifest = await readRegionManifest(regionDirectory);
   const paths = getRegionPaths(regionDirectory);
   try {
     const actor = createValhallaActor(paths.routingGraph);
-    const router = new Router(actor, manifest.drivingSide, maxPendingRoutes);
+    const router = new Router(actor, manifest.drivingSide);
     await router.warmUp(manifest.center);
     const searchIndex = new SearchIndex(paths.searchIndex);
     searchPlaces(searchIndex, 'warm up', 1);

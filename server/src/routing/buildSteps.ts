@@ -5,6 +5,7 @@ import {
   getManeuverDefinition,
   getStreetName,
   isSameStreet,
+  type MergedManeuver,
   type ValhallaManeuver,
   ValhallaType,
 } from './maneuver';
@@ -23,7 +24,7 @@ function isRedundant(previous: ValhallaManeuver, maneuver: ValhallaManeuver): bo
   }
 }
 
-function mergeManeuvers(previous: ValhallaManeuver, next: ValhallaManeuver): ValhallaManeuver {
+function mergeManeuvers(previous: MergedManeuver, next: ValhallaManeuver): MergedManeuver {
   const merged = {
     ...previous,
     length: previous.length + next.length,
@@ -31,12 +32,18 @@ function mergeManeuvers(previous: ValhallaManeuver, next: ValhallaManeuver): Val
   };
   if (next.type !== ValhallaType.RoundaboutExit) return merged;
   const { street_names, begin_street_names, sign } = next;
-  return { ...merged, street_names, begin_street_names, sign };
+  return {
+    ...merged,
+    street_names,
+    begin_street_names,
+    sign,
+    roundaboutExit: previous.roundabout_exit_count || undefined,
+  };
 }
 
 /** Converts Valhalla's maneuvers to steps, one for each decision that the driver makes. */
 export function buildSteps(allManeuvers: ValhallaManeuver[]): RouteStep[] {
-  const maneuvers: ValhallaManeuver[] = [];
+  const maneuvers: MergedManeuver[] = [];
   for (const maneuver of allManeuvers) {
     const previous = maneuvers.at(-1);
     if (previous && isRedundant(previous, maneuver)) {
@@ -51,6 +58,6 @@ export function buildSteps(allManeuvers: ValhallaManeuver[]): RouteStep[] {
     distanceM: Math.round(maneuver.length * 1000),
     timeS: Math.round(maneuver.time),
     fromIndex: maneuver.begin_shape_index,
-    roundaboutExit: maneuver.roundabout_exit_count || undefined,
+    roundaboutExit: maneuver.roundaboutExit,
   }));
 }

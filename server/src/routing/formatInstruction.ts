@@ -2,7 +2,8 @@ import {
   getManeuverDefinition,
   getStreetName,
   isSameStreet,
-  type ValhallaManeuver,
+  type MergedManeuver,
+  ValhallaType,
 } from './maneuver';
 
 const COMPASS_POINTS = 'north northeast east southeast south southwest west northwest'.split(' ');
@@ -11,8 +12,8 @@ const TRAILING_PARENTHESES = / \(.*\)$/;
 
 const ordinalRules = new Intl.PluralRules('en', { type: 'ordinal' });
 
-function formatAction(maneuver: ValhallaManeuver, phrase: string): string {
-  const exitCount = maneuver.roundabout_exit_count;
+function formatAction(maneuver: MergedManeuver, phrase: string): string {
+  const exitCount = maneuver.roundaboutExit;
   if (exitCount) {
     const ordinal = `${exitCount}${ORDINAL_SUFFIXES[ordinalRules.select(exitCount)]}`;
     return `At the roundabout, take the ${ordinal} exit`;
@@ -22,9 +23,11 @@ function formatAction(maneuver: ValhallaManeuver, phrase: string): string {
 }
 
 /** Returns one short sentence without a full stop, so that a client can embed it in another. */
-export function formatInstruction(maneuver: ValhallaManeuver, previous?: ValhallaManeuver): string {
+export function formatInstruction(maneuver: MergedManeuver, previous?: MergedManeuver): string {
   const [maneuverType, phrase] = getManeuverDefinition(maneuver);
-  if (maneuverType === 'arrive' || maneuverType === 'ferry') return phrase;
+  const endsOnRoundabout =
+    maneuver.type === ValhallaType.RoundaboutEnter && !maneuver.roundaboutExit;
+  if (maneuverType === 'arrive' || maneuverType === 'ferry' || endsOnRoundabout) return phrase;
 
   const streetName =
     getStreetName(maneuver)?.replace(TRAILING_PARENTHESES, '') ??

@@ -1,4 +1,4 @@
-import polylineCodec from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import type { Coordinate, DrivingSide, RouteRequest, RouteResponse } from '@pacenote/contract';
 import type { Actor } from '@valhallajs/valhallajs';
 
@@ -16,16 +16,15 @@ interface ValhallaLeg {
 const SHAPE_PRECISION = 6;
 /** Distance limit exceeded, disconnected regions, no road nearby, unreachable, no path. */
 const NO_ROUTE_CODES: unknown[] = [154, 170, 171, 441, 442, 443];
+/** Considers every road within `radius` meters, and prefers those that reach many junctions. */
+const WIDER_SEARCH = { radius: 200, minimum_reachability: 500 };
 /** Several per worker thread, each of which opens the graph on its first call. */
 const WARM_UP_CALL_COUNT = 16;
 
 export class Router {
-  private pendingRouteCount = 0;
-
   constructor(
     private readonly actor: Pick<Actor, 'route' | 'locate'>,
     private readonly drivingSide: DrivingSide,
-    private readonly maxPendingRoutes: number,
   ) {}
 
   /** Rejects when the graph has no road at `roadPoint`, which means that it is damaged. */
@@ -39,17 +38,12 @@ export class Router {
   }
 
   async findRoute(request: RouteRequest): Promise<RouteResponse> {
-    if (this.pendingRouteCount >= this.maxPendingRoutes) {
-      throw new ApiError('overloaded', `${this.pendingRouteCount} routes are already pending`);
-    }
-    this.pendingRouteCount++;
-    const leg = await this.findLeg(request).finally(() => this.pendingRouteCount--);
-
+    const leg = await this.findLeg(request);
     const steps = buildSteps(leg.maneuvers);
     return {
       distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
       timeS: steps.reduce((sum, step) => sum + step.timeS, 0),
-      geometry: polylineCodec.decode(leg.shape, SHAPE_PRECISION).map(([lat, lon]) => [lon, lat]),
+      geometry: polyline.decode(leg.shape, SHAPE_PRECISION).map(([lat, lon]) => [lon, lat]),
       steps,
       drivingSide: this.drivingSide,
     };
@@ -69,8 +63,10 @@ export class Router {
     }
 
     // The nearest road can be a fragment that a gate or the edge of the region cuts off.
-    const widerSearch = { radius: 200, minimum_reachability: 500 };
-    const widerLeg = await this.requestLeg({ ...from, ...widerSearch }, { ...to, ...widerSearch });
+    const widerLeg = await this.requestLeg(
+      { ...from, ...WIDER_SEARCH },
+      { ...to, ...WIDER_SEARCH },
+    );
     if (widerLeg) return widerLeg;
     throw new ApiError('no_route', 'no drivable path connects from and to');
   }

@@ -8,20 +8,21 @@ import {
   type QueryToken,
   TYPO_QUALITY,
 } from './parseQuery';
-import { hasKeywordMatch, matchNames, scoreCandidate } from './scoreCandidate';
+import { hasKeywordMatch, matchNames, type NameMatch, scoreCandidate } from './scoreCandidate';
 import type { Candidate, SearchIndex } from './searchIndex';
 import { generateTypoVariants } from './spelling';
 
 interface Result {
   candidate: Candidate;
+  matches: NameMatch[];
   score: number;
-  nameCoverage: number;
 }
 
 const TOKEN_CANDIDATE_LIMIT = 80;
 const KEY_CANDIDATE_LIMIT = 20;
-const MIN_NAME_TYPO_LENGTH = 3;
+const MIN_NAME_TYPO_LENGTH = 2;
 const MAX_NAME_TYPO_LENGTH = 48;
+const MIN_WHOLE_NAME_QUALITY = 0.9;
 const MIN_PARTIAL_MATCH_COVERAGE = 0.65;
 
 function buildTokenExpression({ expansions }: QueryToken, fields: SearchField[]): string {
@@ -53,9 +54,9 @@ function rankCandidates(query: Query, candidates: Candidate[]): Result[] {
   return [...distinctCandidates.values()].flatMap((candidate) => {
     if (candidate.place.category === 'address' && !hasNumber) return [];
     const matches = matchNames(query, candidate);
-    const nameCoverage = Math.max(0, ...matches.map((match) => match.nameCoverage));
-    if (nameCoverage === 0 && !hasKeywordMatch(query, candidate)) return [];
-    return { candidate, nameCoverage, score: scoreCandidate(query, candidate, matches) };
+    const hasNameMatch = matches.some(({ nameCoverage }) => nameCoverage > 0);
+    if (!hasNameMatch && !hasKeywordMatch(query, candidate)) return [];
+    return { candidate, matches, score: scoreCandidate(query, candidate, matches) };
   });
 }
 
@@ -73,14 +74,10 @@ function searchAllWords(index: SearchIndex, query: Query): Result[] {
 function searchMistypedName(index: SearchIndex, query: Query): Result[] {
   const { length } = query.text;
   if (length < MIN_NAME_TYPO_LENGTH || length > MAX_NAME_TYPO_LENGTH) return [];
-  const match = { queryQuality: TYPO_QUALITY, nameCoverage: 1 };
+  const matches = [{ queryQuality: TYPO_QUALITY, nameCoverage: 1 }];
   return index
     .findByKeys(generateTypoVariants(query.text), KEY_CANDIDATE_LIMIT)
-    .map((candidate) => ({
-      candidate,
-      nameCoverage: match.nameCoverage,
-      score: scoreCandidate(query, candidate, [match]),
-    }));
+    .map((candidate) => ({ candidate, matches, score: scoreCandidate(query, candidate, matches) }));
 }
 
 /** Ignores one word, such as a country or an unmapped house number, if the rest is a name. */
@@ -89,16 +86,20 @@ function searchAllButOneWord(index: SearchIndex, query: Query): Result[] {
     const tokens = query.tokens.filter((token) => token !== ignoredToken);
     return ignoredToken.isOptional ? [] : findByTokens(index, tokens, ['name', 'context']);
   });
-  return rankCandidates(query, candidates).filter(
-    ({ nameCoverage, candidate }) =>
-      nameCoverage >= (candidate.place.category === 'address' ? 1 : MIN_PARTIAL_MATCH_COVERAGE),
-  );
+  return rankCandidates(query, candidates).filter(({ candidate, matches }) => {
+    const minCoverage = candidate.place.category === 'address' ? 1 : MIN_PARTIAL_MATCH_COVERAGE;
+    return matches.some(({ nameCoverage }) => nameCoverage >= minCoverage);
+  });
+}
+
+function isWholeNameMatch({ nameCoverage, queryQuality }: NameMatch): boolean {
+  return nameCoverage === 1 && queryQuality >= MIN_WHOLE_NAME_QUALITY;
 }
 
 /** Each looser interpretation of the query runs only when the stricter ones found too little. */
 function findResults(index: SearchIndex, query: Query): Result[] {
   const literalResults = searchAllWords(index, query);
-  const hasWholeName = literalResults.some(({ nameCoverage }) => nameCoverage === 1);
+  const hasWholeName = literalResults.some(({ matches }) => matches.some(isWholeNameMatch));
   if (hasWholeName || literalResults.length >= MAX_SEARCH_LIMIT) return literalResults;
 
   const mistypedNames = searchMistypedName(index, query);
