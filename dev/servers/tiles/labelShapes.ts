@@ -65,6 +65,18 @@ export function shapePointLabel(
   };
 }
 
+/** The distance in pixels of each glyph's center from the center of the text. */
+function getGlyphOffsets(characters: string[], style: LabelStyle): number[] {
+  let endPx = 0;
+  const centersPx = characters.map((character, index) => {
+    // Measuring the pair includes its kerning.
+    const previous = characters[index - 1] ?? '';
+    endPx += measureTextWidth(previous + character, style) - measureTextWidth(previous, style);
+    return endPx - measureTextWidth(character, style) / 2;
+  });
+  return centersPx.map((centerPx) => centerPx - endPx / 2);
+}
+
 function getSmoothedPose(line: MeasuredLine, distancePx: number, direction: number): Pose {
   const before = line.getPose(distancePx - direction * SMOOTHING_DISTANCE_PX).point;
   const after = line.getPose(distancePx + direction * SMOOTHING_DISTANCE_PX).point;
@@ -88,10 +100,7 @@ export function shapeLineLabels(text: string, style: LabelStyle, points: Point[]
   if (widthPx > Math.min(MAX_LINE_LABEL_WIDTH_PX, line.length)) return [];
 
   const characters = [...text];
-  const offsetsPx = characters.map((character, index) => {
-    const endPx = measureTextWidth(characters.slice(0, index + 1).join(''), style);
-    return endPx - measureTextWidth(character, style) / 2 - widthPx / 2;
-  });
+  const offsetsPx = getGlyphOffsets(characters, style);
   const placeGlyphs = (centerPx: number): LabelShape['runs'] => {
     const [startX] = line.getPose(centerPx - widthPx / 2).point;
     const [endX] = line.getPose(centerPx + widthPx / 2).point;

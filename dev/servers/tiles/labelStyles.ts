@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
+import { LRUCache } from 'lru-cache';
 
 import type { LabelSource } from './mapData';
 import type { Palette } from './palettes';
@@ -55,8 +56,16 @@ export function getFont({ sizePx, isItalic }: LabelStyle): string {
 /** Advances are rounded to whole pixels, so text is measured at a size where that is negligible. */
 const MEASURING_SIZE_PX = 200;
 const measuringContext = createCanvas(1, 1).getContext('2d');
+const measuredWidths = new LRUCache<string, number>({ max: 50_000 });
 
 export function measureTextWidth(text: string, style: LabelStyle): number {
-  measuringContext.font = getFont({ ...style, sizePx: MEASURING_SIZE_PX });
-  return (measuringContext.measureText(text).width * style.sizePx) / MEASURING_SIZE_PX;
+  const font = getFont({ ...style, sizePx: MEASURING_SIZE_PX });
+  const key = `${font} ${text}`;
+  let widthPx = measuredWidths.get(key);
+  if (widthPx === undefined) {
+    measuringContext.font = font;
+    widthPx = measuringContext.measureText(text).width;
+    measuredWidths.set(key, widthPx);
+  }
+  return (widthPx * style.sizePx) / MEASURING_SIZE_PX;
 }

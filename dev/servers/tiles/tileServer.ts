@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import cors from '@fastify/cors';
 import { fastify, type FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
@@ -28,11 +30,16 @@ const tileParamsSchema = z
 /** Builds a stand-in for Mapbox's Static Tiles API that draws the `.osm.pbf` at `sourcePath`. */
 export async function buildTileServer(sourcePath: string): Promise<FastifyInstance> {
   const renderer = new TileRenderer(await loadMapData(sourcePath));
+  let nextTurn = Promise.resolve();
   const cache = new LRUCache<string, Buffer, TileRequest>({
     maxSize: CACHE_SIZE_BYTES,
     sizeCalculation: (image) => image.length,
-    fetchMethod: (_key, _staleImage, { context }) =>
-      renderer.renderTile(context).encode('jpeg', JPEG_QUALITY),
+    fetchMethod: async (_key, _staleImage, { context }) => {
+      // One tile per turn of the event loop, which the backend shares.
+      nextTurn = nextTurn.then(() => setImmediate());
+      await nextTurn;
+      return renderer.renderTile(context).encode('jpeg', JPEG_QUALITY);
+    },
   });
 
   const server = fastify({ forceCloseConnections: true });
