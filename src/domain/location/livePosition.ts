@@ -59,7 +59,7 @@ export function updateLivePosition(
     position.track = track;
     position.acceptedUntilMs = fix.ts;
     for (const step of steps) {
-      position.lastFix = step.fix;
+      position.lastFix = { ...step.fix, speedKmh: step.speedKmh };
       position.headingDeg = getTravelHeadingDeg(step) ?? position.headingDeg;
       currentSpeedKmh = nowMs - step.fix.ts <= MAX_FIX_INTERVAL_MS ? step.speedKmh : null;
     }

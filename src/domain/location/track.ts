@@ -13,6 +13,8 @@ const MIN_RECENT_FIX_SPACING_MS = 800;
 export interface Track {
   /** Oldest first. The last one is the reference fix, against which a jump is measured. */
   recentFixes: LocationFix[];
+  /** Speed at the reference fix. */
+  speedKmh: number | null;
   /** Consecutive fixes that agree with each other but not with the reference fix. */
   jumpedFixes: LocationFix[];
 }
@@ -31,39 +33,40 @@ interface TrackUpdate {
   steps: TrackStep[];
 }
 
-export const EMPTY_TRACK: Track = { recentFixes: [], jumpedFixes: [] };
+export const EMPTY_TRACK: Track = { recentFixes: [], speedKmh: null, jumpedFixes: [] };
 
 /** `fix` must be an accepted fix that is later than every fix passed before. */
-export function advanceTrack({ recentFixes, jumpedFixes }: Track, fix: LocationFix): TrackUpdate {
-  if (recentFixes.length === 0) return appendFixes([], [fix]);
+export function advanceTrack(track: Track, fix: LocationFix): TrackUpdate {
+  const { recentFixes, jumpedFixes } = track;
+  if (recentFixes.length === 0) return appendFixes(track, [fix]);
 
   const speedFromReferenceKmh = getSpeedFromLastFixKmh(recentFixes, fix);
   const speedFromJumpKmh = getSpeedFromLastFixKmh(jumpedFixes, fix);
   // A wrong reference fix becomes reachable as time passes, so the lower speed decides.
   if (speedFromReferenceKmh <= Math.min(MAX_SPEED_KMH, speedFromJumpKmh)) {
-    return appendFixes(recentFixes, [fix]);
+    return appendFixes(track, [fix]);
   }
 
   const agreeingFixes = speedFromJumpKmh <= MAX_SPEED_KMH ? [...jumpedFixes, fix] : [fix];
   return agreeingFixes.length < REPLACEMENT_FIX_COUNT
-    ? { track: { recentFixes, jumpedFixes: agreeingFixes }, steps: [] }
-    : appendFixes([], agreeingFixes);
+    ? { track: { ...track, jumpedFixes: agreeingFixes }, steps: [] }
+    : appendFixes(EMPTY_TRACK, agreeingFixes);
 }
 
 function getSpeedFromLastFixKmh(fixes: LocationFix[], fix: LocationFix): number {
   return fixes.length === 0 ? Infinity : getDisplacementSpeedKmh(fixes[fixes.length - 1], fix);
 }
 
-function appendFixes(earlierFixes: LocationFix[], fixes: LocationFix[]): TrackUpdate {
+function appendFixes(track: Track, fixes: LocationFix[]): TrackUpdate {
   const steps: TrackStep[] = [];
-  let recentFixes = earlierFixes;
+  let { recentFixes, speedKmh } = track;
   for (const fix of fixes) {
     const previousFix = recentFixes.at(-1) ?? null;
-    const speedKmh = previousFix ? estimateSpeedKmh(recentFixes, fix) : fix.speedKmh;
+    speedKmh = previousFix ? estimateSpeedKmh(recentFixes, speedKmh ?? 0, fix) : fix.speedKmh;
     steps.push({ fix, previousFix, speedKmh });
     recentFixes = appendRecentFix(recentFixes, fix);
   }
-  return { track: { recentFixes, jumpedFixes: [] }, steps };
+  return { track: { recentFixes, speedKmh, jumpedFixes: [] }, steps };
 }
 
 function appendRecentFix(recentFixes: LocationFix[], fix: LocationFix): LocationFix[] {

@@ -20,6 +20,9 @@ import {
   type TrackStep,
 } from '../location';
 
+/** Speeds derived from less accurate positions are too noisy to time a 0–100 km/h run. */
+const MAX_TIMING_ACCURACY_M = 5;
+
 /** Running totals of one drive. Its size does not depend on the length of the drive. */
 export interface DriveAccumulator {
   startedAtMs: number;
@@ -39,7 +42,8 @@ export interface DriveAccumulator {
   speedProfile: SpeedProfile;
 }
 
-export function createDriveAccumulator(startedAtMs: number): DriveAccumulator {
+/** `isMoving` classifies the displayed time until the first fix arrives. */
+export function createDriveAccumulator(startedAtMs: number, isMoving = false): DriveAccumulator {
   return {
     startedAtMs,
     countedUntilMs: startedAtMs,
@@ -47,7 +51,7 @@ export function createDriveAccumulator(startedAtMs: number): DriveAccumulator {
     countedFix: null,
     distanceM: 0,
     movingMs: 0,
-    isMoving: false,
+    isMoving,
     recentSpeedsKmh: [0, 0],
     topSpeedKmh: 0,
     timer: createTimer(startedAtMs),
@@ -114,10 +118,15 @@ function advanceTimer(
   { fix, previousFix, speedKmh }: TrackStep,
 ): ZeroToHundredTimer {
   const isReferenceReplaced = previousFix === null && countedFix !== null;
-  // A receiver that reports 0 for a moving car cannot show when a standstill ended.
-  const isFalseStandstill = fix.speedKmh === 0 && speedKmh !== 0;
-  if (speedKmh === null || isReferenceReplaced || isFalseStandstill) return disarmTimer(timer);
-  return updateTimer(timer, { ts: fix.ts, speedKmh });
+  return speedKmh !== null && !isReferenceReplaced && isTimeableSpeed(fix, speedKmh)
+    ? updateTimer(timer, { ts: fix.ts, speedKmh })
+    : disarmTimer(timer);
+}
+
+function isTimeableSpeed(fix: LocationFix, speedKmh: number): boolean {
+  if (speedKmh === fix.speedKmh || speedKmh < MIN_MOVING_SPEED_KMH) return true;
+  // A speed that replaces a reported 0 is detected seconds after the launch, too late to time it.
+  return fix.speedKmh === null && fix.accuracyM <= MAX_TIMING_ACCURACY_M;
 }
 
 function getMedian(first: number, second: number, third: number): number {

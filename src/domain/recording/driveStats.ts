@@ -11,7 +11,7 @@ const MIN_DISTANCE_M = 20;
 /** A drive ends between two fixes: up to one fix interval, plus delivery latency, after the last. */
 const FINAL_EXTRAPOLATION_MS = 1500;
 
-export type DriveTotals = DriveStats & Pick<Drive, 'speedProfileKmh'>;
+type DriveTotals = DriveStats & Pick<Drive, 'speedProfileKmh'>;
 
 /**
  * Returns the statistics at `timeMs`. The time since the last fix is stopped time, unless the car

@@ -1,3 +1,3 @@
 export { addFix, createDriveAccumulator, type DriveAccumulator } from './driveAccumulator';
-export { computeDriveStats, type DriveTotals, finishDrive, isDriveTooShort } from './driveStats';
-export { getLiveDriveStats } from './liveDriveStats';
+export { computeDriveStats, finishDrive, isDriveTooShort } from './driveStats';
+export { getLiveDriveStats, getLiveTimerPhase } from './liveDriveStats';

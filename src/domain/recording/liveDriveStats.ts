@@ -1,5 +1,6 @@
 import type { DriveAccumulator } from './driveAccumulator';
 import { getDriveStats } from './driveStats';
+import type { ZeroToHundredTimer } from './zeroToHundredTimer';
 import type { DriveStats } from '../../types/drive';
 import { clamp } from '../../utils/math';
 import { MAX_FIX_INTERVAL_MS } from '../location';
@@ -24,4 +25,12 @@ export function getLiveDriveStats(
   return Math.abs(movingS - stats.movingS) > MAX_DEFERRED_CORRECTION_S
     ? stats
     : { ...stats, movingS, stoppedS: stats.durationS - movingS };
+}
+
+/** A gap in the signal disarms the timer, which the display shows before the next fix arrives. */
+export function getLiveTimerPhase(
+  { countedUntilMs, timer }: DriveAccumulator,
+  nowMs: number,
+): ZeroToHundredTimer['phase'] {
+  return nowMs - countedUntilMs > MAX_FIX_INTERVAL_MS ? 'unarmed' : timer.phase;
 }

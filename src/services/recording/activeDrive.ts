@@ -1,10 +1,12 @@
 import type { DriveRepository } from './driveRepository';
+import { MIN_MOVING_SPEED_KMH } from '../../domain/location';
 import {
   addFix,
   createDriveAccumulator,
   type DriveAccumulator,
   finishDrive,
   getLiveDriveStats,
+  getLiveTimerPhase,
 } from '../../domain/recording';
 import type { LiveDrive } from '../../stores/recordingState';
 import type { Clock } from '../../types/device';
@@ -29,12 +31,13 @@ export class ActiveDrive {
 
   constructor(
     readonly id: string,
+    initialSpeedKmh: number,
     private readonly clock: Clock,
     private readonly repository: DriveRepository,
   ) {
     const startedAtMs = Math.round(clock.getTimeMs());
     this.startedAt = new Date(startedAtMs).toISOString();
-    this.accumulator = createDriveAccumulator(startedAtMs);
+    this.accumulator = createDriveAccumulator(startedAtMs, initialSpeedKmh >= MIN_MOVING_SPEED_KMH);
     this.lastClockTimeMs = startedAtMs;
     this.lastFixTimeMs = startedAtMs - 1;
   }
@@ -65,9 +68,10 @@ export class ActiveDrive {
   }
 
   getLiveDrive(displayedDrive: LiveDrive | null): LiveDrive {
+    const nowMs = this.getTimeMs();
     return {
-      stats: getLiveDriveStats(this.accumulator, this.getTimeMs(), displayedDrive?.stats ?? null),
-      zeroToHundredPhase: this.accumulator.timer.phase,
+      stats: getLiveDriveStats(this.accumulator, nowMs, displayedDrive?.stats ?? null),
+      zeroToHundredPhase: getLiveTimerPhase(this.accumulator, nowMs),
     };
   }
 

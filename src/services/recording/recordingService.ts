@@ -53,7 +53,7 @@ export class RecordingService {
     if (this.recording) return;
     const { blocker } = stores.location.getState();
     if (blocker) {
-      this.showError(messages.recording.startBlocked[blocker]);
+      this.showError(messages.map.locationBlockers[blocker].title);
       return;
     }
 
@@ -98,8 +98,9 @@ export class RecordingService {
   }
 
   private createRecording(): Recording {
-    const { clock, createId, locationService } = this.dependencies;
-    const drive = new ActiveDrive(createId(), clock, this.repository);
+    const { clock, createId, locationService, stores } = this.dependencies;
+    const speedKmh = stores.location.getState().speedKmh ?? 0;
+    const drive = new ActiveDrive(createId(), speedKmh, clock, this.repository);
     const fixListener: FixHandler = async (fixes) => {
       drive.addFixes(fixes);
       this.publishLiveDrive(drive);

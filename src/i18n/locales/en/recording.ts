@@ -5,12 +5,6 @@ export const recording = {
   recoveryFailed: 'Your interrupted drive couldn’t be saved. Free up some storage.',
   saveFailed: 'The drive couldn’t be saved',
   startFailed: 'Recording couldn’t start. Free up some storage and try again.',
-  startBlocked: {
-    undetermined: 'Allow location access to record a drive',
-    denied: 'Allow location access to record a drive',
-    servicesOff: 'Turn on location services to record a drive',
-    approximate: 'Turn on precise location to record a drive',
-  },
   locationStartFailed: 'GPS couldn’t start',
   locationStartDelayed: 'GPS couldn’t start while Pacenote was in the background',
   permissionRequestFailed: 'Allow location access in your phone’s settings',
