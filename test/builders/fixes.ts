@@ -40,3 +40,22 @@ export function buildFixSequence(
 export function repeatSpeed(speedKmh: number, durationS: number): number[] {
   return Array(durationS).fill(speedKmh);
 }
+
+/** A first fix at `START_TIME_MS` with `speedsKmh[0]`, then one fix per second for the rest. */
+export function buildDriveFixes([firstSpeedKmh, ...laterSpeedsKmh]: number[]): LocationFix[] {
+  const firstFix = buildFix({ speedKmh: firstSpeedKmh });
+  return [firstFix, ...buildFixSequence(firstFix, laterSpeedsKmh)];
+}
+
+/** A fix `elapsedS` after `START_TIME_MS` and `northM` from `ORIGIN`. */
+export function buildFixAt(
+  elapsedS: number,
+  northM: number,
+  overrides: Partial<LocationFix> = {},
+): LocationFix {
+  return buildFix({
+    ts: START_TIME_MS + elapsedS * 1000,
+    ...buildCoordinate(northM),
+    ...overrides,
+  });
+}
