@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { CarDisplay } from './CarDisplay';
 import { OnScreenCarSurface } from './onScreenCarSurface';
-import { AppProviders } from '../../src/contexts/AppProviders';
+import { AppContext } from '../../src/contexts/AppContext';
 import { createApp } from '../../src/services/createApp';
 import { startApp } from '../../src/services/startApp';
 import { buildCoordinate, buildFix, START_TIME_MS } from '../../test/builders/fixes';
@@ -25,9 +25,9 @@ async function renderConnectedCar({ isSubscribed = true } = {}) {
   await dependencies.billing.setSubscribed(isSubscribed);
   await startApp(app);
   render(
-    <AppProviders app={app}>
+    <AppContext value={app}>
       <CarDisplay carSurface={carSurface} width={400} />
-    </AppProviders>,
+    </AppContext>,
   );
   act(() => carSurface.setConnected(true));
   await advanceTime(0);

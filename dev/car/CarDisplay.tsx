@@ -52,13 +52,13 @@ function TemplateView({ template }: { template: CarTemplate | null }): ReactElem
     return <MessageView text={template?.text} />;
   }
   return (
-    <View style={[StyleSheet.absoluteFill, isGuarded && styles.guarded]}>
+    <>
       <CarMap template={template} />
-      {template.kind === 'map' && <MapOverlay {...template} />}
+      {template.kind === 'map' && <MapOverlay {...template} isGuarded={isGuarded} />}
       {template.kind === 'search' && <SearchView {...template} />}
       {template.kind === 'destinations' && <DestinationsView {...template} />}
       {template.kind === 'themes' && <ThemesView {...template} />}
-    </View>
+    </>
   );
 }
 
@@ -70,7 +70,6 @@ function getLayoutKey(template: CarTemplate | null): string {
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card, overflow: 'hidden' },
-  guarded: { pointerEvents: 'none' },
   screen: {
     position: 'absolute',
     width: CAR_WIDTH,

@@ -11,7 +11,7 @@ import type { CarTemplate } from '../../src/types/car';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const SIDE_PANEL_INSETS = { ...NO_INSETS, left: CAR_MARGIN + SIDE_PANEL_WIDTH };
-const TRIP_INSETS = { ...SIDE_PANEL_INSETS, right: CAR_MARGIN + touchTarget.driving, bottom: 72 };
+const TRIP_INSETS = { ...SIDE_PANEL_INSETS, right: CAR_MARGIN + touchTarget.driving, bottom: 112 };
 
 export function CarMap({ template }: { template: CarTemplate }): ReactElement {
   const plan = useAppStore('destination', (state) =>

@@ -8,6 +8,11 @@ import { EtaPanel, GuidancePanel, RecordingPanel } from './MapPanels';
 import { spacing } from '../../src/theme';
 import type { CarMapTemplate } from '../../src/types/car';
 
+interface MapOverlayProps extends CarMapTemplate {
+  /** Ignores touches on the panels and buttons. */
+  isGuarded: boolean;
+}
+
 /** The panels and buttons that the map template draws over the map. */
 export function MapOverlay({
   mapButtons,
@@ -15,13 +20,16 @@ export function MapOverlay({
   recordingPanel,
   notice,
   alert,
-}: CarMapTemplate): ReactElement {
+  isGuarded,
+}: MapOverlayProps): ReactElement {
+  const columnStyle = [styles.column, isGuarded && styles.guarded];
+
   return (
     <>
       {alert ? (
         <AlertOverlay alert={alert} isBesideGuidance={trip !== null} />
       ) : (
-        <View style={[styles.column, styles.rightColumn]}>
+        <View style={[columnStyle, styles.rightColumn]}>
           {mapButtons.map((button) => (
             <MapButton key={button.action.type} {...button} />
           ))}
@@ -30,7 +38,7 @@ export function MapOverlay({
           </View>
         </View>
       )}
-      <View style={[styles.column, styles.leftColumn]}>
+      <View style={[columnStyle, styles.leftColumn]}>
         {trip && <GuidancePanel guidance={trip.guidance} />}
         {notice && !alert && <NoticeCard {...notice} />}
         {trip && <EtaPanel {...trip} />}
@@ -47,6 +55,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  guarded: { pointerEvents: 'none' },
   leftColumn: { left: CAR_MARGIN, width: SIDE_PANEL_WIDTH },
   rightColumn: { right: CAR_MARGIN, alignItems: 'flex-end' },
   recordingPanel: { marginTop: 'auto' },

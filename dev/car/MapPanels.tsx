@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from './CarControls';
+import { SIDE_PANEL_WIDTH } from './carLayout';
 import { StatRow } from './StatRow';
 import { ManeuverCard } from '../../src/components/navigation/ManeuverCard';
 import { StatusCard } from '../../src/components/navigation/StatusCard';
@@ -54,19 +55,18 @@ export function RecordingPanel(panel: CarPanel): ReactElement {
 
 function PanelContent({ stats, button }: CarPanel): ReactElement {
   return (
-    <View style={[styles.row, styles.content]}>
-      <StatRow stats={stats} style={styles.stats} />
+    <View style={styles.row}>
+      <StatRow stats={stats} isCompact style={styles.stats} />
       <ActionButton button={button} style={styles.panelButton} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingVertical: spacing.sm, paddingRight: spacing.md },
+  panel: { gap: spacing.xs, paddingVertical: spacing.sm, paddingRight: spacing.sm },
   etaPanel: { marginTop: 'auto' },
-  recordingPanel: { width: 304 },
+  recordingPanel: { width: SIDE_PANEL_WIDTH },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  content: { minHeight: 65 },
   stats: { flex: 1 },
   panelButton: { minWidth: 72, paddingHorizontal: spacing.md },
   recordButton: { borderRadius: radius.pill },

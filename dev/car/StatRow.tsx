@@ -9,17 +9,24 @@ import { formatQuantity } from '../../src/utils/format';
 interface StatRowProps {
   stats: CarStat[];
   variant?: TextVariant;
+  /** Puts a secondary quantity beside its value instead of under it. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function StatRow({ stats, variant, style }: StatRowProps): ReactElement {
+export function StatRow({ stats, variant, isCompact = false, style }: StatRowProps): ReactElement {
   return (
     <View style={[styles.row, style]}>
       {stats.map(({ label, quantity, secondaryQuantity }) => (
-        <View key={label} style={styles.stat}>
+        <View key={label} style={[styles.stat, isCompact && styles.compactStat]}>
           <Stat label={label} quantity={quantity} variant={variant} />
           {secondaryQuantity && (
-            <Text variant="caption" weight="semibold" color="onSurfaceVariant">
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="onSurfaceVariant"
+              style={styles.secondary}
+            >
               {formatQuantity(secondaryQuantity)}
             </Text>
           )}
@@ -32,4 +39,12 @@ export function StatRow({ stats, variant, style }: StatRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   stat: { flexGrow: 1, flexShrink: 1 },
+  compactStat: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  // Aligns its baseline with the larger value's.
+  secondary: { marginBottom: 2 },
 });
