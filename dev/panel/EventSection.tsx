@@ -19,7 +19,7 @@ export function EventSection(): ReactElement {
   const events = useStore(useStandIns().eventStore, (state) => state.events);
 
   return (
-    <Section title="Voice and device">
+    <Section title="Voice and device" style={styles.section}>
       <ScrollView nestedScrollEnabled style={styles.list} contentContainerStyle={styles.rows}>
         {events.map(({ id, type, text }) => {
           const isSpeech = type === 'speech';
@@ -52,7 +52,8 @@ export function EventSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { height: 176, flexGrow: 0 },
+  section: { flexGrow: 1 },
+  list: { height: 176 },
   rows: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },

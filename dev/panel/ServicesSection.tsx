@@ -15,7 +15,7 @@ const NETWORK_LABELS: Record<NetworkCondition, string> = {
 };
 
 const BILLING_LABELS: Record<WorldState['billingOutcome'], string> = {
-  success: 'Works',
+  success: 'OK',
   cancelled: 'Cancels',
   failed: 'Fails',
   offline: 'Offline',

@@ -1,12 +1,17 @@
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button, Card, Label, SegmentedControl, Switch, Text } from '../../src/components/ui';
 import { spacing } from '../../src/theme';
 
-export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  style?: ViewStyle;
+}
+
+export function Section({ title, style, children }: SectionProps): ReactElement {
   return (
-    <Card style={styles.section}>
+    <Card style={[styles.section, style]}>
       <Label>{title}</Label>
       {children}
     </Card>

@@ -24,9 +24,9 @@ const DRIVE_PLANS: DrivePlan[] = [
     accelerationKmhPerS: 13,
   },
   { ageHours: 16.6, legDurationS: 110, legSpeedsKmh: [35, 52, 48, 31, 54], accelerationKmhPerS: 5 },
-  { ageHours: 50.4, legDurationS: 1300, legSpeedsKmh: [70, 131, 124], accelerationKmhPerS: 9 },
+  { ageHours: 50.4, legDurationS: 420, legSpeedsKmh: [55, 114, 92, 50], accelerationKmhPerS: 11 },
   { ageHours: 97.1, legDurationS: 190, legSpeedsKmh: [44, 78, 66, 40], accelerationKmhPerS: 6 },
-  { ageHours: 165.8, legDurationS: 420, legSpeedsKmh: [55, 109, 92, 50], accelerationKmhPerS: 11 },
+  { ageHours: 165.8, legDurationS: 1300, legSpeedsKmh: [70, 131, 124], accelerationKmhPerS: 9 },
   { ageHours: 410.3, legDurationS: 95, legSpeedsKmh: [32, 47, 38], accelerationKmhPerS: 5 },
 ];
 

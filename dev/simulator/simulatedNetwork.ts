@@ -18,12 +18,12 @@ export function createSimulatedHttpAdapter(
   apiUrl: string,
 ): AxiosAdapter {
   return async (config) => {
+    if (world.getState().networkCondition === 'slow') {
+      await new Promise((resolve) => setTimeout(resolve, SLOW_LATENCY_MS));
+    }
     const { networkCondition } = world.getState();
     if (networkCondition === 'offline') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    }
-    if (networkCondition === 'slow') {
-      await new Promise((resolve) => setTimeout(resolve, SLOW_LATENCY_MS));
     }
     const backendError = BACKEND_ERRORS[networkCondition];
     if (!backendError || !axios.getUri(config).startsWith(apiUrl)) return httpAdapter(config);

@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 type ScreenFraction = [x: number, y: number];
 
 /** One area of the page: the phone, a dialog, the car display or the panel. */
-export class AreaDriver {
+class AreaDriver {
   constructor(readonly root: Locator) {}
 
   getText(text: string | RegExp): Locator {
@@ -32,6 +32,16 @@ export class AreaDriver {
     await this.root.getByRole('switch', { name, checked: !isOn }).click();
     await this.root.getByRole('switch', { name, checked: isOn }).waitFor();
   }
+
+  async typeQuery(query: string): Promise<void> {
+    await this.root.getByPlaceholder('Where to?').fill(query);
+  }
+
+  /** Searches for `query` and opens the first result that contains it. */
+  async selectPlace(query: string): Promise<void> {
+    await this.typeQuery(query);
+    await this.root.getByRole('button', { name: query }).first().click();
+  }
 }
 
 /** Operates the browser entry as a user does, for end-to-end tests and screenshots. */
@@ -43,7 +53,11 @@ export class AppDriver {
   /** Uncaught exceptions and unhandled rejections. */
   readonly pageErrors: Error[] = [];
 
-  constructor(readonly page: Page) {
+  /** The parameters of `appUrl` apply to every launch. */
+  constructor(
+    readonly page: Page,
+    private readonly appUrl: string,
+  ) {
     this.phone = new AreaDriver(page.getByTestId('phone-frame'));
     this.dialog = new AreaDriver(page.getByRole('dialog'));
     this.car = new AreaDriver(page.getByRole('region', { name: 'Car display' }));
@@ -51,19 +65,20 @@ export class AppDriver {
     page.on('pageerror', (error) => this.pageErrors.push(error));
   }
 
+  /** Also kills a running app: only what it has stored remains. */
+  async launchApp(relativeUrl = '/'): Promise<void> {
+    const url = new URL(relativeUrl, this.appUrl);
+    new URL(this.appUrl).searchParams.forEach((value, name) => url.searchParams.set(name, value));
+    await this.page.goto(url.href);
+  }
+
   async openTab(name: 'Map' | 'Log' | 'Settings'): Promise<void> {
     await this.phone.root.getByRole('tab', { name }).click();
   }
 
-  async typeQuery(query: string): Promise<void> {
-    await this.phone.root.getByRole('searchbox').fill(query);
-  }
-
-  /** Searches for `query` and opens the first result that contains it. */
   async selectDestination(query: string): Promise<void> {
     await this.phone.pressButton('Where to?');
-    await this.typeQuery(query);
-    await this.phone.root.getByRole('button', { name: query }).first().click();
+    await this.phone.selectPlace(query);
   }
 
   async startTrip(query: string): Promise<void> {
@@ -81,13 +96,28 @@ export class AppDriver {
     await this.panel.selectOption('Time scale', `${timeScale}×`);
   }
 
-  /** Waits until the recording overlay shows at least 0.1 mi. */
-  async waitForRecordedDistance(): Promise<void> {
-    await this.phone.waitForText(/^(?!0\.0)\d+\.\d\d mi/);
+  /** Speeds time up until `element` shows. */
+  async fastForwardUntil(element: Locator): Promise<void> {
+    await this.setTimeScale(5);
+    await element.waitFor();
+    await this.setTimeScale(1);
+  }
+
+  /** The recording overlay's distance, once it is at least 0.1 mi. */
+  getRecordedDistance(): Locator {
+    return this.phone.getText(/^(?!0\.0)\d+\.\d\d mi/);
+  }
+
+  async zoomMapOut(levelCount: number): Promise<void> {
+    const map = this.phone.root.locator('canvas').filter({ visible: true });
+    for (let level = 0; level < levelCount; level++) {
+      await map.dblclick({ modifiers: ['Shift'], position: { x: 100, y: 220 } });
+    }
   }
 
   /** Presses the map until the sheet for the pin opens. */
   async dropPin(position: ScreenFraction): Promise<void> {
+    await this.phone.root.locator('canvas').first().waitFor();
     await this.moveMouse(position);
     await this.page.mouse.down();
     await this.phone.waitForText('Dropped pin');

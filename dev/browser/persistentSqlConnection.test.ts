@@ -1,0 +1,46 @@
+import { describe, expect, it } from 'vitest';
+
+import { openPersistentSqlConnection } from './persistentSqlConnection';
+import { Database } from '../../src/services/database/database';
+
+const INSERT_NOTE = "INSERT INTO notes VALUES ('first')";
+
+function createDatabaseOpener() {
+  const files = new Map();
+  const storage = {
+    get: async (key) => files.get(key),
+    set: async (key, bytes) => void files.set(key, bytes),
+  };
+  return () =>
+    new Database(() => openPersistentSqlConnection(storage), ['CREATE TABLE notes (text);']);
+}
+
+describe('openPersistentSqlConnection', () => {
+  it('has a statement stored when it resolves', async () => {
+    const openDatabase = createDatabaseOpener();
+    await openDatabase().runStatement(INSERT_NOTE);
+    expect(await openDatabase().selectRows('SELECT * FROM notes')).toEqual([{ text: 'first' }]);
+  });
+
+  it('has a transaction stored when it resolves', async () => {
+    const openDatabase = createDatabaseOpener();
+    await openDatabase().runTransaction((connection) => connection.runStatement(INSERT_NOTE));
+    expect(await openDatabase().selectRows('SELECT * FROM notes')).toHaveLength(1);
+  });
+
+  it('stores nothing of a failed transaction', async () => {
+    const openDatabase = createDatabaseOpener();
+    const transaction = openDatabase().runTransaction(async (connection) => {
+      await connection.runStatement(INSERT_NOTE);
+      throw new Error('Aborted');
+    });
+    await expect(transaction).rejects.toThrow('Aborted');
+    expect(await openDatabase().selectRows('SELECT * FROM notes')).toEqual([]);
+  });
+
+  it('keeps the connection pragmas after a write', async () => {
+    const database = createDatabaseOpener()();
+    await database.runStatement(INSERT_NOTE);
+    expect(await database.selectRows('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
+  });
+});
