@@ -22,18 +22,24 @@ export type PlaceCategory =
   | 'attraction'
   | 'other';
 
+const limitSchema = z
+  .number(describeValue(`an integer from 1 to ${MAX_SEARCH_LIMIT}`))
+  .int()
+  .min(1)
+  .max(MAX_SEARCH_LIMIT);
+
+/** Leaves other text as it is, so that an error quotes it and not NaN. */
+function parseNumericText(value: unknown): unknown {
+  return typeof value === 'string' && Number.isFinite(Number(value)) ? Number(value) : value;
+}
+
 /** Query string of `GET /search`. */
 export const searchRequestSchema = z.strictObject(
   {
     q: z
       .string(describeValue(`a string of at most ${MAX_QUERY_LENGTH} characters`))
       .max(MAX_QUERY_LENGTH),
-    limit: z.coerce
-      .number(describeValue(`an integer from 1 to ${MAX_SEARCH_LIMIT}`))
-      .int()
-      .min(1)
-      .max(MAX_SEARCH_LIMIT)
-      .default(MAX_SEARCH_LIMIT),
+    limit: z.preprocess(parseNumericText, limitSchema).default(MAX_SEARCH_LIMIT),
   },
   describeObject('q and limit'),
 );

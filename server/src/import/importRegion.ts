@@ -10,6 +10,7 @@ import { replaceRegionDirectory } from './replaceRegionDirectory';
 import { RoutingGraphBuilder } from './routingGraphBuilder';
 import {
   getRegionPaths,
+  measureServedBytes,
   REGION_FORMAT_VERSION,
   type RegionManifest,
   writeRegionManifest,
@@ -71,6 +72,7 @@ export async function importRegion(options: ImportOptions): Promise<RegionManife
       center: findRegionCenter(extract),
       drivingSide,
       counts: { ...extract.counts, places: places.length },
+      servedBytes: await measureServedBytes(regionDirectory),
     };
     await writeRegionManifest(regionDirectory, manifest);
     return manifest;

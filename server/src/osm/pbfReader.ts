@@ -2,7 +2,6 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import type { TransformCallback } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
 
 import { OSMTransform } from 'osm-pbf-parser-node';
 
@@ -38,7 +37,7 @@ type ParsedItem = OsmElement | { type?: undefined };
 const SIGNATURE = 'OSMHeader';
 const SIGNATURE_SEARCH_BYTES = 64;
 
-/** `OSMTransform` throws on malformed input, which bypasses `pipeline` and ends the process. */
+/** `OSMTransform` throws on malformed input instead of emitting an error, which ends the process. */
 class PbfParser extends OSMTransform {
   constructor(private readonly sourcePath: string) {
     super({ withTags: true, withInfo: false }, { readableHighWaterMark: 1 });
@@ -86,10 +85,15 @@ export async function readOsmElements(
   await assertPbfSignature(sourcePath);
   const { size } = await stat(sourcePath);
   const file = createReadStream(sourcePath);
-  await pipeline(file, new PbfParser(sourcePath), async (blocks: AsyncIterable<ParsedItem[]>) => {
-    for await (const block of blocks) {
+  const parser = new PbfParser(sourcePath);
+  // `pipeline` would replace an error that a callback throws with a generic AbortError.
+  file.on('error', (error) => parser.destroy(error));
+  try {
+    for await (const block of file.pipe(parser) as AsyncIterable<ParsedItem[]>) {
       for (const item of block) if (item.type) onElement(item);
       onProgress?.(file.bytesRead / size);
     }
-  });
+  } finally {
+    file.destroy();
+  }
 }

@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { coordinateSchema, drivingSideSchema } from '@pacenote/contract';
@@ -23,6 +23,8 @@ const manifestSchema = versionedSchema.extend({
     relations: z.number(),
     places: z.number(),
   }),
+  /** Result of `measureServedBytes` at import. It reveals an incomplete copy of the region. */
+  servedBytes: z.number(),
 });
 export type RegionManifest = z.infer<typeof manifestSchema>;
 
@@ -35,6 +37,12 @@ export function getRegionPaths(regionDirectory: string): RegionPaths {
     routingGraph: path.resolve(regionDirectory, 'routing.tar'),
     sourceExtract: path.resolve(regionDirectory, 'source.osm.pbf'),
   };
+}
+
+/** Returns the total size of the files that a server reads. */
+export async function measureServedBytes(regionDirectory: string): Promise<number> {
+  const { searchIndex, routingGraph } = getRegionPaths(regionDirectory);
+  return (await stat(searchIndex)).size + (await stat(routingGraph)).size;
 }
 
 /** Rejects when `regionDirectory` holds no region, or one of another format version. */

@@ -1,4 +1,9 @@
-import { getRegionPaths, readRegionManifest, type RegionManifest } from './manifest';
+import {
+  getRegionPaths,
+  measureServedBytes,
+  readRegionManifest,
+  type RegionManifest,
+} from './manifest';
 import { Router } from '../routing/router';
 import { createValhallaActor } from '../routing/valhallaActor';
 import { SearchIndex } from '../search/searchIndex';
@@ -15,6 +20,10 @@ export async function openRegion(regionDirectory: string): Promise<Region> {
   const manifest = await readRegionManifest(regionDirectory);
   const paths = getRegionPaths(regionDirectory);
   try {
+    const servedBytes = await measureServedBytes(regionDirectory);
+    if (servedBytes !== manifest.servedBytes) {
+      throw new Error(`its files hold ${servedBytes} bytes, expected ${manifest.servedBytes}`);
+    }
     const actor = createValhallaActor(paths.routingGraph);
     const router = new Router(actor, manifest.drivingSide);
     await router.warmUp(manifest.center);
@@ -23,6 +32,8 @@ export async function openRegion(regionDirectory: string): Promise<Region> {
     return { manifest, searchIndex, router };
   } catch (cause) {
     const reason = (cause as Error).message;
-    throw new Error(`${regionDirectory} is damaged (${reason}). Import it again`, { cause });
+    throw new Error(`${regionDirectory} is damaged (${reason}). Copy or import it again`, {
+      cause,
+    });
   }
 }

@@ -1,0 +1,140 @@
+import { afterAll, describe, expect, it } from 'vitest';
+
+import { buildPlaces } from './buildPlaces';
+import { readExtract } from './readExtract';
+import { toCoordinate } from '../../../dev/servers/sampleTown/landmarks';
+import { ExtractBuilder } from '../../../test/server/extractBuilder';
+import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
+import { getDistanceM } from '../geo/geometry';
+
+const directory = new TemporaryDirectory();
+const cafe = { amenity: 'cafe', name: 'Central' };
+const addressTags = { 'addr:street': 'Landstrasse', 'addr:housenumber': '12' };
+
+afterAll(() => directory.remove());
+
+function createTwoTowns() {
+  return new ExtractBuilder()
+    .addNode([0, 50], { place: 'town', name: 'Schaan' })
+    .addNode([3000, 50], { place: 'town', name: 'Vaduz' });
+}
+
+async function findPlaces({ data }: ExtractBuilder, name: string) {
+  const places = buildPlaces(await readExtract(directory.writeExtract(data)));
+  return places.filter((place) => place.name === name);
+}
+
+async function findAddresses(builder: ExtractBuilder, name: string) {
+  return (await findPlaces(builder, name)).map(({ address }) => address);
+}
+
+describe('place selection', () => {
+  it('puts a named way at its center', async () => {
+    const [place] = await findPlaces(createTwoTowns().addSquare([200, 300], 80, cafe), 'Central');
+    expect(getDistanceM(place, toCoordinate([200, 300]))).toBeLessThan(1);
+  });
+
+  it('puts a named multipolygon at its center', async () => {
+    const tags = { type: 'multipolygon', leisure: 'park', name: 'Lindapark' };
+    const builder = createTwoTowns().addSquareRelation([200, 300], 80, tags);
+    const [place] = await findPlaces(builder, 'Lindapark');
+    expect(getDistanceM(place, toCoordinate([200, 300]))).toBeLessThan(1);
+  });
+
+  it('names an unnamed fuel station after its brand', async () => {
+    const builder = createTwoTowns().addNode([100, 20], { amenity: 'fuel', brand: 'Avia' });
+    expect(await findPlaces(builder, 'Avia')).toMatchObject([{ category: 'fuel' }]);
+  });
+
+  it('skips a named element that is no destination', async () => {
+    const builder = createTwoTowns().addNode([100, 20], { power: 'pole', name: 'Pole 7' });
+    expect(await findPlaces(builder, 'Pole 7')).toEqual([]);
+  });
+
+  it('keeps a way whose nodes are partly outside the extract', async () => {
+    const builder = createTwoTowns();
+    builder.data.ways[0].refs.push(999);
+    expect(await findPlaces(builder, 'Landstrasse')).toHaveLength(1);
+  });
+});
+
+describe('addresses', () => {
+  it('uses the address tags', async () => {
+    const tags = { ...cafe, ...addressTags, 'addr:city': 'Planken' };
+    const builder = createTwoTowns().addNode([100, 20], tags);
+    expect(await findAddresses(builder, 'Central')).toEqual(['Landstrasse 12, Planken']);
+  });
+
+  it('uses the nearest street and settlement where tags give none', async () => {
+    const builder = createTwoTowns().addNode([250, 20], cafe);
+    expect(await findAddresses(builder, 'Central')).toEqual(['Landstrasse, Schaan']);
+  });
+
+  it('prefers the settlement of a tagged neighbor to the nearest one', async () => {
+    const builder = createTwoTowns()
+      .addNode([1200, 0], cafe)
+      .addNode([1250, 0], { ...addressTags, 'addr:city': 'Vaduz' });
+    expect(await findAddresses(builder, 'Central')).toEqual(['Vaduz']);
+  });
+
+  it('ignores a misspelled addr:city of a neighbor', async () => {
+    const builder = createTwoTowns()
+      .addNode([1200, 0], cafe)
+      .addNode([1250, 0], { ...addressTags, 'addr:city': 'Shaan' });
+    expect(await findAddresses(builder, 'Central')).toEqual(['Schaan']);
+  });
+
+  it('infers the settlement of a clipped extract from its addresses', async () => {
+    const builder = new ExtractBuilder().addNode([0, 2000], cafe);
+    for (let x = 0; x < 40; x++) builder.addNode([x, 20], { ...addressTags, 'addr:city': 'Wien' });
+    expect(await findAddresses(builder, 'Central')).toEqual(['Wien']);
+  });
+
+  it('gives coordinates when no street or settlement is near', async () => {
+    const builder = new ExtractBuilder().addNode([0, 2000], cafe);
+    expect(await findAddresses(builder, 'Central')).toEqual(['47.0180, 2.0000']);
+  });
+
+  it('describes a village by its nearest town', async () => {
+    const builder = createTwoTowns().addNode([5000, 0], { place: 'village', name: 'Triesen' });
+    expect(await findAddresses(builder, 'Triesen')).toEqual(['Village near Vaduz']);
+  });
+
+  it('puts the house number first where street names are English', async () => {
+    const builder = createTwoTowns()
+      .addRoad([0, 500], [300, 500], { name: 'Fleet Street' })
+      .addNode([100, 510], { 'addr:housenumber': '12' });
+    expect(await findAddresses(builder, '12 Fleet Street')).toEqual(['Schaan']);
+  });
+});
+
+describe('duplicates', () => {
+  it('lists a street once per settlement', async () => {
+    const builder = createTwoTowns();
+    for (let x = 500; x < 3000; x += 500) {
+      builder.addRoad([x, 0], [x + 500, 0], { name: 'Landstrasse' });
+    }
+    expect(await findAddresses(builder, 'Landstrasse')).toEqual(['Schaan', 'Vaduz']);
+  });
+
+  it('merges a place with its building and takes the address of the building', async () => {
+    const builder = createTwoTowns()
+      .addNode([100, 20], cafe)
+      .addSquare([105, 20], 20, { building: 'yes', name: 'Central', ...addressTags });
+    expect(await findPlaces(builder, 'Central')).toMatchObject([
+      { category: 'food', address: 'Landstrasse 12, Schaan' },
+    ]);
+  });
+
+  it('keeps two branches of a chain in one street', async () => {
+    const builder = createTwoTowns().addNode([100, 20], cafe).addNode([220, 20], cafe);
+    expect(await findPlaces(builder, 'Central')).toHaveLength(2);
+  });
+
+  it('lists an address once for all of its tenants', async () => {
+    const builder = createTwoTowns()
+      .addNode([100, 20], { ...cafe, ...addressTags })
+      .addNode([110, 20], addressTags);
+    expect(await findPlaces(builder, 'Landstrasse 12')).toHaveLength(1);
+  });
+});

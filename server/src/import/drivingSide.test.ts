@@ -1,0 +1,27 @@
+import { describe, expect, it } from 'vitest';
+
+import { type Country, resolveDrivingSide } from './drivingSide';
+
+const roadPoints = [0.5, 1.5, 2.5, 3.5].map((lon) => ({ lat: 0.5, lon }));
+const enclave: Country = { drivingSide: 'left', west: 0, south: 0, east: 1, north: 1 };
+const country: Country = { ...enclave, drivingSide: 'right', east: 4 };
+
+describe('resolveDrivingSide', () => {
+  it('takes the side of the country that holds most roads', () => {
+    expect(resolveDrivingSide([enclave, country], roadPoints, undefined)).toBe('right');
+  });
+
+  it('does not let an enclave decide', () => {
+    expect(() => resolveDrivingSide([enclave], roadPoints, undefined)).toThrow(
+      'Pass --driving-side left or --driving-side right',
+    );
+  });
+
+  it('takes requestedSide when no country decides', () => {
+    expect(resolveDrivingSide([], roadPoints, 'left')).toBe('left');
+  });
+
+  it('rejects a requestedSide that contradicts the country', () => {
+    expect(() => resolveDrivingSide([country], roadPoints, 'left')).toThrow('drives on the right');
+  });
+});

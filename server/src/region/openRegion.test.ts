@@ -1,0 +1,45 @@
+import { cpSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+
+import { getRegionPaths } from './manifest';
+import { openRegion } from './openRegion';
+import { ExtractBuilder } from '../../../test/server/extractBuilder';
+import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
+
+const directory = new TemporaryDirectory();
+let intactDirectory: string;
+let regionDirectory: string;
+
+beforeAll(async () => {
+  intactDirectory = await directory.createRegion(new ExtractBuilder().data);
+});
+beforeEach(() => {
+  regionDirectory = directory.createPath();
+  cpSync(intactDirectory, regionDirectory, { recursive: true });
+});
+afterAll(() => directory.remove());
+
+describe('openRegion', () => {
+  it('names the import command when the directory is not a region', async () => {
+    await expect(openRegion(directory.createPath())).rejects.toThrow('npm run import-region');
+  });
+
+  it('names the extract to import again when formatVersion differs', async () => {
+    writeFileSync(getRegionPaths(regionDirectory).manifest, '{"formatVersion":0}');
+    await expect(openRegion(regionDirectory)).rejects.toThrow(/formatVersion 0.*source\.osm\.pbf/);
+  });
+
+  describe.each(['routingGraph', 'searchIndex'] as const)('%s', (file) => {
+    it('is rejected when missing', async () => {
+      rmSync(getRegionPaths(regionDirectory)[file]);
+      await expect(openRegion(regionDirectory)).rejects.toThrow('is damaged');
+    });
+
+    it('is rejected when truncated', async () => {
+      const filePath = getRegionPaths(regionDirectory)[file];
+      truncateSync(filePath, statSync(filePath).size - 512);
+      await expect(openRegion(regionDirectory)).rejects.toThrow('is damaged');
+    });
+  });
+});

@@ -1,0 +1,124 @@
+import { type Coordinate, routeResponseSchema } from '@pacenote/contract';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import type { Router } from './router';
+import { generateSampleTown } from '../../../dev/servers/sampleTown';
+import { LANDMARKS, toCoordinate } from '../../../dev/servers/sampleTown/landmarks';
+import { ExtractBuilder } from '../../../test/server/extractBuilder';
+import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
+import { getDistanceM } from '../geo/geometry';
+import type { OsmData } from '../osm/pbfEncoder';
+import { openRegion } from '../region/openRegion';
+
+const directory = new TemporaryDirectory();
+const townCenter = LANDMARKS.townCenter.coordinate;
+let router: Router;
+
+afterAll(() => directory.remove());
+
+async function openRouter(data: OsmData) {
+  ({ router } = await openRegion(await directory.createRegion(data)));
+}
+
+function findRoute(from: Coordinate, to: Coordinate) {
+  return router.findRoute({ from, to });
+}
+
+async function getDetourFactor(from: Coordinate, to: Coordinate) {
+  return (await findRoute(from, to)).distanceM / getDistanceM(from, to);
+}
+
+function getLineLengthM(geometry: number[][]) {
+  const points = geometry.map(([lon, lat]) => ({ lat, lon }));
+  return points.slice(1).reduce((sum, point, index) => sum + getDistanceM(points[index], point), 0);
+}
+
+describe('Router in the sample town', () => {
+  beforeAll(() => openRouter(generateSampleTown()));
+
+  it('follows a one-way street in its direction only', async () => {
+    const [start, end] = [LANDMARKS.oneWayStart.coordinate, LANDMARKS.oneWayEnd.coordinate];
+    expect(await getDetourFactor(start, end)).toBeLessThan(1.1);
+    expect(await getDetourFactor(end, start)).toBeGreaterThan(1.5);
+  });
+
+  it('avoids a forbidden turn whose reverse is allowed', async () => {
+    const north = LANDMARKS.northOfNoLeftTurn.coordinate;
+    expect(await getDetourFactor(north, townCenter)).toBeLessThan(1.5);
+    expect(await getDetourFactor(townCenter, north)).toBeGreaterThan(2);
+  });
+
+  it('counts roundabout exits counterclockwise in right-hand traffic', async () => {
+    const { steps } = await findRoute(toCoordinate([330, 65]), toCoordinate([1000, 70]));
+    expect(steps.map(({ instruction }) => instruction)).toEqual([
+      'Head east on High Street',
+      'At the roundabout, take the 2nd exit onto Eastgate Road',
+      'Arrive at your destination',
+    ]);
+  });
+
+  it('returns steps that partition the geometry, between any two points in town', async () => {
+    const offsetM = fc.integer({ min: -1300, max: 1300 });
+    const point = fc.tuple(offsetM, offsetM).map(toCoordinate);
+    const property = fc.asyncProperty(point, point, async (from, to) => {
+      const { steps, geometry } = routeResponseSchema.parse(await findRoute(from, to));
+      expect(steps[0]).toMatchObject({ maneuverType: 'depart', fromIndex: 0 });
+      expect(steps.at(-1)).toMatchObject({
+        maneuverType: 'arrive',
+        fromIndex: geometry.length - 1,
+      });
+      for (const [index, { fromIndex, distanceM }] of steps.slice(0, -1).entries()) {
+        const lengthM = getLineLengthM(geometry.slice(fromIndex, steps[index + 1].fromIndex + 1));
+        expect(Math.abs(distanceM - lengthM)).toBeLessThan(3 + lengthM / 100);
+      }
+    });
+    await fc.assert(property, { seed: 1, numRuns: 50 });
+  });
+
+  it('returns a valid route of 0 m between equal points', async () => {
+    expect(routeResponseSchema.parse(await findRoute(townCenter, townCenter)).distanceM).toBe(0);
+  });
+});
+
+describe('Router on disconnected roads', () => {
+  const roadPoint = toCoordinate([50, 0]);
+  const antipode = { lat: -47, lon: -178 };
+
+  beforeAll(() =>
+    openRouter(
+      new ExtractBuilder().addRoad([0, -150], [500, -150], {}).addRoad([0, 5000], [500, 5000], {})
+        .data,
+    ),
+  );
+
+  it('routes to a point 900 m from a road', async () => {
+    expect((await findRoute(roadPoint, toCoordinate([1400, 0]))).distanceM).toBeCloseTo(450, -1);
+  });
+
+  it('ends on a connected road when the nearest one is an isolated fragment', async () => {
+    expect((await findRoute(roadPoint, toCoordinate([450, -140]))).distanceM).toBeCloseTo(400, -1);
+  });
+
+  it.each([
+    ['no_road_near_origin', '1,100 m from a road', toCoordinate([1600, 0]), roadPoint],
+    ['no_road_near_destination', '1,100 m from a road', roadPoint, toCoordinate([1600, 0])],
+    ['no_road_near_origin', 'on another continent', antipode, roadPoint],
+    ['no_road_near_destination', 'at the pole', roadPoint, { lat: 90, lon: 180 }],
+    ['no_route', 'on an unconnected road', roadPoint, toCoordinate([50, 5000])],
+  ])('rejects with %s for a point %s', async (code, _title, from, to) => {
+    await expect(findRoute(from, to)).rejects.toMatchObject({ code });
+  });
+});
+
+describe('Router near a tunnel', () => {
+  it('ends on the surface road when the destination lies above the tunnel', async () => {
+    const { data } = new ExtractBuilder().addRoad([0, 60], [500, 60], { tunnel: 'yes' });
+    data.ways[1].refs.unshift(data.ways[0].refs[0]);
+    await openRouter(data);
+
+    const { geometry } = await findRoute(toCoordinate([50, 0]), toCoordinate([400, 55]));
+    const [lon, lat] = geometry[geometry.length - 1];
+    expect(getDistanceM({ lat, lon }, toCoordinate([400, 0]))).toBeLessThan(2);
+  });
+});
