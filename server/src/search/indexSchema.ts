@@ -1,3 +1,5 @@
+import type { Place } from '@pacenote/contract';
+
 /**
  * The first character of an FTS5 token says which field it came from. Separate tokens have separate
  * posting lists, so a lookup of "london" in names does not scan every place located in London, as
@@ -14,28 +16,26 @@ export const MAX_INDEXED_PREFIX_LENGTH = 4;
  * matches are the first rows, and a lookup stops there however many places match.
  */
 export const INDEX_SCHEMA = `
-  CREATE TABLE places (
-    id INTEGER PRIMARY KEY,
-    name TEXT NOT NULL,
-    address TEXT NOT NULL,
-    lat REAL NOT NULL,
-    lon REAL NOT NULL,
-    category TEXT NOT NULL,
-    importance REAL NOT NULL,
-    -- JSON of PlaceTerms
-    terms TEXT NOT NULL
-  );
+  CREATE TABLE places (id INTEGER PRIMARY KEY, candidate_json TEXT NOT NULL);
   CREATE VIRTUAL TABLE place_tokens USING fts5(
     tokens, content='', columnsize=0, detail=none, tokenize='ascii', prefix='2 3 4 5'
   );
+  -- An AND skips whole pages of a posting list but scans within one, so small pages are faster.
+  INSERT INTO place_tokens (place_tokens, rank) VALUES ('pgsz', 128);
   CREATE TABLE name_keys (key TEXT, place_id INTEGER, PRIMARY KEY (key, place_id)) WITHOUT ROWID;
   CREATE TABLE terms (term TEXT PRIMARY KEY, spelling_key TEXT NOT NULL) WITHOUT ROWID;
   CREATE INDEX terms_by_spelling_key ON terms (spelling_key);
 `;
 
-export interface PlaceTerms {
-  /** The terms of the name, then those of each alias. */
-  names: string[][];
-  keywords: string[];
-  context: string[];
+/** A place with everything that ranking needs, as stored in `places.candidate_json`. */
+export interface Candidate {
+  id: number;
+  place: Place;
+  importance: number;
+  terms: {
+    /** The terms of the name, then those of each alias. */
+    names: string[][];
+    keywords: string[];
+    context: string[];
+  };
 }

@@ -1,5 +1,5 @@
+import type { Candidate } from './indexSchema';
 import { type Expansion, getPrefixQuality, type Query, type QueryToken } from './parseQuery';
-import type { Candidate } from './searchIndex';
 import { splitWords } from './tokenize';
 import { isStopWord } from './vocabulary';
 

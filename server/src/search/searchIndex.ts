@@ -1,23 +1,11 @@
 import { pathToFileURL } from 'node:url';
 
-import type { Place } from '@pacenote/contract';
 import Database from 'libsql';
 
-import type { PlaceTerms } from './indexSchema';
-
-export interface Candidate {
-  id: number;
-  place: Place;
-  importance: number;
-  terms: PlaceTerms;
-}
+import type { Candidate } from './indexSchema';
 
 function selectCandidates(idQuery: string): string {
-  return `
-    SELECT json_group_array(json_object(
-      'id', id, 'importance', importance, 'terms', json(terms),
-      'place', json_object(
-        'name', name, 'address', address, 'lat', lat, 'lon', lon, 'category', category)))
+  return `SELECT '[' || ifnull(group_concat(candidate_json), '') || ']'
     FROM places WHERE id IN (${idQuery})`;
 }
 

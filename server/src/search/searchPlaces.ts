@@ -1,6 +1,6 @@
 import { MAX_SEARCH_LIMIT, type Place } from '@pacenote/contract';
 
-import { FIELD_MARKERS, type SearchField } from './indexSchema';
+import { type Candidate, FIELD_MARKERS, type SearchField } from './indexSchema';
 import {
   addTypoExpansions,
   parseQuery,
@@ -9,8 +9,9 @@ import {
   TYPO_QUALITY,
 } from './parseQuery';
 import { hasKeywordMatch, matchNames, type NameMatch, scoreCandidate } from './scoreCandidate';
-import type { Candidate, SearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 import { generateTypoVariants } from './spelling';
+import { isSyllable } from './tokenize';
 
 interface Result {
   candidate: Candidate;
@@ -18,7 +19,7 @@ interface Result {
   score: number;
 }
 
-const TOKEN_CANDIDATE_LIMIT = 80;
+const TOKEN_CANDIDATE_LIMIT = 64;
 const KEY_CANDIDATE_LIMIT = 20;
 const MIN_NAME_TYPO_LENGTH = 2;
 const MAX_NAME_TYPO_LENGTH = 48;
@@ -43,8 +44,8 @@ function findByTokens(
   const required = tokens.filter(({ isOptional }) => !isOptional);
   if (required.length === 0 || required.some(({ expansions }) => expansions.length === 0))
     return [];
-  const expression = required.map((token) => buildTokenExpression(token, fields)).join(' AND ');
-  return index.findByExpression(expression, TOKEN_CANDIDATE_LIMIT);
+  const clauses = new Set(required.map((token) => buildTokenExpression(token, fields)));
+  return index.findByExpression([...clauses].join(' AND '), TOKEN_CANDIDATE_LIMIT);
 }
 
 /** Drops places that only lie in the queried street or town, and houses without a queried number. */
@@ -61,10 +62,10 @@ function rankCandidates(query: Query, candidates: Candidate[]): Result[] {
 }
 
 function searchAllWords(index: SearchIndex, query: Query): Result[] {
-  const candidates = findByTokens(index, query.tokens, ['name']);
-  // A lookup of its own keeps name matches from being displaced by the places around them.
-  if (query.tokens.length > 1 || candidates.length < TOKEN_CANDIDATE_LIMIT) {
-    candidates.push(...findByTokens(index, query.tokens, ['name', 'context']));
+  const candidates = findByTokens(index, query.tokens, ['name', 'context']);
+  // The places that lie in a town or street can fill the limit before those named after it.
+  if (candidates.length === TOKEN_CANDIDATE_LIMIT) {
+    candidates.push(...findByTokens(index, query.tokens, ['name']));
   }
   candidates.push(...index.findByKeyPrefix(query.key, KEY_CANDIDATE_LIMIT));
   return rankCandidates(query, candidates);
@@ -80,11 +81,16 @@ function searchMistypedName(index: SearchIndex, query: Query): Result[] {
     .map((candidate) => ({ candidate, matches, score: scoreCandidate(query, candidate, matches) }));
 }
 
-/** Ignores one word, such as a country or an unmapped house number, if the rest is a name. */
+/** An unknown word, a trailing country, an unmapped house number or a wrong CJK character. */
+function isIgnorable({ word, isLast, expansions }: QueryToken): boolean {
+  return expansions.length === 0 || isLast || /\d/.test(word) || isSyllable(word);
+}
+
+/** Ignores one word if the others account for most of a name. */
 function searchAllButOneWord(index: SearchIndex, query: Query): Result[] {
-  const candidates = query.tokens.flatMap((ignoredToken) => {
+  const candidates = query.tokens.filter(isIgnorable).flatMap((ignoredToken) => {
     const tokens = query.tokens.filter((token) => token !== ignoredToken);
-    return ignoredToken.isOptional ? [] : findByTokens(index, tokens, ['name', 'context']);
+    return findByTokens(index, tokens, ['name', 'context']);
   });
   return rankCandidates(query, candidates).filter(({ candidate, matches }) => {
     const minCoverage = candidate.place.category === 'address' ? 1 : MIN_PARTIAL_MATCH_COVERAGE;

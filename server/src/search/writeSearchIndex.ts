@@ -3,7 +3,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Place, PlaceCategory } from '@pacenote/contract';
 import Database from 'libsql';
 
-import { FIELD_MARKERS, INDEX_SCHEMA, type PlaceTerms } from './indexSchema';
+import { type Candidate, FIELD_MARKERS, INDEX_SCHEMA } from './indexSchema';
 import { getSpellingKey } from './spelling';
 import { tokenizeText } from './tokenize';
 
@@ -20,45 +20,48 @@ export interface IndexedPlace extends Place {
 
 const PLACES_PER_BATCH = 5000;
 
-function getPlaceTerms({ name, aliases, keywords, context }: IndexedPlace): PlaceTerms {
-  return {
-    names: [...new Set([name, ...aliases])].map(tokenizeText).filter((terms) => terms.length > 0),
-    keywords: tokenizeText(keywords),
-    context: [...new Set(tokenizeText(context))],
+function createCandidate(source: IndexedPlace, id: number): Candidate {
+  const { name, address, category } = source;
+  const [lat, lon, importance] = [source.lat, source.lon, source.importance].map(
+    (value) => Math.round(value * 1e6) / 1e6,
+  );
+  const names = [...new Set([name, ...source.aliases])].map(tokenizeText);
+  const terms = {
+    names: names.filter((nameTerms) => nameTerms.length > 0),
+    keywords: tokenizeText(source.keywords),
+    context: [...new Set(tokenizeText(source.context))],
   };
+  return { id, place: { name, address, lat, lon, category }, importance, terms };
 }
 
-function createPlaceWriter(database: Database.Database): (place: IndexedPlace, id: number) => void {
-  const insertPlace = database.prepare(
-    'INSERT INTO places VALUES (?, ?, ?, round(?, 6), round(?, 6), ?, ?, ?)',
-  );
-  const insertTokens = database.prepare(
-    'INSERT INTO place_tokens (rowid, tokens) VALUES (CAST(? AS INTEGER), ?)',
-  );
-  const insertNameKey = database.prepare('INSERT OR IGNORE INTO name_keys VALUES (?, ?)');
-  const insertTerm = database.prepare('INSERT INTO terms VALUES (?, ?)');
-  const writtenTerms = new Set<string>();
+function formatTokens({ terms }: Candidate): string {
+  return [
+    ...terms.names.flat().map((term) => FIELD_MARKERS.name + term),
+    ...[...terms.keywords, ...terms.context].map((term) => FIELD_MARKERS.context + term),
+  ].join(' ');
+}
 
-  return (place, id) => {
-    const { name, address, lat, lon, category, importance } = place;
-    const terms = getPlaceTerms(place);
-    const nameTerms = terms.names.flat();
-    const contextTerms = [...terms.keywords, ...terms.context];
-    const tokens = [
-      ...nameTerms.map((term) => FIELD_MARKERS.name + term),
-      ...contextTerms.map((term) => FIELD_MARKERS.context + term),
-    ];
-    insertPlace.run([id, name, address, lat, lon, category, importance, JSON.stringify(terms)]);
-    insertTokens.run([id, tokens.join(' ')]);
-    // Addresses get no name key: a number one typo away is another house.
-    if (category !== 'address') {
-      for (const aliasTerms of terms.names) insertNameKey.run([aliasTerms.join(''), id]);
-    }
-    for (const term of [...nameTerms, ...contextTerms]) {
-      if (!writtenTerms.has(term)) insertTerm.run([term, getSpellingKey(term)]);
-      writtenTerms.add(term);
-    }
-  };
+/** Inserts two-column `rows` with one statement. */
+function insertPairs(database: Database.Database, target: string, rows: unknown[][]): void {
+  database
+    .prepare(`INSERT OR IGNORE INTO ${target} SELECT value ->> 0, value ->> 1 FROM json_each(?)`)
+    .run([JSON.stringify(rows)]);
+}
+
+function insertCandidates(database: Database.Database, candidates: Candidate[]): void {
+  const placeRows = candidates.map((candidate) => [candidate.id, JSON.stringify(candidate)]);
+  const tokenRows = candidates.map((candidate) => [candidate.id, formatTokens(candidate)]);
+  // Addresses get no name key: a number one typo away is another house.
+  const keyRows = candidates
+    .filter(({ place }) => place.category !== 'address')
+    .flatMap(({ id, terms }) => terms.names.map((nameTerms) => [nameTerms.join(''), id]));
+  const distinctTerms = new Set(candidates.flatMap(({ terms }) => Object.values(terms).flat(2)));
+  const termRows = Array.from(distinctTerms, (term) => [term, getSpellingKey(term)]);
+
+  insertPairs(database, 'places', placeRows);
+  insertPairs(database, 'place_tokens (rowid, tokens)', tokenRows);
+  insertPairs(database, 'name_keys', keyRows);
+  insertPairs(database, 'terms', termRows);
 }
 
 /** Creates the SQLite file that `SearchIndex` reads. `onProgress` receives a fraction. */
@@ -72,13 +75,14 @@ export async function writeSearchIndex(
   try {
     // A failed import discards the file, so it needs no journal.
     database.exec(`PRAGMA journal_mode = OFF; PRAGMA cache_size = -65536; ${INDEX_SCHEMA} BEGIN`);
-    const writePlace = createPlaceWriter(database);
-    for (const [index, place] of sortedPlaces.entries()) {
-      if (index % PLACES_PER_BATCH === 0) {
-        onProgress?.(index / places.length);
-        await yieldToEventLoop();
-      }
-      writePlace(place, index + 1);
+    for (let offset = 0; offset < places.length; offset += PLACES_PER_BATCH) {
+      onProgress?.(offset / places.length);
+      const batch = sortedPlaces.slice(offset, offset + PLACES_PER_BATCH);
+      insertCandidates(
+        database,
+        batch.map((place, index) => createCandidate(place, offset + index + 1)),
+      );
+      await yieldToEventLoop();
     }
     database.exec("INSERT INTO place_tokens (place_tokens) VALUES ('optimize'); COMMIT");
     onProgress?.(1);
