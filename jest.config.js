@@ -6,9 +6,14 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
-    setupFiles: ['<rootDir>/test/screens/mockNativeModules.ts'],
-    // The package's entry points must share one copy of its handler registry.
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/screens/mockNativeModules.ts',
+    ],
+    // Metro bundles these packages from source. Their CommonJS builds break worklet closures and
+    // give each entry point its own gesture registry.
     moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler$': `${GESTURE_HANDLER_SOURCE}/index.ts`,
       '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
       '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,

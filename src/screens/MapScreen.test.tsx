@@ -1,0 +1,308 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+
+import { buildCoordinate, ORIGIN, repeatSpeed } from '../../test/builders/fixes';
+import { createFakeDependencies } from '../../test/fakes/createTestApp';
+import {
+  advanceTime,
+  deliverFix,
+  longPressMap,
+  pressButton,
+  simulateDriving,
+} from '../../test/screens/actions';
+import { getDrawnRoute, getMapProps } from '../../test/screens/fakeMapView';
+import {
+  changeAccessInSystemSettings,
+  DESTINATION,
+  renderAppWithAccess,
+  renderLocatedApp,
+  startRecording,
+} from '../../test/screens/journeys';
+import { renderApp } from '../../test/screens/renderApp';
+import { getDistanceM } from '../domain/geo';
+
+function getCameraOffsetM(coordinate = ORIGIN) {
+  return getDistanceM(getMapProps().cameraTransition.camera.center, coordinate);
+}
+
+describe('map', () => {
+  it('shows that it is locating until the first fix', async () => {
+    const app = await renderApp();
+    expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+
+    await deliverFix(app);
+
+    expect(screen.queryByText('Finding your location…')).not.toBeOnTheScreen();
+  });
+
+  it('shows live speed as a whole number while idle', async () => {
+    const app = await renderLocatedApp();
+
+    await simulateDriving(app, [20, 46.7]);
+
+    expect(screen.getByLabelText('Speed: 47 km/h')).toBeOnTheScreen();
+  });
+
+  it('shows a dash for speed after 5 s without a fix', async () => {
+    await renderLocatedApp();
+
+    await advanceTime(5000);
+
+    expect(screen.getByLabelText('Speed: — km/h')).toBeOnTheScreen();
+  });
+
+  it('stops following the car after a pan', async () => {
+    const app = await renderLocatedApp();
+
+    act(() => getMapProps().onGesture?.());
+    await simulateDriving(app, repeatSpeed(36, 10));
+
+    expect(getCameraOffsetM()).toBeLessThan(1);
+  });
+
+  it('follows the car again after Re-centre', async () => {
+    const app = await renderLocatedApp();
+    act(() => getMapProps().onGesture?.());
+    await simulateDriving(app, repeatSpeed(36, 10));
+
+    await pressButton('Re-centre');
+
+    expect(getCameraOffsetM(buildCoordinate(100))).toBeLessThan(1);
+  });
+
+  it('applies a new theme without remounting the map', async () => {
+    const app = await renderLocatedApp();
+    const mapElement = screen.getByTestId('map');
+
+    await act(() => app.settingsService.updateSetting('themeId', 'ember'));
+
+    expect(mapElement).toBeOnTheScreen();
+    expect(mapElement.props.tileUrlTemplate).toContain('/styles/v1/mapbox/dark-v11/');
+  });
+
+  it('reports unavailable tiles until the tile server answers again', async () => {
+    const dependencies = await createFakeDependencies();
+    dependencies.network.isOnline = false;
+    await deliverFix(await renderApp({ dependencies }));
+    expect(screen.getByText('Map can’t load right now')).toBeOnTheScreen();
+
+    dependencies.network.isOnline = true;
+    await advanceTime(10_000);
+
+    expect(screen.queryByText('Map can’t load right now')).not.toBeOnTheScreen();
+  });
+});
+
+describe('location access', () => {
+  it('explains the need before it asks for permission', async () => {
+    const app = await renderAppWithAccess({ permission: 'undetermined' });
+    expect(screen.getByText('Pacenote needs your location')).toBeOnTheScreen();
+
+    await pressButton('Continue');
+
+    expect(app.locationProvider.access.permission).toBe('whileUsing');
+  });
+
+  it.each([
+    [{ permission: 'denied' }, 'Location is off', 'appSettings'],
+    [{ isPrecise: false }, 'Precise location is off', 'appSettings'],
+    [{ isServiceEnabled: false }, 'Location services are off', 'locationSettings'],
+  ] as const)('with %j, shows "%s" and opens %s', async (access, title, expectedPage) => {
+    const app = await renderAppWithAccess(access);
+    expect(screen.getByText(title)).toBeOnTheScreen();
+
+    await pressButton('Open settings');
+
+    expect(app.operatingSystem.openedPages).toEqual([expectedPage]);
+  });
+
+  it('centers on the default region without permission', async () => {
+    const app = await renderAppWithAccess({ permission: 'denied' });
+
+    expect(getCameraOffsetM(app.config.defaultCenter)).toBe(0);
+  });
+
+  it('checks permission again on return from the system settings', async () => {
+    const app = await renderAppWithAccess({ permission: 'denied' });
+
+    await changeAccessInSystemSettings(app, { permission: 'always' });
+
+    expect(screen.queryByText('Location is off')).not.toBeOnTheScreen();
+  });
+
+  it('does not record with approximate location', async () => {
+    const app = await renderAppWithAccess({ isPrecise: false });
+
+    await pressButton('Record');
+
+    expect(app.stores.recording.getState().status).toBe('idle');
+  });
+
+  it('asks for "always" on the first Record, after an explanation', async () => {
+    const app = await renderAppWithAccess({ permission: 'whileUsing' });
+
+    await pressButton('Record');
+    await pressButton('Continue');
+
+    expect(app.locationProvider.access.permission).toBe('always');
+  });
+
+  it('records with a lock warning when "always" is declined', async () => {
+    await renderAppWithAccess({ permission: 'whileUsing' });
+
+    await pressButton('Record');
+    await pressButton('Not now');
+
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+    expect(screen.getByText('Recording stops when the screen locks')).toBeOnTheScreen();
+  });
+
+  it('does not ask for "always" a second time', async () => {
+    await renderAppWithAccess({ permission: 'whileUsing' });
+    await pressButton('Record');
+    await pressButton('Not now');
+    await advanceTime(2000);
+    await pressButton('Stop');
+    await advanceTime(2000);
+
+    await pressButton('Record');
+
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  });
+});
+
+describe('recording overlay', () => {
+  it('shows distance and elapsed, moving and stopped time', async () => {
+    const app = await renderLocatedApp();
+    await pressButton('Record');
+
+    await simulateDriving(app, [...repeatSpeed(0, 15), ...repeatSpeed(60, 60)]);
+
+    expect(screen.getByText('1.00 km')).toBeOnTheScreen();
+    expect(screen.getByText('0.62 mi')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Elapsed: 1:15')).toBeOnTheScreen();
+    // The second in which the car moves off is displayed before the fix that classifies it.
+    expect(screen.getByLabelText(/^Moving: (0:59|1:00)$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Stopped: 0:1[56]$/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Ready', [0, 0]],
+    ['Timing', [0, 0, 20]],
+    ['Best 4.9 s', [0, 0, 20, 40, 60, 80, 100, 120]],
+  ])('shows the 0–100 status %s', async (expectedStatus, speedsKmh) => {
+    const app = await renderLocatedApp();
+    await pressButton('Record');
+
+    await simulateDriving(app, speedsKmh);
+
+    expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+  });
+
+  it('says when it is waiting for GPS', async () => {
+    await renderApp();
+
+    await pressButton('Record');
+
+    expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
+  });
+
+  it('keeps live speed on screen when collapsed', async () => {
+    await renderLocatedApp();
+    await startRecording();
+
+    await pressButton('Hide recording details');
+
+    expect(screen.getByLabelText('Speed: 0 km/h')).toBeOnTheScreen();
+  });
+
+  it('ignores the second half of a double tap that lands on Stop', async () => {
+    const app = await renderLocatedApp();
+
+    await pressButton('Record');
+    await advanceTime(200);
+    await pressButton('Stop');
+
+    expect(app.stores.recording.getState().status).toBe('recording');
+  });
+
+  it('stays on Map with a toast when the drive is too short', async () => {
+    await renderLocatedApp();
+    await pressButton('Record');
+    await advanceTime(3000);
+
+    await pressButton('Stop');
+
+    expect(screen.getByText(/^Drive not saved/)).toBeOnTheScreen();
+  });
+
+  it('saves the drive on Retry after a failed save', async () => {
+    const app = await renderLocatedApp();
+    await pressButton('Record');
+    await simulateDriving(app, repeatSpeed(60, 30));
+    const failingWrite = jest
+      .spyOn(app.sqlConnection, 'runStatement')
+      .mockRejectedValue(new Error('disk full'));
+    await pressButton('Stop');
+    failingWrite.mockRestore();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Drive summary')).toBeOnTheScreen();
+  });
+});
+
+describe('destination sheet', () => {
+  it('disables Start while the route is being calculated', async () => {
+    const app = await renderLocatedApp();
+    app.network.latencyMs = 1000;
+
+    await longPressMap(DESTINATION);
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  });
+
+  it('calculates the route on Retry after a network failure', async () => {
+    const app = await renderLocatedApp();
+    app.network.isOnline = false;
+    await longPressMap(DESTINATION);
+    app.network.isOnline = true;
+
+    await pressButton('Retry');
+
+    expect(screen.getByLabelText('Distance: 2.0 km')).toBeOnTheScreen();
+  });
+
+  it('says when no road is near the pin', async () => {
+    const app = await renderLocatedApp();
+    app.network.forcedResponse = {
+      status: 422,
+      data: { code: 'no_road_near_destination', message: '' },
+    };
+
+    await longPressMap(DESTINATION);
+
+    expect(screen.getByText('No road nearby')).toBeOnTheScreen();
+  });
+
+  it('waits for a position before it calculates the route', async () => {
+    const app = await renderApp();
+    await longPressMap(DESTINATION);
+    expect(screen.getByText('Waiting for your location')).toBeOnTheScreen();
+
+    await deliverFix(app);
+    await advanceTime(0);
+
+    expect(screen.getByLabelText('Distance: 2.0 km')).toBeOnTheScreen();
+  });
+
+  it('removes the route from the map when closed', async () => {
+    await renderLocatedApp();
+    await longPressMap(DESTINATION);
+    expect(getDrawnRoute()).toHaveLength(3);
+
+    await pressButton('Close');
+
+    expect(getDrawnRoute()).toEqual([]);
+  });
+});

@@ -1,0 +1,40 @@
+import { expect, it } from '@jest/globals';
+
+import { buildCoordinate, ORIGIN, repeatSpeed } from '../builders/fixes';
+import { pressButton, pressControl, simulateDriving } from '../screens/actions';
+import { DESTINATION, leaveRoute, renderLocatedApp, typeQuery } from '../screens/journeys';
+
+it('sends the backend only the query text and route end points during a whole journey', async () => {
+  const app = await renderLocatedApp();
+  await pressButton('Where to?');
+  await typeQuery('central');
+  await pressButton(/^Central Station/);
+  await pressButton('Start');
+  await pressButton('Record');
+  await leaveRoute(app);
+  await simulateDriving(app, repeatSpeed(72, 30));
+  await pressButton('End');
+  await pressButton('Stop');
+  await pressButton('Done');
+  await pressControl('tab', 'Settings');
+
+  const accept = { Accept: expect.stringContaining('application/json') };
+  const routeRequest = {
+    method: 'POST',
+    path: '/route',
+    query: {},
+    headers: { ...accept, 'Content-Type': 'application/json' },
+    sentAtMs: expect.any(Number),
+  };
+  expect(app.network.backendRequests).toEqual([
+    {
+      method: 'GET',
+      path: '/search',
+      query: { q: 'central', limit: '10' },
+      headers: accept,
+      sentAtMs: expect.any(Number),
+    },
+    { ...routeRequest, body: { from: ORIGIN, to: DESTINATION } },
+    { ...routeRequest, body: { from: buildCoordinate(30, 80), to: DESTINATION } },
+  ]);
+});

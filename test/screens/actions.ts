@@ -1,0 +1,43 @@
+import { jest } from '@jest/globals';
+import type { Coordinate } from '@pacenote/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { getMapProps } from './fakeMapView';
+import type { LocationFix } from '../../src/types/location';
+import { buildFix, buildFixSequence } from '../builders/fixes';
+import type { TestApp } from '../fakes/createTestApp';
+
+/** Runs timers and pending promises, then renders. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
+}
+
+export async function longPressMap(coordinate: Coordinate) {
+  act(() => void getMapProps().onLongPress?.(coordinate));
+  await advanceTime(0);
+}
+
+/** Delivers one fix with the current time. By default the car stands at `ORIGIN`. */
+export async function deliverFix(app: TestApp, overrides: Partial<LocationFix> = {}) {
+  await act(() => app.locationProvider.deliverFixes([buildFix({ ...overrides, ts: Date.now() })]));
+}
+
+/** Drives on from the last position in a straight line, one second per entry of `speedsKmh`. */
+export async function simulateDriving(app: TestApp, speedsKmh: number[], headingDeg = 0) {
+  const start = buildFix({ ...app.stores.location.getState().lastFix, ts: Date.now() });
+  await act(async () => {
+    for (const fix of buildFixSequence(start, speedsKmh, headingDeg)) {
+      await jest.advanceTimersByTimeAsync(1000);
+      await app.locationProvider.deliverFixes([fix]);
+    }
+  });
+}

@@ -1,0 +1,51 @@
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import { renderRouter } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
+
+import { advanceTime } from './actions';
+import { FakeMapView } from './fakeMapView';
+import { AppProviders } from '../../src/contexts/AppProviders';
+import { START_TIME_MS } from '../builders/fixes';
+import {
+  createFakeDependencies,
+  createTestApp,
+  type FakeDependencies,
+} from '../fakes/createTestApp';
+
+interface RenderAppOptions {
+  dependencies?: FakeDependencies;
+  initialUrl?: string;
+  MapView?: FakeDependencies['MapView'];
+  /** Components that replace route files, by route name. */
+  routeOverrides?: Record<string, () => ReactElement>;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START_TIME_MS });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
+
+/** Renders the real routes on the real services. Timers are fake and start at `START_TIME_MS`. */
+export async function renderApp({
+  dependencies,
+  initialUrl = '/',
+  MapView = FakeMapView,
+  routeOverrides = {},
+}: RenderAppOptions = {}) {
+  const app = await createTestApp({
+    ...(dependencies ?? (await createFakeDependencies())),
+    MapView,
+  });
+  renderRouter(
+    { appDir: './app', overrides: routeOverrides },
+    {
+      initialUrl,
+      wrapper: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,
+    },
+  );
+  await advanceTime(0);
+  return app;
+}
