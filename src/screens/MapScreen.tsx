@@ -47,7 +47,7 @@ export function MapScreen(): ReactElement {
             </>
           )
         }
-        bottomControls={!plan && <DrivingControls isInitiallyExpanded={!hasTrip} />}
+        bottomControls={!plan && <DrivingControls isExpandedByDefault={!hasTrip} />}
       >
         {!plan && (
           <>

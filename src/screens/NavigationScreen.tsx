@@ -43,7 +43,7 @@ export function NavigationScreen(): ReactElement {
         topControls={trip && <GuidanceBanner trip={trip} status={status} />}
         bottomControls={
           <>
-            <DrivingControls isInitiallyExpanded={false} />
+            <DrivingControls isExpandedByDefault={false} />
             <CarUpgradePrompt />
           </>
         }

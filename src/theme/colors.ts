@@ -20,6 +20,7 @@ const darkColors = {
   background: '#0a0b14',
   surface: '#111320',
   surfaceVariant: '#1a1d2e',
+  translucentSurface: 'rgba(17, 19, 32, 0.85)',
   outline: '#262945',
   /** The track of a switch that is off, and other controls that need more contrast than `outline`. */
   outlineStrong: '#565c80',
@@ -49,6 +50,7 @@ const lightColors: Palette = {
   background: '#f8f8fd',
   surface: '#ffffff',
   surfaceVariant: '#f0f0f8',
+  translucentSurface: 'rgba(255, 255, 255, 0.85)',
   outline: '#e5e7eb',
   outlineStrong: '#8e93a6',
   onSurface: '#1a1b2e',

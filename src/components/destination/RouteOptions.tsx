@@ -62,16 +62,17 @@ function RouteEstimates({ route }: { route: RouteResponse }): ReactElement {
   const arrivalTime = useArrivalTime(route.timeS);
 
   return (
-    <>
+    <View style={styles.stats}>
       <Stat label={text.time} quantity={formatTravelTime(route.timeS)} style={styles.stat} />
       <Stat label={text.distance} quantity={distance} style={styles.stat} />
       <Stat label={text.arrive} quantity={arrivalTime} style={styles.stat} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   options: { gap: spacing.xs },
   estimates: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 72 },
+  stats: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   stat: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { ColorSchemeContext } from '../../contexts/ColorSchemeContext';
 import { useExternalAction } from '../../hooks/useExternalAction';
 import { useMapTheme } from '../../hooks/useMapTheme';
 import { messages } from '../../i18n';
-import { spacing } from '../../theme';
+import { palettes, radius, spacing } from '../../theme';
 import { Text, Touchable } from '../ui';
 
 const { attribution } = messages.map;
@@ -35,7 +35,12 @@ export function MapAttribution(): ReactElement {
           alt={attribution.logo}
           style={styles.logo}
         />
-        <View style={styles.links}>
+        <View
+          style={[
+            styles.links,
+            { backgroundColor: palettes[mapTheme.colorScheme].translucentSurface },
+          ]}
+        >
           {links.map(({ label, url }) => (
             <Touchable
               key={url}
@@ -47,7 +52,7 @@ export function MapAttribution(): ReactElement {
                 variant="small"
                 color="onSurfaceVariant"
                 allowFontScaling={false}
-                style={[styles.link, { textShadowColor: mapTheme.backgroundColor }]}
+                style={styles.link}
               >
                 {label}
               </Text>
@@ -60,15 +65,22 @@ export function MapAttribution(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
   logo: { width: 61, height: 16 },
   links: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: 6,
-    pointerEvents: 'box-none',
+    paddingHorizontal: 6,
+    borderRadius: radius.small,
   },
-  link: { fontSize: 10, textShadowRadius: 3 },
+  link: { fontSize: 10 },
 });

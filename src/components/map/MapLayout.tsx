@@ -1,13 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DrivingMap, type DrivingMapProps } from './DrivingMap';
 import { MapAttribution } from './MapAttribution';
+import { MapStatusBar } from './MapStatusBar';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useMapTheme } from '../../hooks/useMapTheme';
 import { SCREEN_MARGIN, spacing } from '../../theme';
 import { ToastHost } from '../ui';
 
@@ -31,7 +30,6 @@ export function MapLayout({
 }: MapLayoutProps): ReactElement {
   const isFocused = useIsFocused();
   const safeArea = useSafeAreaInsets();
-  const { colorScheme } = useMapTheme();
   const [topSize, handleTopLayout] = useLayoutSize();
   const [bottomSize, handleBottomLayout] = useLayoutSize();
   const insets = {
@@ -43,8 +41,8 @@ export function MapLayout({
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />}
       <DrivingMap {...mapProps} insets={insets} isPaused={!isFocused} />
+      {isFocused && <MapStatusBar />}
       <View style={[styles.overlay, { bottom: sheetHeight }]}>
         <View
           style={[styles.top, { paddingTop: safeArea.top + spacing.sm }]}

@@ -1,7 +1,6 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { DrivingSide } from '@pacenote/contract';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ManeuverIcon } from './ManeuverIcon';
@@ -35,10 +34,10 @@ export function StepListSheet({ trip, onClose }: StepListSheetProps): ReactEleme
   return (
     <Sheet snapPoints={SNAP_POINTS} onClose={onClose}>
       <SheetHeader title={messages.navigation.steps} subtitle={route.destLabel} onClose={onClose} />
-      <BottomSheetFlatList
+      <FlatList
         data={stepsAhead}
-        keyExtractor={(step: Step) => String(step.index)}
-        renderItem={({ item, index }: { item: Step; index: number }) => (
+        keyExtractor={(step) => String(step.index)}
+        renderItem={({ item, index }) => (
           <StepRow
             step={item}
             drivingSide={route.drivingSide}

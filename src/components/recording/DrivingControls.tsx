@@ -15,12 +15,12 @@ import { SpeedBadge } from '../map/SpeedBadge';
 import { Notice } from '../ui';
 
 interface DrivingControlsProps {
-  /** Whether a recording's overlay begins as the panel or as the pill. */
-  isInitiallyExpanded: boolean;
+  /** Whether a recording's overlay is the panel or the pill until the driver chooses. */
+  isExpandedByDefault: boolean;
 }
 
 /** Live speed with Record or the recording overlay, on Map and on Navigation. */
-export function DrivingControls({ isInitiallyExpanded }: DrivingControlsProps): ReactElement {
+export function DrivingControls({ isExpandedByDefault }: DrivingControlsProps): ReactElement {
   const { status, liveDrive } = useAppStore('recording', (state) => state);
   const retrySave = useStopRecording();
   const isGuarded = useDoubleTapGuard(liveDrive === null ? 'record' : 'stop');
@@ -45,7 +45,7 @@ export function DrivingControls({ isInitiallyExpanded }: DrivingControlsProps): 
           <RecordButton />
         </SpeedRow>
       ) : (
-        <RecordingOverlay liveDrive={liveDrive} isInitiallyExpanded={isInitiallyExpanded} />
+        <RecordingOverlay liveDrive={liveDrive} isExpandedByDefault={isExpandedByDefault} />
       )}
     </View>
   );
@@ -53,9 +53,9 @@ export function DrivingControls({ isInitiallyExpanded }: DrivingControlsProps): 
 
 function RecordingOverlay({
   liveDrive,
-  isInitiallyExpanded,
+  isExpandedByDefault,
 }: DrivingControlsProps & { liveDrive: LiveDrive }): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded = isExpandedByDefault, setIsExpanded] = useState<boolean>();
 
   return (
     <>

@@ -8,7 +8,7 @@ import { getFloatingShadow, motionDurationMs, radius } from '../../theme';
 
 interface SheetProps {
   children: ReactNode;
-  /** Without it, the sheet takes the height of its content. */
+  /** For content that scrolls. Without it, the sheet takes the height of its content. */
   snapPoints?: string[];
   /** Called by a swipe down and by Android's back button. The caller unmounts the sheet. */
   onClose: () => void;
@@ -27,6 +27,7 @@ export function Sheet({ children, snapPoints, onClose }: SheetProps): ReactEleme
     <BottomSheet
       snapPoints={snapPoints}
       enableDynamicSizing={snapPoints === undefined}
+      enableContentPanningGesture={snapPoints === undefined}
       enablePanDownToClose
       onClose={onClose}
       topInset={insets.top}
