@@ -16,6 +16,7 @@ describe('parseTrace', () => {
     ['a byte order mark and CRLF', `\uFEFF${CSV_TEXT.replaceAll('\n', '\r\n')}\r\n`],
     ['semicolons and decimal commas', CSV_TEXT.replaceAll(',', ';').replaceAll('.', ',')],
     ['upper case and padded cells', CSV_TEXT.toUpperCase().replaceAll(',', ' , ')],
+    ['mixed line endings', CSV_TEXT.replace('\n', '\r\n')],
     ['blank lines', CSV_TEXT.replaceAll('\n', '\n\n')],
     ['lines out of time order', [HEADER, LINES[1], LINES[0]].join('\n')],
   ])('reads %s', (_, csvText) => {

@@ -53,7 +53,7 @@ function parseFix(cells: string[], headers: string[], lineNumber: number): Locat
 
 /** Returns the fixes of a CSV trace in time order. Throws an error that names the invalid line. */
 export function parseTrace(csvText: string): LocationFix[] {
-  const [headerLine, ...dataLines] = Papa.parse<string[]>(csvText)
+  const [headerLine, ...dataLines] = Papa.parse<string[]>(csvText.replace(/\r\n?/g, '\n'))
     .data.map((cells, index) => ({ cells, lineNumber: index + 1 }))
     .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
   if (headerLine === undefined) throw new Error('The file is empty');

@@ -8,6 +8,12 @@ interface MarkerPortalProps extends MapMarker {
   map: MapLibreMap;
 }
 
+function createMarker(): Marker {
+  const element = document.createElement('div');
+  element.inert = true;
+  return new Marker({ element, subpixelPositioning: true });
+}
+
 /** Renders `content` into a MapLibre marker, within the app's React contexts. */
 export function MarkerPortal({
   map,
@@ -15,9 +21,7 @@ export function MarkerPortal({
   rotationDeg,
   content,
 }: MarkerPortalProps): ReactElement {
-  const [marker] = useState(
-    () => new Marker({ element: document.createElement('div'), subpixelPositioning: true }),
-  );
+  const [marker] = useState(createMarker);
 
   useEffect(() => {
     marker.setLngLat(coordinate).setRotation(rotationDeg);

@@ -32,7 +32,10 @@ export function TileLayer({ map, urlTemplate }: TileLayerProps): null {
     const tiles = [`${PROTOCOL}://${urlTemplate}`];
     registerTileProtocol(world);
     map.addSource(LAYER_ID, { type: 'raster', tiles, tileSize: TILE_SIZE, maxzoom: MAX_ZOOM });
-    map.addLayer({ id: LAYER_ID, type: 'raster', source: LAYER_ID }, LAYER_SLOTS.tiles);
+    map.addLayer(
+      { id: LAYER_ID, type: 'raster', source: LAYER_ID, paint: { 'raster-fade-duration': 0 } },
+      LAYER_SLOTS.tiles,
+    );
     const unsubscribe = world.subscribe((state, previousState) => {
       // Setting the URLs again requests the tiles that failed.
       if (previousState.networkCondition === 'offline' && state.networkCondition !== 'offline') {

@@ -22,11 +22,13 @@ export function createMap(container: HTMLElement, camera: MapCamera): MapLibreMa
     attributionControl: false,
     bearingSnap: 0,
     dragRotate: false,
+    fadeDuration: 0,
     keyboard: false,
     touchPitch: false,
     trackResize: false,
     style: {
       version: 8,
+      transition: { duration: 0 },
       sources: {},
       layers: Object.values(LAYER_SLOTS).map((id) => ({
         id,
@@ -44,12 +46,13 @@ export function createMap(container: HTMLElement, camera: MapCamera): MapLibreMa
   resizeObserver.observe(container);
   map.on('remove', () => resizeObserver.disconnect());
 
-  map.on('dataloading', () => container.setAttribute('aria-busy', 'true'));
-  map.on('idle', () => container.removeAttribute('aria-busy'));
+  map.on('dataloading', () => (container.ariaBusy = 'true'));
+  map.on('render', () => (container.ariaBusy = String(!map.areTilesLoaded())));
 
   // A failed tile leaves the background showing, as it does on the phone.
   map.on('error', (event) => {
-    if (!('tile' in event)) console.error(event.error);
+    if ('tile' in event) map.triggerRepaint();
+    else console.error(event.error);
   });
   return map;
 }

@@ -1,0 +1,64 @@
+import { chromium } from '@playwright/test';
+
+import { parseScreenshotOptions } from './options';
+import { type RunOptions, runScenario, StateExpiredError } from './runScenario';
+import { filterScenarios, type Scenario } from './scenario';
+import { appScenarios } from './scenarios/app';
+import { carScenarios } from './scenarios/car';
+import { logScenarios } from './scenarios/log';
+import { mapScenarios } from './scenarios/map';
+import { navigationScenarios } from './scenarios/navigation';
+import { recordingScenarios } from './scenarios/recording';
+import { searchScenarios } from './scenarios/search';
+import { settingsScenarios } from './scenarios/settings';
+import { getLaunchOptions } from '../browser/automation/chromium';
+import { withPreviewServer } from '../browser/automation/previewServer';
+
+const SCENARIOS = [
+  ...mapScenarios,
+  ...searchScenarios,
+  ...navigationScenarios,
+  ...recordingScenarios,
+  ...logScenarios,
+  ...settingsScenarios,
+  ...carScenarios,
+  ...appScenarios,
+];
+
+function reportFailure(error: Error): void {
+  console.error(error.message);
+  process.exitCode = 1;
+}
+
+async function runScenarioWithRetry(scenario: Scenario, options: RunOptions): Promise<void> {
+  try {
+    await runScenario(scenario, options);
+  } catch (error) {
+    if (!(error instanceof StateExpiredError)) throw error;
+    await runScenario(scenario, options);
+  }
+}
+
+async function captureScreenshots(): Promise<void> {
+  const options = parseScreenshotOptions(process.argv.slice(2));
+  const launchOptions = getLaunchOptions();
+  const scenarios = filterScenarios(SCENARIOS, options.nameFilter);
+  if (scenarios.length === 0) throw new Error(`No state's name contains "${options.nameFilter}"`);
+
+  console.log('Bundling the browser entry');
+  await withPreviewServer(process.env.REGION_DIR || undefined, async (appUrl) => {
+    // One browser for each scheme, because a browser draws all of its pages in one process.
+    await Promise.all(
+      options.colorSchemes.map(async (colorScheme) => {
+        const browser = await chromium.launch(launchOptions);
+        const runOptions = { ...options, appUrl, browser, colorScheme };
+        for (const scenario of scenarios) {
+          await runScenarioWithRetry(scenario, runOptions).catch(reportFailure);
+        }
+        await browser.close();
+      }),
+    );
+  });
+}
+
+captureScreenshots().catch(reportFailure);

@@ -1,0 +1,49 @@
+import { parseArgs } from 'node:util';
+
+import type { ColorScheme } from '../../src/types/settings';
+import { parsePhoneScreen } from '../browser/phoneScreen';
+
+const COLOR_SCHEMES: ColorScheme[] = ['dark', 'light'];
+
+export interface ScreenshotOptions {
+  outputDirectory: string;
+  nameFilter: string;
+  size: string;
+  textScale: number;
+  colorSchemes: ColorScheme[];
+  /** Search query for the trip's destination, which should be 2 km or more away by road. */
+  destination: string;
+}
+
+export function parseScreenshotOptions(args: string[]): ScreenshotOptions {
+  const { values } = parseArgs({
+    args,
+    options: {
+      output: { type: 'string', default: 'screenshots' },
+      only: { type: 'string', default: '' },
+      size: { type: 'string' },
+      'text-scale': { type: 'string', default: '1' },
+      scheme: { type: 'string' },
+      destination: { type: 'string', default: 'Hospital' },
+    },
+  });
+  const { width, height } = parsePhoneScreen(values.size);
+  const textScale = Number(values['text-scale']);
+  if (!(textScale >= 0.5 && textScale <= 3)) {
+    throw new Error(
+      `text-scale must be a number from 0.5 to 3, received "${values['text-scale']}"`,
+    );
+  }
+  const colorSchemes = COLOR_SCHEMES.filter((scheme) => scheme === (values.scheme ?? scheme));
+  if (colorSchemes.length === 0) {
+    throw new Error(`scheme must be dark or light, received "${values.scheme}"`);
+  }
+  return {
+    outputDirectory: values.output,
+    nameFilter: values.only,
+    size: `${width}x${height}`,
+    textScale,
+    colorSchemes,
+    destination: values.destination,
+  };
+}

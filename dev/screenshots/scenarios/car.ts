@@ -1,0 +1,94 @@
+import { messages } from '../../../src/i18n';
+import type { AppDriver } from '../../browser/automation/appDriver';
+import type { Scenario, Step } from '../scenario';
+
+const { car, common, navigation, recordingControls } = messages;
+
+async function searchOnNetwork(app: AppDriver, condition: string, query: string): Promise<void> {
+  await app.panel.selectOption('Network', condition);
+  await app.car.typeQuery(query);
+}
+
+const steps: Step[] = [
+  {
+    name: 'car-subscribe-message',
+    action: (app) => app.panel.setSwitch('Connect car', true),
+    expectedText: car.subscribeMessage,
+  },
+  {
+    name: 'car-idle-map',
+    action: async (app) => {
+      await app.waitForFix();
+      await app.panel.setSwitch('Has subscription', true);
+    },
+    expectedText: recordingControls.record,
+  },
+  {
+    name: 'car-theme-list',
+    action: (app) => app.car.pressButton(car.themes),
+    expectedText: 'Midnight',
+  },
+  {
+    name: 'car-search-offline',
+    action: async (app) => {
+      await app.car.pressButton(common.back);
+      await app.car.pressButton(car.search.open);
+      await searchOnNetwork(app, 'Offline', 'station');
+    },
+    expectedText: 'Search needs a connection',
+  },
+  {
+    name: 'car-search-no-results',
+    action: (app) => searchOnNetwork(app, 'Online', 'Xyzzyville'),
+    expectedText: 'No places found',
+  },
+  {
+    name: 'car-search-results',
+    action: (app) => app.car.typeQuery('mar'),
+    expectedText: car.search.results,
+  },
+  {
+    name: 'car-destination-list',
+    action: (app, destination) => app.car.selectPlace(destination),
+    expectedText: navigation.arrive,
+  },
+  {
+    name: 'car-navigating',
+    action: async (app) => {
+      await app.car.pressButton(car.go);
+      await app.panel.pressButton('Drive the route');
+    },
+    expectedText: navigation.mute,
+  },
+  {
+    name: 'car-recording',
+    action: async (app) => {
+      await app.car.pressButton(recordingControls.record);
+      await app.fastForwardUntil(app.getRecordedDistance());
+    },
+    expectedText: recordingControls.stop,
+  },
+  {
+    name: 'car-summary-card',
+    action: (app) => app.car.pressButton(recordingControls.stop),
+    expectedText: car.recording.saved.title,
+  },
+  {
+    name: 'car-recalculating',
+    action: async (app) => {
+      await app.car.pressButton(common.done);
+      await app.panel.selectOption('Network', 'Slow');
+      await app.panel.pressButton('Leave the route');
+    },
+    expectedText: navigation.recalculating,
+  },
+  {
+    name: 'car-no-signal',
+    action: (app) => app.panel.selectOption('Network', 'Offline'),
+    expectedText: navigation.noSignal,
+  },
+];
+
+export const carScenarios: Scenario[] = [
+  { steps: steps.map((step) => ({ ...step, area: 'car' })) },
+];

@@ -1,0 +1,146 @@
+import { messages } from '../../../src/i18n';
+import type { Scenario, Step } from '../scenario';
+
+const { common, map, navigation, recordingControls } = messages;
+
+const guidanceSteps: Step[] = [
+  {
+    name: 'navigation-guiding',
+    action: async (app, destination) => {
+      await app.startTrip(destination);
+      await app.panel.pressButton('Drive the route');
+    },
+    expectedText: /^Speed: [2-9]\d/,
+  },
+  {
+    name: 'navigation-muted',
+    action: (app) => app.phone.pressButton(navigation.mute),
+    expectedText: navigation.unmute,
+  },
+  {
+    name: 'navigation-north-up',
+    action: async ({ phone }) => {
+      await phone.pressButton(navigation.unmute);
+      await phone.pressButton(map.showNorthUp);
+    },
+    expectedText: map.showHeadingUp,
+  },
+  {
+    name: 'navigation-route-overview',
+    action: (app) => app.phone.pressButton(navigation.overview),
+    expectedText: map.recenter,
+  },
+  {
+    name: 'navigation-step-list',
+    action: async ({ panel, phone }) => {
+      await panel.pressButton('Park the car');
+      await phone.pressButton(map.recenter);
+      await phone.pressButton(navigation.steps);
+    },
+    expectedText: common.close,
+  },
+  {
+    name: 'navigation-minimised',
+    action: async ({ phone }) => {
+      await phone.pressButton(common.close);
+      await phone.pressButton(navigation.minimize);
+    },
+    expectedText: navigation.returnToRoute,
+  },
+  {
+    name: 'map-resume-route',
+    action: (app) => app.launchApp(),
+    expectedText: navigation.resume.title,
+  },
+];
+
+const failureSteps: Step[] = [
+  {
+    name: 'navigation-gps-lost',
+    action: async (app) => {
+      await app.waitForFix();
+      await app.phone.pressButton(navigation.resume.action);
+      await app.panel.setSwitch('GPS signal', false);
+    },
+    expectedText: navigation.gpsLost,
+  },
+  {
+    name: 'navigation-reroute-refused',
+    action: async (app) => {
+      await app.panel.setSwitch('GPS signal', true);
+      await app.panel.selectOption('Network', '4xx');
+      await app.panel.pressButton('Leave the route');
+      await app.setTimeScale(5);
+    },
+    expectedText: navigation.routeFailures.refused.body,
+  },
+  {
+    name: 'navigation-recalculating',
+    action: async ({ panel, phone }) => {
+      await panel.selectOption('Network', 'Slow');
+      await phone.pressButton(common.retry);
+    },
+    expectedText: navigation.recalculating,
+  },
+  {
+    name: 'navigation-no-signal',
+    action: (app) => app.panel.selectOption('Network', 'Offline'),
+    expectedText: navigation.noSignal,
+  },
+];
+
+const trackingSteps: Step[] = [
+  {
+    name: 'navigation-tracking',
+    action: async (app, destination) => {
+      await app.selectDestination(destination);
+      await app.phone.setSwitch(navigation.trackRoute, true);
+      await app.phone.pressButton(navigation.start);
+      await app.panel.pressButton('Drive the route');
+      await app.fastForwardUntil(app.phone.getText(/^([5-9]|\d\d)%$/));
+    },
+    expectedText: navigation.routeProgress,
+  },
+  {
+    name: 'recording-collapsed-on-navigation',
+    action: async (app) => {
+      await app.startRecording();
+      await app.fastForwardUntil(app.getRecordedDistance());
+    },
+    expectedText: recordingControls.expand,
+  },
+  {
+    name: 'recording-expanded-on-navigation',
+    action: (app) => app.phone.pressButton(recordingControls.expand),
+    expectedText: recordingControls.elapsed,
+  },
+  {
+    name: 'navigation-milestone-toast',
+    action: async (app) => {
+      await app.phone.pressButton(recordingControls.collapse);
+      await app.fastForwardUntil(app.phone.getText(/^(7[2-9]|8\d)%$/));
+    },
+    expectedText: navigation.milestoneToast(80),
+  },
+  {
+    name: 'navigation-arrived',
+    action: (app) => app.fastForwardUntil(app.phone.getText(navigation.arrived)),
+    expectedText: navigation.arrived,
+  },
+];
+
+const thenStep: Step = {
+  name: 'navigation-then',
+  action: async (app) => {
+    await app.dropPin([0.78, 0.535]);
+    await app.phone.pressButton(navigation.start);
+    await app.panel.pressButton('Drive the route');
+  },
+  expectedText: new RegExp(`^${navigation.then}$`),
+};
+
+export const navigationScenarios: Scenario[] = [
+  { steps: [...guidanceSteps, ...failureSteps] },
+  { steps: trackingSteps },
+  { steps: [thenStep] },
+];

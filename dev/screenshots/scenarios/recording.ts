@@ -1,0 +1,66 @@
+import { messages } from '../../../src/i18n';
+import type { Scenario, Step } from '../scenario';
+
+const { common, recording, recordingControls } = messages;
+
+const steps: Step[] = [
+  {
+    name: 'recording-background-permission',
+    action: async ({ panel, phone }) => {
+      await panel.selectOption('Permission', 'While using');
+      await phone.pressButton(recordingControls.record);
+    },
+    expectedText: recordingControls.backgroundPermission.title,
+    area: 'dialog',
+  },
+  {
+    name: 'recording-while-using-warning',
+    action: (app) => app.dialog.pressButton(common.notNow),
+    expectedText: recordingControls.lockWarning,
+  },
+  {
+    name: 'recording-zero-to-hundred-ready',
+    action: (app) => app.panel.selectOption('Permission', 'Always'),
+    expectedText: recordingControls.zeroToHundred.ready,
+  },
+  {
+    name: 'recording-discarded-toast',
+    action: (app) => app.phone.pressButton(recordingControls.stop),
+    expectedText: recording.discarded,
+  },
+  {
+    name: 'recording-zero-to-hundred-timing',
+    action: async (app) => {
+      await app.startRecording();
+      await app.panel.pressButton('Launch 0–100');
+    },
+    expectedText: recordingControls.zeroToHundred.timing,
+  },
+  { name: 'recording-zero-to-hundred-best', expectedText: /^Best \d/ },
+  {
+    name: 'recording-expanded-on-map',
+    action: (app) => app.fastForwardUntil(app.getRecordedDistance()),
+    expectedText: recordingControls.elapsed,
+  },
+  {
+    name: 'recording-waiting-for-gps',
+    action: (app) => app.panel.setSwitch('GPS signal', false),
+    expectedText: recordingControls.waitingForGps,
+  },
+  {
+    name: 'recording-save-failed',
+    action: async ({ panel, phone }) => {
+      await panel.setSwitch('GPS signal', true);
+      await panel.setSwitch('Storage works', false);
+      await phone.pressButton(recordingControls.stop);
+    },
+    expectedText: recordingControls.saveFailed.title,
+  },
+  {
+    name: 'recording-recovered-toast',
+    action: (app) => app.launchApp(),
+    expectedText: recording.recovered,
+  },
+];
+
+export const recordingScenarios: Scenario[] = [{ steps }];

@@ -1,0 +1,20 @@
+import { textVariants } from '../../src/theme/typography';
+
+const APP_SELECTOR = ":is([data-testid='phone-frame'], [aria-modal])";
+
+/**
+ * A browser has no system text size, so this scales the inline styles of the app's text. It also
+ * scales text with `allowFontScaling={false}`, which leaves no trace in the DOM.
+ */
+export function buildTextScaleCss(textScale: number): string {
+  return Object.values(textVariants)
+    .flatMap(({ fontSize, lineHeight, maxFontScale }) =>
+      Object.entries({ 'font-size': fontSize, 'line-height': lineHeight }).map(
+        ([property, sizePx]) =>
+          `${APP_SELECTOR} [style*='SourceSans3'][style*='${property}: ${sizePx}px'] {
+            ${property}: ${sizePx * Math.min(textScale, maxFontScale)}px !important;
+          }`,
+      ),
+    )
+    .join('\n');
+}
