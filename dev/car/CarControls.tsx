@@ -13,7 +13,7 @@ export const CAR_ICON_NAMES: Record<CarIcon, IconName> = {
   location: 'locate',
   milestone: 'flag',
   offline: 'cloud-offline-outline',
-  overview: 'map-outline',
+  overview: 'expand',
   record: 'radio-button-on',
   search: 'search',
   success: 'checkmark-circle',

@@ -13,7 +13,7 @@ import { SearchView } from './SearchView';
 import { ThemesView } from './ThemesView';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
 import { useDoubleTapGuard } from '../../src/hooks/useDoubleTapGuard';
-import { radius } from '../../src/theme';
+import { getFloatingShadow, radius } from '../../src/theme';
 import type { CarTemplate } from '../../src/types/car';
 
 interface CarDisplayProps {
@@ -31,7 +31,10 @@ export function CarDisplay({ carSurface, width }: CarDisplayProps): ReactElement
     <View
       role="region"
       aria-label="Car display"
-      style={[styles.frame, { width, height: CAR_HEIGHT * scale }]}
+      style={[
+        styles.frame,
+        { width, height: CAR_HEIGHT * scale, boxShadow: getFloatingShadow(palette.shadow) },
+      ]}
     >
       <View
         style={[styles.screen, { backgroundColor: palette.background, transform: [{ scale }] }]}

@@ -36,6 +36,7 @@ export function DestinationsView({
         })}
         initialScrollIndex={initialScrollIndex}
         style={styles.list}
+        contentContainerStyle={styles.listContent}
       />
       <Divider />
       {notice && <IconMessage {...notice} icon={CAR_ICON_NAMES[notice.icon]} />}
@@ -55,6 +56,7 @@ export function DestinationsView({
 
 const styles = StyleSheet.create({
   list: { marginBottom: -spacing.md },
+  listContent: { paddingBottom: spacing.md },
   stats: { paddingHorizontal: spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.lg },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.sm },

@@ -9,8 +9,7 @@ import { StatusCard } from '../../src/components/navigation/StatusCard';
 import { ThenChip } from '../../src/components/navigation/ThenChip';
 import { TrackingProgress } from '../../src/components/navigation/TrackingProgress';
 import { Card } from '../../src/components/ui';
-import { usePalette } from '../../src/contexts/ColorSchemeContext';
-import { getFloatingShadow, radius, spacing } from '../../src/theme';
+import { radius, spacing } from '../../src/theme';
 import type { CarGuidance, CarPanel, CarTrip } from '../../src/types/car';
 
 export function GuidancePanel({ guidance }: { guidance: CarGuidance }): ReactElement {
@@ -40,11 +39,12 @@ export function EtaPanel({ etaPanel, percent }: CarTrip): ReactElement {
 }
 
 export function RecordingPanel(panel: CarPanel): ReactElement {
-  const palette = usePalette();
-
   if (panel.stats.length === 0) {
-    const boxShadow = getFloatingShadow(palette.shadow);
-    return <ActionButton button={panel.button} style={[styles.recordButton, { boxShadow }]} />;
+    return (
+      <Card variant="floating" style={[styles.pill, styles.buttonCard]}>
+        <ActionButton button={panel.button} style={styles.pill} />
+      </Card>
+    );
   }
   return (
     <Card variant="floating" style={[styles.panel, styles.recordingPanel]}>
@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stats: { flex: 1 },
   panelButton: { minWidth: 72, paddingHorizontal: spacing.md },
-  recordButton: { borderRadius: radius.pill },
+  pill: { borderRadius: radius.pill },
+  buttonCard: { padding: 0, borderWidth: 0 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from './CarControls';
-import { CAR_BOTTOM_MARGIN, CAR_MARGIN, SIDE_PANEL_WIDTH } from './carLayout';
+import { CAR_BOTTOM_MARGIN, CAR_HEIGHT, CAR_MARGIN, SIDE_PANEL_WIDTH } from './carLayout';
 import { Card, Text } from '../../src/components/ui';
 import { spacing } from '../../src/theme';
 
@@ -11,7 +11,7 @@ interface SidePanelProps {
   children: ReactNode;
 }
 
-/** A full-height list beside the map. */
+/** A titled list beside the map. */
 export function SidePanel({ title, children }: SidePanelProps): ReactElement {
   return (
     <Card variant="floating" style={styles.panel}>
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   panel: {
     position: 'absolute',
     top: CAR_MARGIN,
-    bottom: CAR_BOTTOM_MARGIN,
+    maxHeight: CAR_HEIGHT - CAR_MARGIN - CAR_BOTTOM_MARGIN,
     left: CAR_MARGIN,
     width: SIDE_PANEL_WIDTH,
     gap: spacing.md,

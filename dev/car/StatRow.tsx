@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   // Aligns its baseline with the larger value's.
-  secondary: { marginBottom: 2 },
+  secondary: { marginBottom: 3 },
 });

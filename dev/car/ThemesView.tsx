@@ -6,7 +6,7 @@ import { useDispatchAction } from './CarControls';
 import { SidePanel } from './SidePanel';
 import { Icon, Text, Touchable } from '../../src/components/ui';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
-import { type MapTheme, mapThemes, radius, spacing } from '../../src/theme';
+import { type MapTheme, mapThemes, radius, spacing, touchTarget } from '../../src/theme';
 import type { CarThemesTemplate } from '../../src/types/car';
 
 const SWATCH_ROUTE_PATH = 'M18 42V26H44V-2';
@@ -17,7 +17,7 @@ export function ThemesView({ title, rows, selectedIndex }: CarThemesTemplate): R
 
   return (
     <SidePanel title={title}>
-      <View role="radiogroup" aria-label={title} style={styles.fill}>
+      <View role="radiogroup" aria-label={title}>
         {rows.map((row, index) => (
           <Touchable
             key={row.themeId}
@@ -61,7 +61,7 @@ function ThemeSwatch(theme: MapTheme): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: {
-    flex: 1,
+    height: touchTarget.driving,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,

@@ -80,6 +80,7 @@ export interface CarManeuver {
   maneuverType: string;
   drivingSide: DrivingSide;
   instruction: string;
+  roundaboutExit?: number;
 }
 
 /** Head units format distances themselves, so each is given as a number and as text. */

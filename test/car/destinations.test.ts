@@ -142,6 +142,15 @@ describe('a destination chosen on the phone', () => {
     expect(app.carSurface.template?.kind).toBe('map');
   });
 
+  it('does not cover the recording panel', async () => {
+    const app = await createConnectedApp();
+    await pressControl(app, 'Record');
+
+    await app.destinationService.selectPlace(STADIUM);
+
+    expect(app.carSurface.template?.kind).toBe('map');
+  });
+
   it('replaces the car’s search with guidance when the phone starts it', async () => {
     const app = await createConnectedApp();
     await pressControl(app, 'Search');

@@ -68,6 +68,15 @@ describe('guidance', () => {
     });
   });
 
+  it('advances the arrival time while no fix arrives', async () => {
+    const app = await createNavigatingApp();
+
+    await vi.advanceTimersByTimeAsync(300_000);
+
+    const expectedTime = formatClockTime(START_TIME_MS + (300 + 128) * 1000, true).value;
+    expect(formatStats(getCarTrip(app)?.etaPanel.stats).Arrive).toBe(expectedTime);
+  });
+
   it('gives numeric estimates in the routeUnits setting', async () => {
     const app = await createNavigatingApp();
 

@@ -15,6 +15,9 @@ import type { RecordingService } from '../recording/recordingService';
 import { PlaceSearch } from '../search/placeSearch';
 import type { SettingsService } from '../settingsService';
 
+/** Keeps the arrival time advancing while no fix arrives. */
+const REFRESH_INTERVAL_MS = 15_000;
+
 export interface CarControllerDependencies extends Pick<
   AppDependencies,
   'clock' | 'operatingSystem'
@@ -33,6 +36,7 @@ export class CarController {
   private readonly viewModel: CarViewModel;
   private readonly is24Hour: boolean;
   private readonly subscriptions: Unsubscribe[];
+  private readonly refreshTimer: ReturnType<typeof setInterval>;
 
   constructor(
     private readonly dependencies: CarControllerDependencies,
@@ -49,11 +53,13 @@ export class CarController {
       this.placeSearch.store,
       this.viewModel.store,
     ].map((store) => store.subscribe(emitTemplate));
+    this.refreshTimer = setInterval(emitTemplate, REFRESH_INTERVAL_MS);
     emitTemplate();
   }
 
   stopListening(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearInterval(this.refreshTimer);
     this.viewModel.stopListening();
     this.placeSearch.cancelSearch();
   }
@@ -143,8 +149,11 @@ export class CarController {
   /** `RecordingService` reports a failed start in a toast, which only the phone shows. */
   private async startRecording(): Promise<void> {
     const { recordingService, stores } = this.dependencies;
+    const previousStopResult = stores.recording.getState().stopResult;
     await recordingService.startRecording();
-    if (stores.recording.getState().status === 'idle') {
+    const { status, stopResult } = stores.recording.getState();
+    // A new stopResult means that the recording started and was stopped in the meantime.
+    if (status === 'idle' && stopResult === previousStopResult) {
       this.viewModel.showAlert({ outcome: 'startFailed' });
     }
   }

@@ -42,13 +42,14 @@ export class CarViewModel {
     this.store.setState({ recordingResult: null });
   }
 
-  /** A destination chosen on the phone opens on an idle map, but never covers guidance. */
+  /** A destination chosen on the phone opens only on an idle map, where it covers no panel. */
   private handlePlanChange({ plan }: DestinationState): void {
     const { screen } = this.store.getState();
-    const hasTrip = this.stores.navigation.getState().trip !== null;
+    const { navigation, recording } = this.stores;
+    const isIdle = navigation.getState().trip === null && recording.getState().status === 'idle';
     if (plan === null && screen === 'destinations') {
       this.store.setState({ screen: 'map' });
-    } else if (plan !== null && screen === 'map' && !hasTrip) {
+    } else if (plan !== null && screen === 'map' && isIdle) {
       this.store.setState({ screen: 'destinations', candidatePlaces: [] });
     }
   }

@@ -53,7 +53,12 @@ function buildMapNotice({ location, navigation, recording, toast }: CarSnapshot)
   const isNewRecording =
     (recording.liveDrive?.stats.durationS ?? Infinity) < LOCK_WARNING_DURATION_S;
   if (isNewRecording && location.access?.permission === 'whileUsing') {
-    return { icon: 'location', tone: 'warning', ...messages.car.recording.whileUsing };
+    return {
+      icon: 'location',
+      tone: 'warning',
+      title: messages.car.recording.whileUsing,
+      body: messages.recordingControls.lockWarning,
+    };
   }
   return !trip && resumableRoute ? buildResumeNotice(resumableRoute) : null;
 }

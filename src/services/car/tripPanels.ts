@@ -75,6 +75,7 @@ function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): CarGuid
   };
 }
 
-function buildManeuver(route: Route, { index, maneuverType, instruction }: Step): CarManeuver {
-  return { id: `${route.id}:${index}`, maneuverType, drivingSide: route.drivingSide, instruction };
+function buildManeuver({ id, drivingSide }: Route, step: Step): CarManeuver {
+  const { index, maneuverType, instruction, roundaboutExit } = step;
+  return { id: `${id}:${index}`, maneuverType, drivingSide, instruction, roundaboutExit };
 }

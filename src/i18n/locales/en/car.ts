@@ -23,10 +23,7 @@ export const car = {
     distance: 'Distance',
     topSpeed: 'Top speed',
     duration: 'Duration',
-    whileUsing: {
-      title: 'Location is set to “While using”',
-      body: 'Recording stops when the phone’s screen locks.',
-    },
+    whileUsing: 'Location is set to “While using”',
     startFailed: { title: 'Couldn’t start recording', body: 'Nothing is being recorded.' },
     saved: { title: 'Drive saved', body: 'It’s in your log.' },
     discarded: { title: 'Drive too short to save', body: 'Drives need at least 10 s and 20 m.' },
