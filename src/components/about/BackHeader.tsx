@@ -23,9 +23,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginLeft: spacing.md },
 });
