@@ -15,7 +15,7 @@ import { Icon, Text, Touchable } from '../ui';
 interface DriveRowProps {
   drive: Drive;
   todayMs: number;
-  /** True from the start of a swipe until the row closes. */
+  /** True from the start of a swipe until the row has closed. */
   isOpen: boolean;
   onOpenChange: (driveId: string, isOpen: boolean) => void;
 }
@@ -57,7 +57,8 @@ export const DriveRow = memo(function DriveRow({
       overshootFriction={8}
       containerStyle={styles.row}
       onSwipeableOpenStartDrag={() => onOpenChange(drive.id, true)}
-      onSwipeableWillClose={() => onOpenChange(drive.id, false)}
+      onSwipeableWillOpen={() => onOpenChange(drive.id, true)}
+      onSwipeableClose={() => onOpenChange(drive.id, false)}
       renderRightActions={() => <DeleteAction isVisible={isOpen} onPress={handleDelete} />}
     >
       <DriveCard drive={drive} todayMs={todayMs} onPress={handlePress} onDelete={handleDelete} />

@@ -15,7 +15,7 @@ export function SpeedChartCard({ drive }: { drive: Drive }): ReactElement {
 
   if (drive.speedProfileKmh.length < 2) {
     return (
-      <Card style={styles.emptyCard}>
+      <Card style={[styles.card, styles.emptyCard]}>
         <Icon name="analytics-outline" size={28} color="onSurfaceVariant" />
         <Text variant="caption" color="onSurfaceVariant" align="center">
           {summary.noSpeedProfile}
@@ -46,7 +46,12 @@ export function SpeedChartCard({ drive }: { drive: Drive }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, maxHeight: 280, paddingVertical: spacing.md },
-  emptyCard: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
+  emptyCard: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xl,
+  },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
   header: { marginBottom: spacing.xs },
   timeAxis: { marginRight: SPEED_AXIS_WIDTH },

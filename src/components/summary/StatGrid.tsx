@@ -12,6 +12,9 @@ import {
 } from '../../utils/format';
 import { Card, type IconName, Stat } from '../ui';
 
+/** From 10:00:00, the larger numerals do not fit a card on a small phone with large text. */
+const LONG_DURATION_S = 10 * 3600;
+
 export function StatGrid({ drive }: { drive: Drive }): ReactElement {
   const labels = messages.log.stats;
   const stats: { icon: IconName; label: string; quantity: Quantity }[] = [
@@ -33,7 +36,7 @@ export function StatGrid({ drive }: { drive: Drive }): ReactElement {
     <View style={styles.grid}>
       {stats.map((stat) => (
         <Card key={stat.label} style={styles.card}>
-          <Stat {...stat} variant="headline" />
+          <Stat {...stat} variant={drive.durationS < LONG_DURATION_S ? 'headline' : 'title'} />
         </Card>
       ))}
     </View>

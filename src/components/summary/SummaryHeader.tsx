@@ -15,29 +15,31 @@ export function SummaryHeader({ drive, personalBests }: DriveSummary): ReactElem
   const startTime = formatTimeOfDay(drive.startedAt, is24Hour);
   const endTime = formatTimeOfDay(drive.endedAt, is24Hour);
   const kilometers = formatKilometers(drive.distanceM);
-  const miles = formatQuantity(formatMiles(drive.distanceM));
 
   return (
     <View>
       <Text variant="headline" role="heading">
         {summary.title}
       </Text>
-      <Text color="onSurfaceVariant">
-        {`${formatDateWithWeekday(drive.startedAt)} · ${startTime}–${endTime}`}
-      </Text>
-      <View style={styles.hero}>
-        <View accessible aria-label={`${stats.distance}: ${formatQuantity(kilometers)}, ${miles}`}>
-          <QuantityText
-            quantity={kilometers}
-            variant="hero"
-            color="primaryLabel"
-            unitColor="primaryLabel"
-            maxFontSizeMultiplier={1}
-          />
-          <Text variant="subtitle" color="onSurfaceVariant" style={styles.miles}>
-            {miles}
-          </Text>
-        </View>
+      <View style={styles.date}>
+        <Text weight="semibold" color="onSurfaceVariant">
+          {formatDateWithWeekday(drive.startedAt)}
+        </Text>
+        <Text color="onSurfaceVariant">{`${startTime}–${endTime}`}</Text>
+      </View>
+      <QuantityText
+        aria-label={`${stats.distance}: ${formatQuantity(kilometers)}`}
+        quantity={kilometers}
+        variant="hero"
+        color="primaryLabel"
+        unitColor="primaryLabel"
+        maxFontSizeMultiplier={1}
+        style={styles.kilometers}
+      />
+      <View style={styles.details}>
+        <Text variant="subtitle" color="onSurfaceVariant">
+          {formatQuantity(formatMiles(drive.distanceM))}
+        </Text>
         <View style={styles.chips}>
           {personalBests.isLongest && <Chip icon="trophy-outline" label={summary.longestDrive} />}
           {personalBests.isQuickest && (
@@ -50,14 +52,14 @@ export function SummaryHeader({ drive, personalBests }: DriveSummary): ReactElem
 }
 
 const styles = StyleSheet.create({
-  hero: {
+  date: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  kilometers: { marginTop: spacing.sm, marginBottom: -spacing.xs },
+  details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
   },
-  miles: { marginTop: -spacing.xs },
-  chips: { gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.sm },
 });

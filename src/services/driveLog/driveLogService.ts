@@ -142,7 +142,7 @@ export class DriveLogService {
     }
   }
 
-  /** Reads as many rows as the list holds, which keeps its scroll position, and then the totals. */
+  /** Reads the loaded rows again, plus one for an added drive, and only then the totals. */
   private async refreshStore(): Promise<void> {
     const { logger, stores } = this.dependencies;
     try {

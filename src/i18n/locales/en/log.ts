@@ -3,8 +3,8 @@ export const log = {
   empty: 'No drives yet, tap Record on the map',
   openMap: 'Open map',
   loadFailed: {
-    title: 'Your drives couldn’t be loaded',
-    body: 'Nothing has been deleted. Try again in a moment.',
+    title: 'Your drives didn’t load',
+    body: 'They’re still on this phone.',
   },
   nextPageFailed: 'Older drives couldn’t be loaded',
   today: 'Today',
@@ -49,8 +49,8 @@ export const log = {
       body: 'It may have been deleted. Your other drives are in the log.',
     },
     loadFailed: {
-      title: 'This drive couldn’t be loaded',
-      body: 'Nothing has been deleted. Try again in a moment.',
+      title: 'This drive didn’t load',
+      body: 'Try again in a moment.',
     },
   },
 };
