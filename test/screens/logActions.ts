@@ -1,4 +1,4 @@
-// Installs the mocks of gesture-handler and Reanimated, before the imports below load them.
+// Installs the Reanimated mock, before gesture-handler loads the real module.
 import 'expo-router/testing-library';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';

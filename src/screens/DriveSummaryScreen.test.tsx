@@ -1,0 +1,113 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Path } from 'react-native-svg';
+
+import { buildDrive } from '../../test/builders/drives';
+import { pressButton, simulateDriving } from '../../test/screens/actions';
+import { renderLocatedApp, startTrip } from '../../test/screens/journeys';
+import { listRowDistances, renderAppWithDrives } from '../../test/screens/logActions';
+import type { Drive } from '../types/drive';
+
+function renderSummary(overrides: Partial<Drive> = {}, otherDrives: Drive[] = []) {
+  return renderAppWithDrives([buildDrive(overrides), ...otherDrives], '/drive/drive');
+}
+
+describe('figures', () => {
+  it('shows the date and every figure of the drive', async () => {
+    await renderSummary();
+    expect(screen.getByText('Fri 10 Jan 2025')).toBeOnTheScreen();
+    expect(screen.getByText('9:08–9:40')).toBeOnTheScreen();
+    expect(screen.getByText('15.45 mi')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/: /).map(({ props }) => props['aria-label'])).toEqual([
+      'Distance: 24.86 km',
+      'Top speed: 112 km/h',
+      'Average: 57 km/h',
+      '0–100 km/h: 7.8 s',
+      'Duration: 32:04',
+      'Moving: 26:10',
+      'Stoppage: 5:54',
+    ]);
+  });
+
+  it('shows a dash for a drive without a 0–100 run', async () => {
+    await renderSummary({ zeroToHundredS: null });
+    expect(screen.getByLabelText('0–100 km/h: —')).toBeOnTheScreen();
+  });
+
+  it('shows a chip for each personal best', async () => {
+    await renderSummary({}, [buildDrive({ id: 'other', distanceM: 900, zeroToHundredS: 12 })]);
+    expect(screen.getByText('Longest drive')).toBeOnTheScreen();
+    expect(screen.getByText('Quickest 0–100')).toBeOnTheScreen();
+  });
+
+  it('shows no chip for an only drive', async () => {
+    await renderSummary();
+    expect(screen.queryByText(/Longest|Quickest/)).toBeNull();
+  });
+});
+
+describe('speed chart', () => {
+  it.each([0, 1])('is replaced by a note for %d samples', async (sampleCount) => {
+    await renderSummary({ speedProfileKmh: Array(sampleCount).fill(50) });
+    expect(screen.getByText('Too few speed readings for a chart')).toBeOnTheScreen();
+  });
+
+  it.each([2, 120])('spans the measured width with %d samples of 0 km/h', async (sampleCount) => {
+    await renderSummary({ speedProfileKmh: Array(sampleCount).fill(0) });
+    const chart = screen.getByLabelText('Chart of speed over the drive');
+    const [canvas] = chart.findAll(({ props }) => props.onLayout !== undefined);
+    fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 300, height: 100 } } });
+    expect(chart.findAllByType(Path)[1].props.d).toMatch(/^M0\.00,([\d.]+) .* 300\.00,\1$/);
+  });
+});
+
+describe('failures', () => {
+  it('says when the drive does not exist', async () => {
+    await renderAppWithDrives([], '/drive/deleted');
+    expect(screen.getByText('Drive not found')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the drive cannot be read', async () => {
+    const app = await renderAppWithDrives([buildDrive()]);
+    jest.spyOn(app.sqlConnection, 'selectRows').mockRejectedValueOnce(new Error('I/O error'));
+    await pressButton(/24\.86 km/);
+    await pressButton('Retry');
+    expect(screen.getByLabelText('Moving: 26:10')).toBeOnTheScreen();
+  });
+});
+
+describe('Done', () => {
+  async function openFromLog() {
+    await renderAppWithDrives([buildDrive()]);
+    await pressButton(/24\.86 km/);
+  }
+
+  async function openFromMap() {
+    const app = await renderLocatedApp();
+    await pressButton('Record');
+    await simulateDriving(app, Array(15).fill(60));
+    await pressButton('Stop');
+  }
+
+  async function openFromNavigation() {
+    const app = await renderLocatedApp();
+    await startTrip();
+    await pressButton('Record');
+    await simulateDriving(app, Array(15).fill(60));
+    await pressButton('Show recording details');
+    await pressButton('Stop');
+  }
+
+  it.each([
+    ['a link', renderSummary],
+    ['Log', openFromLog],
+    ['Map', openFromMap],
+    ['Navigation', openFromNavigation],
+  ])('leads to Log with no screen stacked when opened from %s', async (_, openSummary) => {
+    await openSummary();
+    await pressButton('Done');
+    expect(listRowDistances()).toHaveLength(1);
+    expect(router.canDismiss()).toBe(false);
+  });
+});

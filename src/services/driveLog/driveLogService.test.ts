@@ -1,0 +1,164 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { DriveLogService, PAGE_SIZE } from './driveLogService';
+import { SavedDriveRepository } from './savedDriveRepository';
+import { buildDrive, buildDrives, insertDrives } from '../../../test/builders/drives';
+import { createTestCore } from '../../../test/fakes/createTestCore';
+import type { Drive } from '../../types/drive';
+
+const STORAGE_ERROR = new Error('disk I/O error');
+const DRIVES = buildDrives(3);
+
+let core: Awaited<ReturnType<typeof createTestCore>>;
+let service: DriveLogService;
+
+const getState = () => core.stores.driveLog.getState();
+const getToast = () => core.stores.toast.getState().toast;
+
+async function launchApp(drives: Drive[] = []) {
+  await insertDrives(core, drives);
+  core = await createTestCore(core);
+  service = new DriveLogService(core);
+  await service.reloadDrives();
+}
+
+async function pressToastAction() {
+  getToast()?.action?.onPress();
+  await vi.advanceTimersByTimeAsync(0);
+}
+
+function failNextCall(method: 'runStatement' | 'selectRows') {
+  vi.spyOn(core.sqlConnection, method).mockRejectedValueOnce(STORAGE_ERROR);
+}
+
+beforeEach(async () => {
+  vi.useFakeTimers();
+  core = await createTestCore();
+});
+
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
+
+describe('paging', () => {
+  const drives = buildDrives(3 * PAGE_SIZE);
+  beforeEach(() => launchApp([...drives].reverse()));
+
+  it('reads the newest page first', () => {
+    expect(getState().drives).toEqual(drives.slice(0, PAGE_SIZE));
+  });
+
+  it('counts unread pages in the totals', () => {
+    expect(getState().totals?.driveCount).toBe(drives.length);
+  });
+
+  it('lists each drive once after overlapping page requests', async () => {
+    await Promise.all([service.loadNextPage(), service.loadNextPage()]);
+    expect(getState()).toMatchObject({ drives, nextPageStatus: 'none' });
+  });
+
+  it('keeps the loaded pages after a delete', async () => {
+    await service.loadNextPage();
+    await service.deleteDrive(drives[0]);
+    expect(getState().drives).toEqual(expect.arrayContaining(drives.slice(1, 2 * PAGE_SIZE)));
+  });
+
+  it('keeps the rows when the next page fails', async () => {
+    failNextCall('selectRows');
+    await service.loadNextPage();
+    expect(getState()).toMatchObject({ status: 'ready', nextPageStatus: 'failed' });
+  });
+
+  it('retries a failed page', async () => {
+    failNextCall('selectRows');
+    await service.loadNextPage();
+    await service.loadNextPage();
+    expect(getState().drives).toEqual(drives.slice(0, 2 * PAGE_SIZE));
+  });
+});
+
+describe('reloading', () => {
+  it('publishes the rows while the totals query is pending', async () => {
+    vi.spyOn(SavedDriveRepository.prototype, 'getTotals').mockReturnValue(new Promise(() => {}));
+    void launchApp(DRIVES);
+    await vi.advanceTimersByTimeAsync(0);
+    expect(getState()).toMatchObject({ status: 'ready', drives: DRIVES, totals: null });
+  });
+
+  it('drops outdated totals when their query fails', async () => {
+    await launchApp(DRIVES);
+    vi.spyOn(SavedDriveRepository.prototype, 'getTotals').mockRejectedValue(STORAGE_ERROR);
+    await service.deleteDrive(DRIVES[0]);
+    expect(getState()).toMatchObject({ status: 'ready', totals: null });
+  });
+
+  it('lists a drive when its recording is saved', async () => {
+    await launchApp(DRIVES.slice(1));
+    await insertDrives(core, [DRIVES[0]]);
+    core.stores.recording.setState({ stopResult: { outcome: 'saved', drive: DRIVES[0] } });
+    await vi.advanceTimersByTimeAsync(0);
+    expect(getState().drives).toEqual(DRIVES);
+  });
+});
+
+describe('deleting', () => {
+  beforeEach(() => launchApp(DRIVES));
+
+  it('restores only the second of two deleted drives on Undo', async () => {
+    await Promise.all([service.deleteDrive(DRIVES[0]), service.deleteDrive(DRIVES[1])]);
+    await pressToastAction();
+    expect(getState().drives).toEqual(DRIVES.slice(1));
+  });
+
+  it('restores a drive once after a double tap on Delete and on Undo', async () => {
+    await Promise.all([service.deleteDrive(DRIVES[1]), service.deleteDrive(DRIVES[1])]);
+    await Promise.all([pressToastAction(), pressToastAction()]);
+    expect(getState().drives).toEqual(DRIVES);
+  });
+
+  it('keeps a drive deleted after a kill during the undo time', async () => {
+    await service.deleteDrive(DRIVES[0]);
+    await launchApp();
+    expect(getState().drives).toEqual(DRIVES.slice(1));
+  });
+
+  it('ignores an Undo that follows Clear history', async () => {
+    await service.deleteDrive(DRIVES[0]);
+    await Promise.all([service.clearHistory(), pressToastAction()]);
+    expect(getState().drives).toEqual([]);
+  });
+
+  it('offers to retry a failed Undo', async () => {
+    await service.deleteDrive(DRIVES[0]);
+    failNextCall('runStatement');
+    await pressToastAction();
+    expect(getToast()?.action?.label).toBe('Retry');
+    await pressToastAction();
+    expect(getState().drives).toEqual(DRIVES);
+  });
+
+  it('leaves a drive that is recording when the history is cleared', async () => {
+    await insertDrives(core, [buildDrive({ id: 'live', status: 'recording' })]);
+    await service.clearHistory();
+    expect(await core.database.selectRows('SELECT id FROM drives')).toEqual([{ id: 'live' }]);
+  });
+
+  describe.each([
+    ['deleteDrive', () => service.deleteDrive(DRIVES[0])],
+    ['clearHistory', () => service.clearHistory()],
+  ])('%s', (_, runDeletion) => {
+    it('keeps the rows and shows an error when the write fails', async () => {
+      failNextCall('runStatement');
+      await runDeletion();
+      expect(getState().drives).toEqual(DRIVES);
+      expect(getToast()?.tone).toBe('error');
+    });
+
+    it('truncates the write-ahead log', async () => {
+      const truncateWriteAheadLog = vi.spyOn(core.database, 'truncateWriteAheadLog');
+      await runDeletion();
+      expect(truncateWriteAheadLog).toHaveBeenCalledOnce();
+    });
+  });
+});
