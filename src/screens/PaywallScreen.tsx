@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PaywallFooter } from '../components/subscription/PaywallFooter';
-import { PaywallIntro } from '../components/subscription/PaywallIntro';
+import { PaywallBenefits, PaywallIntro } from '../components/subscription/PaywallIntro';
 import { PaywallOffer } from '../components/subscription/PaywallOffer';
 import { Button, Chip, IconButton, Screen } from '../components/ui';
 import { useGoBack } from '../hooks/useGoBack';
@@ -15,10 +15,11 @@ export function PaywallScreen(): ReactElement {
   const paywall = usePaywall();
   const scrollViewRef = useRef<ScrollView>(null);
 
-  // A message is the last child, which is out of view on a small phone.
-  function revealMessage(): void {
+  // The plans or a message come last, and are out of view on a small phone.
+  function handleContentSizeChange(): void {
     const hasMessage = paywall.isSubscribed || paywall.havePlansFailed || paywall.purchaseFailure;
     if (hasMessage) scrollViewRef.current?.scrollToEnd();
+    else scrollViewRef.current?.flashScrollIndicators();
   }
 
   const footer = paywall.isSubscribed ? (
@@ -37,9 +38,10 @@ export function PaywallScreen(): ReactElement {
         ref={scrollViewRef}
         contentContainerStyle={styles.content}
         alwaysBounceVertical={false}
-        onContentSizeChange={revealMessage}
+        onContentSizeChange={handleContentSizeChange}
       >
         <PaywallIntro isSubscribed={paywall.isSubscribed} />
+        {paywall.purchaseFailure === null && <PaywallBenefits />}
         <PaywallOffer paywall={paywall} />
       </ScrollView>
     </Screen>

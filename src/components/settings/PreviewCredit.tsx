@@ -21,6 +21,7 @@ export function PreviewCredit(): ReactElement {
         weight="regular"
         color="onSurfaceVariant"
         align="right"
+        allowFontScaling={false}
         style={styles.text}
       >
         {[mapbox, openStreetMap, imagery].join(' ')}

@@ -25,15 +25,20 @@ export function PaywallIntro({ isSubscribed }: { isSubscribed: boolean }): React
         </Text>
       </Text>
       <CarIllustration />
-      <View style={styles.benefits}>
-        {BENEFITS.map(({ icon, text }) => (
-          <View key={icon} style={styles.benefit}>
-            <Icon name={icon} color="primaryLabel" />
-            <Text style={styles.benefitText}>{text}</Text>
-          </View>
-        ))}
-      </View>
     </>
+  );
+}
+
+export function PaywallBenefits(): ReactElement {
+  return (
+    <View style={styles.benefits}>
+      {BENEFITS.map(({ icon, text }) => (
+        <View key={icon} style={styles.benefit}>
+          <Icon name={icon} color="primaryLabel" />
+          <Text style={styles.benefitText}>{text}</Text>
+        </View>
+      ))}
+    </View>
   );
 }
 

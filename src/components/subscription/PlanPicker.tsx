@@ -82,9 +82,20 @@ export function PlanPickerSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   plans: { gap: spacing.sm },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 62,
+    paddingVertical: spacing.sm,
+  },
   // The padding gives back the extra border width, so selection moves nothing.
-  selectedCard: { padding: spacing.lg - 1, borderWidth: 2, borderColor: fixedColors.primary },
+  selectedCard: {
+    paddingHorizontal: spacing.lg - 1,
+    paddingVertical: spacing.sm - 1,
+    borderWidth: 2,
+    borderColor: fixedColors.primary,
+  },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -144,9 +144,12 @@ export const about = {
       items: [
         {
           title: 'OpenStreetMap',
-          body: 'Maps, places and routes use data © OpenStreetMap contributors, under the Open Database Licence (openstreetmap.org/copyright).',
+          body: 'Maps, places and routes use data ©\u00a0OpenStreetMap contributors, under the Open Database Licence.',
         },
-        { title: 'Mapbox', body: 'Map styles and tiles © Mapbox. Satellite imagery © Maxar.' },
+        {
+          title: 'Mapbox',
+          body: 'Map styles and tiles ©\u00a0Mapbox. Satellite imagery ©\u00a0Maxar.',
+        },
         { title: 'Source Sans 3', body: 'Typeface by Adobe, under the SIL Open Font Licence 1.1.' },
         {
           title: 'Ionicons and Material Icons',

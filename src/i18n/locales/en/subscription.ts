@@ -19,7 +19,7 @@ export const subscription = {
     unavailable: 'The store isn’t available on this phone',
   },
   paywall: {
-    headline: { lead: 'Put every drive on', accent: 'your car’s screen' },
+    headline: { lead: 'Every drive, on', accent: 'your car’s screen' },
     subscribedHeadline: { lead: 'You’re all set for', accent: 'your car’s screen' },
     illustration: 'A car display showing a themed map, the route and the next turn',
     benefits: {
@@ -32,9 +32,9 @@ export const subscription = {
     periods: { month: 'month', year: 'year' },
     planLabel: (title: string, price: string, period: string) => `${title}, ${price} a ${period}`,
     renewal: (price: string, period: string) =>
-      `Renews automatically at ${price} a ${period}.\nCancel any time in your store account.`,
+      `${price} a ${period}, renews automatically.\nCancel any time in your store account.`,
     renewalWithoutPrice: 'Renews automatically.\nCancel any time in your store account.',
-    purchasing: 'Waiting for the store…',
+    purchasing: 'Subscribing…',
     terms: 'Terms',
     privacy: 'Privacy',
     subscribed: {
@@ -45,7 +45,7 @@ export const subscription = {
       offline: { title: 'Plans need a connection', body: 'Check your signal and try again.' },
       unavailable: {
         title: 'The store isn’t available',
-        body: 'Pacenote Car can’t be bought here right now. Everything on your phone stays free.',
+        body: 'You can’t subscribe right now. Everything on your phone stays free.',
       },
       failed: { title: 'Plans couldn’t be loaded', body: 'The store had a problem. Try again.' },
     },
@@ -60,7 +60,7 @@ export const subscription = {
       },
       failed: {
         title: 'The purchase didn’t go through',
-        body: 'Check your payment method and try again.',
+        body: 'Check the payment method in your store account and try again.',
       },
       unconfirmed: {
         title: 'The store hasn’t confirmed yet',
