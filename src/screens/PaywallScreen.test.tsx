@@ -1,0 +1,103 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+
+import type { FakeBilling } from '../../dev/billing/fakeBilling';
+import { advanceTime, pressButton, pressControl } from '../../test/screens/actions';
+import { renderApp } from '../../test/screens/renderApp';
+
+async function openPaywall(billingSettings: Partial<FakeBilling> = {}) {
+  const app = await renderApp({ initialUrl: '/settings' });
+  Object.assign(app.billing, billingSettings);
+  await pressButton('Subscribe');
+  return app;
+}
+
+describe('plans', () => {
+  it('disables Subscribe until they have loaded', async () => {
+    await openPaywall({ latencyMs: 500 });
+    expect(screen.getByLabelText('Loading plans')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+    await advanceTime(500);
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
+  });
+
+  it('lists the store’s prices and selects the first plan', async () => {
+    await openPaywall();
+    expect(screen.getByRole('radio', { name: 'Yearly, €19.99 a year' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Monthly, €2.99 a month' })).not.toBeChecked();
+  });
+
+  it('states the renewal of the selected plan', async () => {
+    await openPaywall();
+    await pressControl('radio', /^Monthly/);
+    expect(screen.getByText(/^€2\.99 a month, renews automatically/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['offline', 'Plans need a connection'],
+    ['unavailable', 'The store isn’t available'],
+  ] as const)('offers Retry when the store is %s', async (outcome, expectedTitle) => {
+    const app = await openPaywall({ outcome });
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    app.billing.outcome = 'success';
+    await pressButton('Retry');
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+});
+
+describe('purchase', () => {
+  it('is for the selected plan', async () => {
+    const app = await openPaywall();
+    const purchase = jest.spyOn(app.billing, 'purchase');
+    await pressControl('radio', /^Monthly/);
+    await pressButton('Subscribe');
+    expect(purchase).toHaveBeenCalledWith('car.monthly');
+  });
+
+  it('locks the plans and Restore while it is pending', async () => {
+    const app = await openPaywall();
+    app.billing.latencyMs = 500;
+    await pressButton('Subscribe');
+    expect(screen.getByRole('button', { name: 'Subscribing…' })).toBeBusy();
+    expect(screen.getByRole('radio', { name: /^Monthly/ })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
+  });
+
+  it('is confirmed on the paywall and in Settings', async () => {
+    await openPaywall();
+    await pressButton('Subscribe');
+    expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
+    await pressButton('Done');
+    expect(screen.getByText(/^Subscribed until/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['cancelled', []],
+    ['failed', ['The purchase didn’t go through']],
+    ['offline', ['Subscribing needs a connection']],
+  ] as const)('with the result %s shows the messages %j', async (outcome, expectedTitles) => {
+    const app = await openPaywall();
+    app.billing.outcome = outcome;
+    await pressButton('Subscribe');
+    const [, ...messageHeadings] = screen.getAllByRole('heading');
+    expect(messageHeadings.map(({ props }) => props.children)).toEqual(expectedTitles);
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
+  });
+});
+
+it('restores a subscription', async () => {
+  const app = await openPaywall();
+  await app.billing.setSubscribed(true);
+  await pressButton('Restore');
+  expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Terms', 'Terms of use'],
+  ['Privacy', 'Privacy'],
+  ['Close', 'Settings'],
+])('leads from %s to the %s screen', async (buttonName, expectedHeading) => {
+  await openPaywall();
+  await pressButton(buttonName);
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
