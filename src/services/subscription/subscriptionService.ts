@@ -14,7 +14,7 @@ const QUERY_TIMEOUT_MS = 8000;
 /** Includes the time that the buyer spends signing in and confirming in the store's own sheet. */
 const TRANSACTION_TIMEOUT_MS = 5 * 60 * 1000;
 
-export type BillingFailure = Exclude<BillingErrorCode, 'cancelled'>;
+type BillingFailure = Exclude<BillingErrorCode, 'cancelled'>;
 export type PlansResult = { status: 'ready'; plans: Plan[] } | { status: BillingFailure };
 
 /** `unconfirmed`: the store accepted the purchase but has not reported an active entitlement. */
