@@ -3,11 +3,15 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { PhoneMapView } from '../../src/adapters/map/PhoneMapView';
 import { mapThemes } from '../../src/theme';
-import type { MapViewProps } from '../../src/types/map';
+import type { MapCamera, MapViewProps } from '../../src/types/map';
 import { ORIGIN } from '../builders/fixes';
 import { FakeNativeMap, MAP_LAYOUT } from '../fakes/fakeReactNativeMaps';
 
-export const INITIAL_CAMERA = { center: ORIGIN, zoom: 16, bearingDeg: 0 };
+const INITIAL_CAMERA = { center: ORIGIN, zoom: 16, bearingDeg: 0 };
+
+export function buildTransition(changes: Partial<MapCamera>, durationMs = 1000) {
+  return { cameraTransition: { camera: { ...INITIAL_CAMERA, ...changes }, durationMs } };
+}
 
 /** Renders the laid-out map. The test file must replace react-native-maps with its fake. */
 export async function renderPhoneMap(overrides: Partial<MapViewProps> = {}, isReady = true) {

@@ -5,19 +5,24 @@ import { type MapPolylineProps, Polyline } from 'react-native-maps';
 import { Z_INDEXES } from './zIndexes';
 import type { MapRoute } from '../../types/map';
 
-interface PartPolylineProps extends Omit<MapPolylineProps, 'coordinates'> {
+type Stroke = Omit<MapPolylineProps, 'coordinates'>;
+
+const CASING_STROKE: Stroke = { lineCap: 'butt', zIndex: Z_INDEXES.casing };
+const LINE_STROKE: Stroke = { lineCap: 'round', zIndex: Z_INDEXES.line };
+
+interface PartPolylineProps extends Stroke {
   positions: LonLat[];
 }
 
 const PartPolyline = memo(function PartPolyline({
   positions,
-  ...polylineProps
+  ...stroke
 }: PartPolylineProps): ReactElement {
   const coordinates = useMemo(
     () => positions.map(([longitude, latitude]) => ({ latitude, longitude })),
     [positions],
   );
-  return <Polyline {...polylineProps} coordinates={coordinates} />;
+  return <Polyline {...stroke} coordinates={coordinates} />;
 });
 
 /**
@@ -34,28 +39,16 @@ export function RoutePolylines({
   width,
   casingWidth,
 }: MapRoute): ReactElement {
+  function renderParts(stroke: Stroke): ReactElement[] {
+    return line.map((positions, partIndex) => (
+      <PartPolyline key={partIndex} positions={positions} {...stroke} />
+    ));
+  }
+
   return (
     <Fragment key={`${casingColor} ${casingWidth}`}>
-      {line.map((positions, partIndex) => (
-        <PartPolyline
-          key={partIndex}
-          positions={positions}
-          strokeColor={casingColor}
-          strokeWidth={casingWidth}
-          lineCap="butt"
-          zIndex={Z_INDEXES.casing}
-        />
-      ))}
-      {line.map((positions, partIndex) => (
-        <PartPolyline
-          key={partIndex}
-          positions={positions}
-          strokeColor={color}
-          strokeWidth={width}
-          lineCap="round"
-          zIndex={Z_INDEXES.line}
-        />
-      ))}
+      {renderParts({ ...CASING_STROKE, strokeColor: casingColor, strokeWidth: casingWidth })}
+      {renderParts({ ...LINE_STROKE, strokeColor: color, strokeWidth: width })}
     </Fragment>
   );
 }
