@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
-/** Runs an executable of the `expo` package offline and without .env files; resolves to stdout. */
+/** Runs an executable of the `expo` package offline and resolves to its stdout. */
 export async function runExpoExecutable(
   executableName: 'cli' | 'autolinking',
   commandArguments: string[],
@@ -18,7 +18,6 @@ export async function runExpoExecutable(
       cwd: PROJECT_ROOT,
       env: {
         ...process.env,
-        EXPO_NO_DOTENV: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',

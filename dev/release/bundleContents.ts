@@ -1,0 +1,51 @@
+const PRODUCTION_PATH_PATTERN = /^\/(index\.ts$|(app|assets|contract|src)[/?])/;
+const TEST_FILE_PATTERN = /\.test\.tsx?$/;
+/** Metro prefixes the modules that it generates with a NUL character. */
+const VIRTUAL_MODULE_PREFIX = '\0';
+
+export interface PackageManifest {
+  dependencies?: Record<string, string>;
+  devDependencies?: Record<string, string>;
+}
+
+/** Each of `sources` is a path from the project root, with a leading slash. */
+export interface SourceMap {
+  sources: string[];
+  sourcesContent: (string | null)[];
+}
+
+function getPackageName(sourcePath: string): string | undefined {
+  return /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(sourcePath)?.[1];
+}
+
+/** The packages that any manifest declares, except the app's own `dependencies`. */
+export function getDevOnlyPackageNames(
+  appManifest: PackageManifest,
+  workspaceManifests: PackageManifest[],
+): string[] {
+  return [appManifest, ...workspaceManifests]
+    .flatMap((manifest) => Object.keys({ ...manifest.dependencies, ...manifest.devDependencies }))
+    .filter((name) => appManifest.dependencies?.[name] === undefined);
+}
+
+export function findForbiddenSources(
+  sourcePaths: string[],
+  devOnlyPackageNames: string[],
+): string[] {
+  return sourcePaths.filter((sourcePath) => {
+    if (sourcePath.startsWith(VIRTUAL_MODULE_PREFIX)) return false;
+    const packageName = getPackageName(sourcePath);
+    if (packageName !== undefined) return devOnlyPackageNames.includes(packageName);
+    return !PRODUCTION_PATH_PATTERN.test(sourcePath) || TEST_FILE_PATTERN.test(sourcePath);
+  });
+}
+
+/** Source bytes of each package, largest first. The app's own files count as "(app)". */
+export function getPackageSizes({ sources, sourcesContent }: SourceMap): [string, number][] {
+  const sizes = new Map<string, number>();
+  sources.forEach((sourcePath, index) => {
+    const name = getPackageName(sourcePath) ?? '(app)';
+    sizes.set(name, (sizes.get(name) ?? 0) + Buffer.byteLength(sourcesContent[index] ?? ''));
+  });
+  return [...sizes].sort(([, firstSize], [, secondSize]) => secondSize - firstSize);
+}
