@@ -40,7 +40,11 @@ export function CarDisplay({ carSurface, width }: CarDisplayProps): ReactElement
         style={[styles.screen, { backgroundColor: palette.background, transform: [{ scale }] }]}
       >
         <CarActionContext value={(action) => carSurface.dispatchAction(action)}>
-          <TemplateView template={template} />
+          {template === null || template.kind === 'message' ? (
+            <MessageView text={template?.text} />
+          ) : (
+            <SubscriberView template={template} />
+          )}
         </CarActionContext>
       </View>
     </View>
@@ -48,12 +52,9 @@ export function CarDisplay({ carSurface, width }: CarDisplayProps): ReactElement
 }
 
 /** The map stays mounted under every template of a subscriber, as a head unit's root view does. */
-function TemplateView({ template }: { template: CarTemplate | null }): ReactElement {
+function SubscriberView({ template }: { template: CarTemplate }): ReactElement {
   const isGuarded = useDoubleTapGuard(getLayoutKey(template));
 
-  if (template === null || template.kind === 'message') {
-    return <MessageView text={template?.text} />;
-  }
   return (
     <>
       <CarMap template={template} />
@@ -66,8 +67,8 @@ function TemplateView({ template }: { template: CarTemplate | null }): ReactElem
 }
 
 /** Changes when one control replaces another, as End replaces Go and Stop replaces Record. */
-function getLayoutKey(template: CarTemplate | null): string {
-  if (template?.kind !== 'map') return template?.kind ?? 'none';
+function getLayoutKey(template: CarTemplate): string {
+  if (template.kind !== 'map') return template.kind;
   return template.recordingPanel.stats.length > 0 ? 'recording' : 'map';
 }
 

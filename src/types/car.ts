@@ -118,13 +118,13 @@ export interface CarPlaceRow extends Pick<Place, 'category'> {
   action: CarAction;
 }
 
-export interface CarThemeRow {
+interface CarThemeRow {
   themeId: MapThemeId;
   title: string;
   action: CarAction;
 }
 
-export interface CarMessageTemplate {
+interface CarMessageTemplate {
   kind: 'message';
   text: string;
 }
