@@ -1,51 +1,64 @@
-import type { SegmentProjection } from './segmentSearch';
+import { POSITION_VARIANCE } from './motionFilter';
+import type { SegmentProjection, SegmentSearchResult } from './segmentSearch';
+import { clamp } from '../../utils/math';
 import { RADIANS_PER_DEGREE } from '../geo';
 
-const POSITION_ERROR_M = 10;
-const ALONG_TRACK_WEIGHT = 3;
-const HEADING_WEIGHT = 3;
+const OUTLIER_SCALE_M = 4;
+const ALONG_TRACK_SCALE_M = 25;
+const MAX_ALONG_TRACK_WEIGHT = 3;
+const MIN_ALONG_TRACK_WEIGHT = 0.6;
+/** Dead reckoning over a longer time counts for less. */
+const RELIABLE_PREDICTION_S = 5;
+/** Allows for an earlier match having been wrong by any distance. */
+const MAX_ALONG_TRACK_COST = 12;
+const HEADING_WEIGHT = 3.5;
 
 /** Where the car should be, judging by everything but the position of the current fix. */
-export interface MotionPrediction {
-  /** Progress so far. A car does not drive a route backwards. */
+interface MotionPrediction {
+  /** The car is known to have passed this point. */
   minimumM: number;
   expectedM: number;
-  /** Scale of the error in `expectedM`. */
-  uncertaintyM: number;
+  /** The time over which `expectedM` is extrapolated. */
+  elapsedS: number;
   headingDeg: number | null;
+  /** The position cost rises steeply beyond this distance. */
+  errorRadiusM: number;
 }
 
-/** Picks the most likely candidate where a route passes the same spot more than once. */
+/** Picks the most likely candidate, which matters where a route passes a spot more than once. */
 export function selectCandidate(
-  candidates: SegmentProjection[],
+  { candidates, nearestDistanceM }: SegmentSearchResult,
   prediction: MotionPrediction,
 ): SegmentProjection {
-  let bestCandidate = candidates[0];
-  let lowestCost = Infinity;
-  for (const candidate of candidates) {
-    const cost = computeCost(candidate, prediction);
-    if (cost < lowestCost) {
-      bestCandidate = candidate;
-      lowestCost = cost;
-    }
-  }
-  return bestCandidate;
+  const costs = candidates.map((candidate) => computeCost(candidate, nearestDistanceM, prediction));
+  const lowestCost = costs.reduce((lowest, cost) => Math.min(lowest, cost));
+  return candidates[costs.indexOf(lowestCost)];
 }
 
 /**
- * Negative log-likelihood. Position error is Gaussian, while the along-track term is heavy-tailed
- * and the heading term is bounded, so a wrong speed or heading cannot outweigh a clear position.
+ * Negative log-likelihood. Only the position term is unbounded, so a wrong speed or heading cannot
+ * outweigh a clear position.
  */
-function computeCost(candidate: SegmentProjection, prediction: MotionPrediction): number {
-  const { minimumM, expectedM, uncertaintyM, headingDeg } = prediction;
-  const backwardM = Math.max(0, minimumM - candidate.unclampedAlongTrackM);
+function computeCost(
+  candidate: SegmentProjection,
+  nearestDistanceM: number,
+  { minimumM, expectedM, elapsedS, headingDeg, errorRadiusM }: MotionPrediction,
+): number {
+  const excessDistanceM = candidate.crossTrackDistanceM - nearestDistanceM;
+  const backwardM = Math.max(0, minimumM - candidate.alongTrackM);
   const positionCost =
-    (candidate.crossTrackDistanceM ** 2 + backwardM ** 2) / (2 * POSITION_ERROR_M ** 2);
-  const alongTrackErrorM = Math.abs(candidate.unclampedAlongTrackM - expectedM);
-  const alongTrackCost = Math.log1p(alongTrackErrorM / uncertaintyM);
-  const headingCost =
-    headingDeg === null
-      ? 0
-      : 1 - Math.cos((candidate.bearingDeg - headingDeg) * RADIANS_PER_DEGREE);
-  return positionCost + ALONG_TRACK_WEIGHT * alongTrackCost + HEADING_WEIGHT * headingCost;
+    (excessDistanceM ** 2 + backwardM ** 2) / (2 * POSITION_VARIANCE) +
+    (Math.max(0, excessDistanceM - errorRadiusM) / OUTLIER_SCALE_M) ** 2;
+
+  const alongTrackError = (candidate.unclampedAlongTrackM - expectedM) / ALONG_TRACK_SCALE_M;
+  const alongTrackCost = getAlongTrackWeight(elapsedS) * Math.log1p(alongTrackError ** 2);
+
+  const headingErrorDeg = headingDeg === null ? 0 : candidate.bearingDeg - headingDeg;
+  const headingCost = HEADING_WEIGHT * (1 - Math.cos(headingErrorDeg * RADIANS_PER_DEGREE));
+  return positionCost + Math.min(alongTrackCost, MAX_ALONG_TRACK_COST) + headingCost;
+}
+
+function getAlongTrackWeight(elapsedS: number): number {
+  const weight = (MAX_ALONG_TRACK_WEIGHT * RELIABLE_PREDICTION_S) / elapsedS;
+  return clamp(weight, MIN_ALONG_TRACK_WEIGHT, MAX_ALONG_TRACK_WEIGHT);
 }

@@ -1,4 +1,4 @@
-import type { RouteResponse } from '@pacenote/contract';
+import type { RouteResponse, RouteStep } from '@pacenote/contract';
 
 import { createRoutePolyline } from './routePolyline';
 import type { Route, Step } from '../../types/navigation';
@@ -32,7 +32,9 @@ export function createRoute(response: RouteResponse, options: RouteOptions): Rou
 
 /** The steps in route order, always ending with an `arrive` step. */
 function createSteps({ geometry, steps }: RouteResponse, arrivalInstruction: string): Step[] {
-  const orderedSteps = [...steps].sort((first, second) => first.fromIndex - second.fromIndex);
+  const orderedSteps = steps
+    .map(normalizeArrivalType)
+    .sort((first, second) => first.fromIndex - second.fromIndex);
   if (orderedSteps.at(-1)?.maneuverType !== 'arrive') {
     orderedSteps.push({
       instruction: arrivalInstruction,
@@ -43,4 +45,9 @@ function createSteps({ geometry, steps }: RouteResponse, arrivalInstruction: str
     });
   }
   return orderedSteps.map((step, index) => ({ ...step, index }));
+}
+
+/** Some routers add the side of the road, as in `arrive-left`. */
+function normalizeArrivalType(step: RouteStep): RouteStep {
+  return step.maneuverType.startsWith('arrive') ? { ...step, maneuverType: 'arrive' } : step;
 }

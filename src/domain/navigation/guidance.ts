@@ -13,6 +13,9 @@ import type { ApiFailure } from '../../types/api';
 import type { LocationFix } from '../../types/location';
 import type { Route } from '../../types/navigation';
 
+/** A turn prompt for a fix delivered later than this would describe a road already driven. */
+const MAX_PROMPT_DELAY_MS = 10_000;
+
 export type GuidanceInput =
   /** Accepted fixes in time order. Events describe only the situation after the last one. */
   | { type: 'fixes'; fixes: LocationFix[]; timeMs: number }
@@ -53,10 +56,11 @@ function createState(route: Route, progressM: number, fix: LocationFix | null): 
     maneuvers: createManeuvers(route, routePolyline),
     navState: { routeId: route.id, progressM, percent: 0, state: 'navigating', retryCount: 0 },
     lastFix: null,
+    minFixAgeMs: Infinity,
     match: createInitialMatch(progressM),
     nextManeuverIndex: 0,
     trimmedLine: trimRouteLine(routePolyline, null, progressM),
-    voice: { maneuverIndex: null, thresholdM: null, isOpeningDue: true },
+    voice: { maneuverIndex: null, thresholdM: null, isOpeningDue: true, isUTurnPending: false },
     offRouteFixCount: 0,
     rerouteOrigin: null,
     retryAtMs: null,
@@ -82,9 +86,14 @@ function matchFixes(state: GuidanceState, fixes: LocationFix[]): GuidanceState {
 function applyFixes(state: GuidanceState, fixes: LocationFix[], timeMs: number): GuidanceUpdate {
   const lastFix = fixes.at(-1);
   if (lastFix === undefined) return { state, events: [] };
-  return applyTransitions(updateRerouting(matchFixes(state, fixes), lastFix, timeMs), [
+
+  const fixAgeMs = timeMs - lastFix.ts;
+  const minFixAgeMs = Math.min(state.minFixAgeMs, fixAgeMs);
+  const isLate = fixAgeMs - minFixAgeMs > MAX_PROMPT_DELAY_MS;
+  const matchedState = matchFixes({ ...state, minFixAgeMs }, fixes);
+  return applyTransitions(updateRerouting(matchedState, lastFix, timeMs), [
     updateArrival,
-    updateManeuverPrompts,
+    ...(isLate ? [] : [updateManeuverPrompts]),
     updateMilestones,
   ]);
 }
@@ -95,8 +104,9 @@ function replaceRoute(state: GuidanceState, newRoute: Route): GuidanceUpdate {
     milestonesFired: state.route.milestonesFired,
     completedDistanceM: state.route.completedDistanceM + state.navState.progressM,
   };
-  const { lastFix, rerouteOrigin } = state;
-  return beginRoute({ ...createState(route, 0, lastFix), rerouteOrigin }, [announceUTurn]);
+  const newState = createState(route, 0, state.lastFix);
+  const voice = { ...newState.voice, isUTurnPending: state.voice.isUTurnPending };
+  return beginRoute({ ...newState, voice, rerouteOrigin: state.rerouteOrigin }, [announceUTurn]);
 }
 
 function beginRoute(state: GuidanceState, openingTransitions: Transition[]): GuidanceUpdate {

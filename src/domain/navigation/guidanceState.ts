@@ -15,6 +15,8 @@ export interface GuidanceState {
 
   navState: NavState;
   lastFix: LocationFix | null;
+  /** The smallest age of a fix on arrival, which is the offset between the clock and `ts`. */
+  minFixAgeMs: number;
   match: RouteMatch;
   nextManeuverIndex: number;
   trimmedLine: TrimmedLine;
@@ -39,6 +41,8 @@ export interface VoiceState {
   thresholdM: number | null;
   /** Announce the next maneuver however far away it is, because nothing was said of this route. */
   isOpeningDue: boolean;
+  /** The driver was told to make a U-turn, and has not followed a route since. */
+  isUTurnPending: boolean;
 }
 
 export type VoicePrompt =

@@ -1,4 +1,4 @@
-import type { GuidanceState, GuidanceUpdate, VoicePrompt } from './guidanceState';
+import type { GuidanceState, GuidanceUpdate } from './guidanceState';
 import { getTravelHeadingDeg } from './routeMatching';
 import { getPositionAtDistance } from './routePolyline';
 import { getBearingDeg, wrapDegrees } from '../geo';
@@ -7,36 +7,47 @@ import { getBearingDeg, wrapDegrees } from '../geo';
 const MAX_U_TURN_SPEED_KMH = 70;
 const MIN_U_TURN_ANGLE_DEG = 135;
 /** The route's direction is taken over this length, because its first segment can be a stub. */
-const INITIAL_DIRECTION_LENGTH_M = 10;
+const DIRECTION_SAMPLE_LENGTH_M = 10;
+/** With less of the `depart` step left, its prompt would delay that of the first turn. */
+const MIN_DEPART_DISTANCE_M = 20;
 
 /** The backend does not know the direction of travel, so it can start a route against it. */
 export function announceUTurn(state: GuidanceState): GuidanceUpdate {
-  return isUTurnNeeded(state) ? speakOpening(state, { kind: 'uTurn' }) : { state, events: [] };
-}
-
-export function announceDeparture(state: GuidanceState): GuidanceUpdate {
-  const [step] = state.route.steps;
-  const isOnDepartStep = step.maneuverType === 'depart' && state.nextManeuverIndex === 1;
-  return state.voice.isOpeningDue && isOnDepartStep
-    ? speakOpening(state, { kind: 'depart', step })
-    : { state, events: [] };
-}
-
-function speakOpening(state: GuidanceState, prompt: VoicePrompt): GuidanceUpdate {
+  const { lastFix, voice } = state;
+  const isSlowEnough = (lastFix?.speedKmh ?? Infinity) <= MAX_U_TURN_SPEED_KMH;
+  if (voice.isUTurnPending || !isSlowEnough || !isDrivingAgainstRoute(state)) {
+    return { state, events: [] };
+  }
   return {
-    state: { ...state, voice: { ...state.voice, isOpeningDue: false } },
-    events: [{ type: 'speak', prompt }],
+    state: { ...state, voice: { ...voice, isUTurnPending: true } },
+    events: [{ type: 'speak', prompt: { kind: 'uTurn' } }],
   };
 }
 
-function isUTurnNeeded({ lastFix, navState, routePolyline }: GuidanceState): boolean {
-  if (lastFix === null || lastFix.speedKmh === null) return false;
-  const headingDeg = getTravelHeadingDeg(lastFix);
-  if (headingDeg === null || lastFix.speedKmh > MAX_U_TURN_SPEED_KMH) return false;
+export function announceDeparture(state: GuidanceState): GuidanceUpdate {
+  const { maneuvers, navState, voice } = state;
+  const { step } = maneuvers[0];
+  const isDeparting =
+    step.maneuverType === 'depart' &&
+    maneuvers[1].alongTrackM - navState.progressM >= MIN_DEPART_DISTANCE_M;
+  if (voice.isUTurnPending || !isDeparting) return { state, events: [] };
+  return {
+    state: { ...state, voice: { ...voice, isOpeningDue: false } },
+    events: [{ type: 'speak', prompt: { kind: 'depart', step } }],
+  };
+}
+
+export function isDrivingAgainstRoute({
+  lastFix,
+  navState,
+  routePolyline,
+}: GuidanceState): boolean {
+  const headingDeg = lastFix && getTravelHeadingDeg(lastFix);
+  if (headingDeg === null) return false;
 
   const routeBearingDeg = getBearingDeg(
     getPositionAtDistance(routePolyline, navState.progressM),
-    getPositionAtDistance(routePolyline, navState.progressM + INITIAL_DIRECTION_LENGTH_M),
+    getPositionAtDistance(routePolyline, navState.progressM + DIRECTION_SAMPLE_LENGTH_M),
   );
   return Math.abs(wrapDegrees(routeBearingDeg - headingDeg)) >= MIN_U_TURN_ANGLE_DEG;
 }

@@ -1,21 +1,25 @@
 import { selectCandidate } from './candidateSelection';
+import {
+  applyMeasuredPosition,
+  applyReportedSpeed,
+  createMotionEstimate,
+  type MotionEstimate,
+  predictMotion,
+} from './motionFilter';
 import { getPositionAtDistance, type RoutePolyline } from './routePolyline';
 import { findNearbySegments } from './segmentSearch';
 import type { LocationFix } from '../../types/location';
-import { clamp } from '../../utils/math';
 import { KMH_PER_MPS } from '../../utils/units';
 import { getDistanceM } from '../geo';
+import { MAX_ACCURACY_M, MAX_SPEED_KMH } from '../location/fixValidation';
 
 const OFF_ROUTE_DISTANCE_M = 50;
-const MAX_SPEED_MPS = 300 / KMH_PER_MPS;
-const MAX_POSITION_ERROR_M = 30;
+const MAX_SPEED_MPS = MAX_SPEED_KMH / KMH_PER_MPS;
+/** How far noise moves a fix, and therefore how far `progressM` can be ahead of the car. */
+const POSITION_NOISE_M = 15;
 /** Below this speed a fix's heading is noise, and so is a small change of its position. */
 const MIN_TRAVEL_SPEED_KMH = 5;
-const STATIONARY_DRIFT_M = 15;
-const BASE_UNCERTAINTY_M = 20;
-const UNCERTAINTY_GROWTH_MPS = 0.5;
-const MAX_UNCERTAINTY_M = 500;
-const SMOOTHING_TIME_S = 2;
+const MIN_CREEP_M = 12;
 /** The window narrows gradually after a gap, so a first match on the wrong leg is corrected. */
 const WINDOW_DECAY_PER_FIX = 0.8;
 /** Assumed when the time of the last match is unknown. Long enough to reach any point of a route. */
@@ -30,10 +34,7 @@ export interface RouteMatch {
   isMatched: boolean;
   /** `ts` of the last matched fix. */
   matchedAtMs: number | null;
-  /** Low-pass filtered position. Unlike `progressM` it can decrease, so noise averages out. */
-  smoothedProgressM: number;
-  /** The fix's speed, or an estimate from progress when it has none. */
-  speedMps: number;
+  motion: MotionEstimate;
   /** The driving time that the search window covered. */
   windowDurationS: number;
 }
@@ -45,8 +46,7 @@ export function createInitialMatch(progressM: number): RouteMatch {
     crossTrackDistanceM: 0,
     isMatched: false,
     matchedAtMs: null,
-    smoothedProgressM: progressM,
-    speedMps: 0,
+    motion: createMotionEstimate(progressM),
     windowDurationS: 0,
   };
 }
@@ -69,47 +69,61 @@ export function matchFixToRoute(
   const elapsedS = getTimeSinceMatchS(routePolyline, previous, fix);
   const windowDurationS = Math.max(elapsedS, previous.windowDurationS * WINDOW_DECAY_PER_FIX);
   const searchWindow = {
-    startM: previous.progressM - MAX_POSITION_ERROR_M,
-    endM: previous.progressM + MAX_POSITION_ERROR_M + MAX_SPEED_MPS * windowDurationS,
+    startM: previous.progressM - MAX_ACCURACY_M,
+    endM: previous.progressM + MAX_ACCURACY_M + MAX_SPEED_MPS * windowDurationS,
   };
-  const { candidates, nearestDistanceM } = findNearbySegments(routePolyline, searchWindow, fix);
-  const expectedM = predictProgressM(previous, fix, elapsedS);
-  const candidate = selectCandidate(candidates, {
-    minimumM: previous.progressM,
-    expectedM,
-    uncertaintyM: Math.min(
-      BASE_UNCERTAINTY_M + UNCERTAINTY_GROWTH_MPS * elapsedS,
-      MAX_UNCERTAINTY_M,
-    ),
+  const searchResult = findNearbySegments(routePolyline, searchWindow, fix);
+  const crossTrackDistanceM = searchResult.nearestDistanceM;
+
+  // Distance driven away from the route does not move the expected position.
+  const expected = previous.isMatched ? predictMotion(previous.motion, elapsedS) : previous.motion;
+  const minimumM = previous.progressM - POSITION_NOISE_M;
+  const candidate = selectCandidate(searchResult, {
+    minimumM,
+    expectedM: Math.max(minimumM, expected.alongTrackM),
+    elapsedS,
     headingDeg: getTravelHeadingDeg(fix),
+    errorRadiusM: Math.max(POSITION_NOISE_M, fix.accuracyM),
   });
   if (isOffRoute(candidate)) {
     return {
       ...previous,
-      crossTrackDistanceM: nearestDistanceM,
+      crossTrackDistanceM,
       isMatched: false,
-      smoothedProgressM: expectedM,
+      motion: expected,
       windowDurationS,
     };
   }
 
-  const minimumAdvanceM = previous.isMatched && isStationary(fix) ? STATIONARY_DRIFT_M : 0;
-  const hasAdvanced = candidate.alongTrackM > previous.progressM + minimumAdvanceM;
-  const gain = previous.isMatched ? 1 - Math.exp(-elapsedS / SMOOTHING_TIME_S) : 1;
-  const smoothedProgressM = expectedM + gain * (candidate.alongTrackM - expectedM);
+  const { alongTrackM } = candidate;
+  const motion = previous.isMatched
+    ? applyMeasuredPosition(expected, alongTrackM)
+    : createMotionEstimate(alongTrackM);
   return {
-    progressM: hasAdvanced ? candidate.alongTrackM : previous.progressM,
-    crossTrackDistanceM: nearestDistanceM,
+    progressM: hasAdvanced(previous, fix, alongTrackM, motion) ? alongTrackM : previous.progressM,
+    crossTrackDistanceM,
     isMatched: true,
     matchedAtMs: fix.ts,
-    smoothedProgressM,
-    speedMps: estimateSpeedMps(previous, fix, gain * (smoothedProgressM - expectedM), elapsedS),
+    motion: applyReportedSpeed(motion, fix.speedKmh === null ? null : fix.speedKmh / KMH_PER_MPS),
     windowDurationS,
   };
 }
 
 function isStationary(fix: LocationFix): boolean {
   return fix.speedKmh !== null && fix.speedKmh < MIN_TRAVEL_SPEED_KMH;
+}
+
+/** A stationary car advances only when it has crept forward over many fixes, or jumped in one. */
+function hasAdvanced(
+  previous: RouteMatch,
+  fix: LocationFix,
+  alongTrackM: number,
+  motion: MotionEstimate,
+): boolean {
+  const advanceM = alongTrackM - previous.progressM;
+  if (advanceM <= 0) return false;
+  if (!previous.isMatched || !isStationary(fix)) return true;
+  return motion.alongTrackM - previous.progressM > MIN_CREEP_M || advanceM > MAX_ACCURACY_M;
 }
 
 function getTimeSinceMatchS(
@@ -120,24 +134,5 @@ function getTimeSinceMatchS(
   if (previous.matchedAtMs !== null) return Math.max(0, fix.ts - previous.matchedAtMs) / 1000;
   // A car at the initial position has not left it, even if the route returns there later.
   const initialPosition = getPositionAtDistance(routePolyline, previous.progressM);
-  return getDistanceM(initialPosition, fix) <= MAX_POSITION_ERROR_M ? 0 : UNKNOWN_GAP_S;
-}
-
-/** Dead reckoning. Distance driven away from the route does not count. */
-function predictProgressM(previous: RouteMatch, fix: LocationFix, elapsedS: number): number {
-  if (!previous.isMatched) return previous.smoothedProgressM;
-  const speedMps = fix.speedKmh === null ? previous.speedMps : fix.speedKmh / KMH_PER_MPS;
-  return previous.smoothedProgressM + ((previous.speedMps + speedMps) / 2) * elapsedS;
-}
-
-/** Without a reported speed, this is the velocity update of an alpha-beta filter. */
-function estimateSpeedMps(
-  previous: RouteMatch,
-  fix: LocationFix,
-  correctionM: number,
-  elapsedS: number,
-): number {
-  if (fix.speedKmh !== null) return fix.speedKmh / KMH_PER_MPS;
-  if (!previous.isMatched || elapsedS === 0) return previous.speedMps;
-  return clamp(previous.speedMps + correctionM / elapsedS, 0, MAX_SPEED_MPS);
+  return getDistanceM(initialPosition, fix) <= MAX_ACCURACY_M ? 0 : UNKNOWN_GAP_S;
 }

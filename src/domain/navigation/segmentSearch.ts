@@ -14,7 +14,7 @@ import {
 const CANDIDATE_MARGIN_M = 40;
 
 /** A range of distances along the route. */
-export interface SearchWindow {
+interface SearchWindow {
   startM: number;
   endM: number;
 }
@@ -28,7 +28,7 @@ export interface SegmentProjection {
   bearingDeg: number;
 }
 
-interface SegmentSearchResult {
+export interface SegmentSearchResult {
   /** Never empty. */
   candidates: SegmentProjection[];
   nearestDistanceM: number;

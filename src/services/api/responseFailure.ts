@@ -12,12 +12,12 @@ const REFUSALS: ReadonlyMap<string | undefined, ApiFailure> = new Map<ErrorCode,
 /** Returns null for a success. A captive portal answers instead of the backend: that is `network`. */
 export function getResponseFailure(response: AxiosResponse<unknown>): ApiFailure | null {
   const { status, data } = response;
-  if (isHtmlPage(response) || status === HttpStatusCode.NetworkAuthenticationRequired)
-    return 'network';
+  if (status === HttpStatusCode.NetworkAuthenticationRequired) return 'network';
   if (status >= 500) return 'server';
-  if (status >= 400)
+  if (status >= 400 && !isHtmlPage(response)) {
     return REFUSALS.get(errorResponseSchema.safeParse(data).data?.code) ?? 'refused';
-  // axios leaves a body as a string when it is not JSON, as when it was cut short.
+  }
+  // axios leaves a body as a string when it is not JSON.
   return status >= 300 || typeof data === 'string' ? 'network' : null;
 }
 

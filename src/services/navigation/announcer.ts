@@ -1,5 +1,5 @@
 import { formatPrompt } from './formatPrompt';
-import { SpeechQueue } from './speechQueue';
+import { getPromptPriority, SpeechQueue } from './speechQueue';
 import type { VoicePrompt } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
@@ -29,8 +29,7 @@ export class Announcer {
   announcePrompt(prompt: VoicePrompt): void {
     const { voiceOn, routeUnits } = this.dependencies.stores.settings.getState();
     if (!voiceOn) return;
-    const priority = prompt.kind === 'depart' || prompt.kind === 'uTurn' ? 'opening' : 'turn';
-    this.speechQueue.enqueueText(priority, formatPrompt(prompt, routeUnits));
+    this.speechQueue.enqueueText(getPromptPriority(prompt), formatPrompt(prompt, routeUnits));
   }
 
   announceMilestone(milestone: Milestone): void {

@@ -31,6 +31,7 @@ function formatSpokenDistance(distanceM: number, routeUnits: RouteUnits): string
 }
 
 function formatThenClause(step: Step): string {
+  if (step.roundaboutExit) return voice.shortRoundaboutInstruction(step.roundaboutExit);
   return voice.shortInstructions.get(step.maneuverType) ?? formatClause(step);
 }
 

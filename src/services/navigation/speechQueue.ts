@@ -1,3 +1,4 @@
+import type { VoicePrompt } from '../../domain/navigation';
 import type { AppDependencies } from '../../types/dependencies';
 
 /** Highest first. Only the newest text of each priority waits. */
@@ -5,6 +6,10 @@ const PRIORITIES = ['opening', 'turn', 'milestone'] as const;
 type SpeechPriority = (typeof PRIORITIES)[number];
 
 type Dependencies = Pick<AppDependencies, 'logger' | 'speechSynthesizer'>;
+
+export function getPromptPriority({ kind }: VoicePrompt): SpeechPriority {
+  return kind === 'depart' || kind === 'uTurn' ? 'opening' : 'turn';
+}
 
 /** Speaks one sentence at a time, and lets the sentence in progress finish. */
 export class SpeechQueue {

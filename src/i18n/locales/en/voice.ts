@@ -18,8 +18,14 @@ const shortInstructions: [ManeuverType, string][] = [
   ['exit-right', 'take the exit on the right'],
 ];
 
+const ordinals = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
+
 export const voice = {
   shortInstructions: new Map<string, string>(shortInstructions),
+  shortRoundaboutInstruction: (exitNumber: number): string =>
+    exitNumber <= ordinals.length
+      ? `take the ${ordinals[exitNumber - 1]} exit at the roundabout`
+      : `take exit ${exitNumber} at the roundabout`,
   units: {
     meters: { one: 'metre', other: 'metres' },
     kilometers: { one: 'kilometre', other: 'kilometres' },

@@ -1,0 +1,118 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildCoordinate } from '../../../test/builders/fixes';
+import { buildLoop, buildOutAndBack } from '../../../test/navigation/geometries';
+import { CORNER, startHarness } from '../../../test/navigation/guidanceHarness';
+
+const ARRIVAL = 'You have arrived at your destination';
+const NAVIGATING = { navState: { state: 'navigating' }, isGuidanceFinished: false };
+const ARRIVED_EARLY = { navState: { state: 'arrived' }, isGuidanceFinished: false };
+const FINISHED = {
+  navState: { state: 'arrived', percent: 100 },
+  remainingDistanceM: 0,
+  remainingTimeS: 0,
+  isGuidanceFinished: true,
+};
+
+function startTowards(northM, eastM) {
+  const { lat, lon } = buildCoordinate(northM, eastM);
+  return startHarness(CORNER, { destLat: lat, destLon: lon });
+}
+
+it.each([
+  { progressM: 1969, expected: NAVIGATING },
+  { progressM: 1971, expected: FINISHED },
+])(
+  'is $expected.navState.state at $progressM m of 2 km, for a place 400 m from the road',
+  ({ progressM, expected }) => {
+    const harness = startTowards(1400, 1000);
+
+    harness.driveTo(progressM);
+
+    expect(harness.trip).toMatchObject(expected);
+  },
+);
+
+it('arrives without a reroute when the car parks at the place, away from the route', () => {
+  const harness = startTowards(1200, 1000);
+
+  harness.parkAt([1180, 1000], 10);
+
+  expect(harness.trip).toMatchObject(ARRIVED_EARLY);
+  expect(harness.getEvents('requestRoute')).toEqual([]);
+});
+
+it('arrives at 99% of a long route, with road still ahead', () => {
+  const harness = startHarness([
+    [0, 0],
+    [50_000, 0],
+  ]);
+
+  harness.driveTo(49_510, 120);
+
+  expect(harness.trip).toMatchObject(ARRIVED_EARLY);
+});
+
+it('ignores fixes after guidance has finished', () => {
+  const harness = startHarness();
+  harness.driveTo(1980);
+  harness.clearEvents();
+
+  harness.parkAt([1300, 1000], 10);
+
+  expect(harness.events).toEqual([]);
+});
+
+it.each([1, 2])('finishes at once on a zero-length route of %i points', (pointCount) => {
+  const harness = startHarness(Array(pointCount).fill([0, 0]), { tracking: true });
+
+  expect(harness.trip).toMatchObject(FINISHED);
+  expect(harness.spokenTexts).toEqual([ARRIVAL]);
+  expect(harness.getEvents('milestone')).toEqual([]);
+});
+
+describe('a destination 20 m away across a divided road', () => {
+  function passDestination() {
+    const harness = startHarness([...buildOutAndBack(1000, 20).slice(0, 3), [600, 20]]);
+    harness.driveTo(700);
+    return harness;
+  }
+
+  it('stays arrived while the banner continues', () => {
+    const { trip } = passDestination();
+
+    expect(trip).toMatchObject(ARRIVED_EARLY);
+    expect(trip.distanceToManeuverM).toBeCloseTo(300);
+  });
+
+  it('speaks the remaining turns, and arrival once at the end', () => {
+    const harness = passDestination();
+
+    harness.driveTo(1420);
+
+    expect(harness.spokenTexts).toContain('Turn right onto Street 2');
+    expect(harness.spokenTexts.indexOf(ARRIVAL)).toBe(harness.spokenTexts.length - 1);
+  });
+
+  it('leaves arrived when the car goes off the route', () => {
+    const harness = passDestination();
+
+    harness.parkAt([700, -80], 3);
+
+    expect(harness.state.navState.state).toBe('recalculating');
+  });
+});
+
+it.each([
+  { progressM: 50, expected: NAVIGATING },
+  { progressM: 1980, expected: FINISHED },
+])(
+  'is $expected.navState.state after $progressM m of a 2 km round trip',
+  ({ progressM, expected }) => {
+    const harness = startHarness(buildLoop(500));
+
+    harness.driveTo(progressM);
+
+    expect(harness.trip).toMatchObject(expected);
+  },
+);

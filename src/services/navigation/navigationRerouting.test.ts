@@ -1,0 +1,121 @@
+import { expect, it, vi } from 'vitest';
+
+import { buildCoordinate } from '../../../test/builders/fixes';
+import { installFakeTimers, startTestTrip } from '../../../test/navigation/serviceHarness';
+import { toLonLat } from '../../domain/geo';
+
+const OFF_ROUTE = [0, 80];
+
+installFakeTimers();
+
+async function leaveRoute(networkSettings = {}) {
+  const services = await startTestTrip();
+  const firstRouteId = services.getTrip().route.id;
+  services.network.backendRequests.length = 0;
+  Object.assign(services.network, networkSettings);
+  await services.parkAt(OFF_ROUTE, 3);
+  return { ...services, firstRouteId };
+}
+
+it('shows recalculating and vibrates while the request is in flight', async () => {
+  const { getTrip, haptics } = await leaveRoute({ latencyMs: 5000 });
+
+  expect(getTrip().navState.state).toBe('recalculating');
+  expect(haptics.feedbackTypes).toEqual(['warning']);
+});
+
+it('follows a new route from the current position to the same destination', async () => {
+  const { firstRouteId, getTrip } = await leaveRoute();
+
+  const { navState, route } = getTrip();
+  expect(navState.state).toBe('navigating');
+  expect(route.id).not.toBe(firstRouteId);
+  expect(route).toMatchObject({ destLabel: 'Central Station', tracking: true });
+  expect(route.geometry[0]).toEqual(toLonLat(buildCoordinate(...OFF_ROUTE)));
+});
+
+it.each([
+  ['the network is off', { isOnline: false }],
+  ['the backend answers 503', { forcedResponse: { status: 503, data: {} } }],
+])('retries after 2, 4, 8, 16, 30 and 30 s while %s', async (_label, networkSettings) => {
+  const { network } = await leaveRoute(networkSettings);
+
+  await vi.advanceTimersByTimeAsync(100_000);
+
+  const sentAtS = network.backendRequests.map((request) => request.sentAtMs / 1000);
+  expect(sentAtS.slice(1).map((timeS, index) => timeS - sentAtS[index])).toEqual([
+    2, 4, 8, 16, 30, 30,
+  ]);
+});
+
+it('keeps the old route while there is no signal', async () => {
+  const { firstRouteId, getTrip } = await leaveRoute({ isOnline: false });
+
+  expect(getTrip().navState).toMatchObject({ routeId: firstRouteId, state: 'noSignal' });
+  expect(getTrip().routeLine.flat()).toHaveLength(3);
+});
+
+it('recovers at the next retry once the network returns', async () => {
+  const { getTrip, network } = await leaveRoute({ isOnline: false });
+
+  network.isOnline = true;
+  await vi.advanceTimersByTimeAsync(1000);
+
+  expect(getTrip().navState).toMatchObject({ state: 'navigating', retryCount: 0 });
+});
+
+it('retries on a fix when the timer is suspended, and not again on that timer', async () => {
+  const { network, parkAt } = await leaveRoute({ isOnline: false });
+
+  vi.setSystemTime(Date.now() + 5000);
+  const fixTimeMs = Date.now();
+  await parkAt(OFF_ROUTE, 3);
+
+  expect(network.backendRequests.slice(1)).toMatchObject([{ sentAtMs: fixTimeMs }]);
+});
+
+it('retries a 4xx only on request', async () => {
+  const forcedResponse = { status: 422, data: { code: 'no_route', message: '' } };
+  const { getTrip, navigationService, network } = await leaveRoute({ forcedResponse });
+  network.forcedResponse = null;
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(getTrip().rerouteFailure).toBe('noRoute');
+
+  navigationService.retryReroute();
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(getTrip()).toMatchObject({ navState: { state: 'navigating' }, rerouteFailure: null });
+});
+
+const INTERRUPTIONS = [
+  ['End', ({ navigationService }) => navigationService.endTrip()],
+  ['rejoining the route', ({ driveTo }) => driveTo(20)],
+];
+
+it.each(INTERRUPTIONS)('stops retrying after %s', async (_label, interrupt) => {
+  const services = await leaveRoute({ isOnline: false });
+
+  await interrupt(services);
+  await vi.advanceTimersByTimeAsync(60_000);
+
+  expect(services.network.backendRequests).toHaveLength(1);
+});
+
+async function startAnotherTrip({ destinationService, network }) {
+  network.latencyMs = 0;
+  await destinationService.dropPin(buildCoordinate(-500, -500));
+  await destinationService.startPlannedTrip(false);
+}
+
+it.each([...INTERRUPTIONS, ['another trip starts', startAnotherTrip]])(
+  'drops a response that arrives after %s',
+  async (_label, interrupt) => {
+    const services = await leaveRoute({ latencyMs: 5000 });
+    await interrupt(services);
+    const expectedTrip = services.getTrip();
+
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(services.getTrip()).toBe(expectedTrip);
+  },
+);

@@ -1,0 +1,85 @@
+import { setImmediate as waitForNextTick } from 'node:timers/promises';
+
+import { expect, it, vi } from 'vitest';
+
+import { SpeechQueue } from './speechQueue';
+import { FakeLogger, FakeSpeechSynthesizer } from '../../../test/fakes/fakeDevices';
+
+/** A queue that is in the middle of speaking "First". */
+function createBusyQueue() {
+  const logger = new FakeLogger();
+  const speechSynthesizer = new FakeSpeechSynthesizer();
+  const queue = new SpeechQueue({ logger, speechSynthesizer });
+  speechSynthesizer.isManual = true;
+  queue.enqueueText('turn', 'First');
+
+  async function finishAllUtterances() {
+    speechSynthesizer.isManual = false;
+    speechSynthesizer.finishUtterance();
+    await waitForNextTick();
+    return speechSynthesizer.spokenTexts;
+  }
+  return { finishAllUtterances, logger, queue, speechSynthesizer };
+}
+
+it('lets the sentence in progress finish', async () => {
+  const { queue, speechSynthesizer } = createBusyQueue();
+
+  queue.enqueueText('turn', 'Second');
+  await waitForNextTick();
+
+  expect(speechSynthesizer).toMatchObject({ spokenTexts: ['First'], stopCount: 0 });
+});
+
+it('keeps only the newest turn waiting', async () => {
+  const { finishAllUtterances, queue } = createBusyQueue();
+
+  queue.enqueueText('turn', 'Older');
+  queue.enqueueText('turn', 'Newer');
+
+  expect(await finishAllUtterances()).toEqual(['First', 'Newer']);
+});
+
+it.each([
+  ['turn', 'milestone'],
+  ['milestone', 'turn'],
+])('speaks the turn first when a %s is followed by a %s', async (...priorities) => {
+  const { finishAllUtterances, queue } = createBusyQueue();
+
+  for (const priority of priorities) queue.enqueueText(priority, priority);
+
+  expect(await finishAllUtterances()).toEqual(['First', 'turn', 'milestone']);
+});
+
+it('drops everything that waits when it is stopped', async () => {
+  const { finishAllUtterances, queue } = createBusyQueue();
+  queue.enqueueText('milestone', 'Waiting');
+
+  queue.stopSpeech();
+
+  expect(await finishAllUtterances()).toEqual(['First']);
+});
+
+it('holds new text until the engine has stopped', async () => {
+  const { finishAllUtterances, queue, speechSynthesizer } = createBusyQueue();
+  let resolveStop;
+  speechSynthesizer.stopSpeech = () => new Promise((resolve) => (resolveStop = resolve));
+  queue.stopSpeech();
+  queue.enqueueText('opening', 'New route');
+  expect(await finishAllUtterances()).toEqual(['First']);
+
+  resolveStop();
+
+  expect(await finishAllUtterances()).toEqual(['First', 'New route']);
+});
+
+it('logs an engine failure and speaks the next text', async () => {
+  const { finishAllUtterances, logger, queue, speechSynthesizer } = createBusyQueue();
+  vi.spyOn(speechSynthesizer, 'speakText').mockRejectedValueOnce(new Error('No voice installed'));
+
+  queue.enqueueText('turn', 'Fails');
+  queue.enqueueText('milestone', 'Next');
+
+  expect(await finishAllUtterances()).toEqual(['First', 'Next']);
+  expect(logger.errors).toHaveLength(1);
+});

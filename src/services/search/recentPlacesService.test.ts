@@ -1,0 +1,68 @@
+import { expect, it } from 'vitest';
+
+import { RecentPlacesService } from './recentPlacesService';
+import { createFakeDevice, createTestCore } from '../../../test/fakes/createTestCore';
+
+async function launchApp(device) {
+  const core = await createTestCore(device);
+  const service = new RecentPlacesService(core);
+  await service.loadPlaces();
+  const getNames = () =>
+    core.stores.destination
+      .getState()
+      .recentPlaces.map(({ name }) => name)
+      .join('');
+  return { ...core, device, getNames, service };
+}
+
+/** Adds one place for each letter of `names`. */
+async function launchAndAdd(names) {
+  const app = await launchApp(await createFakeDevice());
+  for (const name of names)
+    await app.service.addPlace({ name, address: 'Mill Lane', lat: 47, lon: 9 });
+  return app;
+}
+
+it('keeps the 10 newest places across a relaunch, newest first', async () => {
+  const { device } = await launchAndAdd('ABCDEFGHIJKL');
+
+  expect((await launchApp(device)).getNames()).toBe('LKJIHGFEDC');
+});
+
+it('moves a repeated place to the front', async () => {
+  expect((await launchAndAdd('ABCA')).getNames()).toBe('ACB');
+});
+
+it('keeps places that share only their name', async () => {
+  const { getNames, service } = await launchAndAdd('A');
+
+  await service.addPlace({ name: 'A', address: 'High Street', lat: 48, lon: 9 });
+
+  expect(getNames()).toBe('AA');
+});
+
+it('clears the list and its stored copy', async () => {
+  const { getNames, keyValueStorage, service } = await launchAndAdd('AB');
+
+  await service.clearPlaces();
+
+  expect(getNames()).toBe('');
+  expect(keyValueStorage.items.size).toBe(0);
+});
+
+it('keeps the list and shows an error when the stored copy cannot be removed', async () => {
+  const { getNames, keyValueStorage, service, stores } = await launchAndAdd('AB');
+  keyValueStorage.writeError = new Error('Disk full');
+
+  await service.clearPlaces();
+
+  expect(getNames()).toBe('BA');
+  expect(stores.toast.getState().toast.tone).toBe('error');
+});
+
+it('starts empty when the stored list is damaged', async () => {
+  const device = await createFakeDevice();
+  device.keyValueStorage.items.set('recentPlaces', '[{"name":');
+
+  expect((await launchApp(device)).getNames()).toBe('');
+});
