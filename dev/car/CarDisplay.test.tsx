@@ -59,6 +59,7 @@ it('draws the route of the selected destination', async () => {
 it('does not end the trip on the second half of a double tap on Go', async () => {
   await renderConnectedCar();
   await selectStation();
+  await advanceTime(1000);
 
   await pressButton('Go');
   await pressButton('End');
