@@ -93,10 +93,13 @@ describe('reloading', () => {
     expect(getState()).toMatchObject({ status: 'ready', totals: null });
   });
 
-  it('lists a drive when its recording is saved', async () => {
+  it.each([
+    ['saved', { stopResult: { outcome: 'saved', drive: DRIVES[0] } }],
+    ['recovered', { recoveredDriveId: DRIVES[0].id }],
+  ] as const)('lists a drive when its recording is %s', async (_, recordingState) => {
     await launchApp(DRIVES.slice(1));
     await insertDrives(core, [DRIVES[0]]);
-    core.stores.recording.setState({ stopResult: { outcome: 'saved', drive: DRIVES[0] } });
+    core.stores.recording.setState(recordingState);
     await vi.advanceTimersByTimeAsync(0);
     expect(getState().drives).toEqual(DRIVES);
   });

@@ -35,10 +35,10 @@ export class DriveLogService {
 
   constructor(private readonly dependencies: Dependencies) {
     this.repository = new SavedDriveRepository(dependencies.database);
-    dependencies.stores.recording.subscribe(({ stopResult }, previousState) => {
-      if (stopResult !== previousState.stopResult && stopResult?.outcome === 'saved') {
-        void this.reloadDrives();
-      }
+    dependencies.stores.recording.subscribe(({ recoveredDriveId, stopResult }, previousState) => {
+      const isSaved = stopResult !== previousState.stopResult && stopResult?.outcome === 'saved';
+      const isRecovered = recoveredDriveId !== previousState.recoveredDriveId;
+      if (isSaved || isRecovered) void this.reloadDrives();
     });
   }
 
