@@ -2,14 +2,13 @@ import type { Coordinate } from '@pacenote/contract';
 
 export type RouteUnits = 'km' | 'mi';
 export type ColorScheme = 'light' | 'dark';
-export type AppearanceSetting = ColorScheme | 'system';
 export type MapThemeId = 'midnight' | 'daylight' | 'ember' | 'paper' | 'trail' | 'orbit';
 
 export interface Settings {
   themeId: MapThemeId;
   voiceOn: boolean;
   routeUnits: RouteUnits;
-  appearance: AppearanceSetting;
+  appearance: ColorScheme | 'system';
   /** Where the map opens until the first fix. */
   lastCenter: Coordinate;
   /** "Always" permission is requested once, on the first Record. */

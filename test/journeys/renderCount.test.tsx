@@ -1,3 +1,6 @@
+// Installs the Reanimated mock before the screens load the real module.
+import 'expo-router/testing-library';
+
 import { expect, it } from '@jest/globals';
 import { Tabs } from 'expo-router/js-tabs';
 import { Profiler, type ReactNode } from 'react';
@@ -6,7 +9,9 @@ import { TabFooter } from '../../src/components/app/TabFooter';
 import { LogScreen } from '../../src/screens/LogScreen';
 import { MapScreen } from '../../src/screens/MapScreen';
 import { SettingsScreen } from '../../src/screens/SettingsScreen';
+import { buildDrives, insertDrives } from '../builders/drives';
 import { repeatSpeed } from '../builders/fixes';
+import { createFakeDependencies } from '../fakes/createTestApp';
 import { pressButton, pressControl, simulateDriving } from '../screens/actions';
 import { startRecording, startTrip } from '../screens/journeys';
 import { renderApp } from '../screens/renderApp';
@@ -18,7 +23,10 @@ it('renders only Map for a fix while recording and navigating with every tab mou
       {children}
     </Profiler>
   );
+  const dependencies = await createFakeDependencies();
+  await insertDrives(dependencies, buildDrives(3));
   const app = await renderApp({
+    dependencies,
     routeOverrides: {
       '(tabs)/_layout': () => (
         <Tabs tabBar={(props) => addProfiler('tabBar', <TabFooter {...props} />)} />

@@ -9,7 +9,7 @@ import { createFakeDependencies, type TestApp } from '../fakes/createTestApp';
 /** The fake backend routes here with 1,800 m north, a right turn and 200 m east. */
 export const DESTINATION = buildCoordinate(1800, 200);
 
-export const STATION = { name: 'Central Station', address: '1 Station Rd', ...DESTINATION };
+const STATION = { name: 'Central Station', address: '1 Station Rd', ...DESTINATION };
 
 export async function renderAppWithAccess(access: Partial<LocationAccess>) {
   const dependencies = await createFakeDependencies();

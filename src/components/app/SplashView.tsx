@@ -21,5 +21,5 @@ export function SplashView(): ReactElement {
 
 const styles = StyleSheet.create({
   splash: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  icon: { width: 160, height: 160 },
+  icon: { width: 200, height: 200 },
 });

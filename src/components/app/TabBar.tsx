@@ -18,6 +18,12 @@ const TABS: Record<string, { label: string; icon: IconName; selectedIcon: IconNa
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const palette = usePalette();
 
+  function selectTab({ key, name }: { key: string; name: string }): void {
+    // A list scrolls to its top when its tab is pressed again.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="tablist"
@@ -40,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => selectTab(route)}
             style={styles.tab}
           >
             <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
