@@ -44,7 +44,7 @@ export function buildResponse(offsets: Offset[]): RouteResponse {
 }
 
 /** The destination is the last point of `response`. */
-export function buildTripOptions({ geometry }: RouteResponse): TripOptions {
+function buildTripOptions({ geometry }: RouteResponse): TripOptions {
   const [destLon, destLat] = geometry[geometry.length - 1];
   return { destLabel: 'Central Station', destLat, destLon, tracking: false };
 }

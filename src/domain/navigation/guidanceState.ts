@@ -34,7 +34,7 @@ export interface GuidanceState {
   isFinished: boolean;
 }
 
-export interface VoiceState {
+interface VoiceState {
   /** The maneuver that was next at the previous update on the route. */
   maneuverIndex: number | null;
   /** Distance at which its next prompt is due: 0 before the final prompt, and null after it. */
