@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+
+import { test } from './appTest';
+
+test('a long press plans a route to the pin, and Start shows its first maneuver', async ({
+  app,
+}) => {
+  await app.dropPin([0.8, 0.25]);
+  await expect(app.phone.getText(/^\d+ min$/)).toBeVisible();
+  await expect(app.phone.getText(/^[\d.]+ k?m$/)).toBeVisible();
+
+  await app.phone.pressButton('Start');
+
+  await expect(app.phone.getText(/^Turn (left|right) onto /)).toBeVisible();
+});
+
+test('a car that leaves the route offline is guided again once the network returns', async ({
+  app,
+}) => {
+  await app.startTrip('General Hospital');
+  await app.panel.selectOption('Network', 'Offline');
+  await app.setTimeScale(5);
+  await app.panel.pressButton('Leave the route');
+  await expect(app.phone.getText('Waiting for signal, retrying')).toBeVisible();
+
+  await app.panel.selectOption('Network', 'Online');
+  await app.setTimeScale(20);
+
+  await expect(app.phone.getText('You’ve arrived')).toBeVisible();
+});
