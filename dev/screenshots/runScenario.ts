@@ -13,7 +13,7 @@ import { CONTEXT_OPTIONS } from '../browser/automation/chromium';
 const STEP_TIMEOUT_MS = 60_000;
 /** A phone's own screenshots have square corners too. */
 const SQUARE_CORNERS_CSS =
-  "[data-testid='phone-frame'], body > div { border-radius: 0 !important }";
+  "[data-testid='phone-frame'], [aria-label='Car display'], body > div { border-radius: 0 !important }";
 
 export interface RunOptions extends ScreenshotOptions {
   appUrl: string;
@@ -47,7 +47,11 @@ async function captureStep(app: AppDriver, step: Step, filePath: string): Promis
 /** Writes one PNG for each step whose name contains `options.nameFilter`. */
 export async function runScenario(scenario: Scenario, options: RunOptions): Promise<void> {
   const { appUrl, browser, colorScheme, destination, nameFilter, outputDirectory } = options;
-  const page = await browser.newPage({ ...CONTEXT_OPTIONS, colorScheme, deviceScaleFactor: 2 });
+  const page = await browser.newPage({
+    ...CONTEXT_OPTIONS,
+    colorScheme,
+    deviceScaleFactor: options.pixelRatio,
+  });
   const app = new AppDriver(page, `${appUrl}?size=${options.size}`);
   let stepName = scenario.steps[0].name;
   page.setDefaultTimeout(STEP_TIMEOUT_MS);

@@ -15,6 +15,11 @@ class AreaDriver {
     return this.root.getByRole('button', { name, exact: true }).first();
   }
 
+  /** The distance of the recording, once it is at least 0.1 mi. */
+  getRecordedDistance(): Locator {
+    return this.getText(/^(?!0\.0)\d+\.\d\d mi/);
+  }
+
   async waitForText(text: string | RegExp): Promise<void> {
     await this.getText(text).waitFor();
   }
@@ -101,11 +106,6 @@ export class AppDriver {
     await this.setTimeScale(5);
     await element.waitFor();
     await this.setTimeScale(1);
-  }
-
-  /** The recording overlay's distance, once it is at least 0.1 mi. */
-  getRecordedDistance(): Locator {
-    return this.phone.getText(/^(?!0\.0)\d+\.\d\d mi/);
   }
 
   async zoomMapOut(levelCount: number): Promise<void> {

@@ -1,7 +1,6 @@
-import { addProtocol, type Map as MapLibreMap, type RasterTileSource } from 'maplibre-gl';
+import { addProtocol, type Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect } from 'react';
 
-import { LAYER_SLOTS } from './createMap';
 import { TILE_SIZE } from '../../../src/domain/geo';
 import { MAX_ZOOM } from '../../../src/utils/tileUrl';
 import { useStandIns } from '../../panel/StandInsContext';
@@ -24,27 +23,35 @@ function registerTileProtocol(world: World): void {
   });
 }
 
+function addTiles(map: MapLibreMap, urlTemplate: string): void {
+  const tiles = [`${PROTOCOL}://${urlTemplate}`];
+  const paint = { 'raster-fade-duration': 0 };
+  const [bottomLayerId] = map.getLayersOrder();
+  map.addSource(LAYER_ID, { type: 'raster', tiles, tileSize: TILE_SIZE, maxzoom: MAX_ZOOM });
+  map.addLayer({ id: LAYER_ID, type: 'raster', source: LAYER_ID, paint }, bottomLayerId);
+}
+
+function removeTiles(map: MapLibreMap): void {
+  map.removeLayer(LAYER_ID).removeSource(LAYER_ID);
+}
+
 /** Raster tiles. While the simulated network is offline, loaded tiles stay and no others load. */
 export function TileLayer({ map, urlTemplate }: TileLayerProps): null {
   const { world } = useStandIns();
 
   useEffect(() => {
-    const tiles = [`${PROTOCOL}://${urlTemplate}`];
     registerTileProtocol(world);
-    map.addSource(LAYER_ID, { type: 'raster', tiles, tileSize: TILE_SIZE, maxzoom: MAX_ZOOM });
-    map.addLayer(
-      { id: LAYER_ID, type: 'raster', source: LAYER_ID, paint: { 'raster-fade-duration': 0 } },
-      LAYER_SLOTS.tiles,
-    );
+    addTiles(map, urlTemplate);
     const unsubscribe = world.subscribe((state, previousState) => {
-      // Setting the URLs again requests the tiles that failed.
       if (previousState.networkCondition === 'offline' && state.networkCondition !== 'offline') {
-        map.getSource<RasterTileSource>(LAYER_ID)?.setTiles(tiles);
+        // MapLibre throws when it draws a failed tile that is reloading, so the source is replaced.
+        removeTiles(map);
+        addTiles(map, urlTemplate);
       }
     });
     return () => {
       unsubscribe();
-      map.removeLayer(LAYER_ID).removeSource(LAYER_ID);
+      removeTiles(map);
     };
   }, [map, world, urlTemplate]);
 

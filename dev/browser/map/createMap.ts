@@ -6,9 +6,6 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../../src/utils/tileUrl';
 /** MapLibre's world is 512 points wide at zoom 0, and the app's is 256. */
 const ZOOM_OFFSET = -1;
 
-/** Hidden layers, bottom first. Inserting a layer before one of them fixes its drawing order. */
-export const LAYER_SLOTS = { tiles: 'tile-slot', casings: 'casing-slot', lines: 'line-slot' };
-
 export function toCameraOptions({ center, zoom, bearingDeg }: MapCamera): CameraOptions {
   return { center, zoom: zoom + ZOOM_OFFSET, bearing: bearingDeg };
 }
@@ -26,16 +23,7 @@ export function createMap(container: HTMLElement, camera: MapCamera): MapLibreMa
     keyboard: false,
     touchPitch: false,
     trackResize: false,
-    style: {
-      version: 8,
-      transition: { duration: 0 },
-      sources: {},
-      layers: Object.values(LAYER_SLOTS).map((id) => ({
-        id,
-        type: 'background',
-        layout: { visibility: 'none' },
-      })),
-    },
+    style: { version: 8, sources: {}, layers: [], transition: { duration: 0 } },
   });
   map.touchZoomRotate.disableRotation();
 

@@ -1,12 +1,21 @@
 import { messages } from '../../../src/i18n';
 import type { Scenario } from '../scenario';
 
-const { app, common } = messages;
+const { app } = messages;
+
+/** The splash screen has no text of its own. */
+const STATUS_BAR_TIME = /^\d+:\d\d$/;
 
 export const appScenarios: Scenario[] = [
   {
     initialUrl: '/?fault=database-hang',
-    steps: [{ name: 'app-splash', expectedText: common.appName }],
+    steps: [
+      {
+        name: 'app-splash',
+        action: ({ phone }) => phone.root.locator('img[src*=splash]').waitFor(),
+        expectedText: STATUS_BAR_TIME,
+      },
+    ],
   },
   {
     initialUrl: '/?fault=database-error',

@@ -18,8 +18,9 @@ const steps: Step[] = [
   {
     name: 'car-idle-map',
     action: async (app) => {
-      await app.waitForFix();
       await app.panel.setSwitch('Has subscription', true);
+      // The position marker is the only drawing on this screen.
+      await app.car.root.locator('svg').first().waitFor();
     },
     expectedText: recordingControls.record,
   },
@@ -49,12 +50,14 @@ const steps: Step[] = [
   },
   {
     name: 'car-destination-list',
-    action: (app, destination) => app.car.selectPlace(destination),
+    action: (app) => app.car.pressButton(/^mar/i),
     expectedText: navigation.arrive,
   },
   {
     name: 'car-navigating',
-    action: async (app) => {
+    action: async (app, destination) => {
+      await app.car.pressButton(common.back);
+      await app.car.selectPlace(destination);
       await app.car.pressButton(car.go);
       await app.panel.pressButton('Drive the route');
     },
@@ -64,13 +67,16 @@ const steps: Step[] = [
     name: 'car-recording',
     action: async (app) => {
       await app.car.pressButton(recordingControls.record);
-      await app.fastForwardUntil(app.getRecordedDistance());
+      await app.fastForwardUntil(app.car.getRecordedDistance());
     },
     expectedText: recordingControls.stop,
   },
   {
     name: 'car-summary-card',
-    action: (app) => app.car.pressButton(recordingControls.stop),
+    action: async (app) => {
+      await app.panel.pressButton('Park the car');
+      await app.car.pressButton(recordingControls.stop);
+    },
     expectedText: car.recording.saved.title,
   },
   {
@@ -90,5 +96,6 @@ const steps: Step[] = [
 ];
 
 export const carScenarios: Scenario[] = [
-  { steps: steps.map((step) => ({ ...step, area: 'car' })) },
+  // A phone screen without a map halves the drawing.
+  { initialUrl: '/log', steps: steps.map((step) => ({ ...step, area: 'car' })) },
 ];

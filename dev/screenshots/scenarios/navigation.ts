@@ -105,7 +105,7 @@ const trackingSteps: Step[] = [
     name: 'recording-collapsed-on-navigation',
     action: async (app) => {
       await app.startRecording();
-      await app.fastForwardUntil(app.getRecordedDistance());
+      await app.fastForwardUntil(app.phone.getRecordedDistance());
     },
     expectedText: recordingControls.expand,
   },

@@ -39,7 +39,7 @@ const steps: Step[] = [
   { name: 'recording-zero-to-hundred-best', expectedText: /^Best \d/ },
   {
     name: 'recording-expanded-on-map',
-    action: (app) => app.fastForwardUntil(app.getRecordedDistance()),
+    action: (app) => app.fastForwardUntil(app.phone.getRecordedDistance()),
     expectedText: recordingControls.elapsed,
   },
   {

@@ -1,4 +1,5 @@
 import { messages } from '../../../src/i18n';
+import { mapThemes } from '../../../src/theme/mapThemes';
 import type { AppDriver } from '../../browser/automation/appDriver';
 import type { Scenario, Step } from '../scenario';
 
@@ -9,10 +10,17 @@ async function openDocument({ phone }: AppDriver, title: string): Promise<void> 
   await phone.pressButton(title);
 }
 
+async function waitForThemePreviews({ phone }: AppDriver): Promise<void> {
+  for (const themeId of Object.keys(mapThemes)) {
+    const image = phone.root.getByTestId(`preview-tile-${themeId}`).locator('img');
+    await image.evaluate((element: HTMLImageElement) => element.decode());
+  }
+}
+
 const settingsSteps: Step[] = [
   {
     name: 'settings-themes',
-    action: (app) => app.page.waitForLoadState('networkidle'),
+    action: waitForThemePreviews,
     expectedText: settings.sections.mapTheme,
   },
   {
