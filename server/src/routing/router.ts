@@ -16,8 +16,18 @@ interface ValhallaLeg {
 const SHAPE_PRECISION = 6;
 /** Distance limit exceeded, disconnected regions, no road nearby, unreachable, no path. */
 const NO_ROUTE_CODES: unknown[] = [154, 170, 171, 441, 442, 443];
-/** Considers every road within `radius` meters, and prefers those that reach many junctions. */
-const WIDER_SEARCH = { radius: 200, minimum_reachability: 500 };
+/**
+ * Location options, tried in order. The nearest road is the most exact and the cheapest to find,
+ * but a gate or the edge of the region can cut it off. `minimum_reachability` then asks for a road
+ * that leads to that many junctions, and `radius` admits every road within that many meters.
+ */
+const SNAP_ATTEMPTS = [
+  { minimum_reachability: 0 },
+  { minimum_reachability: 50 },
+  { minimum_reachability: 500, radius: 200, search_filter: { exclude_tunnel: false } },
+];
+/** A car can start in a tunnel, but a destination above one is not reached through it. */
+const SURFACE_ONLY = { search_filter: { exclude_tunnel: true } };
 /** Several per worker thread, each of which opens the graph on its first call. */
 const WARM_UP_CALL_COUNT = 16;
 
@@ -50,9 +60,10 @@ export class Router {
   }
 
   private async findLeg({ from, to }: RouteRequest): Promise<ValhallaLeg> {
-    // A car can start in a tunnel, but a destination above one is not reached through it.
-    const leg = await this.requestLeg(from, { ...to, search_filter: { exclude_tunnel: true } });
-    if (leg) return leg;
+    for (const snap of SNAP_ATTEMPTS) {
+      const leg = await this.requestLeg({ ...from, ...snap }, { ...to, ...SURFACE_ONLY, ...snap });
+      if (leg) return leg;
+    }
 
     const noRoadMessage = `has no road within ${MAX_ROAD_DISTANCE_M} m`;
     if (!(await this.hasRoadNearby(from))) {
@@ -61,13 +72,6 @@ export class Router {
     if (!(await this.hasRoadNearby(to))) {
       throw new ApiError('no_road_near_destination', `to ${noRoadMessage}`);
     }
-
-    // The nearest road can be a fragment that a gate or the edge of the region cuts off.
-    const widerLeg = await this.requestLeg(
-      { ...from, ...WIDER_SEARCH },
-      { ...to, ...WIDER_SEARCH },
-    );
-    if (widerLeg) return widerLeg;
     throw new ApiError('no_route', 'no drivable path connects from and to');
   }
 

@@ -146,8 +146,8 @@ describe('searchPlaces', () => {
     expect(searchLabels('landstrasse')).toEqual(['Landstrasse, Vaduz', 'Landstrasse, Schaan']);
   });
 
-  it('falls back to the street when the house number is unmapped', () => {
-    expect(searchLabels('landstrasse 77 schaan')).toEqual(['Landstrasse, Schaan']);
+  it.each(['77', '77/5 b'])('falls back to the street for the unmapped number %s', (number) => {
+    expect(searchLabels(`landstrasse ${number} schaan`)).toEqual(['Landstrasse, Schaan']);
   });
 
   it('returns nothing when only a generic word matches', () => {

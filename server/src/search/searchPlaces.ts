@@ -81,15 +81,22 @@ function searchMistypedName(index: SearchIndex, query: Query): Result[] {
     .map((candidate) => ({ candidate, matches, score: scoreCandidate(query, candidate, matches) }));
 }
 
-/** An unknown word, a trailing country, an unmapped house number or a wrong CJK character. */
-function isIgnorable({ word, isLast, expansions }: QueryToken): boolean {
-  return expansions.length === 0 || isLast || /\d/.test(word) || isSyllable(word);
+/** Returns each group of tokens that a query can plausibly do without. */
+function getIgnorableGroups(tokens: QueryToken[]): QueryToken[][] {
+  // An unknown word, a trailing country or a wrong CJK character.
+  const words = tokens.filter(
+    ({ word, isLast, expansions }) => expansions.length === 0 || isLast || isSyllable(word),
+  );
+  // An unmapped house number such as "24/7 b", whole or in part.
+  const numberParts = tokens.filter(({ term }) => term.length === 1 || /\d/.test(term));
+  const singleTokens = Array.from(new Set([...words, ...numberParts]), (token) => [token]);
+  return numberParts.length > 1 ? [...singleTokens, numberParts] : singleTokens;
 }
 
-/** Ignores one word if the others account for most of a name. */
-function searchAllButOneWord(index: SearchIndex, query: Query): Result[] {
-  const candidates = query.tokens.filter(isIgnorable).flatMap((ignoredToken) => {
-    const tokens = query.tokens.filter((token) => token !== ignoredToken);
+/** Ignores a part of the query if the rest accounts for most of a name. */
+function searchPartialQuery(index: SearchIndex, query: Query): Result[] {
+  const candidates = getIgnorableGroups(query.tokens).flatMap((ignoredTokens) => {
+    const tokens = query.tokens.filter((token) => !ignoredTokens.includes(token));
     return findByTokens(index, tokens, ['name', 'context']);
   });
   return rankCandidates(query, candidates).filter(({ candidate, matches }) => {
@@ -112,7 +119,7 @@ function findResults(index: SearchIndex, query: Query): Result[] {
   if (literalResults.length > 0) return [...literalResults, ...mistypedNames];
 
   const typoResults = [...mistypedNames, ...searchAllWords(index, addTypoExpansions(index, query))];
-  return typoResults.length > 0 ? typoResults : searchAllButOneWord(index, query);
+  return typoResults.length > 0 ? typoResults : searchPartialQuery(index, query);
 }
 
 /** Returns up to `limit` places for `text` as a person typed it, best first. */
