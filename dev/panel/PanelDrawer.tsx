@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { ConnectedCarDisplay } from './ConnectedCarDisplay';
 import { DevPanel } from './DevPanel';
-import { Icon, IconButton, Text, Touchable } from '../../src/components/ui';
+import { Icon, IconButton, ScreenTitle, Touchable } from '../../src/components/ui';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
 import { fixedColors, radius, SCREEN_MARGIN, spacing } from '../../src/theme';
 
@@ -31,12 +31,9 @@ export function PanelDrawer(): ReactElement {
   return (
     <SafeAreaProvider style={StyleSheet.absoluteFill}>
       <SafeAreaView style={[styles.drawer, { backgroundColor: palette.background }]}>
-        <View style={styles.header}>
-          <Text variant="title" role="heading">
-            Simulator
-          </Text>
+        <ScreenTitle title="Simulator">
           <IconButton icon="close" label="Close the simulator" onPress={() => setIsOpen(false)} />
-        </View>
+        </ScreenTitle>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <ConnectedCarDisplay width={width - 2 * spacing.sm} />
           <DevPanel />
@@ -60,12 +57,5 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.primaryFill,
   },
   drawer: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: spacing.sm,
-  },
   content: { gap: spacing.md, padding: spacing.sm },
 });

@@ -1,32 +1,18 @@
-import type { Coordinate, LonLat } from '@pacenote/contract';
+import type { LonLat } from '@pacenote/contract';
 
 import { findCruisePath, type RouteSource } from './cruisePath';
-import { MAX_BRAKING_KMH_PER_S, type Pose, type Vehicle } from './vehicle';
+import { findDetourPath } from './detourPath';
+import { MAX_BRAKING_KMH_PER_S, type Vehicle } from './vehicle';
 import type { DriveMode, World } from './world';
-import { getDistanceM, offsetCoordinate, toCoordinate, toLonLat } from '../../src/domain/geo';
 import type { Trip } from '../../src/stores/navigationState';
 
 /** A standstill long enough to arm the timer, then 100 km/h in about 7 s. */
 const LAUNCH_SPEEDS_KMH = [0, 0, 0, 19, 37, 53, 67, 79, 90, 99, 107];
-const DETOUR_LENGTH_M = 150;
-const DETOUR_ANGLES_DEG = [-135, -90, -45, 45, 90, 135];
 
 interface Dependencies {
   world: World;
   vehicle: Vehicle;
   routeSource: RouteSource;
-}
-
-function findDetourEnd(pose: Pose, routeGeometry: LonLat[]): Coordinate {
-  const candidates = DETOUR_ANGLES_DEG.map((angleDeg) => {
-    const end = offsetCoordinate(pose, pose.headingDeg + angleDeg, DETOUR_LENGTH_M);
-    const clearanceM = routeGeometry.reduce(
-      (minimumM, position) => Math.min(minimumM, getDistanceM(end, toCoordinate(position))),
-      Infinity,
-    );
-    return { end, clearanceM };
-  });
-  return candidates.sort((first, second) => second.clearanceM - first.clearanceM)[0].end;
 }
 
 /** Chooses the vehicle's path and speed. */
@@ -50,13 +36,13 @@ export class Autopilot {
     if (this.trip) this.dependencies.vehicle.setPath(this.trip.routeLine.flat());
   }
 
-  /** Turns away from the route across open ground, then waits for a new route. */
+  /** Drives off the route, then waits for a new route. */
   leaveRoute(): void {
     if (this.trip === null) return;
     const { vehicle } = this.dependencies;
     this.setMode('route');
     this.isOnDetour = true;
-    vehicle.setPath([toLonLat(findDetourEnd(vehicle.pose, this.trip.route.geometry))]);
+    vehicle.setPath(findDetourPath(vehicle.pose, this.trip.route.geometry));
   }
 
   cruiseRoads(): void {

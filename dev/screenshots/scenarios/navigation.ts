@@ -49,7 +49,10 @@ const guidanceSteps: Step[] = [
   },
   {
     name: 'map-resume-route',
-    action: (app) => app.launchApp(),
+    action: async (app) => {
+      await app.launchApp();
+      await app.waitForFix();
+    },
     expectedText: navigation.resume.title,
   },
 ];
@@ -58,8 +61,10 @@ const failureSteps: Step[] = [
   {
     name: 'navigation-gps-lost',
     action: async (app) => {
-      await app.waitForFix();
       await app.phone.pressButton(navigation.resume.action);
+      await app.panel.pressButton('Drive the route');
+      await app.fastForwardUntil(app.phone.root.getByLabel('Speed: 50').last());
+      await app.panel.pressButton('Park the car');
       await app.panel.setSwitch('GPS signal', false);
     },
     expectedText: navigation.gpsLost,
