@@ -99,3 +99,8 @@ describe('generateSampleTown', () => {
     expect(station.tags['addr:street']).toBe('Station Road');
   });
 });
+
+it('gives every tag a value', () => {
+  const tagValues = [...town.nodes, ...town.ways].flatMap(({ tags = {} }) => Object.values(tags));
+  expect(tagValues).not.toContain(undefined);
+});

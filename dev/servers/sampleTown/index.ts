@@ -21,7 +21,8 @@ function createRoundaboutRings(radiusM: number): Point[][] {
 }
 
 function findNearestAddress(point: Point, buildings: Feature[]): Feature['tags'] {
-  const { tags } = buildings.reduce((nearest, building) =>
+  const addressedBuildings = buildings.filter((building) => 'addr:street' in building.tags);
+  const { tags } = addressedBuildings.reduce((nearest, building) =>
     getDistance(point, building.points[0]) < getDistance(point, nearest.points[0])
       ? building
       : nearest,
