@@ -73,7 +73,7 @@ export function useMapCamera(
 
 function getCameraTarget(
   mode: CameraMode,
-  { activity, route, vehicle }: MapScene,
+  { isOnRoute, route, vehicle }: MapScene,
   viewport: Viewport,
 ): CameraTarget {
   if (mode === 'overview') {
@@ -83,12 +83,12 @@ function getCameraTarget(
 
   const isHeadingUp = mode === 'headingUp';
   const vehicleAnchor =
-    isHeadingUp && activity === 'navigating'
-      ? getLookAheadAnchor(viewport)
-      : getCenterAnchor(viewport);
+    isHeadingUp && isOnRoute ? getLookAheadAnchor(viewport) : getCenterAnchor(viewport);
+  const speedZoom = getZoomForSpeed(vehicle.speedKmh);
   const camera = {
     center: vehicle.coordinate,
-    zoom: activity === 'idle' ? STREET_ZOOM : getZoomForSpeed(vehicle.speedKmh),
+    // Only turns need a close view. A wider one keeps a route that the car has left in sight.
+    zoom: isOnRoute ? speedZoom : Math.min(speedZoom, STREET_ZOOM),
     bearingDeg: isHeadingUp ? (vehicle.headingDeg ?? 0) : 0,
   };
   return { mode, camera: anchorCamera(camera, vehicleAnchor, viewport), vehicleAnchor };

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 
 import { useAppStore } from '../contexts/AppContext';
 import { type Bounds, getBounds } from '../domain/map/camera';
-import { isOffRoute } from '../services/navigation/tripStatus';
+import { createRouteLine } from '../domain/navigation';
+import { isRouteStale } from '../services/navigation/tripStatus';
 import type { RoutePlan } from '../stores/destinationState';
 import type { LocationState } from '../stores/locationState';
 import type { Trip } from '../stores/navigationState';
@@ -25,7 +26,8 @@ interface RouteExtent {
 
 /** What the map shows, apart from its tiles. */
 export interface MapScene {
-  activity: 'idle' | 'recording' | 'navigating';
+  /** True while the car follows the route of a trip. */
+  isOnRoute: boolean;
   vehicle: Vehicle | null;
   route: (RouteExtent & { line: RouteLine; isStale: boolean }) | null;
 }
@@ -34,22 +36,21 @@ export interface MapScene {
 export function useMapScene(plan: RoutePlan | null, isPaused: boolean): MapScene {
   const location = useAppStore('location', (state) => (isPaused ? null : state));
   const trip = useAppStore('navigation', (state) => (isPaused || plan ? null : state.trip));
-  const isRecording = useAppStore('recording', (state) => state.status === 'recording');
   const tripRoute = trip?.route;
   const extent = useMemo(
     () => (plan ? getPlanExtent(plan) : tripRoute && getTripExtent(tripRoute)),
     [plan, tripRoute],
   );
-  const restingActivity = isRecording ? 'recording' : 'idle';
+  const isStale = trip !== null && isRouteStale(trip);
 
   return {
-    activity: trip ? 'navigating' : restingActivity,
+    isOnRoute: trip !== null && !isStale,
     vehicle: location && getVehicle(location, trip),
     route: extent
       ? {
           ...extent,
           line: trip?.routeLine ?? extent.wholeLine,
-          isStale: trip !== null && isOffRoute(trip),
+          isStale,
         }
       : null,
   };
@@ -79,7 +80,7 @@ function getTripExtent({ geometry, destLat, destLon }: Route): RouteExtent {
 function getExtent(geometry: LonLat[], { lat, lon }: Coordinate): RouteExtent {
   return {
     destination: { lat, lon },
-    wholeLine: [geometry],
+    wholeLine: createRouteLine(geometry),
     bounds: getBounds([...geometry, [lon, lat]]),
   };
 }

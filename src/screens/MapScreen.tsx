@@ -9,7 +9,7 @@ import { MapStatusPill } from '../components/map/MapStatusPill';
 import { SearchButton } from '../components/map/SearchButton';
 import { SpeedBadge } from '../components/map/SpeedBadge';
 import { DrivingControls } from '../components/recording/DrivingControls';
-import { IconButton, SHEET_HANDLE_HEIGHT } from '../components/ui';
+import { IconButton, SHEET_HANDLE_HEIGHT, ToastHost } from '../components/ui';
 import { useApp, useAppStore } from '../contexts/AppContext';
 import { useCameraControls } from '../hooks/useCameraControls';
 import { useLayoutSize } from '../hooks/useLayoutSize';
@@ -70,6 +70,9 @@ export function MapScreen(): ReactElement {
             </View>
           </>
         )}
+        <View style={styles.toast}>
+          <ToastHost />
+        </View>
       </MapLayout>
       {plan && <DestinationSheet plan={plan} onContentLayout={handleSheetLayout} />}
     </View>
@@ -78,5 +81,6 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   cameraButton: { position: 'absolute', right: 0, bottom: 0 },
 });

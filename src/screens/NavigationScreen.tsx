@@ -10,13 +10,13 @@ import { StepListSheet } from '../components/navigation/StepListSheet';
 import { ThenChip } from '../components/navigation/ThenChip';
 import { TripBar } from '../components/navigation/TripBar';
 import { DrivingControls } from '../components/recording/DrivingControls';
-import { Button } from '../components/ui';
+import { Button, FLOATING_BUTTON_SIZE, ToastHost } from '../components/ui';
 import { useAppStore } from '../contexts/AppContext';
 import { useCameraControls } from '../hooks/useCameraControls';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { messages } from '../i18n';
 import { getTripStatus } from '../services/navigation/tripStatus';
-import { radius } from '../theme';
+import { radius, spacing } from '../theme';
 
 /** Leaving this screen minimizes the trip. Only End and Done end it. */
 export function NavigationScreen(): ReactElement {
@@ -51,6 +51,9 @@ export function NavigationScreen(): ReactElement {
         {trip?.thenStep && status === null && (
           <ThenChip {...trip.thenStep} drivingSide={trip.route.drivingSide} />
         )}
+        <View style={styles.toast}>
+          <ToastHost />
+        </View>
         {trip && <NavigationButtons camera={camera} />}
         {!camera.isFollowing && (
           <Button
@@ -78,5 +81,7 @@ export function NavigationScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
+  // Under the banner, where it hides neither the car nor a control.
+  toast: { marginRight: FLOATING_BUTTON_SIZE + spacing.sm },
   recenterButton: { position: 'absolute', left: 0, bottom: 0, borderRadius: radius.pill },
 });

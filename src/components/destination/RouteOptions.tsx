@@ -72,7 +72,7 @@ function RouteEstimates({ route }: { route: RouteResponse }): ReactElement {
 
 const styles = StyleSheet.create({
   options: { gap: spacing.xs },
-  estimates: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 72 },
+  estimates: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 76 },
   stats: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   stat: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,19 +8,18 @@ import { MapAttribution } from './MapAttribution';
 import { MapStatusBar } from './MapStatusBar';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { SCREEN_MARGIN, spacing } from '../../theme';
-import { ToastHost } from '../ui';
 
 interface MapLayoutProps extends Omit<DrivingMapProps, 'insets' | 'isPaused'> {
   /** The camera keeps the vehicle and the route clear of `topControls` and `bottomControls`. */
   topControls: ReactNode;
   bottomControls: ReactNode;
-  /** Small controls in the open area between them. */
+  /** The toast and small controls, in the open area between them. */
   children?: ReactNode;
   /** Height of a sheet that covers the bottom of the map. */
   sheetHeight?: number;
 }
 
-/** The frame of a screen with a full-size map: controls, toast, credits and status bar. */
+/** The frame of a screen with a full-size map: controls, credits and status bar. */
 export function MapLayout({
   topControls,
   bottomControls,
@@ -50,12 +49,7 @@ export function MapLayout({
         >
           {topControls}
         </View>
-        <View style={styles.middle}>
-          {children}
-          <View style={styles.toast}>
-            <ToastHost />
-          </View>
-        </View>
+        <View style={styles.middle}>{children}</View>
         <View style={styles.bottom} onLayout={handleBottomLayout}>
           {bottomControls}
           <MapAttribution />
@@ -76,7 +70,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   top: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
-  middle: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
-  toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  middle: { flex: 1, gap: spacing.sm, zIndex: 1, pointerEvents: 'box-none' },
   bottom: { gap: spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'box-none' },
 });

@@ -21,11 +21,10 @@ export function ArrivalSummary({ trip }: ArrivalSummaryProps): ReactElement {
 
   return (
     <View accessible style={styles.summary}>
-      <Label color="success">{isGuidanceFinished ? text.tripComplete : text.arriving}</Label>
-      <Text variant="title" numberOfLines={2}>
-        {route.destLabel}
-      </Text>
-      <Text color="onSurfaceVariant">
+      <Label color="success" numberOfLines={1}>
+        {isGuidanceFinished ? text.tripComplete : text.arriving(route.destLabel)}
+      </Label>
+      <Text variant="headline" numberOfLines={1}>
         {isGuidanceFinished
           ? text.tripDistance(tripDistance)
           : text.distanceToGo(remainingDistance)}
@@ -35,5 +34,5 @@ export function ArrivalSummary({ trip }: ArrivalSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, paddingTop: 4 },
+  summary: { flex: 1 },
 });

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { MILESTONES } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import { fixedColors, radius, spacing } from '../../theme';
-import type { Milestone } from '../../types/navigation';
 import { Text } from '../ui';
 
 interface TrackingProgressProps {
   percent: number;
 }
 
-const MILESTONES: Milestone[] = [50, 80];
 const MARK_SIZE = 12;
 
 export function TrackingProgress({ percent }: TrackingProgressProps): ReactElement {

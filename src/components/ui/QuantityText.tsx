@@ -33,7 +33,7 @@ export function QuantityText({
 
   return (
     <Text variant={variant} numberOfLines={1} {...textProps}>
-      {quantity.value}
+      {quantity.unit === undefined ? quantity.value : `${quantity.value} `}
       {quantity.unit !== undefined && (
         <Text
           variant={UNIT_VARIANTS[variant]}
@@ -42,7 +42,7 @@ export function QuantityText({
           maxFontSizeMultiplier={textProps.maxFontSizeMultiplier}
           style={{ lineHeight }}
         >
-          {` ${quantity.unit}`}
+          {quantity.unit}
         </Text>
       )}
     </Text>

@@ -38,7 +38,10 @@ export function Sheet({ children, snapPoints, onClose }: SheetProps): ReactEleme
       accessibilityLabel={null}
       backgroundStyle={{
         backgroundColor: palette.surface,
+        borderColor: palette.outline,
+        borderWidth: 1,
         borderRadius: radius.sheet,
+        marginHorizontal: -1,
         boxShadow: getFloatingShadow(palette.shadow),
       }}
       handleStyle={{ height: SHEET_HANDLE_HEIGHT }}

@@ -12,7 +12,7 @@ import {
 } from '../geo';
 
 export const STREET_ZOOM = 16;
-const STANDSTILL_ZOOM = 17.8;
+const STANDSTILL_ZOOM = 17.6;
 const MOTORWAY_ZOOM = 15.2;
 const MOTORWAY_SPEED_KMH = 120;
 /** Fraction of the height above the marker while navigating, which shows the road ahead. */

@@ -35,6 +35,7 @@ export function getTripStatus(trip: Trip, hasGpsSignal: boolean): TripStatus | n
   }
 }
 
-export function isOffRoute({ navState }: Trip): boolean {
+/** True from leaving the route until the car rejoins it or a new one arrives. */
+export function isRouteStale({ navState }: Trip): boolean {
   return ['offRoute', 'recalculating', 'noSignal'].includes(navState.state);
 }

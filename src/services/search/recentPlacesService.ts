@@ -48,7 +48,7 @@ export class RecentPlacesService {
       stores.destination.setState({ recentPlaces: [] });
     } catch (error) {
       logger.logError('Failed to clear recent places', error);
-      toastService.showToast({ message: messages.app.settingSaveFailed, tone: 'error' });
+      toastService.showToast({ message: messages.search.clearRecentFailed, tone: 'error' });
     }
   }
 }

@@ -39,7 +39,7 @@ export const navigation = {
   nextInstruction: (instruction: string): string => `Next: ${instruction}`,
   estimates: (time: string, distance: string, arrivalTime: string): string =>
     `${time} and ${distance} left, arriving at ${arrivalTime}`,
-  arriving: 'Arriving',
+  arriving: (destination: string): string => `Arriving at ${destination}`,
   tripComplete: 'Trip complete',
   tripDistance: (distance: string): string => `${distance} driven`,
   distanceToGo: (distance: string): string => `${distance} to go`,

@@ -4,6 +4,7 @@ export const search = {
   clearQuery: 'Clear search',
   recent: 'Recent',
   clearRecent: 'Clear',
+  clearRecentFailed: 'Your recent destinations couldn’t be cleared',
   noRecent: {
     title: 'Find your destination',
     body: 'Search for a place, street or address, or press and hold the map to drop a pin.',
