@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  button: { flexGrow: 1, flexBasis: 120, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, flexBasis: 150, paddingHorizontal: spacing.sm },
 });

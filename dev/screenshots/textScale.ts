@@ -1,6 +1,8 @@
 import { textVariants } from '../../src/theme/typography';
 
-const APP_SELECTOR = ":is([data-testid='phone-frame'], [aria-modal])";
+/** Excludes icons, the status bar, the panel and the car display. */
+const APP_TEXT_SELECTOR =
+  ":is([data-testid='phone-frame'], [aria-modal]) [style*='SourceSans3']:not([aria-hidden=true] *)";
 
 /**
  * A browser has no system text size, so this scales the inline styles of the app's text. It also
@@ -11,7 +13,7 @@ export function buildTextScaleCss(textScale: number): string {
     .flatMap(({ fontSize, lineHeight, maxFontScale }) =>
       Object.entries({ 'font-size': fontSize, 'line-height': lineHeight }).map(
         ([property, sizePx]) =>
-          `${APP_SELECTOR} [style*='SourceSans3'][style*='${property}: ${sizePx}px'] {
+          `${APP_TEXT_SELECTOR}[style*='${property}: ${sizePx}px'] {
             ${property}: ${sizePx * Math.min(textScale, maxFontScale)}px !important;
           }`,
       ),

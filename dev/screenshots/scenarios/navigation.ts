@@ -18,16 +18,11 @@ const guidanceSteps: Step[] = [
     expectedText: navigation.unmute,
   },
   {
-    name: 'navigation-north-up',
+    name: 'navigation-route-overview',
     action: async ({ phone }) => {
       await phone.pressButton(navigation.unmute);
-      await phone.pressButton(map.showNorthUp);
+      await phone.pressButton(navigation.overview);
     },
-    expectedText: map.showHeadingUp,
-  },
-  {
-    name: 'navigation-route-overview',
-    action: (app) => app.phone.pressButton(navigation.overview),
     expectedText: map.recenter,
   },
   {
@@ -144,8 +139,14 @@ const thenStep: Step = {
   expectedText: new RegExp(`^${navigation.then}$`),
 };
 
+const northUpStep: Step = {
+  name: 'navigation-north-up',
+  action: (app) => app.phone.pressButton(map.showNorthUp),
+  expectedText: map.showHeadingUp,
+};
+
 export const navigationScenarios: Scenario[] = [
   { steps: [...guidanceSteps, ...failureSteps] },
   { steps: trackingSteps },
-  { steps: [thenStep] },
+  { steps: [thenStep, northUpStep] },
 ];
