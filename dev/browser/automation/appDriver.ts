@@ -31,6 +31,7 @@ class AreaDriver {
   async selectOption(groupName: string, name: string): Promise<void> {
     const group = this.root.getByRole('radiogroup', { name: groupName, exact: true });
     await group.getByRole('radio', { name, exact: true }).click();
+    await group.getByRole('radio', { name, exact: true, checked: true }).waitFor();
   }
 
   async setSwitch(name: string, isOn: boolean): Promise<void> {
