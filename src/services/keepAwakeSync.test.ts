@@ -1,11 +1,10 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
-import { buildCoordinate, buildFix, START_TIME_MS } from '../../test/builders/fixes';
+import { buildCoordinate, buildFix } from '../../test/builders/fixes';
 import { createTestApp } from '../../test/fakes/createTestApp';
+import { installFakeTimers } from '../../test/fakes/installFakeTimers';
 
-beforeEach(() => {
-  vi.useFakeTimers({ now: START_TIME_MS });
-});
+installFakeTimers();
 
 async function createRecordingApp() {
   const app = await createTestApp();
@@ -47,4 +46,14 @@ it('defers a change made in the background until the app is in the foreground', 
   app.appLifecycle.setInForeground(true);
 
   expect(app.keepAwake.isEnabled).toBe(false);
+});
+
+it('acquires the lock again on returning to the foreground', async () => {
+  const app = await createRecordingApp();
+  app.appLifecycle.setInForeground(false);
+  const setEnabled = vi.spyOn(app.keepAwake, 'setEnabled');
+
+  app.appLifecycle.setInForeground(true);
+
+  expect(setEnabled.mock.calls).toEqual([[false], [true]]);
 });

@@ -14,19 +14,27 @@ export function startKeepAwakeSync({
 }: Dependencies): void {
   let isEnabled = false;
 
+  function setEnabled(shouldEnable: boolean): void {
+    isEnabled = shouldEnable;
+    keepAwake.setEnabled(shouldEnable).catch((error: unknown) => {
+      logger.logError(`Failed to set keep-awake to ${shouldEnable}`, error);
+    });
+  }
+
   function syncKeepAwake(): void {
     const isNeeded =
       stores.recording.getState().status === 'recording' ||
       stores.navigation.getState().trip?.isGuidanceFinished === false;
     // Android can change the window flag only while the activity exists.
-    if (isNeeded === isEnabled || !appLifecycle.isInForeground()) return;
-    isEnabled = isNeeded;
-    keepAwake.setEnabled(isNeeded).catch((error: unknown) => {
-      logger.logError(`Failed to set keep-awake to ${isNeeded}`, error);
-    });
+    if (isNeeded !== isEnabled && appLifecycle.isInForeground()) setEnabled(isNeeded);
   }
 
   stores.recording.subscribe(syncKeepAwake);
   stores.navigation.subscribe(syncKeepAwake);
-  appLifecycle.addChangeListener(syncKeepAwake);
+  appLifecycle.addChangeListener((isInForeground) => {
+    // Android can recreate the activity while the process runs. The new window lacks the flag,
+    // and only acquiring a lock that is not held sets it.
+    if (isInForeground && isEnabled) setEnabled(false);
+    syncKeepAwake();
+  });
 }

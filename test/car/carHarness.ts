@@ -1,13 +1,7 @@
 import type { Place } from '@pacenote/contract';
-import { afterEach, beforeEach, vi } from 'vitest';
+import { vi } from 'vitest';
 
-import {
-  buildCoordinate,
-  buildFix,
-  buildFixSequence,
-  repeatSpeed,
-  START_TIME_MS,
-} from '../builders/fixes';
+import { buildCoordinate, buildFix, buildFixSequence, repeatSpeed } from '../builders/fixes';
 import { createFakeDependencies, createTestApp, type TestApp } from '../fakes/createTestApp';
 
 /** 1,000 m north of the origin, then 600 m east. */
@@ -24,11 +18,6 @@ export const STADIUM: Place = {
 };
 
 const DRIVING_SPEED_MPS = 20;
-
-export function installFakeTimers() {
-  beforeEach(() => void vi.useFakeTimers({ now: START_TIME_MS }));
-  afterEach(() => void vi.useRealTimers());
-}
 
 export async function flushPromises() {
   await vi.advanceTimersByTimeAsync(0);

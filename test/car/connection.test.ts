@@ -4,13 +4,13 @@ import {
   createConnectedApp,
   createNavigatingApp,
   driveDistance,
-  installFakeTimers,
   pressControl,
   selectStation,
   setCarConnected,
 } from './carHarness';
 import { toLonLat } from '../../src/domain/geo';
 import { buildCoordinate, buildFix } from '../builders/fixes';
+import { installFakeTimers } from '../fakes/installFakeTimers';
 
 installFakeTimers();
 

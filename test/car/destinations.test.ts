@@ -6,7 +6,6 @@ import {
   createSubscriberDependencies,
   enterQuery,
   flushPromises,
-  installFakeTimers,
   pressControl,
   selectStation,
   setCarConnected,
@@ -16,6 +15,7 @@ import {
 import { formatStats } from './formatStats';
 import { buildFix } from '../builders/fixes';
 import { createTestApp } from '../fakes/createTestApp';
+import { installFakeTimers } from '../fakes/installFakeTimers';
 
 installFakeTimers();
 

@@ -5,13 +5,13 @@ import {
   createNavigatingApp,
   createSubscriberDependencies,
   flushPromises,
-  installFakeTimers,
   setCarConnected,
   STATION,
 } from './carHarness';
 import type { CarAction } from '../../src/types/car';
 import { START_TIME_MS } from '../builders/fixes';
 import { createTestApp, type TestApp } from '../fakes/createTestApp';
+import { installFakeTimers } from '../fakes/installFakeTimers';
 
 const SUBSCRIBE_MESSAGE = {
   kind: 'message',

@@ -5,7 +5,6 @@ import {
   createNavigatingApp,
   createSubscriberDependencies,
   driveDistance,
-  installFakeTimers,
   pressControl,
   selectStation,
   setCarConnected,
@@ -15,6 +14,7 @@ import { formatStats } from './formatStats';
 import { formatClockTime } from '../../src/utils/format';
 import { buildCoordinate, START_TIME_MS } from '../builders/fixes';
 import { createTestApp, type TestApp } from '../fakes/createTestApp';
+import { installFakeTimers } from '../fakes/installFakeTimers';
 
 const EAST_DEG = 90;
 const WEST_DEG = 270;

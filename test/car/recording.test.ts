@@ -4,7 +4,6 @@ import {
   createConnectedApp,
   createNavigatingApp,
   driveDistance,
-  installFakeTimers,
   pressControl,
   setCarConnected,
 } from './carHarness';
@@ -12,6 +11,7 @@ import { formatStats } from './formatStats';
 import type { LocationAccess } from '../../src/types/location';
 import { buildFix } from '../builders/fixes';
 import type { TestApp } from '../fakes/createTestApp';
+import { installFakeTimers } from '../fakes/installFakeTimers';
 
 installFakeTimers();
 

@@ -1,13 +1,7 @@
 import { expect, it } from 'vitest';
 
-import {
-  createConnectedApp,
-  enterQuery,
-  installFakeTimers,
-  pressControl,
-  STADIUM,
-  STATION,
-} from './carHarness';
+import { createConnectedApp, enterQuery, pressControl, STADIUM, STATION } from './carHarness';
+import { installFakeTimers } from '../fakes/installFakeTimers';
 
 installFakeTimers();
 

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { createConnectedApp, installFakeTimers, pressControl } from './carHarness';
+import { createConnectedApp, pressControl } from './carHarness';
+import { installFakeTimers } from '../fakes/installFakeTimers';
 
 installFakeTimers();
 

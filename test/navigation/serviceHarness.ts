@@ -1,10 +1,10 @@
-import { afterEach, beforeEach, vi } from 'vitest';
+import { vi } from 'vitest';
 
 import { getFixesAlongRoute } from './driveSimulation';
 import type { Offset } from './geometries';
 import { createRoutePolyline } from '../../src/domain/navigation';
 import type { LocationFix } from '../../src/types/location';
-import { buildCoordinate, buildFix, START_TIME_MS } from '../builders/fixes';
+import { buildCoordinate, buildFix } from '../builders/fixes';
 import {
   createFakeDependencies,
   createTestApp,
@@ -17,15 +17,6 @@ export const STATION = {
   address: '1 Station Road',
   ...buildCoordinate(1000, 1000),
 };
-
-export function installFakeTimers() {
-  beforeEach(() => {
-    vi.useFakeTimers({ now: START_TIME_MS });
-  });
-  afterEach(() => {
-    vi.useRealTimers();
-  });
-}
 
 /** The app's services on a fake device, with helpers that drive. Needs fake timers. */
 export async function createNavigationServices(existingDevice?: FakeDependencies) {
@@ -53,7 +44,7 @@ export async function createNavigationServices(existingDevice?: FakeDependencies
       await sendFix(fix);
   }
 
-  return { ...app, device, getTrip, parkAt, driveTo };
+  return { ...app, device, getTrip, sendFix, parkAt, driveTo };
 }
 
 /** Starts a tracked trip from the origin to `STATION`. */

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, vi } from 'vitest';
+import { vi } from 'vitest';
 
 import { createSqlJsConnection, openSqlJsDatabase } from '../../dev/sql/sqlJsConnection';
 import { LocationService } from '../../src/services/location/locationService';
@@ -6,14 +6,8 @@ import { RecordingService } from '../../src/services/recording/recordingService'
 import type { SqlConnection } from '../../src/types/device';
 import type { Drive } from '../../src/types/drive';
 import type { LocationFix } from '../../src/types/location';
-import { buildFix, buildFixSequence, START_TIME_MS } from '../builders/fixes';
+import { buildFix, buildFixSequence } from '../builders/fixes';
 import { createFakeDevice, createTestCore } from '../fakes/createTestCore';
-
-/** Runs every test of the file on fake timers that start at `START_TIME_MS`. */
-export function installFakeClock() {
-  beforeEach(() => void vi.useFakeTimers({ now: START_TIME_MS }));
-  afterEach(() => void vi.useRealTimers());
-}
 
 /** Runs before each SQL statement, which it can delay or fail. */
 type SqlInterceptor = (sql: string) => void | Promise<void>;

@@ -26,6 +26,11 @@ interface LivePositionUpdate {
   position: LivePosition;
   /** The batch's accepted fixes in time order, position jumps included. */
   acceptedFixes: LocationFix[];
+  /**
+   * Accepted fixes without position jumps. Jumped fixes of earlier batches appear here once they
+   * replace the reference fix.
+   */
+  filteredFixes: LocationFix[];
   /** Null when the batch holds only stale, inaccurate or jumped fixes. */
   currentSpeedKmh: number | null;
 }
@@ -53,24 +58,31 @@ export function updateLivePosition(
   const position = { ...(latestTimeMs > maxTimeMs ? INITIAL_LIVE_POSITION : previous) };
 
   const acceptedFixes = selectAcceptedFixes(fixes, position.acceptedUntilMs);
+  const filteredFixes: LocationFix[] = [];
   let currentSpeedKmh: number | null = null;
   for (const fix of acceptedFixes) {
     const { track, steps } = advanceTrack(position.track, fix);
     position.track = track;
     position.acceptedUntilMs = fix.ts;
     for (const step of steps) {
+      filteredFixes.push(removeDisprovedSpeed(step));
       position.lastFix = { ...step.fix, speedKmh: step.speedKmh };
-      position.headingDeg = getTravelHeadingDeg(step) ?? position.headingDeg;
+      position.headingDeg = estimateHeadingDeg(step) ?? position.headingDeg;
       currentSpeedKmh = nowMs - step.fix.ts <= MAX_FIX_INTERVAL_MS ? step.speedKmh : null;
     }
   }
   for (const fix of fixes) {
     if (isUsefulCoarseFix(fix, position.lastFix)) position.lastFix = fix;
   }
-  return { position, acceptedFixes, currentSpeedKmh };
+  return { position, acceptedFixes, filteredFixes, currentSpeedKmh };
 }
 
-function getTravelHeadingDeg({ fix, previousFix, speedKmh }: TrackStep): number | null {
+/** A reported speed of 0 that the displacement contradicts is a missing speed. */
+function removeDisprovedSpeed({ fix, speedKmh }: TrackStep): LocationFix {
+  return speedKmh === fix.speedKmh ? fix : { ...fix, speedKmh: null };
+}
+
+function estimateHeadingDeg({ fix, previousFix, speedKmh }: TrackStep): number | null {
   if (speedKmh === null || speedKmh < MIN_HEADING_SPEED_KMH) return null;
   // Android reports 0 for a heading that is unavailable.
   const isHeadingMissing = fix.headingDeg === null || fix.headingDeg === 0;

@@ -20,8 +20,9 @@ export interface RoutePolyline {
 export type RoutePosition = Coordinate & { bearingDeg: number };
 
 export function createRoutePolyline(geometry: LonLat[]): RoutePolyline {
-  if (geometry.length === 0)
+  if (geometry.length === 0) {
     throw new RangeError('geometry must have at least 1 point, received 0');
+  }
 
   const points = [geometry[0]];
   const pointDistancesM = [0];

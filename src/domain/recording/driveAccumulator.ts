@@ -32,6 +32,8 @@ export interface DriveAccumulator {
   /** The position up to which `distanceM` is counted. */
   countedFix: LocationFix | null;
   distanceM: number;
+  /** Moving time before the first fix, until the second fix adds its distance. */
+  leadInMs: number;
   movingMs: number;
   /** Classification of the latest interval. */
   isMoving: boolean;
@@ -50,6 +52,7 @@ export function createDriveAccumulator(startedAtMs: number, isMoving = false): D
     track: EMPTY_TRACK,
     countedFix: null,
     distanceM: 0,
+    leadInMs: 0,
     movingMs: 0,
     isMoving,
     recentSpeedsKmh: [0, 0],
@@ -81,6 +84,7 @@ function addTrackStep(accumulator: DriveAccumulator, step: TrackStep): DriveAccu
     track: accumulator.track,
     countedFix,
     distanceM,
+    leadInMs: accumulator.countedFix === null && isMoving ? intervalMs : 0,
     movingMs: accumulator.movingMs + (isMoving ? intervalMs : 0),
     isMoving,
     recentSpeedsKmh: [recentSpeedsKmh[1], speedKmh],
@@ -98,19 +102,29 @@ function getGapSpeedKmh({ fix, previousFix, speedKmh }: TrackStep): number {
 }
 
 function countDistance(
-  { startedAtMs, countedFix, distanceM }: DriveAccumulator,
-  { fix, previousFix, speedKmh }: TrackStep,
+  accumulator: DriveAccumulator,
+  { fix, previousFix }: TrackStep,
   isMoving: boolean,
 ): Pick<DriveAccumulator, 'countedFix' | 'distanceM'> {
-  if (countedFix === null) {
-    // The first interval has no start position. Moving time without its distance would lower
-    // the average speed, so the distance comes from the speed.
-    const movingS = isMoving ? (fix.ts - startedAtMs) / 1000 : 0;
-    return { countedFix: fix, distanceM: ((speedKmh ?? 0) / KMH_PER_MPS) * movingS };
-  }
-  if (previousFix === null) return { countedFix: fix, distanceM };
+  const { countedFix, distanceM } = accumulator;
+  if (countedFix === null || previousFix === null) return { countedFix: fix, distanceM };
   if (!isMoving && isWithinDriftRadius(countedFix, fix)) return { countedFix, distanceM };
-  return { countedFix: fix, distanceM: distanceM + getDistanceM(countedFix, fix) };
+  const leadInM = isMoving ? estimateLeadInDistanceM(accumulator, previousFix, fix) : 0;
+  return { countedFix: fix, distanceM: distanceM + leadInM + getDistanceM(countedFix, fix) };
+}
+
+/**
+ * The time before the first fix has no start position, and moving time without its distance would
+ * lower the average speed. The first fix's speed counts as far as the next position confirms it.
+ */
+function estimateLeadInDistanceM(
+  { leadInMs, recentSpeedsKmh }: DriveAccumulator,
+  previousFix: LocationFix,
+  fix: LocationFix,
+): number {
+  if (leadInMs === 0) return 0;
+  const speedKmh = Math.min(recentSpeedsKmh[1], getDisplacementSpeedKmh(previousFix, fix));
+  return (speedKmh / KMH_PER_MPS) * (leadInMs / 1000);
 }
 
 function advanceTimer(

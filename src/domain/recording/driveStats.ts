@@ -11,7 +11,7 @@ const MIN_DISTANCE_M = 20;
 /** A drive ends between two fixes: up to one fix interval, plus delivery latency, after the last. */
 const FINAL_EXTRAPOLATION_MS = 1500;
 
-type DriveTotals = DriveStats & Pick<Drive, 'speedProfileKmh'>;
+type FinalDriveStats = DriveStats & Pick<Drive, 'speedProfileKmh'>;
 
 /**
  * Returns the statistics at `timeMs`. The time since the last fix is stopped time, unless the car
@@ -40,7 +40,7 @@ export function getDriveStats(
   };
 }
 
-export function finishDrive(accumulator: DriveAccumulator, endedAtMs: number): DriveTotals {
+export function finishDrive(accumulator: DriveAccumulator, endedAtMs: number): FinalDriveStats {
   const stats = getDriveStats(accumulator, endedAtMs, FINAL_EXTRAPOLATION_MS);
   const isMoving = isMovingAt(accumulator, endedAtMs, FINAL_EXTRAPOLATION_MS);
   const speedProfile = extendSpeedProfile(
@@ -56,7 +56,7 @@ export function computeDriveStats(
   fixes: LocationFix[],
   startedAtMs: number,
   endedAtMs: number,
-): DriveTotals {
+): FinalDriveStats {
   // Rounded like `ts`, so that a fix on either boundary stays in range.
   const startMs = Math.round(startedAtMs);
   const endMs = Math.round(endedAtMs);

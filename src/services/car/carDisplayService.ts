@@ -23,6 +23,7 @@ type Access = 'pending' | 'locked' | 'unlocked';
 
 /** Follows the car's connection and gates the display on the entitlement. */
 export class CarDisplayService {
+  private isListening = false;
   private connection: Connection | null = null;
   private access: Access = 'pending';
   /** Exists only while `access` is `unlocked`, so no other car's actions reach a service. */
@@ -30,8 +31,10 @@ export class CarDisplayService {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** Call once. Also serves a car that is already connected. */
+  /** Also serves a car that is already connected. Later calls do nothing. */
   startListening(): void {
+    if (this.isListening) return;
+    this.isListening = true;
     const { carSurface, stores } = this.dependencies;
     carSurface.addConnectionListener((isConnected) => void this.handleConnection(isConnected));
     carSurface.addActionListener((action) => void this.controller?.handleAction(action));

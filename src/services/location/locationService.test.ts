@@ -1,16 +1,16 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildDriveFixes, buildFixAt, START_TIME_MS } from '../../../test/builders/fixes';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import {
   createTestRecorder,
   getToast,
-  installFakeClock,
   replayFixes,
   replaySpeeds,
 } from '../../../test/recording/createTestRecorder';
 import type { FixHandler } from '../../types/location';
 
-installFakeClock();
+installFakeTimers();
 
 async function openMap(...listeners: FixHandler[]) {
   const app = await createTestRecorder();

@@ -14,6 +14,8 @@ import { messages } from '../../i18n';
 import type { Clock, Unsubscribe } from '../../types/device';
 import type { FixHandler, LocationFix } from '../../types/location';
 
+type FilteredFixListener = (fixes: LocationFix[]) => void;
+
 interface Dependencies extends UpdateModeDependencies {
   clock: Clock;
 }
@@ -23,12 +25,13 @@ export class LocationService {
   private readonly modeController: UpdateModeController;
   /** One queue per listener, so a slow listener does not delay the others. */
   private readonly listenerQueues = new Map<FixHandler, Mutex>();
+  private readonly filteredFixListeners = new Set<FilteredFixListener>();
   private position = INITIAL_LIVE_POSITION;
   private speedExpiresAtMs = Infinity;
   private speedExpiryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { appLifecycle, clock, locationProvider } = dependencies;
+    const { appLifecycle, clock, locationProvider, stores } = dependencies;
     this.modeController = new UpdateModeController(dependencies);
     locationProvider.setFixHandler((rawFixes) => this.handleFixes(rawFixes));
     appLifecycle.addChangeListener((isInForeground) => {
@@ -36,6 +39,10 @@ export class LocationService {
       // Android suspends the expiry timer in the background.
       if (clock.getTimeMs() >= this.speedExpiresAtMs) this.clearSpeed();
       void this.refreshAccess();
+    });
+    stores.location.subscribe(({ blocker }, previous) => {
+      const hasNoUpdates = blocker !== null && blocker !== 'approximate';
+      if (hasNoUpdates && blocker !== previous.blocker) this.clearPosition();
     });
   }
 
@@ -66,6 +73,11 @@ export class LocationService {
     return () => this.listenerQueues.delete(listener);
   }
 
+  /** `listener` receives the accepted fixes that are not position jumps. */
+  addFilteredFixListener(listener: FilteredFixListener): void {
+    this.filteredFixListeners.add(listener);
+  }
+
   /** Resolves once `listener` has handled every batch received so far. */
   async waitForQueuedFixes(listener: FixHandler): Promise<void> {
     await this.listenerQueues.get(listener)?.runExclusive(() => undefined);
@@ -90,7 +102,7 @@ export class LocationService {
   private async handleFixes(rawFixes: LocationFix[]): Promise<void> {
     const { clock, stores } = this.dependencies;
     const nowMs = clock.getTimeMs();
-    const { position, acceptedFixes, currentSpeedKmh } = updateLivePosition(
+    const { position, acceptedFixes, filteredFixes, currentSpeedKmh } = updateLivePosition(
       this.position,
       rawFixes,
       nowMs,
@@ -102,7 +114,18 @@ export class LocationService {
       const { lastFix, headingDeg } = position;
       stores.location.setState({ lastFix, headingDeg, speedKmh: currentSpeedKmh });
     }
+    if (filteredFixes.length > 0) this.notifyFilteredFixListeners(filteredFixes);
     if (acceptedFixes.length > 0) await this.notifyListeners(acceptedFixes);
+  }
+
+  private notifyFilteredFixListeners(fixes: LocationFix[]): void {
+    for (const listener of this.filteredFixListeners) {
+      try {
+        listener(fixes);
+      } catch (error) {
+        this.dependencies.logger.logError('A filtered fix listener failed', error);
+      }
+    }
   }
 
   private async notifyListeners(fixes: LocationFix[]): Promise<void> {
@@ -126,6 +149,12 @@ export class LocationService {
       // Fixes also stop when location services are switched off, which raises no event.
       void this.refreshAccess();
     }, MAX_FIX_INTERVAL_MS);
+  }
+
+  /** The phone can move any distance without updates, so no route may start from `lastFix`. */
+  private clearPosition(): void {
+    this.position = { ...INITIAL_LIVE_POSITION, acceptedUntilMs: this.position.acceptedUntilMs };
+    this.dependencies.stores.location.setState({ lastFix: null, speedKmh: null });
   }
 
   private clearSpeed(): void {

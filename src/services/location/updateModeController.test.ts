@@ -1,17 +1,17 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import type { LocationConsumer } from './updateModeController';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import {
   createTestRecorder,
   getToast,
-  installFakeClock,
   startTestDrive,
   type TestRecorder,
 } from '../../../test/recording/createTestRecorder';
 import { messages } from '../../i18n';
 import type { LocationAccess } from '../../types/location';
 
-installFakeClock();
+installFakeTimers();
 
 function changeAccess({ locationProvider }: TestRecorder, changes: Partial<LocationAccess>) {
   locationProvider.access = { ...locationProvider.access, ...changes };

@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { ORIGIN } from '../../../test/builders/fixes';
+import { buildCoordinate, ORIGIN } from '../../../test/builders/fixes';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import {
   createNavigationServices,
-  installFakeTimers,
   startTestTrip,
   STATION,
 } from '../../../test/navigation/serviceHarness';
@@ -150,5 +150,36 @@ describe('startPlannedTrip', () => {
     await destinationService.startPlannedTrip(false);
 
     expect(getTrip()).toBe(expectedTrip);
+  });
+});
+
+describe.each([
+  ['the permission is revoked', { permission: 'denied' }],
+  ['location services are switched off', { isServiceEnabled: false }],
+])('after %s', (_label, accessChange) => {
+  async function planWithoutAccess() {
+    const planner = await createPlanner();
+    const grantedAccess = planner.locationProvider.access;
+    planner.locationProvider.access = { ...grantedAccess, ...accessChange };
+    await planner.locationService.refreshAccess();
+    await planner.destinationService.selectPlace(STATION);
+    return { ...planner, grantedAccess };
+  }
+
+  it('plans no route from the earlier position', async () => {
+    const { getState } = await planWithoutAccess();
+
+    expect(getState().plan.status).toBe('noLocation');
+  });
+
+  it('plans from the first new fix once access returns', async () => {
+    const { grantedAccess, locationProvider, locationService, network, parkAt } =
+      await planWithoutAccess();
+
+    locationProvider.access = grantedAccess;
+    await locationService.refreshAccess();
+    await parkAt([5000, 0], 1);
+
+    expect(network.backendRequests).toMatchObject([{ body: { from: buildCoordinate(5000) } }]);
   });
 });

@@ -1,7 +1,8 @@
 import { expect, it, vi } from 'vitest';
 
 import { buildCoordinate } from '../../../test/builders/fixes';
-import { installFakeTimers, startTestTrip } from '../../../test/navigation/serviceHarness';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
+import { startTestTrip } from '../../../test/navigation/serviceHarness';
 import { toLonLat } from '../../domain/geo';
 
 const OFF_ROUTE = [0, 80];

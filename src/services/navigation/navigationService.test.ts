@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { installFakeTimers, startTestTrip } from '../../../test/navigation/serviceHarness';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
+import { startTestTrip } from '../../../test/navigation/serviceHarness';
 
 installFakeTimers();
 

@@ -25,7 +25,7 @@ import type { LocationService } from '../location/locationService';
 interface Dependencies extends AnnouncerDependencies, Pick<AppDependencies, 'clock' | 'createId'> {
   apiClient: Pick<ApiClient, 'requestRoute'>;
   database: Database;
-  locationService: Pick<LocationService, 'addFixListener' | 'setConsumerActive'>;
+  locationService: Pick<LocationService, 'addFilteredFixListener' | 'setConsumerActive'>;
 }
 
 /** Feeds the guidance state machine, publishes its state and carries out its events. */
@@ -40,7 +40,7 @@ export class NavigationService {
   constructor(private readonly dependencies: Dependencies) {
     this.announcer = new Announcer(dependencies);
     this.routeStorage = new RouteStorage(dependencies);
-    dependencies.locationService.addFixListener(async (fixes) => {
+    dependencies.locationService.addFilteredFixListener((fixes) => {
       this.dispatchInput({ type: 'fixes', fixes, timeMs: dependencies.clock.getTimeMs() });
     });
   }
@@ -107,8 +107,9 @@ export class NavigationService {
   private applyUpdate({ state, events }: GuidanceUpdate): void {
     const { route, navState } = state;
     this.guidance = state;
-    if (!state.isFinished)
+    if (!state.isFinished) {
       void this.routeStorage.saveRoute({ route, progressM: navState.progressM });
+    }
     for (const event of events) this.handleEvent(event, route);
     this.dependencies.stores.navigation.setState({ trip: selectTrip(state), resumableRoute: null });
   }

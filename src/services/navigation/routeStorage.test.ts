@@ -1,11 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { createFakeDependencies } from '../../../test/fakes/createTestApp';
-import {
-  createNavigationServices,
-  installFakeTimers,
-  startTestTrip,
-} from '../../../test/navigation/serviceHarness';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
+import { createNavigationServices, startTestTrip } from '../../../test/navigation/serviceHarness';
 
 installFakeTimers();
 

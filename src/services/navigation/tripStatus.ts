@@ -1,3 +1,4 @@
+import { isRerouting } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import type { Trip } from '../../stores/navigationState';
 
@@ -37,5 +38,5 @@ export function getTripStatus(trip: Trip, hasGpsSignal: boolean): TripStatus | n
 
 /** True from leaving the route until the car rejoins it or a new one arrives. */
 export function isRouteStale({ navState }: Trip): boolean {
-  return ['offRoute', 'recalculating', 'noSignal'].includes(navState.state);
+  return isRerouting(navState);
 }

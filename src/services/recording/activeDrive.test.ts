@@ -1,11 +1,11 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildDriveFixes, buildFixAt, repeatSpeed } from '../../../test/builders/fixes';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import {
   countTrackPoints,
   createTestRecorder,
   failStatements,
-  installFakeClock,
   replayFixes,
   replaySpeeds,
   startTestDrive,
@@ -15,7 +15,7 @@ import {
 import type { DriveStats } from '../../types/drive';
 import type { LocationPermission } from '../../types/location';
 
-installFakeClock();
+installFakeTimers();
 
 function getLiveDrive({ stores }: TestRecorder) {
   return stores.recording.getState().liveDrive!;

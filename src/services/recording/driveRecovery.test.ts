@@ -1,13 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildDriveFixes, repeatSpeed } from '../../../test/builders/fixes';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import { computeStats } from '../../../test/recording/computeStats';
 import {
   countTrackPoints,
   createTestRecorder,
   failStatements,
   getToast,
-  installFakeClock,
   replayFixes,
   replaySpeeds,
   selectDrives,
@@ -17,7 +17,7 @@ import {
 } from '../../../test/recording/createTestRecorder';
 import { messages } from '../../i18n';
 
-installFakeClock();
+installFakeTimers();
 
 const SPEEDS_KMH = [0, 0, 20, 40, 60, 80, 101, 90, 60, 30, 0, 0, 10, 20, 30];
 

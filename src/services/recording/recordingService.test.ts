@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildFixAt, repeatSpeed, START_TIME_MS } from '../../../test/builders/fixes';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import { computeStats } from '../../../test/recording/computeStats';
 import {
   countTrackPoints,
   createTestRecorder,
   failStatements,
   getToast,
-  installFakeClock,
   replayFixes,
   replaySpeeds,
   selectDrives,
@@ -19,7 +19,7 @@ import { fixSequenceArbitrary } from '../../../test/recording/fixArbitraries';
 import { isDriveTooShort } from '../../domain/recording';
 import { messages } from '../../i18n';
 
-installFakeClock();
+installFakeTimers();
 
 const SPEEDS_KMH = repeatSpeed(36, 20);
 const EXPECTED_DRIVE = { status: 'saved', durationS: 20, distanceM: expect.closeTo(200) };

@@ -2,7 +2,8 @@ import { expect, it, vi } from 'vitest';
 
 import { PlaceSearch } from './placeSearch';
 import { createFakeDevice } from '../../../test/fakes/createTestCore';
-import { installFakeTimers, STATION } from '../../../test/navigation/serviceHarness';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
+import { STATION } from '../../../test/navigation/serviceHarness';
 import { ApiClient } from '../api/apiClient';
 
 const MUSEUM = { ...STATION, name: 'Museum' };

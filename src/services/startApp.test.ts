@@ -1,0 +1,65 @@
+import { expect, it, vi } from 'vitest';
+
+import { startApp } from './startApp';
+import {
+  createSubscriberDependencies,
+  driveDistance,
+  setCarConnected,
+} from '../../test/car/carHarness';
+import { createFakeDependencies, createTestApp } from '../../test/fakes/createTestApp';
+import { installFakeTimers } from '../../test/fakes/installFakeTimers';
+import { startTestTrip } from '../../test/navigation/serviceHarness';
+
+installFakeTimers();
+
+async function createFailedApp() {
+  const dependencies = await createSubscriberDependencies();
+  vi.spyOn(dependencies, 'openSqlConnection').mockRejectedValueOnce(new Error('disk I/O error'));
+  return createTestApp(dependencies);
+}
+
+it('fails when the database cannot be opened', async () => {
+  const app = await createFailedApp();
+
+  expect(app.stores.startup.getState().status).toBe('failed');
+});
+
+it('becomes ready when a failed startup is retried', async () => {
+  const app = await createFailedApp();
+
+  await startApp(app);
+
+  expect(app.stores.startup.getState().status).toBe('ready');
+});
+
+it('handles each car action once after a double tap on Retry', async () => {
+  const app = await createFailedApp();
+  await Promise.all([startApp(app), startApp(app)]);
+  await setCarConnected(app, true);
+
+  app.carSurface.dispatchAction({ type: 'toggleVoice' });
+
+  expect(app.stores.settings.getState().voiceOn).toBe(false);
+});
+
+it('stops the location task of a killed process on a start in the background', async () => {
+  const device = await createFakeDependencies();
+  device.locationProvider.updateMode = 'background';
+  device.appLifecycle.setInForeground(false);
+
+  await createTestApp(device);
+
+  expect(device.locationProvider.updateMode).toBe('off');
+});
+
+it('recovers the drive and offers the route after a kill during both', async () => {
+  const killedApp = await startTestTrip();
+  await killedApp.recordingService.startRecording();
+  await driveDistance(killedApp, 600);
+
+  const { driveLogService, stores } = await createTestApp(killedApp.device);
+  await driveLogService.reloadDrives();
+
+  expect(stores.driveLog.getState().drives).toMatchObject([{ distanceM: expect.closeTo(600) }]);
+  expect(stores.navigation.getState().resumableRoute.id).toBe(killedApp.getTrip().route.id);
+});
