@@ -12,6 +12,8 @@ const RELIABLE_PREDICTION_S = 5;
 /** Allows for an earlier match having been wrong by any distance. */
 const MAX_ALONG_TRACK_COST = 12;
 const HEADING_WEIGHT = 3.5;
+/** A candidate stays plausible up to this much above the lowest cost. An opposite heading is not. */
+const MAX_PLAUSIBLE_EXTRA_COST = 5;
 
 /** Where the car should be, judging by everything but the position of the current fix. */
 interface MotionPrediction {
@@ -25,14 +27,27 @@ interface MotionPrediction {
   errorRadiusM: number;
 }
 
+interface CandidateSelection {
+  candidate: SegmentProjection;
+  /** The earliest position on any leg of the route where the car could plausibly be. */
+  earliestPlausibleM: number;
+}
+
 /** Picks the most likely candidate, which matters where a route passes a spot more than once. */
 export function selectCandidate(
   { candidates, nearestDistanceM }: SegmentSearchResult,
   prediction: MotionPrediction,
-): SegmentProjection {
+): CandidateSelection {
   const costs = candidates.map((candidate) => computeCost(candidate, nearestDistanceM, prediction));
   const lowestCost = costs.reduce((lowest, cost) => Math.min(lowest, cost));
-  return candidates[costs.indexOf(lowestCost)];
+  const candidate = candidates[costs.indexOf(lowestCost)];
+  let earliestPlausibleM = candidate.alongTrackM;
+  candidates.forEach(({ alongTrackM, unclampedAlongTrackM }, index) => {
+    if (costs[index] > lowestCost + MAX_PLAUSIBLE_EXTRA_COST) return;
+    // A fix beyond the end of a segment is on the same leg, not at that end.
+    earliestPlausibleM = Math.min(earliestPlausibleM, Math.max(alongTrackM, unclampedAlongTrackM));
+  });
+  return { candidate, earliestPlausibleM };
 }
 
 /**

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { matchFixToRoute } from './routeMatching';
-import { createRoutePolyline } from './routePolyline';
+import { createRoutePolyline, matchFixToRoute } from '.';
 import { buildCoordinate, buildFix, START_TIME_MS } from '../../../test/builders/fixes';
 import {
   buildGeometry,

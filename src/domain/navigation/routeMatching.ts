@@ -9,6 +9,7 @@ import {
 import { getPositionAtDistance, type RoutePolyline } from './routePolyline';
 import { findNearbySegments } from './segmentSearch';
 import type { LocationFix } from '../../types/location';
+import { clamp } from '../../utils/math';
 import { KMH_PER_MPS } from '../../utils/units';
 import { getDistanceM } from '../geo';
 import { MAX_ACCURACY_M, MAX_SPEED_KMH } from '../location/fixValidation';
@@ -78,7 +79,7 @@ export function matchFixToRoute(
   // Distance driven away from the route does not move the expected position.
   const expected = previous.isMatched ? predictMotion(previous.motion, elapsedS) : previous.motion;
   const minimumM = previous.progressM - POSITION_NOISE_M;
-  const candidate = selectCandidate(searchResult, {
+  const { candidate, earliestPlausibleM } = selectCandidate(searchResult, {
     minimumM,
     expectedM: Math.max(minimumM, expected.alongTrackM),
     elapsedS,
@@ -99,14 +100,23 @@ export function matchFixToRoute(
   const motion = previous.isMatched
     ? applyMeasuredPosition(expected, alongTrackM)
     : createMotionEstimate(alongTrackM);
+  // Without a reported speed, the prediction overshoots a car that brakes for a turn.
+  const mayOvershoot = previous.isMatched && fix.speedKmh === null;
+  const marginM = mayOvershoot ? getAmbiguityMarginM(alongTrackM, earliestPlausibleM) : 0;
+  const progressM = alongTrackM - marginM;
   return {
-    progressM: hasAdvanced(previous, fix, alongTrackM, motion) ? alongTrackM : previous.progressM,
+    progressM: hasAdvanced(previous, fix, progressM, motion) ? progressM : previous.progressM,
     crossTrackDistanceM,
     isMatched: true,
     matchedAtMs: fix.ts,
     motion: applyReportedSpeed(motion, fix.speedKmh === null ? null : fix.speedKmh / KMH_PER_MPS),
     windowDurationS,
   };
+}
+
+/** `progressM` cannot decrease, so it stays behind a match that may belong to an earlier leg. */
+function getAmbiguityMarginM(alongTrackM: number, earliestPlausibleM: number): number {
+  return clamp(alongTrackM - earliestPlausibleM - POSITION_NOISE_M, 0, POSITION_NOISE_M);
 }
 
 function isStationary(fix: LocationFix): boolean {

@@ -101,3 +101,16 @@ describe.each([
     expect(worstErrorM).toBeLessThan(reportsMotion ? 1 : MAX_PROGRESS_ERROR_M);
   });
 });
+
+it('keeps 99% of drives within 35 m when the car brakes for turns without speed or heading', () => {
+  const worstErrorsM = Object.values(SHAPES).flatMap((offsets) => {
+    const routePolyline = createRoutePolyline(buildGeometry(offsets));
+    const options = { speedKmh: 60, getErrorM, reportsMotion: false, slowsForCorners: true };
+    return Array.from({ length: 50 }, (_, index) =>
+      getWorstErrorM(routePolyline, simulateDrive(routePolyline, { ...options, seed: index + 1 })),
+    );
+  });
+
+  const failureCount = worstErrorsM.filter((errorM) => errorM >= MAX_PROGRESS_ERROR_M).length;
+  expect(failureCount / worstErrorsM.length).toBeLessThanOrEqual(0.01);
+});
