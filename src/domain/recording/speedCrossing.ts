@@ -1,9 +1,9 @@
 import { clamp } from '../../utils/math';
 
 /** A larger change of acceleration between two intervals is a gear change or noise, not a trend. */
-const MAX_TREND_RATIO = 1.6;
-/** Mean distance, in intervals, from the middle of the nearest interval to the extrapolated span. */
-const TREND_INTERVAL_COUNT = 0.75;
+const MAX_TREND_RATIO = 2;
+/** Traction limits the start of a launch, so its trend is not continued in full. */
+const TREND_DAMPING = 0.9;
 
 export interface SpeedSample {
   ts: number;
@@ -30,17 +30,23 @@ export function estimateCrossingTimeMs(
   const [nearest] = runSamples;
   const accelerationKmhPerS = Math.max(
     getAccelerationKmhPerS(nearest, outerSample),
-    extrapolateAccelerationKmhPerS(runSamples),
+    extrapolateAccelerationKmhPerS(thresholdKmh, runSamples),
   );
   return nearest.ts + ((thresholdKmh - nearest.speedKmh) / accelerationKmhPerS) * 1000;
 }
 
-function extrapolateAccelerationKmhPerS(runSamples: SpeedSample[]): number {
+/** Mean acceleration from `runSamples[0]` to `thresholdKmh`, taken as linear in speed. */
+function extrapolateAccelerationKmhPerS(thresholdKmh: number, runSamples: SpeedSample[]): number {
   if (runSamples.length < 2) return 0;
-  const nearKmhPerS = getAccelerationKmhPerS(runSamples[0], runSamples[1]);
+  const [nearest, middle, farthest] = runSamples;
+  const nearKmhPerS = getAccelerationKmhPerS(nearest, middle);
   if (runSamples.length < 3) return nearKmhPerS;
-  const farKmhPerS = getAccelerationKmhPerS(runSamples[1], runSamples[2]);
-  if (farKmhPerS <= 0) return nearKmhPerS;
-  const trendRatio = clamp(nearKmhPerS / farKmhPerS, 1 / MAX_TREND_RATIO, MAX_TREND_RATIO);
-  return nearKmhPerS * trendRatio ** TREND_INTERVAL_COUNT;
+  const farKmhPerS = getAccelerationKmhPerS(middle, farthest);
+  if (nearKmhPerS <= 0 || farKmhPerS <= 0) return nearKmhPerS;
+
+  const trendRatio = clamp(farKmhPerS / nearKmhPerS, 1 / MAX_TREND_RATIO, MAX_TREND_RATIO);
+  // Each acceleration belongs to the mean speed of its interval.
+  const extrapolationFactor =
+    (thresholdKmh - middle.speedKmh) / (nearest.speedKmh - farthest.speedKmh);
+  return nearKmhPerS * (1 + (1 - trendRatio) * extrapolationFactor * TREND_DAMPING);
 }

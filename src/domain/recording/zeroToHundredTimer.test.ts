@@ -57,6 +57,7 @@ describe('accuracy at 1 Hz', () => {
   });
 
   it.each<[string, SpeedCurve]>([
+    ['towards a limit of 110 km/h', createExponentialCurve(110)],
     ['towards a limit of 120 km/h', createExponentialCurve(120)],
     ['towards a limit of 160 km/h', createExponentialCurve(160)],
     ['towards a limit of 250 km/h', createExponentialCurve(250)],
