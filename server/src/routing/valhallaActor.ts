@@ -20,6 +20,7 @@ const SERVICE_CONFIG = {
       mvt_cache_min_zoom: 11,
     },
   },
+  thor: {},
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {
     auto: {
@@ -52,26 +53,13 @@ const SERVICE_CONFIG = {
   },
 };
 
-/**
- * `threshold_delta` is how many seconds of cost the search continues past its best path. Valhalla's
- * default of 420 takes up to 75% more CPU time, and finds the same routes in city-sized regions.
- */
-const PATH_SEARCH_CONFIG = { bidirectional_astar: { threshold_delta: 180 } };
-
 // The binding caches native state by an actor's memory address and never frees it. An actor
 // allocated where a garbage-collected one was would therefore route on the earlier region.
 const retainedActors: Actor[] = [];
 
 /** Calls run on libuv's thread pool, so one actor serves concurrent requests. */
-export function createValhallaActor(
-  graphPath: string,
-  pathSearchConfig: object = PATH_SEARCH_CONFIG,
-): Actor {
-  const actor = new Actor({
-    ...SERVICE_CONFIG,
-    mjolnir: { tile_extract: graphPath },
-    thor: pathSearchConfig,
-  });
+export function createValhallaActor(graphPath: string): Actor {
+  const actor = new Actor({ ...SERVICE_CONFIG, mjolnir: { tile_extract: graphPath } });
   retainedActors.push(actor);
   return actor;
 }
