@@ -14,6 +14,10 @@ type Rule = [key: string, values: RegExp, category: PlaceCategory, importance: n
 
 const ANY_VALUE = /^(?!no$)/;
 const WIKIDATA_BONUS = 0.12;
+/** More than any population gives, and less than the step from a town to a city. */
+const CAPITAL_BONUS = 0.09;
+/** Other values are the `admin_level` of a state or a district. */
+const NATIONAL_CAPITAL_VALUE = /^(yes|2)$/;
 
 /** The first matching rule applies. */
 const RULES: Rule[] = [
@@ -68,6 +72,7 @@ const RULES: Rule[] = [
 function getProminenceBonus(tags: OsmTags, category: PlaceCategory): number {
   if (category === 'street') return 0;
   if (category !== 'settlement') return tags.wikidata || tags.wikipedia ? WIKIDATA_BONUS : 0;
+  if (NATIONAL_CAPITAL_VALUE.test(tags.capital ?? '')) return CAPITAL_BONUS;
   const population = Number(tags.population);
   return population > 1 ? Math.log10(population) / 100 : 0;
 }

@@ -60,6 +60,15 @@ describe('importRegion', { timeout: 90_000 }, () => {
     expect(getDistanceM(center, toCoordinate([250, 5000]))).toBeLessThan(1);
   });
 
+  it('centers the region on its capital although another town is larger', async () => {
+    const builder = new ExtractBuilder()
+      .addNode([250, 30], { place: 'town', name: 'Schaan', population: '6000', capital: '8' })
+      .addNode([250, 5030], { place: 'town', name: 'Vaduz', population: '5700', capital: 'yes' })
+      .addRoad([0, 5000], [500, 5000], {});
+    const { center } = await importRegion({ ...createOptions(builder), drivingSide: 'right' });
+    expect(getDistanceM(center, toCoordinate([250, 5000]))).toBeLessThan(1);
+  });
+
   it('rebuilds a region from the extract inside it', async () => {
     const outputDirectory = await directory.createRegion(new ExtractBuilder().data);
     const sourcePath = getRegionPaths(outputDirectory).sourceExtract;
