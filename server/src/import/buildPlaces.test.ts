@@ -108,6 +108,21 @@ describe('addresses', () => {
   });
 });
 
+describe('search text', () => {
+  it('has the kind of a place in the singular and the plural', async () => {
+    const builder = createTwoTowns().addNode([100, 20], { tourism: 'hotel', name: 'Engel' });
+    expect(await findPlaces(builder, 'Engel')).toMatchObject([{ keywords: 'hotel hotels' }]);
+  });
+
+  it('has the country of an address', async () => {
+    const builder = createTwoTowns()
+      .addNode([0, 9000], { place: 'country', name: 'Liechtenstein' })
+      .addNode([100, 20], addressTags);
+    const [{ context }] = await findPlaces(builder, 'Landstrasse 12');
+    expect(context).toBe('Schaan Liechtenstein');
+  });
+});
+
 describe('duplicates', () => {
   it('lists a street once per settlement', async () => {
     const builder = createTwoTowns();

@@ -6,16 +6,16 @@ import type { Extract } from './readExtract';
 import { createStreetAddressFormatter, type StreetAddressFormatter } from './streetAddress';
 import type { IndexedPlace } from '../search/writeSearchIndex';
 
-/** What people call a kind of place, where the OSM tag value does not say it. */
+/** What people call a kind of place, where the OSM tag value and its plural do not say it. */
 const KIND_KEYWORDS = new Map([
-  ['fuel', 'fuel petrol gas station'],
-  ['charging_station', 'ev charger charging station'],
-  ['parking', 'parking car park'],
-  ['aerodrome', 'airport'],
-  ['station', 'train railway station'],
-  ['halt', 'train railway station'],
-  ['cafe', 'cafe coffee'],
-  ['pharmacy', 'pharmacy chemist'],
+  ['fuel', 'fuel petrol gas station stations'],
+  ['charging_station', 'ev charger chargers charging station stations'],
+  ['parking', 'parking car park parks'],
+  ['aerodrome', 'airport airports'],
+  ['station', 'train railway station stations'],
+  ['halt', 'train railway station stations'],
+  ['cafe', 'cafe cafes coffee shop shops'],
+  ['pharmacy', 'pharmacy pharmacies chemist chemists'],
   ['yes', ''],
 ]);
 
@@ -38,9 +38,10 @@ function describeFeature(
 ): Pick<IndexedPlace, 'address' | 'keywords' | 'context'> {
   const { category, kind, city, postcode, lat, lon } = feature;
   const cityNames = city ? [city, ...gazetteer.getSettlementAliases(city)] : [];
+  const areaNames = [...cityNames, ...gazetteer.countryNames];
   if (category === 'settlement') {
     const townName = gazetteer.findTownName(feature);
-    const context = joinDistinct([townName, ...cityNames, ...gazetteer.countryNames], ' ');
+    const context = joinDistinct([townName, ...areaNames], ' ');
     return { address: describeSettlement(feature, townName), keywords: '', context };
   }
 
@@ -48,11 +49,13 @@ function describeFeature(
   const streetAddress = isPointOfInterest ? formatStreetAddress(feature) : undefined;
   const district = gazetteer.findDistrictName(feature);
   const address = joinDistinct([streetAddress ?? district, city], ', ');
-  const kindKeywords = isPointOfInterest ? (KIND_KEYWORDS.get(kind) ?? kind) : undefined;
+  const kindKeywords = isPointOfInterest
+    ? (KIND_KEYWORDS.get(kind) ?? `${kind} ${kind}s`)
+    : undefined;
   return {
     address: address || `${lat.toFixed(4)}, ${lon.toFixed(4)}`,
     keywords: joinDistinct([kindKeywords, postcode], ' '),
-    context: joinDistinct([streetAddress, district, ...cityNames], ' '),
+    context: joinDistinct([streetAddress, district, ...areaNames], ' '),
   };
 }
 

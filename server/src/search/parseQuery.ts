@@ -55,8 +55,9 @@ function createExpansion(term: string, quality: number): Expansion {
 function expandPrefix(index: SearchIndex, prefix: string, quality: number): Expansion[] {
   const maxCompletionCount = prefix.length > MAX_INDEXED_PREFIX_LENGTH ? MAX_EXPANSION_COUNT : 0;
   const completions = index.findTermsByPrefix(prefix, maxCompletionCount + 1);
-  if (completions.length > maxCompletionCount)
+  if (completions.length > maxCompletionCount) {
     return [{ terms: [prefix], isPrefix: true, quality }];
+  }
   return completions.map((term) =>
     createExpansion(term, quality * getPrefixQuality(prefix.length, term.length)),
   );
@@ -95,27 +96,30 @@ function isNumber(term: string): boolean {
 }
 
 /** Reads "land strasse" as "landstrasse". Returns the terms joined with each neighbor. */
-function joinNeighbors(terms: string[], position: number): string[] {
-  return [terms.slice(Math.max(position - 1, 0), position + 1), terms.slice(position, position + 2)]
+function joinNeighbors(terms: string[], wordIndex: number): string[] {
+  return [
+    terms.slice(Math.max(wordIndex - 1, 0), wordIndex + 1),
+    terms.slice(wordIndex, wordIndex + 2),
+  ]
     .filter((pair) => pair.length === 2 && !pair.every(isNumber))
     .map((pair) => pair.join(''));
 }
 
-function createToken(index: SearchIndex, words: string[], position: number): QueryToken {
-  const word = words[position];
+function createToken(index: SearchIndex, words: string[], wordIndex: number): QueryToken {
+  const word = words[wordIndex];
   const terms = words.map(foldWord);
-  const term = terms[position];
-  const isLast = position === words.length - 1;
+  const term = terms[wordIndex];
+  const isLast = wordIndex === words.length - 1;
   if (isSyllable(word)) {
     return { word, term, isLast, isOptional: false, expansions: expandExact(index, [term], 1) };
   }
 
   const allowPrefix = isLast || (term.length >= MIN_INNER_PREFIX_LENGTH && !isNumber(term));
-  const variants = [...getSynonyms(term), ...joinNeighbors(terms, position)];
+  const variants = [...getSynonyms(term), ...joinNeighbors(terms, wordIndex)];
   const expansions = [
     ...(allowPrefix ? expandPrefix(index, term, 1) : expandExact(index, [term], 1)),
     ...expandExact(index, variants, VARIANT_QUALITY),
-    ...(term.length >= MIN_SPELLING_LENGTH ? expandSpellings(index, term, isLast) : []),
+    ...(term.length >= MIN_SPELLING_LENGTH ? expandSpellings(index, term, allowPrefix) : []),
   ];
   if (expansions.length === 0 && !isNumber(term)) expansions.push(...expandCompound(index, term));
   // The last word may be the start of a longer one, so it is never a stop word.
@@ -128,7 +132,7 @@ export function parseQuery(index: SearchIndex, text: string): Query {
   return {
     text: words.join(''),
     key: words.map(foldWord).join(''),
-    tokens: tokenWords.map((_, position) => createToken(index, tokenWords, position)),
+    tokens: tokenWords.map((_, wordIndex) => createToken(index, tokenWords, wordIndex)),
   };
 }
 

@@ -12,7 +12,6 @@ export interface NameMatch {
 }
 
 const QUERY_QUALITY_WEIGHT = 2;
-const IMPORTANCE_WEIGHT = 1;
 const EXACT_NAME_BONUS = 0.4;
 const NAME_PREFIX_BONUS = 0.1;
 /** Separates names that fold to the same terms, such as Chinese homophones. */
@@ -54,11 +53,11 @@ function matchName(query: Query, nameTerms: string[], contextQualities: number[]
   const matchedTerms: string[] = [];
   let qualitySum = 0;
   let weightSum = 0;
-  for (const [position, token] of query.tokens.entries()) {
+  for (const [tokenIndex, token] of query.tokens.entries()) {
     const match = matchToken(token, nameTerms);
     const weight = token.isOptional ? STOP_WORD_WEIGHT : 1;
     matchedTerms.push(...match.terms);
-    qualitySum += weight * Math.max(match.quality, contextQualities[position]);
+    qualitySum += weight * Math.max(match.quality, contextQualities[tokenIndex]);
     weightSum += weight;
   }
   const queryQuality = qualitySum / weightSum;
@@ -104,9 +103,5 @@ export function scoreCandidate(query: Query, candidate: Candidate, matches: Name
   });
   const isSameScript =
     query.text !== query.key && splitWords(candidate.place.name).join('').includes(query.text);
-  return (
-    Math.max(...nameScores) +
-    candidate.importance * IMPORTANCE_WEIGHT +
-    (isSameScript ? SAME_SCRIPT_BONUS : 0)
-  );
+  return Math.max(...nameScores) + candidate.importance + (isSameScript ? SAME_SCRIPT_BONUS : 0);
 }

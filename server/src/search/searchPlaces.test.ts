@@ -47,8 +47,9 @@ const PLACES = [
     createPlace(name, street),
   ),
   createPlace('Landstrasse', { ...street, address: 'Schaan' }),
-  ...['12', '120', '14a'].map((number) => createPlace(`Landstrasse ${number}`, house)),
+  ...['12', '120', '1600', '14a'].map((number) => createPlace(`Landstrasse ${number}`, house)),
   createPlace('Landstrasse 12', { ...house, address: 'Schaan' }),
+  createPlace('Äulestrasse 20', house),
   createPlace('Москва', { ...town, aliases: ['Moscow'] }),
   createPlace('Avia', { keywords: 'fuel petrol station' }),
   createPlace('Kiosk', { importance: 0.1 }),
@@ -118,6 +119,9 @@ describe('searchPlaces', () => {
     ['a letter typed for a space', 'burgerbking', 'Burger King'],
     ['a Cyrillic typo that changes four Latin letters', 'Гука', 'Щука'],
     ['a trailing country', 'burger king liechtenstein', 'Burger King'],
+    ['a written-out umlaut in an abbreviation', 'aeulestr. 20', 'Äulestrasse 20'],
+    ['a trailing proximity phrase', 'petrol near me', 'Avia'],
+    ['a leading proximity phrase', 'Nearest petrol station', 'Avia'],
   ])('finds a place from %s: %s', (_title, query, expectedName) => {
     expect(searchPlaces(index, query, 10)[0]?.name).toBe(expectedName);
   });
@@ -146,8 +150,27 @@ describe('searchPlaces', () => {
     expect(searchLabels('landstrasse')).toEqual(['Landstrasse, Vaduz', 'Landstrasse, Schaan']);
   });
 
-  it.each(['77', '77/5 b'])('falls back to the street for the unmapped number %s', (number) => {
-    expect(searchLabels(`landstrasse ${number} schaan`)).toEqual(['Landstrasse, Schaan']);
+  it.each(['77', '77/5 b', '77 bis', 'Nr. 77', 'nº 77'])(
+    'falls back to the street for the unmapped number %s',
+    (number) => {
+      expect(searchLabels(`landstrasse ${number} schaan`)).toEqual(['Landstrasse, Schaan']);
+    },
+  );
+
+  it.each([
+    ['Landstrasse 12, 9494 Schaan, Liechtenstein', 'Landstrasse 12, Schaan'],
+    ['Landstrasse 12 FL-9494 Schaan', 'Landstrasse 12, Schaan'],
+    ['Landstrasse, 12, 4000-442 Schaan', 'Landstrasse 12, Schaan'],
+    ['12 Landstrasse, Schaan EC4Y 1AU, United Kingdom', 'Landstrasse 12, Schaan'],
+    ['12 Landstrasse, Schaan, ON K1A 0B1, Canada', 'Landstrasse 12, Schaan'],
+    ['1600 Landstrasse, Vaduz, CA 94043, USA', 'Landstrasse 1600, Vaduz'],
+    ['Landstrasse 1600, 9490 Vaduz, Liechtenstein', 'Landstrasse 1600, Vaduz'],
+    ['Landstrasse 1600, Vaduz, Liechtenstein', 'Landstrasse 1600, Vaduz'],
+    ['Landstrasse, 1600, Vaduz, Liechtenstein', 'Landstrasse 1600, Vaduz'],
+    ['Landstrasse 77, 9494 Schaan', 'Landstrasse, Schaan'],
+    ['FL-9494 Schaan', 'Schaan, Town'],
+  ])('reads the postal address %s', (query, expectedLabel) => {
+    expect(searchLabels(query)[0]).toBe(expectedLabel);
   });
 
   it('returns nothing when only a generic word matches', () => {

@@ -8,6 +8,7 @@ import {
   type QueryToken,
   TYPO_QUALITY,
 } from './parseQuery';
+import { listAddressPrefixes, removePostcode, removeProximityPhrase } from './queryText';
 import { hasKeywordMatch, matchNames, type NameMatch, scoreCandidate } from './scoreCandidate';
 import type { SearchIndex } from './searchIndex';
 import { generateTypoVariants } from './spelling';
@@ -25,6 +26,7 @@ const MIN_NAME_TYPO_LENGTH = 2;
 const MAX_NAME_TYPO_LENGTH = 48;
 const MIN_WHOLE_NAME_QUALITY = 0.9;
 const MIN_PARTIAL_MATCH_COVERAGE = 0.65;
+const HOUSE_NUMBER_PART = /\d|^(.|no|nr|bis|ter)$/;
 
 function buildTokenExpression({ expansions }: QueryToken, fields: SearchField[]): string {
   const alternatives = fields.flatMap((field) =>
@@ -42,8 +44,9 @@ function findByTokens(
   fields: SearchField[],
 ): Candidate[] {
   const required = tokens.filter(({ isOptional }) => !isOptional);
-  if (required.length === 0 || required.some(({ expansions }) => expansions.length === 0))
+  if (required.length === 0 || required.some(({ expansions }) => expansions.length === 0)) {
     return [];
+  }
   const clauses = new Set(required.map((token) => buildTokenExpression(token, fields)));
   return index.findByExpression([...clauses].join(' AND '), TOKEN_CANDIDATE_LIMIT);
 }
@@ -87,8 +90,8 @@ function getIgnorableGroups(tokens: QueryToken[]): QueryToken[][] {
   const words = tokens.filter(
     ({ word, isLast, expansions }) => expansions.length === 0 || isLast || isSyllable(word),
   );
-  // An unmapped house number such as "24/7 b", whole or in part.
-  const numberParts = tokens.filter(({ term }) => term.length === 1 || /\d/.test(term));
+  // An unmapped house number such as "24/7 b" or "12 bis", whole or in part.
+  const numberParts = tokens.filter(({ term }) => HOUSE_NUMBER_PART.test(term));
   const singleTokens = Array.from(new Set([...words, ...numberParts]), (token) => [token]);
   return numberParts.length > 1 ? [...singleTokens, numberParts] : singleTokens;
 }
@@ -105,14 +108,20 @@ function searchPartialQuery(index: SearchIndex, query: Query): Result[] {
   });
 }
 
-function isWholeNameMatch({ nameCoverage, queryQuality }: NameMatch): boolean {
-  return nameCoverage === 1 && queryQuality >= MIN_WHOLE_NAME_QUALITY;
+function isWholeNameMatch({ matches }: Result): boolean {
+  return matches.some(
+    ({ nameCoverage, queryQuality }) =>
+      nameCoverage === 1 && queryQuality >= MIN_WHOLE_NAME_QUALITY,
+  );
 }
 
 /** Each looser interpretation of the query runs only when the stricter ones found too little. */
-function findResults(index: SearchIndex, query: Query): Result[] {
+function searchText(index: SearchIndex, text: string): Result[] {
+  const query = parseQuery(index, text);
+  if (query.tokens.length === 0) return [];
+
   const literalResults = searchAllWords(index, query);
-  const hasWholeName = literalResults.some(({ matches }) => matches.some(isWholeNameMatch));
+  const hasWholeName = literalResults.some(isWholeNameMatch);
   if (hasWholeName || literalResults.length >= MAX_SEARCH_LIMIT) return literalResults;
 
   const mistypedNames = searchMistypedName(index, query);
@@ -122,11 +131,22 @@ function findResults(index: SearchIndex, query: Query): Result[] {
   return typoResults.length > 0 ? typoResults : searchPartialQuery(index, query);
 }
 
+/** A postal address has parts that the index often lacks: a postcode, a state, a country. */
+function searchAddressVariants(index: SearchIndex, address: string): Result[] {
+  for (const text of listAddressPrefixes(address)) {
+    const results = searchText(index, text);
+    const textWithoutPostcode = removePostcode(text);
+    if (textWithoutPostcode !== text && !results.some(isWholeNameMatch)) {
+      results.push(...searchText(index, textWithoutPostcode));
+    }
+    if (results.length > 0) return results;
+  }
+  return [];
+}
+
 /** Returns up to `limit` places for `text` as a person typed it, best first. */
 export function searchPlaces(index: SearchIndex, text: string, limit: number): Place[] {
-  const query = parseQuery(index, text);
-  if (query.tokens.length === 0) return [];
-  const results = findResults(index, query).sort(
+  const results = searchAddressVariants(index, removeProximityPhrase(text)).sort(
     (first, second) => second.score - first.score || first.candidate.id - second.candidate.id,
   );
   const placesById = new Map(results.map(({ candidate }) => [candidate.id, candidate.place]));

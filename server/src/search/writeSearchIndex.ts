@@ -14,7 +14,7 @@ export interface IndexedPlace extends Place {
   aliases: string[];
   /** Text that finds the place by itself: its kind and postcode. */
   keywords: string;
-  /** Text that only narrows a match: its street, district and settlement. */
+  /** Text that only narrows a match: its street, district, settlement and country. */
   context: string;
 }
 
