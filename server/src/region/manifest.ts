@@ -48,15 +48,16 @@ export async function measureServedBytes(regionDirectory: string): Promise<numbe
 /** Rejects when `regionDirectory` holds no region, or one of another format version. */
 export async function readRegionManifest(regionDirectory: string): Promise<RegionManifest> {
   const paths = getRegionPaths(regionDirectory);
+  const throwInvalidManifest = (cause: unknown): never => {
+    throw new Error(
+      `${regionDirectory} is not a region: ${path.basename(paths.manifest)} is missing or ` +
+        'invalid. Build one with: npm run import-region -- FILE.osm.pbf',
+      { cause },
+    );
+  };
   const content = await readFile(paths.manifest, 'utf8')
     .then((text) => versionedSchema.loose().parse(JSON.parse(text)))
-    .catch((cause: unknown) => {
-      throw new Error(
-        `${regionDirectory} is not a region: ${path.basename(paths.manifest)} is missing or ` +
-          'invalid. Build one with: npm run import-region -- FILE.osm.pbf',
-        { cause },
-      );
-    });
+    .catch(throwInvalidManifest);
   if (content.formatVersion !== REGION_FORMAT_VERSION) {
     throw new Error(
       `${regionDirectory} has formatVersion ${content.formatVersion}, expected ` +
@@ -64,7 +65,7 @@ export async function readRegionManifest(regionDirectory: string): Promise<Regio
         `${paths.sourceExtract} --output ${regionDirectory}`,
     );
   }
-  return manifestSchema.parse(content);
+  return manifestSchema.parseAsync(content).catch(throwInvalidManifest);
 }
 
 export async function writeRegionManifest(

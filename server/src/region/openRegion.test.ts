@@ -2,7 +2,7 @@ import { cpSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { getRegionPaths } from './manifest';
+import { getRegionPaths, REGION_FORMAT_VERSION } from './manifest';
 import { openRegion } from './openRegion';
 import { ExtractBuilder } from '../../../test/server/extractBuilder';
 import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
@@ -28,6 +28,14 @@ describe('openRegion', () => {
   it('names the extract to import again when formatVersion differs', async () => {
     writeFileSync(getRegionPaths(regionDirectory).manifest, '{"formatVersion":0}');
     await expect(openRegion(regionDirectory)).rejects.toThrow(/formatVersion 0.*source\.osm\.pbf/);
+  });
+
+  it('names the manifest when it lacks a field', async () => {
+    const manifest = JSON.stringify({ formatVersion: REGION_FORMAT_VERSION });
+    writeFileSync(getRegionPaths(regionDirectory).manifest, manifest);
+    await expect(openRegion(regionDirectory)).rejects.toThrow(
+      'pacenote-region.json is missing or invalid',
+    );
   });
 
   describe.each(['routingGraph', 'searchIndex'] as const)('%s', (file) => {
