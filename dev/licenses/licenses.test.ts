@@ -1,6 +1,5 @@
 import { expect, it } from 'vitest';
 
-import { getPackageDirectory } from './bundledPackages';
 import { createLicenseCatalog } from './licenseCatalog';
 import { dependencies } from '../../package.json';
 import { packages } from '../../src/components/about/licenses.json';
@@ -22,13 +21,4 @@ it('stores a paragraph once when texts wrap it differently', () => {
     ],
     paragraphs: ['Copyright A', 'Permission is granted', 'Copyright B'],
   });
-});
-
-it.each([
-  ['/node_modules/axios/lib/axios.js', 'node_modules/axios'],
-  ['/node_modules/@gorhom/portal/src/index.ts', 'node_modules/@gorhom/portal'],
-  ['/node_modules/a/node_modules/b/index.js', 'node_modules/a/node_modules/b'],
-  ['/src/screens/LogScreen.tsx', null],
-])('maps %s to the package directory %s', (sourcePath, expectedDirectory) => {
-  expect(getPackageDirectory(sourcePath)).toBe(expectedDirectory);
 });

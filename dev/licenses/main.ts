@@ -4,9 +4,10 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { getProjectLicenses } from 'generate-license-file';
 import { format, resolveConfig } from 'prettier';
 
-import { listBundledPackageDirectories } from './bundledPackages';
 import { createLicenseCatalog, type PackageLicense } from './licenseCatalog';
 import { dependencies } from '../../package.json';
+import { getPackageDirectory } from '../release/bundleContents';
+import { exportProductionBundles, readJson } from '../release/productionExport';
 
 interface PackageManifest {
   name: string;
@@ -35,15 +36,17 @@ const ASSET_LICENSE_FILES = [
 ];
 
 /** Bundled packages, plus direct dependencies, some of which ship only native code. */
-function readShippedManifests(): PackageManifest[] {
+async function readShippedManifests(): Promise<PackageManifest[]> {
+  const sourcePaths = (await exportProductionBundles()).flatMap(
+    ({ sourceMap }) => sourceMap.sources,
+  );
   const directories = new Set([
-    ...listBundledPackageDirectories(),
+    ...sourcePaths.flatMap((sourcePath) => getPackageDirectory(sourcePath) ?? []),
     ...Object.keys(dependencies).map((name) => `node_modules/${name}`),
   ]);
   const manifestsByName = new Map<string, PackageManifest>();
   for (const directory of directories) {
-    const json = readFileSync(`${directory}/package.json`, 'utf8');
-    const manifest = JSON.parse(json) as PackageManifest;
+    const manifest = readJson<PackageManifest>(directory, 'package.json');
     if (!manifest.private) manifestsByName.set(manifest.name, manifest);
   }
   return [...manifestsByName.values()];
@@ -66,7 +69,7 @@ async function readPackageLicenses(manifests: PackageManifest[]): Promise<Packag
 
 async function writeLicenseCatalog(): Promise<void> {
   const catalog = createLicenseCatalog([
-    ...(await readPackageLicenses(readShippedManifests())),
+    ...(await readPackageLicenses(await readShippedManifests())),
     ...ASSET_LICENSE_FILES.map((asset) => ({ ...asset, text: readFileSync(asset.file, 'utf8') })),
   ]);
   const formatOptions = { ...(await resolveConfig(OUTPUT_FILE)), filepath: OUTPUT_FILE };

@@ -1,16 +1,10 @@
-import { execFile } from 'node:child_process';
-import path from 'node:path';
-import { promisify } from 'node:util';
-
 import { describe, expect, it } from 'vitest';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const CLI_PATH = path.join(ROOT_DIRECTORY, 'node_modules/expo/bin/autolinking');
+import { PROJECT_ROOT, runExpoExecutable } from '../release/expoCli';
 
 async function runAutolinking(projectDirectory: string, command: string, platform: string) {
-  const args = [CLI_PATH, command, '--platform', platform, '--json'];
-  const { stdout } = await promisify(execFile)(process.execPath, args, { cwd: projectDirectory });
-  return JSON.parse(stdout);
+  const args = [command, '--project-root', projectDirectory, '--platform', platform, '--json'];
+  return JSON.parse(await runExpoExecutable('autolinking', args));
 }
 
 async function listNativeModules(projectDirectory: string, platform: string) {
@@ -25,7 +19,7 @@ describe('the development build', () => {
   it.each(['ios', 'android'])(
     'links every native module of the release on %s',
     async (platform) => {
-      const releaseModules = await listNativeModules(ROOT_DIRECTORY, platform);
+      const releaseModules = await listNativeModules(PROJECT_ROOT, platform);
       const developmentModules = await listNativeModules(__dirname, platform);
 
       expect(releaseModules).toEqual(

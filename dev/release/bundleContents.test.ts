@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 
-import { findForbiddenSources, getDevOnlyPackageNames, getPackageSizes } from './bundleContents';
+import {
+  findForbiddenSources,
+  getDevOnlyPackageNames,
+  getPackageDirectory,
+  getPackageSizes,
+} from './bundleContents';
 
 const DEV_ONLY_PACKAGE_NAMES = ['sql.js', '@napi-rs/canvas'];
 
@@ -45,4 +50,13 @@ it('sums source sizes by package, largest first', () => {
     ['zod', 4],
     ['(app)', 3],
   ]);
+});
+
+it.each([
+  ['/node_modules/axios/lib/axios.js', 'node_modules/axios'],
+  ['/node_modules/@gorhom/portal/src/index.ts', 'node_modules/@gorhom/portal'],
+  ['/node_modules/a/node_modules/b/index.js', 'node_modules/a/node_modules/b'],
+  ['/src/screens/LogScreen.tsx', undefined],
+])('maps %s to the package directory %s', (sourcePath, expectedDirectory) => {
+  expect(getPackageDirectory(sourcePath)).toBe(expectedDirectory);
 });

@@ -14,8 +14,13 @@ export interface SourceMap {
   sourcesContent: (string | null)[];
 }
 
+/** Returns the innermost package directory of `sourcePath`, or undefined for the app's source. */
+export function getPackageDirectory(sourcePath: string): string | undefined {
+  return /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/.exec(sourcePath)?.[0];
+}
+
 function getPackageName(sourcePath: string): string | undefined {
-  return /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(sourcePath)?.[1];
+  return getPackageDirectory(sourcePath)?.split('node_modules/').at(-1);
 }
 
 /** The packages that any manifest declares, except the app's own `dependencies`. */
