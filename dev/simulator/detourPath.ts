@@ -23,7 +23,7 @@ function isClearOfRoute(coordinate: Coordinate, route: RoutePolyline): boolean {
   return true;
 }
 
-/** Returns a path sideways across open ground, then ahead, that ends off the route. */
+/** Returns a path perpendicular to the heading, then parallel to it, that ends off the route. */
 export function findDetourPath(pose: Pose, routeGeometry: LonLat[]): LonLat[] {
   const route = createRoutePolyline(routeGeometry);
   const paths = SIDE_OFFSETS_M.map((offsetM) => {

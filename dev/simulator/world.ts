@@ -6,7 +6,7 @@ import type { LocationAccess } from '../../src/types/location';
 export type DriveMode = 'parked' | 'route' | 'cruise' | 'trace';
 export type NetworkCondition = 'online' | 'slow' | 'offline' | 'serverError' | 'refusing';
 
-/** The simulated conditions around the phone. The panel sets them and the stand-ins obey. */
+/** The simulated conditions around the phone. The panel sets them and the stand-ins read them. */
 export interface WorldState {
   /** Written by the simulator only. */
   driveMode: DriveMode;

@@ -63,7 +63,7 @@ function createStraightRoute({ from, to }: RouteRequest): RouteResponse {
         fromIndex: 0,
       },
       {
-        instruction: 'You have arrived at your destination',
+        instruction: 'Arrive at your destination',
         maneuverType: 'arrive',
         distanceM: 0,
         timeS: 0,

@@ -10,7 +10,7 @@ function toIndexedRing(ring: Point[]): IndexedRing {
   return { ring, ...getBoundingBox(ring) };
 }
 
-/** A spatial index of the ground that is already taken. */
+/** A spatial index of polygons, for overlap tests. */
 export class AreaIndex {
   private readonly tree = new RBush<IndexedRing>();
 

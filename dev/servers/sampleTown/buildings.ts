@@ -38,7 +38,7 @@ interface Lot {
   gapM: number;
 }
 
-/** Terraces in the center give way to detached houses, which thin out toward the ring road. */
+/** `gapM` grows with the distance from the center: terraces first, then detached houses. */
 function chooseLot([x, y]: Point, getRandom: RandomInRange): Lot {
   const radiusM = Math.hypot(x, y * 1.15) + getRandom(-120, 120);
   if (radiusM < 900) {
@@ -54,7 +54,7 @@ function generateRow(
   side: number,
   rowIndex: number,
   getRandom: RandomInRange,
-  claimGround: (footprint: Point[]) => boolean,
+  tryAddFootprint: (footprint: Point[]) => boolean,
 ): Point[][] {
   const line = new MeasuredLine(street.points);
   const isArterial = street.tags.highway !== RESIDENTIAL.highway;
@@ -68,10 +68,10 @@ function generateRow(
       const offsetM = extraSetbackM + lot.setbackM + y * lot.depthM;
       return translatePoint(point, angle + Math.PI / 2, side * offsetM);
     });
-    const isZoned = rowIndex === 0 || Math.hypot(...footprint[0]) < INFILL_RADIUS_M;
-    const isBuilt = isZoned && claimGround(footprint);
-    if (isBuilt) footprints.push(footprint);
-    startM += isBuilt ? lot.widthM + lot.gapM : RETRY_STEP_M;
+    const isRowAllowed = rowIndex === 0 || Math.hypot(...footprint[0]) < INFILL_RADIUS_M;
+    const isAdded = isRowAllowed && tryAddFootprint(footprint);
+    if (isAdded) footprints.push(footprint);
+    startM += isAdded ? lot.widthM + lot.gapM : RETRY_STEP_M;
   }
   return footprints;
 }
@@ -80,27 +80,27 @@ function createBuilding(footprint: Point[], tags?: Feature['tags']): Feature {
   return { tags: { building: 'yes', ...tags }, points: [...footprint, footprint[0]] };
 }
 
-/** Lines each street with numbered buildings, odd on the left, and adds them to `occupied`. */
+/** Lines each street with numbered buildings, odd on the left, and adds them to `obstacles`. */
 export function generateBuildings(
   streets: Feature[],
   streetIndex: SegmentIndex,
-  occupied: AreaIndex,
+  obstacles: AreaIndex,
 ): Feature[] {
   const getRandom = createRandom(11);
-  const claimGround = (footprint: Point[]): boolean => {
-    const isVacant =
-      !footprint.some((point) => streetIndex.findWithin(point, STREET_CLEARANCE_M).length > 0) &&
-      !occupied.overlapsRing(footprint) &&
-      getSegments(footprint).every((wall) => streetIndex.findIntersections(wall).length === 0);
-    if (isVacant) occupied.addRing(footprint);
-    return isVacant;
+  const tryAddFootprint = (footprint: Point[]): boolean => {
+    const hasCollision =
+      footprint.some((point) => streetIndex.findWithin(point, STREET_CLEARANCE_M).length > 0) ||
+      obstacles.overlapsRing(footprint) ||
+      getSegments(footprint).some((segment) => streetIndex.findIntersections(segment).length > 0);
+    if (!hasCollision) obstacles.addRing(footprint);
+    return !hasCollision;
   };
 
   const frontages = streets
     .filter(hasFrontage)
     .flatMap((street) => [1, -1].map((side) => ({ street, side })));
   const frontBuildings = frontages.flatMap(({ street, side }) =>
-    generateRow(street, side, 0, getRandom, claimGround).map((footprint, index) =>
+    generateRow(street, side, 0, getRandom, tryAddFootprint).map((footprint, index) =>
       createBuilding(footprint, {
         'addr:street': street.tags.name,
         'addr:housenumber': String(2 * index + (side === 1 ? 1 : 2)),
@@ -108,7 +108,7 @@ export function generateBuildings(
     ),
   );
   const rearFootprints = frontages.flatMap(({ street, side }) =>
-    generateRow(street, side, 1, getRandom, claimGround),
+    generateRow(street, side, 1, getRandom, tryAddFootprint),
   );
   return [...frontBuildings, ...rearFootprints.map((footprint) => createBuilding(footprint))];
 }

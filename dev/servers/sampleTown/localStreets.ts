@@ -107,7 +107,7 @@ function getStreetName(index: number): string {
 
 /**
  * Branches streets off the main streets, then off those branches, outside `obstacles`. A street
- * that starts in the old town ends at junctions, so it can be one-way without trapping a car.
+ * that starts in the old town ends at junctions, so a one-way street is never a dead end.
  */
 export function generateLocalStreets(obstacles: AreaIndex): Feature[] {
   const getRandom = createRandom(7);

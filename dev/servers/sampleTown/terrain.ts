@@ -50,7 +50,7 @@ function createQuads(leftEdge: Point[], rightEdge: Point[]): Point[][] {
   ]);
 }
 
-/** The ground along the river and the railway. A main street crosses it on a bridge. */
+/** The polygons along the river and the railway. A main street crosses them on a bridge. */
 export const CORRIDORS = [
   ...createQuads(createBankLine(1, 14), createBankLine(-1, 14)),
   ...createQuads(createTrackLine(18), createTrackLine(-18)),

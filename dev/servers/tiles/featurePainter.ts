@@ -94,8 +94,9 @@ export class FeaturePainter {
     context.strokeStyle = this.palette.buildingOutline;
     context.lineWidth = 0.5;
     for (const feature of features) {
-      if (feature.kind !== kind || getExtentPx(feature, viewport.zoom) < MIN_AREA_EXTENT_PX)
+      if (feature.kind !== kind || getExtentPx(feature, viewport.zoom) < MIN_AREA_EXTENT_PX) {
         continue;
+      }
       context.fillStyle = colors[feature.id % colors.length];
       this.traceFeature(feature);
       context.fill('evenodd');

@@ -43,7 +43,7 @@ function hasConflict(first: Label, second: Label): boolean {
 }
 
 function hasPriority(first: Label, second: Label): boolean {
-  const index = first.rank.findIndex((value, position) => value !== second.rank[position]);
+  const index = first.rank.findIndex((value, rankIndex) => value !== second.rank[rankIndex]);
   return index >= 0 && first.rank[index] < second.rank[index];
 }
 

@@ -26,7 +26,7 @@ export class TileRenderer {
   constructor(private readonly mapData: MapData) {}
 
   renderTile({ z, x, y, sizePx, pixelRatio, palette }: TileRequest): Canvas {
-    // A 512 px tile covers the same ground as a 256 px tile, with the detail of the next zoom.
+    // A 512 px tile covers the same area as a 256 px tile, with the detail of the next zoom.
     const zoom = z + Math.log2(sizePx / TILE_SIZE);
     const [minX, minY] = [x * sizePx, y * sizePx];
     const viewport: Viewport = { zoom, minX, minY, maxX: minX + sizePx, maxY: minY + sizePx };

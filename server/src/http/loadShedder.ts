@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { ApiError } from '../apiError';
 
-/** Refuses work beyond a fixed backlog, so that accepted requests finish before clients give up. */
+/** Refuses work beyond a fixed backlog, so that accepted requests finish before clients time out. */
 export class LoadShedder {
   private pendingCount = 0;
 

@@ -37,9 +37,9 @@ function clusterFeatures(features: Feature[]): Feature[][] {
     features.sort((first, second) => second.importance - first.importance),
   );
   const clusters: Feature[][] = [];
-  for (const leader of unassigned) {
-    unassigned.delete(leader);
-    const cluster = [leader];
+  for (const seed of unassigned) {
+    unassigned.delete(seed);
+    const cluster = [seed];
     // Also visits the members that it appends.
     for (const member of cluster) {
       const neighbors = [...unassigned].filter((feature) => isSamePlace(member, feature));

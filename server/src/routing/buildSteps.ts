@@ -10,7 +10,7 @@ import {
   ValhallaType,
 } from './maneuver';
 
-/** Whether `maneuver` asks nothing of the driver that `previous` has not already said. */
+/** Whether `maneuver` needs no driver action beyond the instruction of `previous`. */
 function isRedundant(previous: ValhallaManeuver, maneuver: ValhallaManeuver): boolean {
   switch (maneuver.type) {
     case ValhallaType.Becomes:

@@ -19,7 +19,7 @@ export interface ValhallaManeuver {
   >;
 }
 
-/** A maneuver that has absorbed the redundant ones after it. */
+/** A maneuver merged with the redundant ones after it. */
 export interface MergedManeuver extends ValhallaManeuver {
   /** Absent when the route starts or ends on the roundabout. */
   roundaboutExit?: number;
