@@ -1,10 +1,9 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createTestCore } from '../../test/fakes/createTestCore';
+import { installFakeTimers } from '../../test/fakes/installFakeTimers';
 
-beforeEach(() => {
-  vi.useFakeTimers();
-});
+installFakeTimers();
 
 it('dismisses a toast after 5 s', async () => {
   const { stores, toastService } = await createTestCore();
@@ -24,4 +23,27 @@ it('gives a replacing toast its own 5 s', async () => {
   vi.advanceTimersByTime(4999);
 
   expect(stores.toast.getState().toast?.message).toBe('second');
+});
+
+describe('a milestone during a toast with an action', () => {
+  async function showMilestoneDuringUndo() {
+    const { stores, toastService } = await createTestCore();
+    toastService.showToast({ message: 'deleted', action: { label: 'Undo', onPress: vi.fn() } });
+    toastService.showToast({ message: 'halfway', tone: 'milestone' });
+    return stores.toast;
+  }
+
+  it('does not replace it', async () => {
+    const store = await showMilestoneDuringUndo();
+
+    expect(store.getState().toast?.message).toBe('deleted');
+  });
+
+  it('shows after it', async () => {
+    const store = await showMilestoneDuringUndo();
+
+    vi.advanceTimersByTime(5000);
+
+    expect(store.getState().toast?.message).toBe('halfway');
+  });
 });
