@@ -65,6 +65,12 @@ describe('addresses', () => {
     expect(await findAddresses(builder, 'Central')).toEqual(['Landstrasse 12, Planken']);
   });
 
+  it('separates multiple house numbers with commas', async () => {
+    const tags = { ...cafe, ...addressTags, 'addr:housenumber': '12;14' };
+    const builder = createTwoTowns().addNode([100, 20], tags);
+    expect(await findAddresses(builder, 'Central')).toEqual(['Landstrasse 12, 14, Schaan']);
+  });
+
   it('uses the nearest street and settlement where tags give none', async () => {
     const builder = createTwoTowns().addNode([250, 20], cafe);
     expect(await findAddresses(builder, 'Central')).toEqual(['Landstrasse, Schaan']);

@@ -39,7 +39,7 @@ export function isSearchable(tags: OsmTags): boolean {
 
 /** A named shop with a house number yields two features: the shop and its address. */
 export function createFeatures(tags: OsmTags, { lat, lon }: Coordinate): Feature[] {
-  const houseNumber = tags['addr:housenumber'];
+  const houseNumber = tags['addr:housenumber']?.replace(/\s*;\s*/g, ', ');
   const createFeature = (name: string, aliases: string[], featureClass: FeatureClass): Feature => ({
     name,
     aliases,

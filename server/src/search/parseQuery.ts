@@ -36,6 +36,8 @@ const MIN_SPELLING_LENGTH = 4;
 const MIN_TYPO_LENGTH = 3;
 const MIN_TYPO_PREFIX_LENGTH = 5;
 const MAX_TYPO_LENGTH = 32;
+/** Bounds the cost of a query of random text, since each word has hundreds of typo variants. */
+const MAX_UNKNOWN_WORD_COUNT = 2;
 
 const VARIANT_QUALITY = 0.95;
 export const TYPO_QUALITY = 0.7;
@@ -153,6 +155,8 @@ function expandTypos(index: SearchIndex, token: QueryToken): Expansion[] {
 
 /** Returns `query` with each word also matching the terms that are one typo away. */
 export function addTypoExpansions(index: SearchIndex, query: Query): Query {
+  const unknownTokens = query.tokens.filter(({ expansions }) => expansions.length === 0);
+  if (unknownTokens.length > MAX_UNKNOWN_WORD_COUNT) return query;
   const tokens = query.tokens.map((token) => ({
     ...token,
     expansions: [...token.expansions, ...expandTypos(index, token)],

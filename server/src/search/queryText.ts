@@ -1,3 +1,5 @@
+import { getNameKey } from './tokenize';
+
 const PROXIMITY_PHRASE = /^\s*(nearest|closest)\s|\s(near\s+me|nearby)\s*$/i;
 
 /** A long number in any other position is a house number, as in "Landstrasse 1600, Vaduz". */
@@ -12,11 +14,27 @@ const POSTCODE_PATTERNS = [
   /\b[a-z]{1,2}\d[a-z\d]?\s*\d[a-z][a-z\d]\b/gi,
 ];
 
+const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
+/** `Intl` cannot list regions, so every two-letter code is looked up. */
+const COUNTRY_NAME_KEYS = new Set(
+  LETTERS.flatMap((first) => LETTERS.flatMap((second) => regionNames.of(first + second) ?? [])).map(
+    getNameKey,
+  ),
+);
+
 const SHORTENED_PART_COUNTS = [3, 2, 1];
 
 /** The server does not know the user's position, so "petrol near me" means "petrol". */
 export function removeProximityPhrase(text: string): string {
   return text.replace(PROXIMITY_PHRASE, '');
+}
+
+/** Keeps the last of two parts, which can be a town, as in "Main Street, Lebanon". */
+export function removeCountry(text: string): string {
+  const parts = text.split(',');
+  const hasCountry = parts.length > 2 && COUNTRY_NAME_KEYS.has(getNameKey(parts[parts.length - 1]));
+  return hasCountry ? parts.slice(0, -1).join(',') : text;
 }
 
 export function removePostcode(text: string): string {

@@ -51,6 +51,7 @@ const PLACES = [
   createPlace('Landstrasse 12', { ...house, address: 'Schaan' }),
   createPlace('Äulestrasse 20', house),
   createPlace('Москва', { ...town, aliases: ['Moscow'] }),
+  createPlace('Portugal', { address: 'Landstrasse 3, Schaan', importance: 0.4 }),
   createPlace('Avia', { keywords: 'fuel petrol station' }),
   createPlace('Kiosk', { importance: 0.1 }),
   ...Array.from({ length: 300 }, (_, index) => createPlace(`Kiosk ${1000 + index}`)),
@@ -115,6 +116,7 @@ describe('searchPlaces', () => {
     ['an extra letter', 'catheddral', 'St. Paul’s Cathedral'],
     ['a wrong first letter', 'kathedral', 'St. Paul’s Cathedral'],
     ['swapped letters', 'catehdral', 'St. Paul’s Cathedral'],
+    ['a typo in each of two words', 'mercdo do bolhoa', 'Mercado do Bolhão'],
     ['a typo in an unfinished word', 'catjed', 'St. Paul’s Cathedral'],
     ['a letter typed for a space', 'burgerbking', 'Burger King'],
     ['a Cyrillic typo that changes four Latin letters', 'Гука', 'Щука'],
@@ -171,6 +173,10 @@ describe('searchPlaces', () => {
     ['FL-9494 Schaan', 'Schaan, Town'],
   ])('reads the postal address %s', (query, expectedLabel) => {
     expect(searchLabels(query)[0]).toBe(expectedLabel);
+  });
+
+  it('does not read the country of an address as the name of a shop', () => {
+    expect(searchLabels('Landstrasse 12, Schaan, Portugal')).toEqual(['Landstrasse 12, Schaan']);
   });
 
   it('returns nothing when only a generic word matches', () => {

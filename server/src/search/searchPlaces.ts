@@ -8,7 +8,12 @@ import {
   type QueryToken,
   TYPO_QUALITY,
 } from './parseQuery';
-import { listAddressPrefixes, removePostcode, removeProximityPhrase } from './queryText';
+import {
+  listAddressPrefixes,
+  removeCountry,
+  removePostcode,
+  removeProximityPhrase,
+} from './queryText';
 import { hasKeywordMatch, matchNames, type NameMatch, scoreCandidate } from './scoreCandidate';
 import type { SearchIndex } from './searchIndex';
 import { generateTypoVariants } from './spelling';
@@ -133,7 +138,7 @@ function searchText(index: SearchIndex, text: string): Result[] {
 
 /** A postal address has parts that the index often lacks: a postcode, a state, a country. */
 function searchAddressVariants(index: SearchIndex, address: string): Result[] {
-  for (const text of listAddressPrefixes(address)) {
+  for (const text of listAddressPrefixes(removeCountry(address))) {
     const results = searchText(index, text);
     const textWithoutPostcode = removePostcode(text);
     if (textWithoutPostcode !== text && !results.some(isWholeNameMatch)) {
