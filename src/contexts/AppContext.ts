@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { type StoreApi, useStore } from 'zustand';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand';
 
 import type { App } from '../services/createApp';
 import type { StoreStates } from '../stores';
@@ -13,11 +13,32 @@ export function useApp(): App {
   return app;
 }
 
-/** Subscribes to one value of a store. `selector` must not create an object on each call. */
+/**
+ * Subscribes to one value of a store. `selector` must not create an object on each call.
+ *
+ * Nothing renders while no display shows the app: Android would queue every native update of a
+ * drive under a locked screen, and apply them all on unlock.
+ */
 export function useAppStore<Name extends keyof StoreStates, Value>(
   storeName: Name,
   selector: (state: StoreStates[Name]) => Value,
 ): Value {
-  const store: StoreApi<StoreStates[Name]> = useApp().stores[storeName];
-  return useStore(store, selector);
+  const { appLifecycle, carSurface, stores } = useApp();
+  const store: StoreApi<StoreStates[Name]> = stores[storeName];
+
+  const subscribeWhileVisible = useCallback(
+    (onChange: () => void) => {
+      const removeStoreListener = store.subscribe(() => {
+        if (appLifecycle.isInForeground() || carSurface.isConnected()) onChange();
+      });
+      const removeLifecycleListener = appLifecycle.addChangeListener(onChange);
+      return () => {
+        removeStoreListener();
+        removeLifecycleListener();
+      };
+    },
+    [appLifecycle, carSurface, store],
+  );
+
+  return useSyncExternalStore(subscribeWhileVisible, () => selector(store.getState()));
 }
