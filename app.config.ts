@@ -92,6 +92,8 @@ const config: ExpoConfig = {
     ['expo-location', locationOptions],
     ['expo-audio', audioOptions],
     ['expo-splash-screen', splashScreenOptions],
+    '@react-native-vector-icons/ionicons',
+    '@react-native-vector-icons/material-icons',
   ],
 };
 

@@ -7,6 +7,7 @@ import {
   advanceTime,
   deliverFix,
   longPressMap,
+  openTab,
   pressButton,
   simulateDriving,
 } from '../../test/screens/actions';
@@ -17,6 +18,7 @@ import {
   renderAppWithAccess,
   renderLocatedApp,
   startRecording,
+  startTrip,
 } from '../../test/screens/journeys';
 import { renderApp } from '../../test/screens/renderApp';
 import { getDistanceM } from '../domain/geo';
@@ -157,6 +159,18 @@ describe('location access', () => {
     expect(screen.getByText('Recording stops when the screen locks')).toBeOnTheScreen();
   });
 
+  it('keeps the lock warning dismissed on another screen', async () => {
+    await deliverFix(await renderAppWithAccess({ permission: 'whileUsing' }));
+    await pressButton('Record');
+    await pressButton('Not now');
+    await advanceTime(500);
+
+    await pressButton('Dismiss');
+    await startTrip();
+
+    expect(screen.queryByText('Recording stops when the screen locks')).not.toBeOnTheScreen();
+  });
+
   it('does not ask for "always" a second time', async () => {
     await renderAppWithAccess({ permission: 'whileUsing' });
     await pressButton('Record');
@@ -214,6 +228,16 @@ describe('recording overlay', () => {
     await pressButton('Hide recording details');
 
     expect(screen.getByLabelText('Speed: 0 km/h')).toBeOnTheScreen();
+  });
+
+  it('keeps live speed on screen in Log', async () => {
+    const app = await renderLocatedApp();
+    await startRecording();
+
+    await openTab('Log');
+    await simulateDriving(app, [30]);
+
+    expect(screen.getByText('30 km/h')).toBeOnTheScreen();
   });
 
   it('ignores the second half of a double tap that lands on Stop', async () => {

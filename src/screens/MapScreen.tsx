@@ -22,6 +22,7 @@ export function MapScreen(): ReactElement {
   const plan = useAppStore('destination', (state) => state.plan);
   const isRecording = useAppStore('recording', (state) => state.liveDrive !== null);
   const hasTrip = useAppStore('navigation', (state) => state.trip !== null);
+  const hasLocationAccess = useAppStore('location', (state) => state.blocker === null);
   const isDriving = isRecording || hasTrip;
   const camera = useCameraControls({ isDriving, previewedPlace: plan?.place });
   const [sheetContentSize, handleSheetLayout] = useLayoutSize();
@@ -47,27 +48,31 @@ export function MapScreen(): ReactElement {
             </>
           )
         }
-        bottomControls={!plan && <DrivingControls isExpandedByDefault={!hasTrip} />}
+        bottomControls={
+          !plan && <DrivingControls isExpandedByDefault={!hasTrip && hasLocationAccess} />
+        }
       >
         {!plan && (
           <>
             <MapStatusPill />
-            <View style={styles.cameraButton}>
-              {isDriving && camera.isFollowing ? (
-                <CompassButton
-                  isNorthUp={camera.mode === 'northUp'}
-                  onPress={camera.toggleNorthUp}
-                />
-              ) : (
-                <IconButton
-                  isFloating
-                  icon="locate"
-                  color={camera.isFollowing ? 'primaryLabel' : 'onSurface'}
-                  label={messages.map.recenter}
-                  onPress={camera.resumeFollowing}
-                />
-              )}
-            </View>
+            {hasLocationAccess && (
+              <View style={styles.cameraButton}>
+                {isDriving && camera.isFollowing ? (
+                  <CompassButton
+                    isNorthUp={camera.mode === 'northUp'}
+                    onPress={camera.toggleNorthUp}
+                  />
+                ) : (
+                  <IconButton
+                    isFloating
+                    icon="locate"
+                    color={camera.isFollowing ? 'primaryLabel' : 'onSurface'}
+                    label={messages.map.recenter}
+                    onPress={camera.resumeFollowing}
+                  />
+                )}
+              </View>
+            )}
           </>
         )}
         <View style={styles.toast}>

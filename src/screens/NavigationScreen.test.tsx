@@ -8,7 +8,7 @@ import {
   deliverFix,
   longPressMap,
   pressButton,
-  pressControl,
+  openTab,
   simulateDriving,
 } from '../../test/screens/actions';
 import { getDrawnRoute, getMapProps } from '../../test/screens/fakeMapView';
@@ -194,6 +194,28 @@ describe('leaving and returning', () => {
     expect(getDrawnRoute()).toEqual([]);
   });
 
+  it('ignores the second half of a double tap on Start that lands on End', async () => {
+    const app = await renderLocatedApp();
+    await longPressMap(buildCoordinate(1800, 200));
+
+    await pressButton('Start');
+    await pressButton('End');
+
+    expect(app.stores.navigation.getState().trip).not.toBeNull();
+  });
+
+  it('renders the fixes of a locked screen once, on unlock', async () => {
+    const app = await renderTrip();
+    act(() => app.appLifecycle.setInForeground(false));
+    await simulateDriving(app, repeatSpeed(72, 50));
+    expect(screen.getByText('1.8 km')).toBeOnTheScreen();
+
+    act(() => app.appLifecycle.setInForeground(true));
+    await advanceTime(0);
+
+    expect(screen.getByText('800 m')).toBeOnTheScreen();
+  });
+
   it('minimizes the trip on back navigation', async () => {
     await renderTrip();
 
@@ -206,7 +228,7 @@ describe('leaving and returning', () => {
   it('goes on speaking while minimized to Log', async () => {
     const app = await renderTrip();
     await pressButton('Minimise navigation');
-    await pressControl('tab', 'Log');
+    await openTab('Log');
 
     await simulateDriving(app, repeatSpeed(72, 70));
 

@@ -14,6 +14,7 @@ import { Button, FLOATING_BUTTON_SIZE, ToastHost } from '../components/ui';
 import { useAppStore } from '../contexts/AppContext';
 import { useCameraControls } from '../hooks/useCameraControls';
 import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useHasGpsSignal } from '../hooks/useLiveSpeed';
 import { messages } from '../i18n';
 import { getTripStatus } from '../services/navigation/tripStatus';
 import { radius, spacing } from '../theme';
@@ -23,7 +24,7 @@ export function NavigationScreen(): ReactElement {
   const router = useRouter();
   const isFocused = useIsFocused();
   const trip = useAppStore('navigation', (state) => state.trip);
-  const hasGpsSignal = useAppStore('location', (state) => state.speedKmh !== null);
+  const hasGpsSignal = useHasGpsSignal();
   const camera = useCameraControls({ isDriving: true });
   const [barSize, handleBarLayout] = useLayoutSize();
   const [isStepListOpen, setIsStepListOpen] = useState(false);
@@ -82,6 +83,6 @@ export function NavigationScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   // Under the banner, where it hides neither the car nor a control.
-  toast: { marginRight: FLOATING_BUTTON_SIZE + spacing.sm },
+  toast: { zIndex: 1, marginRight: FLOATING_BUTTON_SIZE + spacing.sm },
   recenterButton: { position: 'absolute', left: 0, bottom: 0, borderRadius: radius.pill },
 });

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
@@ -7,6 +7,8 @@ import { FailurePage } from '../components/app/FailurePage';
 import { SplashView } from '../components/app/SplashView';
 import { useApp, useAppStore } from '../contexts/AppContext';
 import { useAppColorScheme, usePalette } from '../contexts/ColorSchemeContext';
+import { CompactLayoutProvider } from '../contexts/CompactLayoutContext';
+import { LockWarningProvider } from '../contexts/LockWarningContext';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { messages } from '../i18n';
 import { startApp } from '../services/startApp';
@@ -33,32 +35,39 @@ export function RootLayout(): ReactElement {
           onRetry={() => startApp(app)}
         />
       ) : (
-        <RootStack />
+        <CompactLayoutProvider>
+          <LockWarningProvider>
+            <RootStack />
+          </LockWarningProvider>
+        </CompactLayoutProvider>
       )}
     </>
   );
 }
 
 function RootStack(): ReactElement {
-  const palette = usePalette();
+  const { background } = usePalette();
+  const baseTheme = useAppColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        contentStyle: { backgroundColor: palette.background },
-        animationDuration: motionDurationMs.medium,
-      }}
-    >
-      <Stack.Screen name="(tabs)" />
-      {/* An edge swipe would compete with panning the map. */}
-      <Stack.Screen name="navigation" options={{ animation: 'fade', gestureEnabled: false }} />
-      <Stack.Screen
-        name="search"
-        options={{ presentation: 'fullScreenModal', animation: 'fade' }}
-      />
-      {/* Not a native modal: on iOS, Terms and Privacy would be pushed underneath it. */}
-      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-    </Stack>
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animationDuration: motionDurationMs.medium,
+        }}
+      >
+        <Stack.Screen name="(tabs)" />
+        {/* An edge swipe would compete with panning the map. */}
+        <Stack.Screen name="navigation" options={{ animation: 'fade', gestureEnabled: false }} />
+        {/* Under an opaque modal, Android destroys the map and creates it again. */}
+        <Stack.Screen
+          name="search"
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
+        {/* Not a native modal: on iOS, Terms and Privacy would be pushed underneath it. */}
+        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+    </ThemeProvider>
   );
 }

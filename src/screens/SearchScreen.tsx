@@ -1,13 +1,15 @@
 import type { Place } from '@pacenote/contract';
 import type { ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ReturnToRouteBar } from '../components/navigation/ReturnToRouteBar';
 import { SearchField } from '../components/search/SearchField';
 import { SearchResults } from '../components/search/SearchResults';
 import { Button, Screen } from '../components/ui';
-import { useApp } from '../contexts/AppContext';
+import { useApp, useAppStore } from '../contexts/AppContext';
+import { usePalette } from '../contexts/ColorSchemeContext';
 import { useGoBack } from '../hooks/useGoBack';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { messages } from '../i18n';
@@ -15,6 +17,9 @@ import { SCREEN_MARGIN, spacing } from '../theme';
 
 export function SearchScreen(): ReactElement {
   const { destinationService } = useApp();
+  const insets = useSafeAreaInsets();
+  const palette = usePalette();
+  const hasTrip = useAppStore('navigation', (state) => state.trip !== null);
   const goBack = useGoBack();
   const placeSearch = usePlaceSearch();
   const { query, status } = useStore(placeSearch.store);
@@ -26,8 +31,12 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Screen footer={<ReturnToRouteBar />}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { backgroundColor: palette.background }]}
+    >
+      <Screen footer={hasTrip && <ReturnToRouteBar />}>
         <View style={styles.header}>
           <SearchField
             query={query}

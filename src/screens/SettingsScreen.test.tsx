@@ -6,7 +6,7 @@ import {
   createTestApp,
   type FakeDependencies,
 } from '../../test/fakes/createTestApp';
-import { advanceTime, pressButton, pressControl } from '../../test/screens/actions';
+import { advanceTime, pressButton, openTab, pressControl } from '../../test/screens/actions';
 import { getMapProps } from '../../test/screens/fakeMapView';
 import { renderApp } from '../../test/screens/renderApp';
 
@@ -19,7 +19,7 @@ describe('map theme', () => {
     await renderSettings();
     await pressControl('radio', 'Ember');
     expect(screen.getByRole('radio', { name: 'Ember' })).toBeChecked();
-    await pressControl('tab', 'Map');
+    await openTab('Map');
     expect(getMapProps().tileUrlTemplate).toContain('/mapbox/dark-v11/');
   });
 
@@ -35,8 +35,8 @@ describe('map theme', () => {
     await renderSettings();
     fireEvent(screen.getByTestId('preview-tile-paper'), 'error');
     expect(screen.queryByTestId('preview-tile-paper')).toBeNull();
-    await pressControl('tab', 'Log');
-    await pressControl('tab', 'Settings');
+    await openTab('Log');
+    await openTab('Settings');
     expect(screen.getByTestId('preview-tile-paper')).toBeOnTheScreen();
   });
 });

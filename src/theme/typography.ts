@@ -5,6 +5,9 @@ export const fontFamilies = {
   bold: 'SourceSans3_700Bold',
 } as const;
 
+/** Ascent plus descent of Source Sans 3. */
+export const FONT_LINE_HEIGHT_EM = 1.424;
+
 export type FontWeight = keyof typeof fontFamilies;
 
 interface TextVariantStyle {

@@ -2,7 +2,7 @@ import { expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
 import { buildDrives } from '../builders/drives';
-import { pressButton, pressControl } from '../screens/actions';
+import { pressButton, openTab } from '../screens/actions';
 import { listRowDistances, renderAppWithDrives, swipeRow } from '../screens/logActions';
 import { renderApp } from '../screens/renderApp';
 
@@ -11,7 +11,7 @@ const EMPTY_MESSAGE = 'No drives yet, tap Record on the map';
 it('check 1: a fresh install shows the empty log', async () => {
   await renderApp();
 
-  await pressControl('tab', 'Log');
+  await openTab('Log');
 
   expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
   expect(listRowDistances()).toEqual([]);

@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 
 import { buildCoordinate, ORIGIN, repeatSpeed } from '../builders/fixes';
-import { pressButton, pressControl, simulateDriving } from '../screens/actions';
+import { pressButton, openTab, simulateDriving } from '../screens/actions';
 import { DESTINATION, leaveRoute, renderLocatedApp, typeQuery } from '../screens/journeys';
 
 it('sends the backend only the query text and route end points during a whole journey', async () => {
@@ -16,7 +16,7 @@ it('sends the backend only the query text and route end points during a whole jo
   await pressButton('End');
   await pressButton('Stop');
   await pressButton('Done');
-  await pressControl('tab', 'Settings');
+  await openTab('Settings');
 
   const accept = { Accept: expect.stringContaining('application/json') };
   const routeRequest = {

@@ -12,7 +12,7 @@ import { SettingsScreen } from '../../src/screens/SettingsScreen';
 import { buildDrives, insertDrives } from '../builders/drives';
 import { repeatSpeed } from '../builders/fixes';
 import { createFakeDependencies } from '../fakes/createTestApp';
-import { pressButton, pressControl, simulateDriving } from '../screens/actions';
+import { pressButton, openTab, simulateDriving } from '../screens/actions';
 import { startRecording, startTrip } from '../screens/journeys';
 import { renderApp } from '../screens/renderApp';
 
@@ -36,7 +36,7 @@ it('renders only Map for a fix while recording and navigating with every tab mou
       '(tabs)/settings': () => addProfiler('settings', <SettingsScreen />),
     },
   });
-  for (const tabName of ['Log', 'Settings', 'Map']) await pressControl('tab', tabName);
+  for (const tabName of ['Log', 'Settings', 'Map']) await openTab(tabName);
   await simulateDriving(app, [0]);
   await startRecording();
   await startTrip();

@@ -1,6 +1,7 @@
 import { jest } from '@jest/globals';
 import type { Coordinate } from '@pacenote/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getMapProps } from './fakeMapView';
 import type { LocationFix } from '../../src/types/location';
@@ -40,4 +41,8 @@ export async function simulateDriving(app: TestApp, speedsKmh: number[], heading
       await app.locationProvider.deliverFixes([fix]);
     }
   });
+}
+
+export async function openTab(name: string) {
+  await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }

@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, deliverFix, longPressMap, pressButton, pressControl } from './actions';
 import { renderApp } from './renderApp';
 import type { LocationAccess } from '../../src/types/location';
 import { buildCoordinate } from '../builders/fixes';
 import { createFakeDependencies, type TestApp } from '../fakes/createTestApp';
+
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 /** The fake backend routes here with 1,800 m north, a right turn and 200 m east. */
 export const DESTINATION = buildCoordinate(1800, 200);
@@ -33,13 +35,14 @@ export async function typeQuery(query: string) {
 /** Taps Record and waits until the overlay accepts touches. */
 export async function startRecording() {
   await pressButton('Record');
-  await advanceTime(500);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 export async function startTrip({ isTracking = false } = {}) {
   await longPressMap(DESTINATION);
   if (isTracking) await pressControl('switch', 'Track route');
   await pressButton('Start');
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 /** Delivers three fixes, one second apart, 80 m east of the route's first leg. */
@@ -54,6 +57,6 @@ export async function leaveRoute(app: TestApp) {
 export async function changeAccessInSystemSettings(app: TestApp, access: Partial<LocationAccess>) {
   app.appLifecycle.setInForeground(false);
   app.locationProvider.access = { ...app.locationProvider.access, ...access };
-  app.appLifecycle.setInForeground(true);
+  act(() => app.appLifecycle.setInForeground(true));
   await advanceTime(0);
 }

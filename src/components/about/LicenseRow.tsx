@@ -36,8 +36,8 @@ export function LicenseRow({ packageLicense, isExpanded, onPress }: LicenseRowPr
       </Touchable>
       {isExpanded && (
         <Card variant="inset" style={styles.licenseText}>
-          {paragraphIndexes.map((paragraphIndex, position) => (
-            <Text key={position} variant="caption" color="onSurfaceVariant">
+          {paragraphIndexes.map((paragraphIndex, index) => (
+            <Text key={index} variant="caption" color="onSurfaceVariant">
               {licenses.paragraphs[paragraphIndex]}
             </Text>
           ))}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { messages } from '../../i18n';
@@ -8,6 +8,9 @@ import { touchTarget } from '../../theme';
 import { Icon, type IconName, Text, Touchable } from '../ui';
 
 const { tabs } = messages.app;
+
+/** iOS has no trait for `tab`, so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: Record<string, { label: string; icon: IconName; selectedIcon: IconName }> = {
   index: { label: tabs.map, icon: 'map-outline', selectedIcon: 'map' },
@@ -43,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}

@@ -5,15 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { TabBar } from './TabBar';
 import { useAppStore } from '../../contexts/AppContext';
 import { ReturnToRouteBar } from '../navigation/ReturnToRouteBar';
+import { RecordingBar } from '../recording/RecordingBar';
 
 /** The bars under every tab. The Destination sheet takes their space on Map. */
 export function TabFooter(props: BottomTabBarProps): ReactElement | null {
   const hasPlan = useAppStore('destination', (state) => state.plan !== null);
+  const isRecording = useAppStore('recording', (state) => state.status === 'recording');
   const isMapTab = props.state.routes[props.state.index].name === 'index';
   if (hasPlan && isMapTab) return null;
 
   return (
     <View>
+      {isRecording && !isMapTab && <RecordingBar />}
       <ReturnToRouteBar style={styles.returnBar} />
       <TabBar {...props} />
     </View>

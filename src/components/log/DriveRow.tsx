@@ -77,7 +77,7 @@ function DeleteAction({ isVisible, onPress }: DeleteActionProps): ReactElement {
       aria-hidden={!isVisible}
       disabled={!isVisible}
       onPress={onPress}
-      style={styles.action}
+      style={[styles.action, !isVisible && styles.hidden]}
     >
       <Icon name="trash-outline" color="onFill" />
       <Text variant="caption" weight="semibold" color="onFill">
@@ -89,6 +89,7 @@ function DeleteAction({ isVisible, onPress }: DeleteActionProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { marginBottom: spacing.md, paddingHorizontal: SCREEN_MARGIN },
+  hidden: { opacity: 0 },
   action: {
     width: 84,
     alignItems: 'center',

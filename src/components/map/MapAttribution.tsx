@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ColorSchemeContext } from '../../contexts/ColorSchemeContext';
 import { useExternalAction } from '../../hooks/useExternalAction';
@@ -7,6 +7,7 @@ import { useMapTheme } from '../../hooks/useMapTheme';
 import { messages } from '../../i18n';
 import { palettes, radius, spacing } from '../../theme';
 import { Text, Touchable } from '../ui';
+import { MapboxLogo } from './MapboxLogo';
 
 const { attribution } = messages.map;
 
@@ -30,11 +31,7 @@ export function MapAttribution(): ReactElement {
   return (
     <ColorSchemeContext value={mapTheme.colorScheme}>
       <View style={styles.row}>
-        <Image
-          source={require('../../../assets/images/mapbox-logo.png')}
-          alt={attribution.logo}
-          style={styles.logo}
-        />
+        <MapboxLogo />
         <View
           style={[
             styles.links,
@@ -45,7 +42,6 @@ export function MapAttribution(): ReactElement {
             <Touchable
               key={url}
               role="link"
-              hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
               onPress={() => runExternalAction((operatingSystem) => operatingSystem.openUrl(url))}
             >
               <Text
@@ -72,7 +68,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  logo: { width: 61, height: 16 },
   links: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  top: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
-  middle: { flex: 1, gap: spacing.sm, zIndex: 1, pointerEvents: 'box-none' },
-  bottom: { gap: spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'box-none' },
+  top: { flexShrink: 1, zIndex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  middle: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  bottom: { zIndex: 1, gap: spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'box-none' },
 });

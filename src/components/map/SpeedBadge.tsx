@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useAppStore } from '../../contexts/AppContext';
+import { useLiveSpeed } from '../../hooks/useLiveSpeed';
 import { messages } from '../../i18n';
 import { fixedColors, radius } from '../../theme';
-import { formatQuantity, formatSpeed } from '../../utils/format';
+import { formatQuantity } from '../../utils/format';
 import { Card, Text } from '../ui';
 
 export function SpeedBadge(): ReactElement {
-  const speed = formatSpeed(useAppStore('location', (state) => state.speedKmh));
+  const speed = useLiveSpeed();
 
   return (
     <Card
@@ -17,9 +17,11 @@ export function SpeedBadge(): ReactElement {
       aria-label={`${messages.map.speed}: ${formatQuantity(speed)}`}
       style={styles.badge}
     >
-      <Text variant="display" allowFontScaling={false} style={styles.value}>
-        {speed.value}
-      </Text>
+      <View style={styles.value}>
+        <Text variant="display" allowFontScaling={false}>
+          {speed.value}
+        </Text>
+      </View>
       <Text variant="small" color="onSurfaceVariant" allowFontScaling={false}>
         {speed.unit}
       </Text>

@@ -1,35 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useRouteDistance } from '../../hooks/useRouteDistance';
 import { messages } from '../../i18n';
-import type { Trip } from '../../stores/navigationState';
-import { formatQuantity } from '../../utils/format';
-import { Label, Text } from '../ui';
+import type { Route } from '../../types/navigation';
+import { Stat } from '../ui';
 
 interface ArrivalSummaryProps {
-  trip: Trip;
+  route: Route;
 }
 
-export function ArrivalSummary({ trip }: ArrivalSummaryProps): ReactElement {
-  const { route, isGuidanceFinished } = trip;
-  const remainingDistance = formatQuantity(useRouteDistance(trip.remainingDistanceM));
-  const tripDistance = formatQuantity(
-    useRouteDistance(route.completedDistanceM + route.totalDistanceM),
-  );
-  const text = messages.navigation;
+export function ArrivalSummary({ route }: ArrivalSummaryProps): ReactElement {
+  const tripDistance = useRouteDistance(route.completedDistanceM + route.totalDistanceM);
 
   return (
-    <View accessible style={styles.summary}>
-      <Label color="success" numberOfLines={1}>
-        {isGuidanceFinished ? text.tripComplete : text.arriving(route.destLabel)}
-      </Label>
-      <Text variant="headline" numberOfLines={1}>
-        {isGuidanceFinished
-          ? text.tripDistance(tripDistance)
-          : text.distanceToGo(remainingDistance)}
-      </Text>
-    </View>
+    <Stat
+      label={messages.navigation.tripComplete}
+      quantity={tripDistance}
+      variant="headline"
+      style={styles.summary}
+    />
   );
 }
 

@@ -69,6 +69,7 @@ export function ManeuverIcon({
       name={ICON_NAMES.get(maneuverType) ?? 'straight'}
       size={size}
       color={palette[color]}
+      style={{ minWidth: size }}
       aria-hidden
     />
   );

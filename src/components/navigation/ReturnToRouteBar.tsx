@@ -32,6 +32,7 @@ export function ReturnToRouteBar({ style }: ReturnToRouteBarProps): ReactElement
   return (
     <Touchable
       aria-label={messages.navigation.returnToRoute}
+      aria-valuetext={detail}
       onPress={openNavigation}
       style={[styles.bar, style]}
     >

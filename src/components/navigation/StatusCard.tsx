@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BannerCard } from './BannerCard';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import type { TripStatus } from '../../services/navigation/tripStatus';
 import type { ColorName } from '../../theme';
 import { Icon, type IconName, Spinner, Text } from '../ui';
@@ -28,6 +29,7 @@ const APPEARANCES: Record<TripStatus['kind'], StatusAppearance> = {
 };
 
 export function StatusCard({ status }: StatusCardProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   const { fill, content, icon } = APPEARANCES[status.kind];
 
   return (
@@ -41,10 +43,15 @@ export function StatusCard({ status }: StatusCardProps): ReactElement {
         )
       }
     >
-      <Text variant="title" color={content}>
+      <Text variant={isCompact ? 'subtitle' : 'title'} weight="bold" color={content}>
         {status.title}
       </Text>
-      <Text weight="semibold" color={content} numberOfLines={3}>
+      <Text
+        variant={isCompact ? 'caption' : 'body'}
+        weight="semibold"
+        color={content}
+        numberOfLines={3}
+      >
         {status.body}
       </Text>
     </BannerCard>

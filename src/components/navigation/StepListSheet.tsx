@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ManeuverIcon } from './ManeuverIcon';
+import { useLiveSpeed } from '../../hooks/useLiveSpeed';
 import { useRouteDistance } from '../../hooks/useRouteDistance';
 import { messages } from '../../i18n';
 import type { Trip } from '../../stores/navigationState';
@@ -28,12 +29,15 @@ const SNAP_POINTS = ['66%'];
 /** The maneuvers that are still ahead. */
 export function StepListSheet({ trip, onClose }: StepListSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const speed = useLiveSpeed();
   const { nextStep, route } = trip;
   const stepsAhead = [nextStep, ...route.steps.slice(nextStep.index + 1)];
 
   return (
     <Sheet snapPoints={SNAP_POINTS} onClose={onClose}>
-      <SheetHeader title={messages.navigation.steps} subtitle={route.destLabel} onClose={onClose} />
+      <SheetHeader title={messages.navigation.steps} subtitle={route.destLabel} onClose={onClose}>
+        <QuantityText quantity={speed} />
+      </SheetHeader>
       <FlatList
         data={stepsAhead}
         keyExtractor={(step) => String(step.index)}

@@ -6,11 +6,13 @@ import { ArrivalSummary } from './ArrivalSummary';
 import { TrackingProgress } from './TrackingProgress';
 import { TripEstimates } from './TripEstimates';
 import { useApp } from '../../contexts/AppContext';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useGoBack } from '../../hooks/useGoBack';
 import { messages } from '../../i18n';
 import type { Trip } from '../../stores/navigationState';
 import { radius, spacing, touchTarget } from '../../theme';
-import { Button, Card, IconButton } from '../ui';
+import { Button, Card, IconButton, Label } from '../ui';
 
 interface TripBarProps {
   trip: Trip;
@@ -23,6 +25,10 @@ export function TripBar({ trip, onShowSteps, onLayout }: TripBarProps): ReactEle
   const { navigationService } = useApp();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const isCompact = useIsCompactLayout();
+  // End appears where Start was.
+  const areTouchesBlocked = useDoubleTapGuard('end', 'start');
+  const hasArrived = trip.navState.state === 'arrived';
   const text = messages.navigation;
 
   return (
@@ -32,39 +38,39 @@ export function TripBar({ trip, onShowSteps, onLayout }: TripBarProps): ReactEle
       onLayout={onLayout}
     >
       {trip.route.tracking && <TrackingProgress percent={trip.navState.percent} />}
-      {trip.navState.state === 'arrived' ? (
-        <View style={styles.row}>
-          <ArrivalSummary trip={trip} />
-          <Button
-            label={messages.common.done}
-            size="large"
-            onPress={() => navigationService.endTrip()}
-          />
-        </View>
-      ) : (
-        <View style={styles.row}>
-          <TripEstimates trip={trip} />
-          <IconButton
-            icon="chevron-down"
-            label={text.minimize}
-            onPress={goBack}
-            style={styles.iconButton}
-          />
-          <IconButton
-            icon="list"
-            label={text.steps}
-            onPress={onShowSteps}
-            style={styles.iconButton}
-          />
-          <Button
-            label={text.end}
-            variant="destructive"
-            size="large"
-            onPress={() => navigationService.endTrip()}
-            style={styles.endButton}
-          />
-        </View>
+      {hasArrived && !trip.isGuidanceFinished && (
+        <Label color="success" numberOfLines={1}>
+          {text.arriving(trip.route.destLabel)}
+        </Label>
       )}
+      <View style={[styles.row, areTouchesBlocked && styles.touchesBlocked]}>
+        {trip.isGuidanceFinished ? (
+          <ArrivalSummary route={trip.route} />
+        ) : (
+          <>
+            <TripEstimates trip={trip} />
+            <IconButton
+              icon="chevron-down"
+              label={text.minimize}
+              onPress={goBack}
+              style={styles.iconButton}
+            />
+            <IconButton
+              icon="list"
+              label={text.steps}
+              onPress={onShowSteps}
+              style={styles.iconButton}
+            />
+          </>
+        )}
+        <Button
+          label={hasArrived ? messages.common.done : text.end}
+          variant={hasArrived ? 'filled' : 'destructive'}
+          size="large"
+          onPress={() => navigationService.endTrip()}
+          style={isCompact && styles.compactButton}
+        />
+      </View>
     </Card>
   );
 }
@@ -84,6 +90,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  iconButton: { width: 48, height: touchTarget.driving, borderRadius: radius.button },
-  endButton: { paddingHorizontal: 20 },
+  iconButton: { height: touchTarget.driving, borderRadius: radius.button },
+  compactButton: { paddingHorizontal: spacing.lg },
+  touchesBlocked: { pointerEvents: 'box-only' },
 });

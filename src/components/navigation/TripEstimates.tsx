@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { useArrivalTime } from '../../hooks/useArrivalTime';
 import { useRouteDistance } from '../../hooks/useRouteDistance';
 import { messages } from '../../i18n';
@@ -13,6 +14,7 @@ interface TripEstimatesProps {
 }
 
 export function TripEstimates({ trip }: TripEstimatesProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   const time = formatQuantity(formatTravelTime(trip.remainingTimeS));
   const distance = formatQuantity(useRouteDistance(trip.remainingDistanceM));
   const arrivalTime = formatQuantity(useArrivalTime(trip.remainingTimeS));
@@ -23,20 +25,21 @@ export function TripEstimates({ trip }: TripEstimatesProps): ReactElement {
       aria-label={messages.navigation.estimates(time, distance, arrivalTime)}
       style={styles.estimates}
     >
-      <Text variant="headline" color="success" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isCompact ? 'title' : 'headline'}
+        color="success"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {time}
       </Text>
-      <View style={styles.details}>
-        <Text weight="semibold" color="onSurfaceVariant">{`${distance} ·`}</Text>
-        <Text weight="semibold" color="onSurfaceVariant">
-          {arrivalTime}
-        </Text>
-      </View>
+      <Text variant={isCompact ? 'small' : 'body'} weight="semibold" color="onSurfaceVariant">
+        {`${distance} · ${arrivalTime}`}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   estimates: { flex: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
 });

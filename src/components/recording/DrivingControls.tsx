@@ -6,6 +6,8 @@ import { RecordButton } from './RecordButton';
 import { RecordingPanel } from './RecordingPanel';
 import { RecordingPill } from './RecordingPill';
 import { useAppStore } from '../../contexts/AppContext';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useLockWarning } from '../../contexts/LockWarningContext';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStopRecording } from '../../hooks/useStopRecording';
 import { messages } from '../../i18n';
@@ -23,7 +25,7 @@ interface DrivingControlsProps {
 export function DrivingControls({ isExpandedByDefault }: DrivingControlsProps): ReactElement {
   const { status, liveDrive } = useAppStore('recording', (state) => state);
   const retrySave = useStopRecording();
-  const isGuarded = useDoubleTapGuard(liveDrive === null ? 'record' : 'stop');
+  const areTouchesBlocked = useDoubleTapGuard(liveDrive === null ? 'record' : 'stop');
 
   if (status === 'saveFailed') {
     return (
@@ -39,7 +41,7 @@ export function DrivingControls({ isExpandedByDefault }: DrivingControlsProps): 
     );
   }
   return (
-    <View style={[styles.controls, isGuarded && styles.guarded]}>
+    <View style={[styles.controls, areTouchesBlocked && styles.touchesBlocked]}>
       {liveDrive === null ? (
         <SpeedRow>
           <RecordButton />
@@ -55,16 +57,22 @@ function RecordingOverlay({
   liveDrive,
   isExpandedByDefault,
 }: DrivingControlsProps & { liveDrive: LiveDrive }): ReactElement {
-  const [isExpanded = isExpandedByDefault, setIsExpanded] = useState<boolean>();
+  const lockWarning = useLockWarning();
+  // A short screen has room for the panel or the warning, not both.
+  const isSpaceLimited = useIsCompactLayout() && lockWarning.isVisible;
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
+  const isExpanded = isExpandedByUser ?? (isExpandedByDefault && !isSpaceLimited);
 
   return (
     <>
-      <LockWarning />
+      {lockWarning.isVisible && !(isExpanded && isSpaceLimited) && (
+        <LockWarning onDismiss={lockWarning.dismissWarning} />
+      )}
       {isExpanded ? (
-        <RecordingPanel liveDrive={liveDrive} onCollapse={() => setIsExpanded(false)} />
+        <RecordingPanel liveDrive={liveDrive} onCollapse={() => setIsExpandedByUser(false)} />
       ) : (
         <SpeedRow>
-          <RecordingPill stats={liveDrive.stats} onExpand={() => setIsExpanded(true)} />
+          <RecordingPill stats={liveDrive.stats} onExpand={() => setIsExpandedByUser(true)} />
         </SpeedRow>
       )}
     </>
@@ -82,7 +90,7 @@ function SpeedRow({ children }: { children?: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, pointerEvents: 'box-none' },
-  guarded: { pointerEvents: 'box-only' },
+  touchesBlocked: { pointerEvents: 'box-only' },
   speedRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,56 +1,56 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppStore } from '../../contexts/AppContext';
 import { useExternalAction } from '../../hooks/useExternalAction';
 import { messages } from '../../i18n';
 import { fixedColors, spacing } from '../../theme';
-import { Button, Card, Icon, IconButton, Text } from '../ui';
+import { Card, Icon, IconButton, Text, Touchable } from '../ui';
 
-/** Warns during a recording that has only "while using" location permission. */
-export function LockWarning(): ReactElement | null {
-  const isWhileUsingOnly = useAppStore(
-    'location',
-    (state) => state.access?.permission === 'whileUsing',
-  );
+interface LockWarningProps {
+  onDismiss: () => void;
+}
+
+/** For a recording that has only "while using" location permission. */
+export function LockWarning({ onDismiss }: LockWarningProps): ReactElement {
   const runExternalAction = useExternalAction();
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (!isWhileUsingOnly || isDismissed) return null;
 
   return (
     <Card variant="floating" role="alert" style={styles.warning}>
-      <Icon name="warning" size={20} color="warning" />
-      <Text variant="caption" weight="semibold" style={styles.message}>
-        {messages.recordingControls.lockWarning}
-      </Text>
-      <View style={styles.actions}>
-        <Button
-          label={messages.common.openSettings}
-          variant="plain"
-          onPress={() => runExternalAction((operatingSystem) => operatingSystem.openAppSettings())}
-        />
-        <IconButton
-          icon="close"
-          color="onSurfaceVariant"
-          label={messages.common.dismiss}
-          onPress={() => setIsDismissed(true)}
-          style={styles.dismissButton}
-        />
-      </View>
+      <Touchable
+        onPress={() => runExternalAction((operatingSystem) => operatingSystem.openAppSettings())}
+        style={styles.content}
+      >
+        <Icon name="warning" size={20} color="warning" />
+        <View style={styles.texts}>
+          <Text variant="caption" weight="semibold">
+            {messages.recordingControls.lockWarning}
+          </Text>
+          <Text variant="caption" weight="bold" color="primaryLabel">
+            {messages.common.openSettings}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="close"
+        color="onSurfaceVariant"
+        label={messages.common.dismiss}
+        onPress={onDismiss}
+        style={styles.dismissButton}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  warning: {
+  warning: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.xs },
+  content: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-    paddingLeft: spacing.md,
-    paddingRight: 0,
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.lg,
   },
-  message: { flex: 1 },
-  actions: { flexDirection: 'row' },
+  texts: { flex: 1 },
   dismissButton: { borderWidth: 0, backgroundColor: fixedColors.transparent },
 });

@@ -1,25 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RecordingDot } from './RecordingDot';
+import { RecordingStatus } from './RecordingStatus';
 import { ZeroToHundredStatus } from './ZeroToHundredStatus';
 import { useAppStore } from '../../contexts/AppContext';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useLiveSpeed } from '../../hooks/useLiveSpeed';
 import { useStopRecording } from '../../hooks/useStopRecording';
 import { messages } from '../../i18n';
 import type { LiveDrive } from '../../stores/recordingState';
 import { spacing, touchTarget } from '../../theme';
-import { formatDuration, formatKilometers, formatMiles, formatSpeed } from '../../utils/format';
-import {
-  Button,
-  Card,
-  Divider,
-  FadeInView,
-  Icon,
-  Label,
-  QuantityText,
-  Stat,
-  Touchable,
-} from '../ui';
+import { formatDuration, formatKilometers, formatMiles } from '../../utils/format';
+import { Button, Card, Divider, FadeInView, Icon, QuantityText, Stat, Touchable } from '../ui';
 
 interface RecordingPanelProps {
   liveDrive: LiveDrive;
@@ -31,52 +23,58 @@ export function RecordingPanel({
   liveDrive: { stats, zeroToHundredPhase },
   onCollapse,
 }: RecordingPanelProps): ReactElement {
-  const speedKmh = useAppStore('location', (state) => state.speedKmh);
+  const speed = useLiveSpeed();
+  const isCompact = useIsCompactLayout();
   const isSaving = useAppStore('recording', (state) => state.status === 'saving');
   const stopRecording = useStopRecording();
-  const hasGpsSignal = speedKmh !== null;
   const text = messages.recordingControls;
+  const durations = [
+    [text.elapsed, stats.durationS],
+    [text.moving, stats.movingS],
+    [text.stopped, stats.stoppedS],
+  ] as const;
+  const rowStyle = [styles.row, { marginTop: isCompact ? spacing.sm : spacing.md }];
 
   return (
     <FadeInView>
       <Card variant="floating" style={styles.panel}>
         <Touchable aria-label={text.collapse} onPress={onCollapse} style={styles.header}>
-          <RecordingDot hasGpsSignal={hasGpsSignal} />
-          <Label color={hasGpsSignal ? 'error' : 'warning'} style={styles.fill}>
-            {hasGpsSignal ? text.recording : text.waitingForGps}
-          </Label>
+          <RecordingStatus />
           <Icon name="chevron-down" color="onSurfaceVariant" />
         </Touchable>
-        <View style={styles.headline}>
-          <QuantityText quantity={formatSpeed(speedKmh)} variant="speed" />
+        <View style={[styles.headline, isCompact && styles.compactHeadline]}>
+          <QuantityText quantity={speed} variant={isCompact ? 'display' : 'speed'} />
           <View style={styles.distances}>
-            <QuantityText quantity={formatKilometers(stats.distanceM)} variant="headline" />
+            <QuantityText
+              quantity={formatKilometers(stats.distanceM)}
+              variant={isCompact ? 'title' : 'headline'}
+              adjustsFontSizeToFit
+            />
             <QuantityText
               quantity={formatMiles(stats.distanceM)}
-              variant="subtitle"
+              variant={isCompact ? 'small' : 'subtitle'}
               color="onSurfaceVariant"
             />
           </View>
         </View>
         <Divider />
-        <View style={styles.row}>
-          <Stat
-            label={text.elapsed}
-            quantity={formatDuration(stats.durationS)}
-            style={styles.fill}
-          />
-          <Stat label={text.moving} quantity={formatDuration(stats.movingS)} style={styles.fill} />
-          <Stat
-            label={text.stopped}
-            quantity={formatDuration(stats.stoppedS)}
-            style={styles.fill}
-          />
+        <View style={rowStyle}>
+          {durations.map(([label, durationS]) => (
+            <Stat
+              key={label}
+              label={label}
+              quantity={formatDuration(durationS)}
+              variant={isCompact ? 'body' : 'title'}
+              weight="bold"
+              style={styles.fill}
+            />
+          ))}
         </View>
-        <View style={styles.row}>
+        <View style={rowStyle}>
           <ZeroToHundredStatus phase={zeroToHundredPhase} bestTimeS={stats.zeroToHundredS} />
           <Button
             label={text.stop}
-            icon="stop"
+            icon={isCompact ? undefined : 'stop'}
             variant="destructive"
             size="large"
             isLoading={isSaving}
@@ -94,7 +92,6 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
     height: touchTarget.minimum,
     zIndex: 1,
   },
@@ -105,8 +102,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: -spacing.lg,
   },
+  compactHeadline: { marginTop: -spacing.md, marginBottom: spacing.xs },
   distances: { alignItems: 'flex-end', flexShrink: 1 },
-  row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
   stopButton: { paddingHorizontal: 20 },
 });

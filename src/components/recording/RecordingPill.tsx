@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RecordingDot } from './RecordingDot';
-import { useAppStore } from '../../contexts/AppContext';
+import { RecordingDot } from './RecordingStatus';
+import { useHasGpsSignal } from '../../hooks/useLiveSpeed';
 import { messages } from '../../i18n';
 import { radius, spacing, touchTarget } from '../../theme';
 import type { DriveStats } from '../../types/drive';
@@ -16,21 +16,27 @@ interface RecordingPillProps {
 
 /** The collapsed recording overlay. */
 export function RecordingPill({ stats, onExpand }: RecordingPillProps): ReactElement {
-  const hasGpsSignal = useAppStore('location', (state) => state.speedKmh !== null);
+  const hasGpsSignal = useHasGpsSignal();
+  const kilometers = formatQuantity(formatKilometers(stats.distanceM));
   const details = [formatMiles(stats.distanceM), formatDuration(stats.durationS)]
     .map(formatQuantity)
     .join(' · ');
+  const subtitle = hasGpsSignal ? details : messages.recordingControls.waitingForGps;
 
   return (
-    <Touchable aria-label={messages.recordingControls.expand} onPress={onExpand}>
+    <Touchable
+      aria-label={messages.recordingControls.expand}
+      aria-valuetext={`${kilometers}, ${subtitle}`}
+      onPress={onExpand}
+    >
       <Card variant="floating" style={styles.pill}>
-        <RecordingDot hasGpsSignal={hasGpsSignal} />
+        <RecordingDot />
         <View>
           <Text variant="subtitle" weight="bold">
-            {formatQuantity(formatKilometers(stats.distanceM))}
+            {kilometers}
           </Text>
           <Text variant="small" color={hasGpsSignal ? 'onSurfaceVariant' : 'warning'}>
-            {hasGpsSignal ? details : messages.recordingControls.waitingForGps}
+            {subtitle}
           </Text>
         </View>
         <Icon name="chevron-up" size={18} color="onSurfaceVariant" />

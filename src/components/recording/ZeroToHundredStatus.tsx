@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { messages } from '../../i18n';
 import type { LiveDrive } from '../../stores/recordingState';
 import { type ColorName, spacing } from '../../theme';
@@ -21,11 +22,12 @@ const PHASE_COLORS: Record<Phase, ColorName> = {
 };
 
 export function ZeroToHundredStatus({ phase, bestTimeS }: ZeroToHundredStatusProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   const text = messages.recordingControls.zeroToHundred;
 
   return (
     <Card variant="inset" accessible style={styles.status}>
-      <Icon name="stopwatch-outline" color={PHASE_COLORS[phase]} />
+      {!isCompact && <Icon name="stopwatch-outline" color={PHASE_COLORS[phase]} />}
       <View style={styles.texts}>
         <Label numberOfLines={1}>{text.label}</Label>
         <View style={styles.values}>

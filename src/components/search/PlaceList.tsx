@@ -14,7 +14,11 @@ interface PlaceListProps {
 
 export function PlaceList({ places, onSelect, header }: PlaceListProps): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+    >
       {header}
       {places.map((place, index) => (
         <Fragment key={index}>

@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { messages } from '../../i18n';
 import { spacing } from '../../theme';
+import { MapboxLogo } from '../map/MapboxLogo';
 import { Text } from '../ui';
 
 /** The credit for the tiles of all six previews, satellite imagery included. */
 export function PreviewCredit(): ReactElement {
-  const { logo, mapbox, openStreetMap, imagery } = messages.map.attribution;
+  const { mapbox, openStreetMap, imagery } = messages.map.attribution;
 
   return (
     <View style={styles.credit}>
-      <Image
-        source={require('../../../assets/images/mapbox-logo.png')}
-        alt={logo}
-        style={styles.logo}
-      />
+      <MapboxLogo />
       <Text
         variant="small"
         weight="regular"
@@ -32,6 +29,5 @@ export function PreviewCredit(): ReactElement {
 
 const styles = StyleSheet.create({
   credit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  logo: { width: 61, height: 16 },
   text: { flex: 1 },
 });

@@ -3,10 +3,12 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Circle, G, Path, Svg, type SvgProps } from 'react-native-svg';
 
-import { getPreviewTileIndex } from './previewTile';
 import { useApp } from '../../contexts/AppContext';
+import { getTileIndex } from '../../domain/map/tileIndex';
 import { fixedColors, type MapTheme } from '../../theme';
 import { getTileUrl, getTileUrlTemplate } from '../../utils/tileUrl';
+
+const PREVIEW_ZOOM = 15;
 
 const LAYER_PROPS: SvgProps = {
   width: '100%',
@@ -29,7 +31,7 @@ export function ThemePreview({ theme }: { theme: MapTheme }): ReactElement {
   const [hasTileFailed, setHasTileFailed] = useState(false);
   const tileUrl = getTileUrl(
     getTileUrlTemplate(config, theme.styleRef),
-    getPreviewTileIndex(config.defaultCenter),
+    getTileIndex(config.defaultCenter, PREVIEW_ZOOM),
   );
 
   // Remounts a failed image, which requests it again, each time the screen is opened.

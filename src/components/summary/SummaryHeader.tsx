@@ -53,7 +53,7 @@ export function SummaryHeader({ drive, personalBests }: DriveSummary): ReactElem
 
 const styles = StyleSheet.create({
   date: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  kilometers: { marginTop: spacing.sm, marginBottom: -spacing.xs },
+  kilometers: { marginTop: spacing.xs },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,12 +8,12 @@ import { Touchable } from './Touchable';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { type ColorName, radius, spacing, touchTarget } from '../../theme';
 
-type Emphasis = 'filled' | 'destructive' | 'tonal' | 'plain';
+type ButtonVariant = 'filled' | 'destructive' | 'tonal' | 'plain';
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: Emphasis;
+  variant?: ButtonVariant;
   /** `large` is for a screen's main action and for controls used while driving. */
   size?: 'regular' | 'large';
   icon?: IconName;
@@ -22,7 +22,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const VARIANT_COLORS: Record<Emphasis, { fill: ColorName; content: ColorName }> = {
+const VARIANT_COLORS: Record<ButtonVariant, { fill: ColorName; content: ColorName }> = {
   filled: { fill: 'primaryFill', content: 'onFill' },
   destructive: { fill: 'errorFill', content: 'onFill' },
   tonal: { fill: 'surfaceVariant', content: 'onSurface' },

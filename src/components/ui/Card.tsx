@@ -5,13 +5,13 @@ import { usePalette } from '../../contexts/ColorSchemeContext';
 import { type ColorName, getFloatingShadow, radius, spacing } from '../../theme';
 
 /** `inset` sits on another card or a sheet; `floating` sits on the map. */
-type Elevation = 'outlined' | 'accent' | 'inset' | 'floating';
+type CardVariant = 'outlined' | 'accent' | 'inset' | 'floating';
 
 interface CardProps extends ViewProps {
-  variant?: Elevation;
+  variant?: CardVariant;
 }
 
-const VARIANT_COLORS: Record<Elevation, { fill: ColorName; border: ColorName }> = {
+const VARIANT_COLORS: Record<CardVariant, { fill: ColorName; border: ColorName }> = {
   outlined: { fill: 'surface', border: 'outline' },
   floating: { fill: 'surface', border: 'outline' },
   accent: { fill: 'primaryContainer', border: 'primaryOutline' },

@@ -7,6 +7,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { messages } from '../../i18n';
 import { radius, spacing, type Tone } from '../../theme';
 
@@ -36,6 +37,7 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactElement {
   const palette = usePalette();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Modal
@@ -52,12 +54,14 @@ export function Dialog({
         alwaysBounceVertical={false}
       >
         <Card variant="floating" style={styles.dialog} onAccessibilityEscape={onCancel}>
-          <IconTile icon={icon} tone={tone} />
+          {!isCompact && <IconTile icon={icon} tone={tone} />}
           <View style={styles.group}>
             <Text variant="title" role="heading">
               {title}
             </Text>
-            <Text color="onSurfaceVariant">{body}</Text>
+            <Text variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant">
+              {body}
+            </Text>
           </View>
           <View style={styles.group}>
             <Button

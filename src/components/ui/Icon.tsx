@@ -15,5 +15,14 @@ interface IconProps {
 /** Decorative: the control or text beside an icon carries its label. */
 export function Icon({ name, size = 22, color = 'onSurface' }: IconProps): ReactElement {
   const palette = usePalette();
-  return <Ionicons name={name} size={size} color={palette[color]} aria-hidden />;
+  // The glyph has no width until its font has loaded.
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={palette[color]}
+      style={{ minWidth: size }}
+      aria-hidden
+    />
+  );
 }

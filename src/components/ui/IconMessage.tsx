@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { spacing, type Tone } from '../../theme';
 
 export interface IconMessageProps {
@@ -14,14 +15,18 @@ export interface IconMessageProps {
 }
 
 export function IconMessage({ icon, tone, title, body }: IconMessageProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+
   return (
     <View style={styles.message} aria-live="polite">
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="subtitle" role="heading">
+        <Text variant={isCompact ? 'body' : 'subtitle'} weight="semibold" role="heading">
           {title}
         </Text>
-        <Text color="onSurfaceVariant">{body}</Text>
+        <Text variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant">
+          {body}
+        </Text>
       </View>
     </View>
   );

@@ -1,10 +1,12 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Card } from './Card';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { getFloatingShadow, motionDurationMs, radius } from '../../theme';
+import { motionDurationMs, radius } from '../../theme';
 
 interface SheetProps {
   children: ReactNode;
@@ -36,14 +38,7 @@ export function Sheet({ children, snapPoints, onClose }: SheetProps): ReactEleme
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      backgroundStyle={{
-        backgroundColor: palette.surface,
-        borderColor: palette.outline,
-        borderWidth: 1,
-        borderRadius: radius.sheet,
-        marginHorizontal: -1,
-        boxShadow: getFloatingShadow(palette.shadow),
-      }}
+      backgroundComponent={SheetBackground}
       handleStyle={{ height: SHEET_HANDLE_HEIGHT }}
       handleIndicatorStyle={{ width: 36, backgroundColor: palette.outlineStrong }}
     >
@@ -51,3 +46,13 @@ export function Sheet({ children, snapPoints, onClose }: SheetProps): ReactEleme
     </BottomSheet>
   );
 }
+
+/** Unlike the default background, it is not an element for screen readers. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <Card variant="floating" style={[style, styles.background]} />;
+}
+
+const styles = StyleSheet.create({
+  // The negative margins put the side outlines and the bottom corners off screen.
+  background: { marginHorizontal: -1, marginBottom: -radius.sheet, borderRadius: radius.sheet },
+});

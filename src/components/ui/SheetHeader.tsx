@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { messages } from '../../i18n';
 import { SCREEN_MARGIN, spacing } from '../../theme';
 
@@ -10,13 +11,27 @@ interface SheetHeaderProps {
   title: string;
   subtitle: string;
   onClose: () => void;
+  /** Shown before the close button. */
+  children?: ReactNode;
 }
 
-export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactElement {
+export function SheetHeader({
+  title,
+  subtitle,
+  onClose,
+  children,
+}: SheetHeaderProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <Text variant="headline" role="heading" numberOfLines={2}>
+        <Text
+          variant={isCompact ? 'subtitle' : 'headline'}
+          weight="bold"
+          role="heading"
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle !== '' && (
@@ -25,6 +40,7 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): Rea
           </Text>
         )}
       </View>
+      {children}
       <IconButton icon="close" label={messages.common.close} onPress={onClose} />
     </View>
   );

@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  Platform,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
 
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import {
   type ColorName,
+  FONT_LINE_HEIGHT_EM,
   fontFamilies,
   type FontWeight,
   type TextVariant,
@@ -36,11 +43,21 @@ export function Text({
       style={[
         styles.text,
         { fontFamily, fontSize, lineHeight, color: palette[color], textAlign: align },
+        Platform.OS === 'ios' && getBaselineCorrection(fontSize, lineHeight),
         style,
       ]}
       {...textProps}
     />
   );
+}
+
+/**
+ * iOS removes from the top whatever a line height lacks of the font's own, which raises large text
+ * and clips its accents. This centers the glyphs without changing the layout.
+ */
+function getBaselineCorrection(fontSize: number, lineHeight: number): TextStyle | null {
+  const offset = (fontSize * FONT_LINE_HEIGHT_EM - lineHeight) / 2;
+  return offset > 1 ? { paddingTop: offset, marginBottom: -offset } : null;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import type { LocationBlocker } from '../../../stores/locationState';
 const locationBlockers: Record<LocationBlocker, { title: string; body: string; action: string }> = {
   undetermined: {
     title: 'Pacenote needs your location',
-    body: 'It shows your speed, records your drives and guides you. Your drives stay on this phone.',
+    body: 'It’s used to guide you and record your drives, which stay on this phone.',
     action: 'Continue',
   },
   denied: {

@@ -41,8 +41,6 @@ export const navigation = {
     `${time} and ${distance} left, arriving at ${arrivalTime}`,
   arriving: (destination: string): string => `Arriving at ${destination}`,
   tripComplete: 'Trip complete',
-  tripDistance: (distance: string): string => `${distance} driven`,
-  distanceToGo: (distance: string): string => `${distance} to go`,
   droppedPin: 'Dropped pin',
   calculating: 'Calculating route…',
   noLocation: {

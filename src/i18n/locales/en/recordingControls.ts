@@ -5,6 +5,7 @@ export const recordingControls = {
   waitingForGps: 'Waiting for GPS',
   expand: 'Show recording details',
   collapse: 'Hide recording details',
+  openMapHint: 'Opens the map',
   elapsed: 'Elapsed',
   moving: 'Moving',
   stopped: 'Stopped',
@@ -12,13 +13,13 @@ export const recordingControls = {
     label: '0–100 km/h',
     ready: 'Ready',
     timing: 'Timing',
-    unarmed: 'From a standstill',
+    unarmed: 'No time yet',
     best: (time: string): string => `Best ${time}`,
   },
   lockWarning: 'Recording stops when the screen locks',
   backgroundPermission: {
     title: 'Keep recording with the screen locked',
-    body: 'Pacenote uses your location to record your drive, even when the app is closed or not in use. Your drives stay on this phone. Allow location all the time on the next screen.',
+    body: 'Pacenote uses your location to record your drive, even when the app is closed or not in use. Allow it all the time on the next screen.',
     action: 'Continue',
   },
   saveFailed: {

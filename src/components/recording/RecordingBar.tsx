@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RecordingStatus } from './RecordingStatus';
+import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useLiveSpeed } from '../../hooks/useLiveSpeed';
+import { messages } from '../../i18n';
+import { SCREEN_MARGIN, spacing, touchTarget } from '../../theme';
+import { Icon, QuantityText, Touchable } from '../ui';
+
+/** Keeps a recording and its live speed on screen in the tabs that have no map. */
+export function RecordingBar(): ReactElement {
+  const palette = usePalette();
+  const router = useRouter();
+  const speed = useLiveSpeed();
+
+  return (
+    <Touchable
+      accessibilityHint={messages.recordingControls.openMapHint}
+      onPress={() => router.navigate('/')}
+      style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.outline }]}
+    >
+      <RecordingStatus />
+      <QuantityText quantity={speed} variant="subtitle" weight="bold" />
+      <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: touchTarget.minimum,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useHasGpsSignal } from '../../hooks/useLiveSpeed';
+import { messages } from '../../i18n';
+import { Icon, Label } from '../ui';
+
+export function RecordingDot(): ReactElement {
+  return <Icon name="ellipse" size={10} color={useHasGpsSignal() ? 'error' : 'warning'} />;
+}
+
+/** The dot and its label. Takes the free width of a row. */
+export function RecordingStatus(): ReactElement {
+  const hasGpsSignal = useHasGpsSignal();
+  const { recording, waitingForGps } = messages.recordingControls;
+
+  return (
+    <View style={styles.status}>
+      <RecordingDot />
+      <Label color={hasGpsSignal ? 'error' : 'warning'}>
+        {hasGpsSignal ? recording : waitingForGps}
+      </Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,10 @@
+import { useAppStore } from '../contexts/AppContext';
+import { formatSpeed, type Quantity } from '../utils/format';
+
+export function useLiveSpeed(): Quantity {
+  return formatSpeed(useAppStore('location', (state) => state.speedKmh));
+}
+
+export function useHasGpsSignal(): boolean {
+  return useAppStore('location', (state) => state.speedKmh !== null);
+}
