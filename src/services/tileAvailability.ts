@@ -1,7 +1,7 @@
 import type { Coordinate } from '@pacenote/contract';
 import axios, { type AxiosAdapter } from 'axios';
 
-import { projectCoordinate } from '../domain/geo';
+import { getTileIndex } from '../domain/map/tileIndex';
 import type { Unsubscribe } from '../types/device';
 import { getTileUrl } from '../utils/tileUrl';
 
@@ -11,13 +11,7 @@ const PROBE_TIMEOUT_MS = 8000;
 const RETRY_DELAY_MS = 10_000;
 
 export function getProbeTileUrl(template: string, coordinate: Coordinate): string {
-  const { x, y } = projectCoordinate(coordinate);
-  const tileCount = 2 ** PROBE_ZOOM;
-  return getTileUrl(template, {
-    z: PROBE_ZOOM,
-    x: Math.floor(x * tileCount),
-    y: Math.floor(y * tileCount),
-  });
+  return getTileUrl(template, getTileIndex(coordinate, PROBE_ZOOM));
 }
 
 /** Requests `tileUrl` until it answers, because the native tile overlay reports no errors. */

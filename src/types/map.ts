@@ -2,6 +2,7 @@ import type { Coordinate } from '@pacenote/contract';
 import type { ReactElement } from 'react';
 
 import type { RouteLine } from './navigation';
+import type { ColorScheme } from './settings';
 
 export interface MapCamera {
   /** The coordinate at the middle of the view. */
@@ -42,6 +43,8 @@ export interface MapViewProps {
   tileUrlTemplate: string;
   /** Shows wherever no tile has loaded. */
   backgroundColor: string;
+  /** Whether the tiles are dark or light. */
+  colorScheme: ColorScheme;
   /** Runs whenever its identity changes. The first one is the initial camera. */
   cameraTransition: CameraTransition;
   route: MapRoute | null;

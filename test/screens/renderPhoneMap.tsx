@@ -18,6 +18,7 @@ export async function renderPhoneMap(overrides: Partial<MapViewProps> = {}, isRe
   const props: MapViewProps = {
     tileUrlTemplate: 'https://tiles.test/midnight/{z}/{x}/{y}',
     backgroundColor: mapThemes.midnight.backgroundColor,
+    colorScheme: mapThemes.midnight.colorScheme,
     cameraTransition: { camera: INITIAL_CAMERA, durationMs: 0 },
     route: null,
     markers: [],

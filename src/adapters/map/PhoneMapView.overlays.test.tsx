@@ -148,10 +148,10 @@ describeOnPlatform('ios', () => {
     expect(getProps('UrlTile')).toMatchObject([{ shouldReplaceMapContent: true }]);
   });
 
-  it.each(Object.values(mapThemes))('matches the empty grid to $name', async (theme) => {
-    const { nativeMap } = await renderPhoneMap({ backgroundColor: theme.backgroundColor });
+  it.each(['dark', 'light'] as const)('matches the empty grid to %s tiles', async (colorScheme) => {
+    const { nativeMap } = await renderPhoneMap({ colorScheme });
 
-    expect(nativeMap.props.userInterfaceStyle).toBe(theme.colorScheme);
+    expect(nativeMap.props.userInterfaceStyle).toBe(colorScheme);
   });
 
   it('draws no background polygon', async () => {

@@ -17,7 +17,8 @@ const TILE_SIZE_PX = 512;
 
 /** The map on react-native-maps: MapKit on iOS and Google Maps on Android, under raster tiles. */
 export function PhoneMapView(props: MapViewProps): ReactElement {
-  const { backgroundColor, cameraTransition, onGesture, onGestureEnd, onLongPress } = props;
+  const { backgroundColor, cameraTransition, colorScheme, onGesture, onGestureEnd, onLongPress } =
+    props;
   const mapRef = useRef<MapView>(null);
   const [animator] = useState(() => new CameraAnimator());
   const [initialCamera] = useState(cameraTransition.camera);
@@ -52,7 +53,7 @@ export function PhoneMapView(props: MapViewProps): ReactElement {
           onMapReady={() => setReadyCount((count) => count + 1)}
           onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
           {...mapHandlers}
-          {...getNativeMapOptions(backgroundColor, cameraTransition.camera.center.lat, projection)}
+          {...getNativeMapOptions(colorScheme, cameraTransition.camera.center.lat, projection)}
         >
           {readyCount > 0 && <MapOverlays {...props} readyCount={readyCount} />}
         </MapView>

@@ -56,6 +56,7 @@ export function DrivingMap({
       <MapView
         tileUrlTemplate={getTileUrlTemplate(config, mapTheme.styleRef)}
         backgroundColor={mapTheme.backgroundColor}
+        colorScheme={mapTheme.colorScheme}
         cameraTransition={transition}
         route={getMapRoute(scene, mapTheme)}
         markers={markers}

@@ -33,6 +33,19 @@ describe('selectPlace', () => {
     expect(getState().plan).toMatchObject({ status: 'ready', route: { timeS: 160 } });
   });
 
+  it('plans again when a new fix shows that the origin was outdated', async () => {
+    const { destinationService, network, parkAt } = await createPlanner();
+    await vi.advanceTimersByTimeAsync(3_600_000);
+    await destinationService.selectPlace(STATION);
+
+    await parkAt([20_000, 0], 2);
+
+    expect(network.backendRequests.map(({ body }) => body.from.lat)).toEqual([
+      expect.closeTo(ORIGIN.lat, 5),
+      expect.closeTo(buildCoordinate(20_000).lat, 5),
+    ]);
+  });
+
   it('adds the place to the recent places', async () => {
     const { destinationService, getState } = await createPlanner();
 

@@ -1,7 +1,7 @@
 import type { Coordinate, Place } from '@pacenote/contract';
 
 import type { NavigationService } from './navigationService';
-import { wrapDegrees } from '../../domain/geo';
+import { getDistanceM, wrapDegrees } from '../../domain/geo';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { RoutePlan } from '../../stores/destinationState';
@@ -11,6 +11,8 @@ import type { RecentPlacesService } from '../search/recentPlacesService';
 
 /** Five decimals of a degree are about 1 m. */
 const PIN_DECIMALS = 5;
+/** A larger step between two positions means that the first was cached or coarse. */
+const MAX_ORIGIN_SHIFT_M = 200;
 
 interface Dependencies {
   apiClient: Pick<ApiClient, 'requestRoute'>;
@@ -24,8 +26,11 @@ export class DestinationService {
   private readonly routeRequest = new LatestRequest();
 
   constructor(private readonly dependencies: Dependencies) {
-    dependencies.stores.location.subscribe(({ lastFix }) => {
-      if (lastFix !== null && this.getPlan()?.status === 'noLocation') void this.retryRoute();
+    dependencies.stores.location.subscribe(({ lastFix }, { lastFix: previousFix }) => {
+      if (lastFix === null) return;
+      const isOriginOutdated =
+        previousFix === null || getDistanceM(previousFix, lastFix) > MAX_ORIGIN_SHIFT_M;
+      if (isOriginOutdated) void this.retryRoute();
     });
   }
 

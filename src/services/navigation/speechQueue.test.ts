@@ -9,7 +9,8 @@ import { FakeLogger, FakeSpeechSynthesizer } from '../../../test/fakes/fakeDevic
 function createBusyQueue() {
   const logger = new FakeLogger();
   const speechSynthesizer = new FakeSpeechSynthesizer();
-  const queue = new SpeechQueue({ logger, speechSynthesizer });
+  const toastService = { showToast: vi.fn() };
+  const queue = new SpeechQueue({ logger, speechSynthesizer, toastService });
   speechSynthesizer.isManual = true;
   queue.enqueueText('turn', 'First');
 
@@ -19,7 +20,7 @@ function createBusyQueue() {
     await waitForNextTick();
     return speechSynthesizer.spokenTexts;
   }
-  return { finishAllUtterances, logger, queue, speechSynthesizer };
+  return { finishAllUtterances, logger, queue, speechSynthesizer, toastService };
 }
 
 it('lets the sentence in progress finish', async () => {
@@ -82,4 +83,15 @@ it('logs an engine failure and speaks the next text', async () => {
 
   expect(await finishAllUtterances()).toEqual(['First', 'Next']);
   expect(logger.errors).toHaveLength(1);
+});
+
+it('tells the driver of repeated engine failures once', async () => {
+  const { finishAllUtterances, queue, speechSynthesizer, toastService } = createBusyQueue();
+  vi.spyOn(speechSynthesizer, 'speakText').mockRejectedValue(new Error('No voice installed'));
+
+  queue.enqueueText('turn', 'Fails');
+  queue.enqueueText('milestone', 'Fails too');
+  await finishAllUtterances();
+
+  expect(toastService.showToast).toHaveBeenCalledOnce();
 });

@@ -1,11 +1,15 @@
 import type { VoicePrompt } from '../../domain/navigation';
+import { messages } from '../../i18n';
 import type { AppDependencies } from '../../types/dependencies';
+import type { ToastService } from '../toastService';
 
 /** Highest first. Only the newest text of each priority waits. */
 const PRIORITIES = ['opening', 'turn', 'milestone'] as const;
 type SpeechPriority = (typeof PRIORITIES)[number];
 
-type Dependencies = Pick<AppDependencies, 'logger' | 'speechSynthesizer'>;
+interface Dependencies extends Pick<AppDependencies, 'logger' | 'speechSynthesizer'> {
+  toastService: Pick<ToastService, 'showToast'>;
+}
 
 export function getPromptPriority({ kind }: VoicePrompt): SpeechPriority {
   return kind === 'depart' || kind === 'uTurn' ? 'opening' : 'turn';
@@ -15,6 +19,7 @@ export function getPromptPriority({ kind }: VoicePrompt): SpeechPriority {
 export class SpeechQueue {
   private readonly waitingTexts = new Map<SpeechPriority, string>();
   private activeCall: Promise<void> | null = null;
+  private hasReportedFailure = false;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -48,10 +53,19 @@ export class SpeechQueue {
     try {
       await call;
     } catch (error) {
-      this.dependencies.logger.logError('The speech engine failed', error);
+      this.reportFailure(error);
     }
     if (this.activeCall !== call) return;
     this.activeCall = null;
     this.speakNextText();
+  }
+
+  /** Tells the driver once, so that silence is not mistaken for a road with no turns. */
+  private reportFailure(error: unknown): void {
+    const { logger, toastService } = this.dependencies;
+    logger.logError('The speech engine failed', error);
+    if (this.hasReportedFailure) return;
+    this.hasReportedFailure = true;
+    toastService.showToast({ message: messages.navigation.voiceFailed, tone: 'error' });
   }
 }

@@ -61,6 +61,7 @@ export const navigation = {
     body: (destination: string): string => `You were on your way to ${destination}.`,
     action: 'Resume',
   },
+  voiceFailed: 'Voice isn’t working. Follow the directions on screen.',
   mute: 'Mute voice guidance',
   unmute: 'Unmute voice guidance',
   milestoneToast: (percent: number): string => `${percent}% of the route complete`,
