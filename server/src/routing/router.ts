@@ -16,15 +16,17 @@ interface ValhallaLeg {
 const SHAPE_PRECISION = 6;
 /** Distance limit exceeded, disconnected regions, no road nearby, unreachable, no path. */
 const NO_ROUTE_CODES: unknown[] = [154, 170, 171, 441, 442, 443];
+const ANY_NEARBY_ROAD = { radius: 200, search_filter: { exclude_tunnel: false } };
 /**
- * Location options, tried in order. The nearest road is the most exact and the cheapest to find,
+ * Location options, cheapest first. The nearest road is the most exact and the cheapest to find,
  * but a gate or the edge of the region can cut it off. `minimum_reachability` then asks for a road
  * that leads to that many junctions, and `radius` admits every road within that many meters.
  */
 const SNAP_ATTEMPTS = [
   { minimum_reachability: 0 },
   { minimum_reachability: 50 },
-  { minimum_reachability: 500, radius: 200, search_filter: { exclude_tunnel: false } },
+  { minimum_reachability: 0, ...ANY_NEARBY_ROAD },
+  { minimum_reachability: 500, ...ANY_NEARBY_ROAD },
 ];
 /** A car can start in a tunnel, but a destination above one is not reached through it. */
 const SURFACE_ONLY = { search_filter: { exclude_tunnel: true } };
