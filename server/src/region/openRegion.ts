@@ -5,7 +5,6 @@ import {
   type RegionManifest,
 } from './manifest';
 import { Router } from '../routing/router';
-import { createValhallaActor } from '../routing/valhallaActor';
 import { SearchIndex } from '../search/searchIndex';
 import { searchPlaces } from '../search/searchPlaces';
 
@@ -24,8 +23,7 @@ export async function openRegion(regionDirectory: string): Promise<Region> {
     if (servedBytes !== manifest.servedBytes) {
       throw new Error(`its files hold ${servedBytes} bytes, expected ${manifest.servedBytes}`);
     }
-    const actor = createValhallaActor(paths.routingGraph);
-    const router = new Router(actor, manifest.drivingSide);
+    const router = new Router(paths.routingGraph, manifest.drivingSide);
     await router.warmUp(manifest.center);
     const searchIndex = new SearchIndex(paths.searchIndex);
     searchPlaces(searchIndex, 'warm up', 1);

@@ -4,8 +4,9 @@ import type { Actor } from '@valhallajs/valhallajs';
 
 import { buildSteps } from './buildSteps';
 import type { ValhallaManeuver } from './maneuver';
-import { MAX_ROAD_DISTANCE_M } from './valhallaActor';
+import { createValhallaActor, MAX_ROAD_DISTANCE_M } from './valhallaActor';
 import { ApiError } from '../apiError';
+import { getDistanceM } from '../geo/geometry';
 
 interface ValhallaLeg {
   /** Polyline with 6 decimals, latitude first. */
@@ -30,19 +31,33 @@ const SNAP_ATTEMPTS = [
 ];
 /** A car can start in a tunnel, but a destination above one is not reached through it. */
 const SURFACE_ONLY = { search_filter: { exclude_tunnel: true } };
+const MAX_SHORT_TRIP_M = 5000;
+/**
+ * `threshold_delta` is how many seconds of cost the search continues past its best path. Valhalla's
+ * default of 420 suits long motorway edges; on a short trip it searches the whole town.
+ */
+const SHORT_TRIP_SEARCH_CONFIG = { bidirectional_astar: { threshold_delta: 180 } };
 /** Several per worker thread, each of which opens the graph on its first call. */
 const WARM_UP_CALL_COUNT = 16;
 
 export class Router {
+  private readonly actor: Actor;
+  private readonly shortTripActor: Actor;
+
   constructor(
-    private readonly actor: Pick<Actor, 'route' | 'locate'>,
+    graphPath: string,
     private readonly drivingSide: DrivingSide,
-  ) {}
+  ) {
+    this.actor = createValhallaActor(graphPath);
+    this.shortTripActor = createValhallaActor(graphPath, SHORT_TRIP_SEARCH_CONFIG);
+  }
 
   /** Rejects when the graph has no road at `roadPoint`, which means that it is damaged. */
   async warmUp(roadPoint: Coordinate): Promise<void> {
     const legs = await Promise.all(
-      Array.from({ length: WARM_UP_CALL_COUNT }, () => this.requestLeg(roadPoint, roadPoint)),
+      [this.actor, this.shortTripActor].flatMap((actor) =>
+        Array.from({ length: WARM_UP_CALL_COUNT }, () => requestLeg(actor, [roadPoint, roadPoint])),
+      ),
     );
     if (legs.includes(undefined)) {
       throw new Error('the routing graph has no road at the region center');
@@ -62,8 +77,12 @@ export class Router {
   }
 
   private async findLeg({ from, to }: RouteRequest): Promise<ValhallaLeg> {
+    const actor = getDistanceM(from, to) <= MAX_SHORT_TRIP_M ? this.shortTripActor : this.actor;
     for (const snap of SNAP_ATTEMPTS) {
-      const leg = await this.requestLeg({ ...from, ...snap }, { ...to, ...SURFACE_ONLY, ...snap });
+      const leg = await requestLeg(actor, [
+        { ...from, ...snap },
+        { ...to, ...SURFACE_ONLY, ...snap },
+      ]);
       if (leg) return leg;
     }
 
@@ -77,18 +96,18 @@ export class Router {
     throw new ApiError('no_route', 'no drivable path connects from and to');
   }
 
-  private async requestLeg(...locations: object[]): Promise<ValhallaLeg | undefined> {
-    try {
-      const request = { locations, costing: 'auto', directions_type: 'maneuvers' };
-      return (await this.actor.route(request)).trip.legs[0];
-    } catch (error) {
-      if (NO_ROUTE_CODES.includes((error as { code?: unknown }).code)) return undefined;
-      throw error;
-    }
-  }
-
   private async hasRoadNearby(point: Coordinate): Promise<boolean> {
     const locations = await this.actor.locate({ locations: [point], costing: 'auto' });
     return locations[0].edges?.length > 0;
+  }
+}
+
+async function requestLeg(actor: Actor, locations: object[]): Promise<ValhallaLeg | undefined> {
+  try {
+    const request = { locations, costing: 'auto', directions_type: 'maneuvers' };
+    return (await actor.route(request)).trip.legs[0];
+  } catch (error) {
+    if (NO_ROUTE_CODES.includes((error as { code?: unknown }).code)) return undefined;
+    throw error;
   }
 }

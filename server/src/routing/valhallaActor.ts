@@ -20,7 +20,6 @@ const SERVICE_CONFIG = {
       mvt_cache_min_zoom: 11,
     },
   },
-  thor: {},
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {
     auto: {
@@ -58,8 +57,12 @@ const SERVICE_CONFIG = {
 const retainedActors: Actor[] = [];
 
 /** Calls run on libuv's thread pool, so one actor serves concurrent requests. */
-export function createValhallaActor(graphPath: string): Actor {
-  const actor = new Actor({ ...SERVICE_CONFIG, mjolnir: { tile_extract: graphPath } });
+export function createValhallaActor(graphPath: string, pathSearchConfig: object = {}): Actor {
+  const actor = new Actor({
+    ...SERVICE_CONFIG,
+    mjolnir: { tile_extract: graphPath },
+    thor: pathSearchConfig,
+  });
   retainedActors.push(actor);
   return actor;
 }
