@@ -1,23 +1,14 @@
-import { describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildCoordinate, ORIGIN, repeatSpeed } from '../../test/builders/fixes';
 import { createFakeDependencies } from '../../test/fakes/createTestApp';
-import {
-  advanceTime,
-  deliverFix,
-  longPressMap,
-  openTab,
-  pressButton,
-  simulateDriving,
-} from '../../test/screens/actions';
-import { getDrawnRoute, getMapProps } from '../../test/screens/fakeMapView';
+import { advanceTime, deliverFix, pressButton, simulateDriving } from '../../test/screens/actions';
+import { getMapProps } from '../../test/screens/fakeMapView';
 import {
   changeAccessInSystemSettings,
-  DESTINATION,
   renderAppWithAccess,
   renderLocatedApp,
-  startRecording,
   startTrip,
 } from '../../test/screens/journeys';
 import { renderApp } from '../../test/screens/renderApp';
@@ -182,151 +173,5 @@ describe('location access', () => {
     await pressButton('Record');
 
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
-  });
-});
-
-describe('recording overlay', () => {
-  it('shows distance and elapsed, moving and stopped time', async () => {
-    const app = await renderLocatedApp();
-    await pressButton('Record');
-
-    await simulateDriving(app, [...repeatSpeed(0, 15), ...repeatSpeed(60, 60)]);
-
-    expect(screen.getByText('1.00 km')).toBeOnTheScreen();
-    expect(screen.getByText('0.62 mi')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Elapsed: 1:15')).toBeOnTheScreen();
-    // The second in which the car moves off is displayed before the fix that classifies it.
-    expect(screen.getByLabelText(/^Moving: (0:59|1:00)$/)).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Stopped: 0:1[56]$/)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['Ready', [0, 0]],
-    ['Timing', [0, 0, 20]],
-    ['Best 4.9 s', [0, 0, 20, 40, 60, 80, 100, 120]],
-  ])('shows the 0–100 status %s', async (expectedStatus, speedsKmh) => {
-    const app = await renderLocatedApp();
-    await pressButton('Record');
-
-    await simulateDriving(app, speedsKmh);
-
-    expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
-  });
-
-  it('says when it is waiting for GPS', async () => {
-    await renderApp();
-
-    await pressButton('Record');
-
-    expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
-  });
-
-  it('keeps live speed on screen when collapsed', async () => {
-    await renderLocatedApp();
-    await startRecording();
-
-    await pressButton('Hide recording details');
-
-    expect(screen.getByLabelText('Speed: 0 km/h')).toBeOnTheScreen();
-  });
-
-  it('keeps live speed on screen in Log', async () => {
-    const app = await renderLocatedApp();
-    await startRecording();
-
-    await openTab('Log');
-    await simulateDriving(app, [30]);
-
-    expect(screen.getByText('30 km/h')).toBeOnTheScreen();
-  });
-
-  it('ignores the second half of a double tap that lands on Stop', async () => {
-    const app = await renderLocatedApp();
-
-    await pressButton('Record');
-    await advanceTime(200);
-    await pressButton('Stop');
-
-    expect(app.stores.recording.getState().status).toBe('recording');
-  });
-
-  it('stays on Map with a toast when the drive is too short', async () => {
-    await renderLocatedApp();
-    await pressButton('Record');
-    await advanceTime(3000);
-
-    await pressButton('Stop');
-
-    expect(screen.getByText(/^Drive not saved/)).toBeOnTheScreen();
-  });
-
-  it('saves the drive on Retry after a failed save', async () => {
-    const app = await renderLocatedApp();
-    await pressButton('Record');
-    await simulateDriving(app, repeatSpeed(60, 30));
-    const failingWrite = jest
-      .spyOn(app.sqlConnection, 'runStatement')
-      .mockRejectedValue(new Error('disk full'));
-    await pressButton('Stop');
-    failingWrite.mockRestore();
-
-    await pressButton('Retry');
-
-    expect(screen.getByText('Drive summary')).toBeOnTheScreen();
-  });
-});
-
-describe('destination sheet', () => {
-  it('disables Start while the route is being calculated', async () => {
-    const app = await renderLocatedApp();
-    app.network.latencyMs = 1000;
-
-    await longPressMap(DESTINATION);
-
-    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
-  });
-
-  it('calculates the route on Retry after a network failure', async () => {
-    const app = await renderLocatedApp();
-    app.network.isOnline = false;
-    await longPressMap(DESTINATION);
-    app.network.isOnline = true;
-
-    await pressButton('Retry');
-
-    expect(screen.getByLabelText('Distance: 2.0 km')).toBeOnTheScreen();
-  });
-
-  it('says when no road is near the pin', async () => {
-    const app = await renderLocatedApp();
-    app.network.forcedResponse = {
-      status: 422,
-      data: { code: 'no_road_near_destination', message: '' },
-    };
-
-    await longPressMap(DESTINATION);
-
-    expect(screen.getByText('No road nearby')).toBeOnTheScreen();
-  });
-
-  it('waits for a position before it calculates the route', async () => {
-    const app = await renderApp();
-    await longPressMap(DESTINATION);
-    expect(screen.getByText('Waiting for your location')).toBeOnTheScreen();
-
-    await deliverFix(app);
-    await advanceTime(0);
-
-    expect(screen.getByLabelText('Distance: 2.0 km')).toBeOnTheScreen();
-  });
-
-  it('removes the route from the map when closed', async () => {
-    await renderLocatedApp();
-    await longPressMap(DESTINATION);
-    expect(getDrawnRoute()).toHaveLength(3);
-
-    await pressButton('Close');
-
-    expect(getDrawnRoute()).toEqual([]);
   });
 });
