@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { repeatSpeed } from '../../../test/builders/fixes';
+import { buildFix, buildFixSequence, repeatSpeed } from '../../../test/builders/fixes';
 import { advanceTime, openTab, pressButton, simulateDriving } from '../../../test/screens/actions';
 import { renderLocatedApp, startRecording } from '../../../test/screens/journeys';
 import { renderApp } from '../../../test/screens/renderApp';
@@ -18,6 +18,18 @@ it('shows distance and elapsed, moving and stopped time', async () => {
   // The second in which the car moves off is displayed before the fix that classifies it.
   expect(screen.getByLabelText(/^Moving: (0:59|1:00)$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Stopped: 0:1[56]$/)).toBeOnTheScreen();
+});
+
+it('shows exact moving and stopped time when every second has its fix', async () => {
+  const app = await renderLocatedApp();
+  await pressButton('Record');
+  const fixes = buildFixSequence(buildFix(), [...repeatSpeed(0, 15), ...repeatSpeed(60, 60)]);
+
+  jest.setSystemTime(fixes[fixes.length - 1].ts);
+  await act(() => app.locationProvider.deliverFixes(fixes));
+
+  expect(screen.getByLabelText('Moving: 1:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Stopped: 0:15')).toBeOnTheScreen();
 });
 
 it.each([
