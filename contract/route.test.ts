@@ -42,4 +42,16 @@ describe('routeResponseSchema', () => {
     const steps = [{ ...step, fromIndex: 1 }];
     expect(routeResponseSchema.safeParse({ ...route, steps }).success).toBe(false);
   });
+
+  it('rejects a roundaboutExitIndex outside geometry', () => {
+    const steps = [{ ...step, roundaboutExitIndex: 1 }];
+    expect(routeResponseSchema.safeParse({ ...route, steps }).success).toBe(false);
+  });
+
+  it('rejects an alternative with a road segment outside its geometry', () => {
+    const alternatives = [{ ...route, steps: [], roadSegments: [{ fromIndex: 1 }] }];
+    expect(routeResponseSchema.safeParse({ ...route, steps: [], alternatives }).success).toBe(
+      false,
+    );
+  });
 });
