@@ -53,7 +53,7 @@ export type LaneDirection = (typeof LANE_DIRECTIONS)[number];
 
 const geometryIndexSchema = z.number().int().nonnegative();
 
-const laneSchema = z.object({
+export const laneSchema = z.object({
   /** `LaneDirection`s from left to right, at least one. Clients skip an unknown value. */
   directions: z.array(z.string()),
   /** Whether the maneuver can be made from this lane. */
@@ -93,16 +93,18 @@ export const routeStepSchema = z.object({
 export type RouteStep = z.infer<typeof routeStepSchema>;
 
 /** Holds from `geometry[fromIndex]` to the next segment, or to the end of the route. */
-const roadSegmentSchema = z.object({
+export const roadSegmentSchema = z.object({
   fromIndex: geometryIndexSchema,
   name: z.string().optional(),
   /** Absent when the map has no limit. */
   speedLimitKmh: z.number().positive().optional(),
   isTunnel: z.boolean().optional(),
+  /** True on a one-way street or one carriageway of a divided road: a car cannot turn round. */
+  isOneWay: z.boolean().optional(),
 });
 export type RoadSegment = z.infer<typeof roadSegmentSchema>;
 
-const routeOptionSchema = z
+export const routeOptionSchema = z
   .object({
     distanceM: z.number().nonnegative(),
     timeS: z.number().nonnegative(),
@@ -115,8 +117,6 @@ const routeOptionSchema = z
     hasFerry: z.boolean().optional(),
     /** The road that tells this route apart from the others in the response, such as "A12". */
     via: z.string().optional(),
-    /** True on a one-way street or one carriageway of a divided road: a car cannot turn round. */
-    startsOnOneWay: z.boolean().optional(),
   })
   .refine(({ geometry, steps }) => steps.every((step) => step.fromIndex < geometry.length), {
     error: 'steps[].fromIndex must be an index into geometry',
