@@ -17,7 +17,7 @@ function formatInput({ input }: Issue): string {
   return typeof input === 'number' ? String(input) : JSON.stringify(input);
 }
 
-/** Gives a schema messages such as "limit must be an integer from 1 to 10, received 50". */
+/** Gives a schema messages such as "limit must be an integer from 1 to 50, received 51". */
 export function describeValue(expected: string): SchemaParameters {
   return {
     error: (issue) => `${formatPath(issue)} must be ${expected}, received ${formatInput(issue)}`,

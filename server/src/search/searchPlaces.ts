@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LIMIT, type Place } from '@pacenote/contract';
+import { DEFAULT_SEARCH_LIMIT, type Place } from '@pacenote/contract';
 
 import { type Candidate, FIELD_MARKERS, type SearchField } from './indexSchema';
 import {
@@ -127,7 +127,7 @@ function searchText(index: SearchIndex, text: string): Result[] {
 
   const literalResults = searchAllWords(index, query);
   const hasWholeName = literalResults.some(isWholeNameMatch);
-  if (hasWholeName || literalResults.length >= MAX_SEARCH_LIMIT) return literalResults;
+  if (hasWholeName || literalResults.length >= DEFAULT_SEARCH_LIMIT) return literalResults;
 
   const mistypedNames = searchMistypedName(index, query);
   if (literalResults.length > 0) return [...literalResults, ...mistypedNames];

@@ -1,6 +1,6 @@
 import {
   type Coordinate,
-  MAX_SEARCH_LIMIT,
+  DEFAULT_SEARCH_LIMIT,
   type Place,
   type RouteRequest,
   type RouteResponse,
@@ -38,7 +38,7 @@ export class ApiClient {
   }
 
   searchPlaces(query: string, signal?: AbortSignal): Promise<ApiResult<Place[]>> {
-    const params: SearchRequest = { q: normalizeQuery(query), limit: MAX_SEARCH_LIMIT };
+    const params: SearchRequest = { q: normalizeQuery(query), limit: DEFAULT_SEARCH_LIMIT };
     return this.sendRequest(
       { method: 'GET', url: '/search', params, signal },
       searchResponseSchema,

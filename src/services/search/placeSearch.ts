@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LIMIT, type Place } from '@pacenote/contract';
+import { DEFAULT_SEARCH_LIMIT, type Place } from '@pacenote/contract';
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiResult } from '../../types/api';
@@ -75,6 +75,6 @@ function toSearchOutcome(result: ApiResult<Place[]>): Omit<PlaceSearchState, 'qu
   if (result.status === 'failed') {
     return { status: result.failure === 'network' ? 'offline' : 'failed', places: [] };
   }
-  const places = result.value.slice(0, MAX_SEARCH_LIMIT);
+  const places = result.value.slice(0, DEFAULT_SEARCH_LIMIT);
   return { status: places.length > 0 ? 'results' : 'noResults', places };
 }
