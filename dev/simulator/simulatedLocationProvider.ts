@@ -28,6 +28,10 @@ export class SimulatedLocationProvider implements LocationProvider {
     await this.syncDeviceUpdateMode();
   }
 
+  async restartUpdates(): Promise<void> {
+    await this.getActiveDeviceProvider()?.restartUpdates();
+  }
+
   async getAccess(): Promise<LocationAccess> {
     return this.getActiveDeviceProvider()?.getAccess() ?? this.world.getState().access;
   }

@@ -92,8 +92,18 @@ class ExpoLocationProvider implements LocationProvider {
         await this.stopTask();
       }
     });
-    // Not awaited: a recording must not wait for the answer to a prompt.
+    // Not awaited: a recording must not wait for the result of a permission prompt.
     if (mode === 'background') void this.revealServiceNotification();
+  }
+
+  /** Never stops the task: Android cannot start its foreground service from the background. */
+  restartUpdates(): Promise<void> {
+    return this.modeMutex.runExclusive(async () => {
+      if (this.mode === 'foreground') this.replaceWatch(await this.startWatch());
+      if (this.mode === 'background') {
+        await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
+      }
+    });
   }
 
   getAccess(): Promise<LocationAccess> {
@@ -148,11 +158,7 @@ class ExpoLocationProvider implements LocationProvider {
   /** Android drops a notification posted without permission, so a grant restarts the task. */
   private async revealServiceNotification(): Promise<void> {
     try {
-      if (!(await this.permissions.requestNotificationPermission())) return;
-      await this.modeMutex.runExclusive(async () => {
-        if (this.mode !== 'background') return;
-        await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
-      });
+      if (await this.permissions.requestNotificationPermission()) await this.restartUpdates();
     } catch (error) {
       this.logger.logError('Failed to show the foreground service notification', error);
     }

@@ -30,6 +30,11 @@ export interface LocationProvider {
   setFixHandler(handler: FixHandler): void;
   /** Any mode but `background` also stops a task left registered by a killed process. */
   setUpdateMode(mode: LocationUpdateMode): Promise<void>;
+  /**
+   * Requests the current mode's updates again, in the foreground or the background. Does nothing in
+   * mode `off`. If it rejects, the earlier request stays in place.
+   */
+  restartUpdates(): Promise<void>;
   getAccess(): Promise<LocationAccess>;
   requestForegroundPermission(): Promise<void>;
   requestBackgroundPermission(): Promise<void>;

@@ -13,6 +13,9 @@ export class FakeLocationProvider implements LocationProvider {
   foregroundAnswer: LocationPermission = 'whileUsing';
   backgroundAnswer: LocationPermission = 'always';
   updateMode: LocationUpdateMode = 'off';
+  /** A stalled source delivers nothing until `restartUpdates` is called. */
+  isStalled = false;
+  restartCount = 0;
   private fixHandler: FixHandler | null = null;
 
   setFixHandler(handler: FixHandler) {
@@ -21,6 +24,11 @@ export class FakeLocationProvider implements LocationProvider {
 
   async setUpdateMode(mode: LocationUpdateMode) {
     this.updateMode = mode;
+  }
+
+  async restartUpdates() {
+    this.restartCount += 1;
+    this.isStalled = false;
   }
 
   async getAccess() {
@@ -35,8 +43,8 @@ export class FakeLocationProvider implements LocationProvider {
     this.access = { ...this.access, permission: this.backgroundAnswer };
   }
 
-  /** Delivers one batch, unless updates are off. */
+  /** Delivers one batch, unless updates are off or stalled. */
   async deliverFixes(fixes: LocationFix[]) {
-    if (this.updateMode !== 'off') await this.fixHandler?.(fixes);
+    if (this.updateMode !== 'off' && !this.isStalled) await this.fixHandler?.(fixes);
   }
 }
