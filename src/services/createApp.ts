@@ -9,6 +9,7 @@ import { DestinationService } from './navigation/destinationService';
 import { NavigationService } from './navigation/navigationService';
 import { RecordingService } from './recording/recordingService';
 import { RecentPlacesService } from './search/recentPlacesService';
+import { SavedPlacesService } from './search/savedPlacesService';
 import { SubscriptionService } from './subscription/subscriptionService';
 import type { AppDependencies } from '../types/dependencies';
 
@@ -21,6 +22,7 @@ export interface App extends AppDependencies, Core {
   navigationService: NavigationService;
   recentPlacesService: RecentPlacesService;
   recordingService: RecordingService;
+  savedPlacesService: SavedPlacesService;
   subscriptionService: SubscriptionService;
 }
 
@@ -32,6 +34,7 @@ export function createApp(dependencies: AppDependencies): App {
     apiClient: new ApiClient(core),
     locationService: new LocationService(core),
     recentPlacesService: new RecentPlacesService(core),
+    savedPlacesService: new SavedPlacesService(core),
   };
   const navigationService = new NavigationService(baseServices);
   const phoneServices = {

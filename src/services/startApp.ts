@@ -7,6 +7,7 @@ export async function startApp(app: App): Promise<void> {
     await Promise.all([
       app.settingsService.loadSettings(),
       app.recentPlacesService.loadPlaces(),
+      app.savedPlacesService.loadPlaces(),
       app.locationService.refreshAccess(),
     ]);
     await app.recordingService.recoverDrives();

@@ -5,6 +5,7 @@ import { type DriveLogState, INITIAL_DRIVE_LOG_STATE } from './driveLogState';
 import { INITIAL_LOCATION_STATE, type LocationState } from './locationState';
 import { INITIAL_NAVIGATION_STATE, type NavigationState } from './navigationState';
 import { INITIAL_RECORDING_STATE, type RecordingState } from './recordingState';
+import { INITIAL_SAVED_PLACES_STATE, type SavedPlacesState } from './savedPlacesState';
 import { INITIAL_SUBSCRIPTION_STATE, type SubscriptionState } from './subscriptionState';
 import type { ToastState } from './toastState';
 import type { Settings } from '../types/settings';
@@ -19,6 +20,7 @@ export interface StoreStates {
   location: LocationState;
   navigation: NavigationState;
   recording: RecordingState;
+  savedPlaces: SavedPlacesState;
   settings: Settings;
   startup: StartupState;
   subscription: SubscriptionState;
@@ -35,6 +37,7 @@ export function createStores(defaultSettings: Settings): Stores {
     location: createStore(() => INITIAL_LOCATION_STATE),
     navigation: createStore(() => INITIAL_NAVIGATION_STATE),
     recording: createStore(() => INITIAL_RECORDING_STATE),
+    savedPlaces: createStore(() => INITIAL_SAVED_PLACES_STATE),
     settings: createStore(() => defaultSettings),
     startup: createStore<StartupState>(() => ({ status: 'starting' })),
     subscription: createStore(() => INITIAL_SUBSCRIPTION_STATE),

@@ -60,4 +60,28 @@ export const MIGRATIONS: string[] = [
     checkedAt TEXT NOT NULL
   );
   `,
+  `
+  CREATE TABLE savedPlaces (
+    id TEXT PRIMARY KEY,
+    label TEXT NOT NULL,
+    name TEXT NOT NULL,
+    address TEXT NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    category TEXT
+  );
+
+  -- A cache of GET /localities, clustered by lat for the nearest-locality query.
+  CREATE TABLE localities (
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    name TEXT NOT NULL,
+    PRIMARY KEY (lat, lon)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE localitiesVersion (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    etag TEXT
+  );
+  `,
 ];

@@ -7,6 +7,7 @@ import { map } from './map';
 import { navigation } from './navigation';
 import { recording } from './recording';
 import { recordingControls } from './recordingControls';
+import { savedPlaces } from './savedPlaces';
 import { search } from './search';
 import { settings } from './settings';
 import { subscription } from './subscription';
@@ -22,6 +23,7 @@ export const en = {
   navigation,
   recording,
   recordingControls,
+  savedPlaces,
   search,
   settings,
   subscription,

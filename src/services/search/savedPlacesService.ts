@@ -1,0 +1,82 @@
+import type { Place } from '@pacenote/contract';
+
+import { SavedPlaceRepository } from './savedPlaceRepository';
+import { messages } from '../../i18n';
+import type { Stores } from '../../stores';
+import type { AppDependencies } from '../../types/dependencies';
+import type { PresetId, SavedPlace } from '../../types/savedPlace';
+import type { Database } from '../database/database';
+import type { ToastService } from '../toastService';
+
+const texts = messages.savedPlaces;
+
+interface Dependencies extends Pick<AppDependencies, 'createId' | 'logger'> {
+  database: Database;
+  stores: Stores;
+  toastService: ToastService;
+}
+
+/**
+ * Home, Work and the other saved places. Each change resolves to whether it was stored; a failed
+ * one shows a toast and leaves the list as it was.
+ */
+export class SavedPlacesService {
+  private readonly repository: SavedPlaceRepository;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.repository = new SavedPlaceRepository(dependencies.database);
+  }
+
+  async loadPlaces(): Promise<void> {
+    this.dependencies.stores.savedPlaces.setState({ places: await this.repository.listPlaces() });
+  }
+
+  addPlace(place: Place): Promise<boolean> {
+    const id = this.dependencies.createId();
+    return this.applyChange(() => this.repository.putPlace({ ...place, id, label: place.name }));
+  }
+
+  /** Sets or moves Home or Work. A label that the driver gave it is kept. */
+  setPreset(id: PresetId, place: Place): Promise<boolean> {
+    const { places } = this.dependencies.stores.savedPlaces.getState();
+    const label = places.find((savedPlace) => savedPlace.id === id)?.label ?? texts.presets[id];
+    return this.applyChange(() => this.repository.putPlace({ ...place, id, label }));
+  }
+
+  /** A blank `text` restores the default label. */
+  renamePlace({ id, name }: SavedPlace, text: string): Promise<boolean> {
+    const defaultLabel = id === 'home' || id === 'work' ? texts.presets[id] : name;
+    const label = text.replace(/\s+/g, ' ').trim() || defaultLabel;
+    return this.applyChange(() => this.repository.updateLabel(id, label));
+  }
+
+  /** Offers Undo in a toast. */
+  async removePlace(place: SavedPlace): Promise<boolean> {
+    const isRemoved = await this.applyChange(() => this.repository.deletePlace(place.id));
+    if (isRemoved) {
+      const restorePlace = (): void => void this.applyChange(() => this.repository.putPlace(place));
+      this.dependencies.toastService.showToast({
+        message: texts.removed(place.label),
+        action: { label: texts.undo, onPress: restorePlace },
+      });
+    }
+    return isRemoved;
+  }
+
+  clearPlaces(): Promise<boolean> {
+    return this.applyChange(() => this.repository.deleteAllPlaces());
+  }
+
+  private async applyChange(writeChange: () => Promise<void>): Promise<boolean> {
+    const { logger, toastService } = this.dependencies;
+    try {
+      await writeChange();
+      await this.loadPlaces();
+      return true;
+    } catch (error) {
+      logger.logError('Failed to update savedPlaces', error);
+      toastService.showToast({ message: texts.saveFailed, tone: 'error' });
+      return false;
+    }
+  }
+}
