@@ -72,9 +72,12 @@ describe('Info.plist', () => {
     });
   });
 
-  it('has no landscape orientation', () => {
-    expect(infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
-  });
+  it.each(['Portrait', 'LandscapeLeft', 'LandscapeRight'])(
+    'supports the orientation %s',
+    (name) => {
+      expect(infoPlist.UISupportedInterfaceOrientations).toContain(`UIInterfaceOrientation${name}`);
+    },
+  );
 
   it('follows the system appearance', () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
@@ -125,7 +128,11 @@ describe('AndroidManifest.xml', () => {
     });
   });
 
-  it('locks the activity to portrait', () => {
-    expect(application.activity[0].$['android:screenOrientation']).toBe('portrait');
+  it('rotates the activity with the phone', () => {
+    expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified');
+  });
+
+  it('keeps the activity when the phone rotates', () => {
+    expect(application.activity[0].$['android:configChanges']).toContain('orientation|screenSize');
   });
 });

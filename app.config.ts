@@ -54,7 +54,7 @@ const config: ExpoConfig = {
   scheme: 'pacenote',
   version,
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: getImagePath('icon'),
   primaryColor: fixedColors.primary,

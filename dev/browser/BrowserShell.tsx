@@ -1,7 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PHONE_FRAME_HEIGHT, PHONE_FRAME_WIDTH, PhoneFrame } from './PhoneFrame';
+import { BEZEL_WIDTH, PhoneFrame } from './PhoneFrame';
+import { parsePhoneScreen } from './phoneScreen';
+import { Button } from '../../src/components/ui';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
 import { spacing } from '../../src/theme';
 import { ConnectedCarDisplay } from '../panel/ConnectedCarDisplay';
@@ -10,26 +12,46 @@ import { PanelDrawer } from '../panel/PanelDrawer';
 
 const MIN_SIDEBAR_WIDTH = 320;
 const MAX_SIDEBAR_WIDTH = 800;
+const MAX_SIDEBAR_HEIGHT = 860;
+const INITIAL_SCREEN = parsePhoneScreen(
+  new URLSearchParams(location.search).get('size') ?? undefined,
+);
 
 /** The framed app beside the panel, or on a narrow window the app alone with the panel folded. */
 export function BrowserShell({ children }: PropsWithChildren): ReactElement {
   const palette = usePalette();
   const window = useWindowDimensions();
-  const freeWidth = window.width - PHONE_FRAME_WIDTH - 3 * spacing.xl;
-  const sidebarWidth = Math.min(freeWidth, MAX_SIDEBAR_WIDTH);
+  const [screen, setScreen] = useState(INITIAL_SCREEN);
+  const freeWidth = window.width - 2 * BEZEL_WIDTH - 3 * spacing.xl;
+  const sidebarWidth = Math.min(freeWidth - screen.width, MAX_SIDEBAR_WIDTH);
   const isWide = sidebarWidth >= MIN_SIDEBAR_WIDTH;
+  const canRotate = freeWidth - screen.height >= MIN_SIDEBAR_WIDTH;
+
+  function rotatePhone(): void {
+    setScreen(parsePhoneScreen(`${screen.height}x${screen.width}`));
+  }
 
   return (
     <View
       style={[styles.page, isWide && styles.widePage, { backgroundColor: palette.surfaceVariant }]}
     >
-      <PhoneFrame isFramed={isWide}>{children}</PhoneFrame>
+      <PhoneFrame screen={screen} isFramed={isWide}>
+        {children}
+      </PhoneFrame>
       {isWide ? (
         <View style={[styles.sidebar, { width: sidebarWidth }]}>
           {/* A short window gets a smaller car display, so that the panel stays within reach. */}
           <ConnectedCarDisplay width={Math.min(sidebarWidth, window.height)} />
-          <ScrollView>
+          <ScrollView contentContainerStyle={styles.panel}>
             <DevPanel />
+            {canRotate && (
+              <Button
+                label="Rotate the phone"
+                icon="phone-landscape-outline"
+                variant="tonal"
+                onPress={rotatePhone}
+              />
+            )}
           </ScrollView>
         </View>
       ) : (
@@ -47,5 +69,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.md,
   },
-  sidebar: { height: '100%', maxHeight: PHONE_FRAME_HEIGHT, gap: spacing.md },
+  sidebar: { height: '100%', maxHeight: MAX_SIDEBAR_HEIGHT, gap: spacing.md },
+  panel: { gap: spacing.md },
 });

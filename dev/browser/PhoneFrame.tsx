@@ -1,20 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { parsePhoneScreen } from './phoneScreen';
+import type { PhoneScreen } from './phoneScreen';
 import { SystemBars } from './SystemBars';
 import { palettes } from '../../src/theme';
 
-const SCREEN = parsePhoneScreen(new URLSearchParams(location.search).get('size') ?? undefined);
-const BEZEL_WIDTH = 8;
-export const PHONE_FRAME_WIDTH = SCREEN.width + 2 * BEZEL_WIDTH;
-export const PHONE_FRAME_HEIGHT = SCREEN.height + 2 * BEZEL_WIDTH;
+export const BEZEL_WIDTH = 8;
 
 // react-native-safe-area-context reads its insets from the padding of a hidden element.
 // react-native-web appends each Modal to the body, so it is positioned over the screen from there.
-const FRAME_CSS = `
+function buildFrameCss({ topInset, sideInset, bottomInset, cornerRadius }: PhoneScreen): string {
+  return `
   body > div[style*='safe-area-inset-top'] {
-    padding: ${SCREEN.topInset}px 0 ${SCREEN.bottomInset}px !important;
+    padding: ${topInset}px ${sideInset}px ${bottomInset}px !important;
   }
   [data-testid='phone-frame'] {
     anchor-name: --screen;
@@ -24,24 +22,35 @@ const FRAME_CSS = `
     position-anchor: --screen;
     inset: anchor(top) anchor(right) anchor(bottom) anchor(left);
     contain: paint;
-    border-radius: ${SCREEN.cornerRadius}px;
+    border-radius: ${cornerRadius}px;
   }
 `;
+}
 
 interface PhoneFrameProps {
+  screen: PhoneScreen;
   /** When false, `children` fill the window. A change does not remount them. */
   isFramed: boolean;
   children: ReactNode;
 }
 
 /** What a phone puts around the app: bezel, safe areas and system bars. */
-export function PhoneFrame({ isFramed, children }: PhoneFrameProps): ReactElement {
+export function PhoneFrame({ screen, isFramed, children }: PhoneFrameProps): ReactElement {
+  const bezelShape = {
+    width: screen.width + 2 * BEZEL_WIDTH,
+    maxHeight: screen.height + 2 * BEZEL_WIDTH,
+    borderRadius: screen.cornerRadius + BEZEL_WIDTH,
+  };
+
   return (
-    <View style={isFramed ? styles.bezel : styles.fill}>
-      {isFramed && <style>{FRAME_CSS}</style>}
-      <View testID="phone-frame" style={[styles.fill, isFramed && styles.framedScreen]}>
+    <View style={isFramed ? [styles.bezel, bezelShape] : styles.fill}>
+      {isFramed && <style>{buildFrameCss(screen)}</style>}
+      <View
+        testID="phone-frame"
+        style={[styles.fill, isFramed && { borderRadius: screen.cornerRadius }]}
+      >
         {children}
-        {isFramed && <SystemBars {...SCREEN} />}
+        {isFramed && <SystemBars {...screen} />}
       </View>
     </View>
   );
@@ -50,13 +59,9 @@ export function PhoneFrame({ isFramed, children }: PhoneFrameProps): ReactElemen
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   bezel: {
-    width: PHONE_FRAME_WIDTH,
     height: '100%',
-    maxHeight: PHONE_FRAME_HEIGHT,
     padding: BEZEL_WIDTH,
-    borderRadius: SCREEN.cornerRadius + BEZEL_WIDTH,
     backgroundColor: 'black',
     boxShadow: `0 0 0 2px ${palettes.dark.outlineStrong}, 0 16px 48px ${palettes.dark.shadow}`,
   },
-  framedScreen: { borderRadius: SCREEN.cornerRadius },
 });

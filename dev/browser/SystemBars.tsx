@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingLeft: 40,
     paddingRight: 30,
+    overflow: 'hidden',
   },
   time: { flex: 1 },
   homeIndicator: {

@@ -4,23 +4,35 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 
 const MIN_REGULAR_HEIGHT = 720;
+/** A narrower window, as in split screen, has no room for two columns. */
+const MIN_LANDSCAPE_WIDTH = 540;
 
-const CompactLayoutContext = createContext(false);
+/** The default applies to the car display, which is outside the provider. */
+const WindowSizeContext = createContext({ width: 0, height: MIN_REGULAR_HEIGHT });
 
 /** Fills its parent and measures it. */
 export function CompactLayoutProvider({ children }: PropsWithChildren): ReactElement {
-  const [{ height }, handleLayout] = useLayoutSize(useWindowDimensions());
+  const [size, handleLayout] = useLayoutSize(useWindowDimensions());
 
   return (
-    <View style={styles.root} onLayout={handleLayout}>
-      <CompactLayoutContext value={height < MIN_REGULAR_HEIGHT}>{children}</CompactLayoutContext>
+    <View testID="window" style={styles.root} onLayout={handleLayout}>
+      <WindowSizeContext value={size}>{children}</WindowSizeContext>
     </View>
   );
 }
 
 /** True on a short screen, where the controls over the map shrink to leave room for it. */
 export function useIsCompactLayout(): boolean {
-  return useContext(CompactLayoutContext);
+  return useContext(WindowSizeContext).height < MIN_REGULAR_HEIGHT;
+}
+
+export function useIsLandscape(): boolean {
+  const { width, height } = useContext(WindowSizeContext);
+  return width > height && width >= MIN_LANDSCAPE_WIDTH;
+}
+
+export function useWindowWidth(): number {
+  return useContext(WindowSizeContext).width;
 }
 
 const styles = StyleSheet.create({

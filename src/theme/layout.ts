@@ -14,3 +14,6 @@ export const routeLineWidth = { line: 9, casing: 13 } as const;
 export function getFloatingShadow(shadowColor: string): string {
   return `0px 4px 16px ${shadowColor}`;
 }
+
+/** Upper bound on the width of a screen's content, which keeps lines readable in landscape. */
+export const MAX_CONTENT_WIDTH = 600;

@@ -25,7 +25,7 @@ export function getLaunchOptions(): LaunchOptions {
 }
 
 export const CONTEXT_OPTIONS = {
-  /** Fits the largest phone beside the full-size car display. */
+  /** Fits the largest portrait phone beside the full-size car display, and landscape beside the panel. */
   viewport: { width: 1320, height: 1000 },
   locale: 'en-GB',
   /** The camera then jumps, so software WebGL draws one frame for each fix. */

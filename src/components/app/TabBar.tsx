@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useIsLandscape } from '../../contexts/CompactLayoutContext';
+import { useSideMargin } from '../../hooks/useSideMargin';
 import { messages } from '../../i18n';
-import { touchTarget } from '../../theme';
+import { spacing, touchTarget } from '../../theme';
 import { Icon, type IconName, Text, Touchable } from '../ui';
 
 const { tabs } = messages.app;
@@ -20,6 +22,8 @@ const TABS: Record<string, { label: string; icon: IconName; selectedIcon: IconNa
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const palette = usePalette();
+  const isLandscape = useIsLandscape();
+  const sideMargin = useSideMargin();
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     // A list scrolls to its top when its tab is pressed again.
@@ -36,6 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           backgroundColor: palette.surface,
           borderColor: palette.outline,
           paddingBottom: insets.bottom,
+          paddingHorizontal: sideMargin,
         },
       ]}
     >
@@ -50,10 +55,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}
-            style={styles.tab}
+            style={[styles.tab, isLandscape && styles.landscapeTab]}
           >
             <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-            <Text variant="small" color={color}>
+            <Text variant={isLandscape ? 'caption' : 'small'} weight="semibold" color={color}>
               {label}
             </Text>
           </Touchable>
@@ -71,5 +76,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: 4,
+  },
+  landscapeTab: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: touchTarget.minimum,
+    paddingTop: 0,
   },
 });

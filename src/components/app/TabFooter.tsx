@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { TabBar } from './TabBar';
 import { useAppStore } from '../../contexts/AppContext';
+import { useSideMargin } from '../../hooks/useSideMargin';
+import { SCREEN_MARGIN } from '../../theme';
 import { ReturnToRouteBar } from '../navigation/ReturnToRouteBar';
 import { RecordingBar } from '../recording/RecordingBar';
 
@@ -11,13 +13,14 @@ import { RecordingBar } from '../recording/RecordingBar';
 export function TabFooter(props: BottomTabBarProps): ReactElement | null {
   const hasPlan = useAppStore('destination', (state) => state.plan !== null);
   const isRecording = useAppStore('recording', (state) => state.status === 'recording');
+  const barPadding = { paddingHorizontal: useSideMargin() + SCREEN_MARGIN };
   const isMapTab = props.state.routes[props.state.index].name === 'index';
   if (hasPlan && isMapTab) return null;
 
   return (
     <View>
-      {isRecording && !isMapTab && <RecordingBar />}
-      <ReturnToRouteBar style={styles.returnBar} />
+      {isRecording && !isMapTab && <RecordingBar style={barPadding} />}
+      <ReturnToRouteBar style={[styles.returnBar, barPadding]} />
       <TabBar {...props} />
     </View>
   );

@@ -1,16 +1,20 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { RecordingStatus } from './RecordingStatus';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useLiveSpeed } from '../../hooks/useLiveSpeed';
 import { messages } from '../../i18n';
-import { SCREEN_MARGIN, spacing, touchTarget } from '../../theme';
+import { spacing, touchTarget } from '../../theme';
 import { Icon, QuantityText, Touchable } from '../ui';
 
+interface RecordingBarProps {
+  style: StyleProp<ViewStyle>;
+}
+
 /** Keeps a recording and its live speed on screen in the tabs that have no map. */
-export function RecordingBar(): ReactElement {
+export function RecordingBar({ style }: RecordingBarProps): ReactElement {
   const palette = usePalette();
   const router = useRouter();
   const speed = useLiveSpeed();
@@ -19,7 +23,11 @@ export function RecordingBar(): ReactElement {
     <Touchable
       accessibilityHint={messages.recordingControls.openMapHint}
       onPress={() => router.navigate('/')}
-      style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.outline }]}
+      style={[
+        styles.bar,
+        { backgroundColor: palette.surface, borderColor: palette.outline },
+        style,
+      ]}
     >
       <RecordingStatus />
       <QuantityText quantity={speed} variant="subtitle" weight="bold" />
@@ -34,7 +42,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: touchTarget.minimum,
-    paddingHorizontal: SCREEN_MARGIN,
     borderTopWidth: 1,
   },
 });

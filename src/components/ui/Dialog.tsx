@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, type ModalProps, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -7,7 +7,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { usePalette } from '../../contexts/ColorSchemeContext';
-import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { messages } from '../../i18n';
 import { radius, spacing, type Tone } from '../../theme';
 
@@ -25,6 +25,9 @@ interface DialogProps {
   onCancel: () => void;
 }
 
+/** The default on iOS is portrait only, which would rotate the screen under the dialog. */
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'landscape'];
+
 export function Dialog({
   isVisible,
   icon,
@@ -38,6 +41,8 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const palette = usePalette();
   const isCompact = useIsCompactLayout();
+  const isLandscape = useIsLandscape();
+  const buttonStyle = isLandscape && styles.rowButton;
 
   return (
     <Modal
@@ -45,15 +50,20 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       animationType="fade"
       onRequestClose={onCancel}
     >
       <ScrollView
         style={{ backgroundColor: palette.scrim }}
-        contentContainerStyle={styles.scrim}
+        contentContainerStyle={[styles.scrim, isLandscape && styles.landscapeScrim]}
         alwaysBounceVertical={false}
       >
-        <Card variant="floating" style={styles.dialog} onAccessibilityEscape={onCancel}>
+        <Card
+          variant="floating"
+          style={[styles.dialog, isLandscape && styles.landscapeDialog]}
+          onAccessibilityEscape={onCancel}
+        >
           {!isCompact && <IconTile icon={icon} tone={tone} />}
           <View style={styles.group}>
             <Text variant="title" role="heading">
@@ -63,14 +73,21 @@ export function Dialog({
               {body}
             </Text>
           </View>
-          <View style={styles.group}>
+          <View style={[styles.group, isLandscape && styles.buttonRow]}>
             <Button
               label={confirmLabel}
               variant={tone === 'error' ? 'destructive' : 'filled'}
               size="large"
               onPress={onConfirm}
+              style={buttonStyle}
             />
-            <Button label={cancelLabel} variant="tonal" size="large" onPress={onCancel} />
+            <Button
+              label={cancelLabel}
+              variant="tonal"
+              size="large"
+              onPress={onCancel}
+              style={buttonStyle}
+            />
           </View>
         </Card>
       </ScrollView>
@@ -93,5 +110,9 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     borderRadius: radius.sheet,
   },
+  landscapeScrim: { paddingVertical: spacing.xl },
+  landscapeDialog: { maxWidth: 480 },
   group: { gap: spacing.sm },
+  buttonRow: { flexDirection: 'row-reverse' },
+  rowButton: { flex: 1, paddingHorizontal: spacing.md },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastHost } from './ToastHost';
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useSideMargin } from '../../hooks/useSideMargin';
 import { SCREEN_MARGIN, spacing } from '../../theme';
 
 interface ScreenProps {
@@ -18,13 +19,19 @@ interface ScreenProps {
 export function Screen({ children, footer, isTab = false }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const sideMargin = useSideMargin();
   const bottomInset = isTab ? 0 : Math.max(insets.bottom, footer ? spacing.lg : 0);
 
   return (
     <View
       style={[
         styles.fill,
-        { backgroundColor: palette.background, paddingTop: insets.top, paddingBottom: bottomInset },
+        {
+          backgroundColor: palette.background,
+          paddingTop: insets.top,
+          paddingBottom: bottomInset,
+          paddingHorizontal: sideMargin,
+        },
       ]}
     >
       <View style={styles.fill}>

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from './Card';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { motionDurationMs, radius } from '../../theme';
+import { useSideColumn } from '../../hooks/useSideColumn';
+import { motionDurationMs, radius, spacing } from '../../theme';
 
 interface SheetProps {
   children: ReactNode;
@@ -20,9 +21,11 @@ const ANIMATION = { duration: motionDurationMs.medium };
 
 export const SHEET_HANDLE_HEIGHT = 24;
 
+/** In landscape the sheet covers the side column, and the map stays visible beside it. */
 export function Sheet({ children, snapPoints, onClose }: SheetProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const sideColumn = useSideColumn();
   useAndroidBackButton(onClose);
 
   return (
@@ -32,7 +35,8 @@ export function Sheet({ children, snapPoints, onClose }: SheetProps): ReactEleme
       enableContentPanningGesture={snapPoints === undefined}
       enablePanDownToClose
       onClose={onClose}
-      topInset={insets.top}
+      topInset={Math.max(insets.top, spacing.sm)}
+      style={sideColumn}
       animationConfigs={ANIMATION}
       // By default the sheet is one element for VoiceOver, which hides the controls inside it.
       accessible={false}
