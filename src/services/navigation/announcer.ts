@@ -9,7 +9,7 @@ import type { ToastService } from '../toastService';
 
 export interface AnnouncerDependencies extends Pick<
   AppDependencies,
-  'haptics' | 'logger' | 'speechSynthesizer'
+  'appLifecycle' | 'haptics' | 'logger' | 'speechSynthesizer'
 > {
   stores: Stores;
   toastService: Pick<ToastService, 'showToast'>;
@@ -54,6 +54,10 @@ export class Announcer {
 
   stopSpeech(): void {
     this.speechQueue.stopSpeech();
+  }
+
+  waitForSpeechEnd(): Promise<void> {
+    return this.speechQueue.waitUntilIdle();
   }
 
   private playFeedback(type: 'success' | 'warning'): void {

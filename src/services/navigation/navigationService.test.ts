@@ -110,6 +110,7 @@ describe('background location', () => {
     await destinationService.dropPin(stores.location.getState().lastFix);
 
     await destinationService.startPlannedTrip(false);
+    await vi.advanceTimersByTimeAsync(0);
 
     expect(locationProvider.updateMode).toBe('foreground');
   });

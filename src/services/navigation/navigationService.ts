@@ -134,7 +134,7 @@ export class NavigationService {
       case 'cancelReroute':
         return this.cancelReroute();
       case 'finished':
-        return void this.releaseResources();
+        return void this.finishGuidance();
     }
   }
 
@@ -165,6 +165,14 @@ export class NavigationService {
       createdAt: new Date(clock.getTimeMs()).toISOString(),
       arrivalInstruction: messages.voice.arrivalInstruction,
     });
+  }
+
+  /** A locked phone can suspend the app when location updates stop, so they outlast the speech. */
+  private async finishGuidance(): Promise<void> {
+    await Promise.all([this.routeStorage.deleteRoute(), this.announcer.waitForSpeechEnd()]);
+    if (this.guidance?.isFinished) {
+      await this.dependencies.locationService.setConsumerActive('navigation', false);
+    }
   }
 
   private async releaseResources(): Promise<void> {

@@ -3,14 +3,19 @@ import { setImmediate as waitForNextTick } from 'node:timers/promises';
 import { expect, it, vi } from 'vitest';
 
 import { SpeechQueue } from './speechQueue';
-import { FakeLogger, FakeSpeechSynthesizer } from '../../../test/fakes/fakeDevices';
+import {
+  FakeAppLifecycle,
+  FakeLogger,
+  FakeSpeechSynthesizer,
+} from '../../../test/fakes/fakeDevices';
 
 /** A queue that is in the middle of speaking "First". */
 function createBusyQueue() {
   const logger = new FakeLogger();
   const speechSynthesizer = new FakeSpeechSynthesizer();
   const toastService = { showToast: vi.fn() };
-  const queue = new SpeechQueue({ logger, speechSynthesizer, toastService });
+  const appLifecycle = new FakeAppLifecycle();
+  const queue = new SpeechQueue({ appLifecycle, logger, speechSynthesizer, toastService });
   speechSynthesizer.isManual = true;
   queue.enqueueText('turn', 'First');
 

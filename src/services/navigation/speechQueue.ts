@@ -1,13 +1,17 @@
 import type { VoicePrompt } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import type { AppDependencies } from '../../types/dependencies';
+import { runInForeground } from '../location/runInForeground';
 import type { ToastService } from '../toastService';
 
 /** Highest first. Only the newest text of each priority waits. */
 const PRIORITIES = ['opening', 'turn', 'milestone'] as const;
 type SpeechPriority = (typeof PRIORITIES)[number];
 
-interface Dependencies extends Pick<AppDependencies, 'logger' | 'speechSynthesizer'> {
+interface Dependencies extends Pick<
+  AppDependencies,
+  'appLifecycle' | 'logger' | 'speechSynthesizer'
+> {
   toastService: Pick<ToastService, 'showToast'>;
 }
 
@@ -38,6 +42,11 @@ export class SpeechQueue {
     void this.awaitEngineCall(this.dependencies.speechSynthesizer.stopSpeech());
   }
 
+  /** Resolves when no utterance is playing or pending. */
+  async waitUntilIdle(): Promise<void> {
+    while (this.activeCall !== null) await Promise.allSettled([this.activeCall]);
+  }
+
   private speakNextText(): void {
     for (const priority of PRIORITIES) {
       const text = this.waitingTexts.get(priority);
@@ -52,6 +61,7 @@ export class SpeechQueue {
     this.activeCall = call;
     try {
       await call;
+      this.hasReportedFailure = false;
     } catch (error) {
       this.reportFailure(error);
     }
@@ -60,12 +70,14 @@ export class SpeechQueue {
     this.speakNextText();
   }
 
-  /** Tells the driver once, so that silence is not mistaken for a road with no turns. */
+  /** Shows one toast for consecutive failures, once the app is in the foreground. */
   private reportFailure(error: unknown): void {
-    const { logger, toastService } = this.dependencies;
+    const { appLifecycle, logger, toastService } = this.dependencies;
     logger.logError('The speech engine failed', error);
     if (this.hasReportedFailure) return;
     this.hasReportedFailure = true;
-    toastService.showToast({ message: messages.navigation.voiceFailed, tone: 'error' });
+    runInForeground(appLifecycle, () => {
+      toastService.showToast({ message: messages.navigation.voiceFailed, tone: 'error' });
+    });
   }
 }
