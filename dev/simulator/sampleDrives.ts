@@ -57,6 +57,7 @@ function buildDrive(plan: DrivePlan, id: string, timeMs: number): Drive {
     ...computeDriveStats(fixes, startedAtMs, endedAtMs),
     id,
     status: 'saved',
+    title: null,
     startedAt: new Date(startedAtMs).toISOString(),
     endedAt: new Date(endedAtMs).toISOString(),
     speedProfileKmh: Array.from({ length: PROFILE_SAMPLE_COUNT }, (_, index) =>

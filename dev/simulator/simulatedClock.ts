@@ -7,4 +7,8 @@ export class SimulatedClock implements Clock {
   getTimeMs(): number {
     return Date.now() + this.offsetMs;
   }
+
+  getMonotonicTimeMs(): number {
+    return performance.now() + this.offsetMs;
+  }
 }

@@ -22,7 +22,7 @@ export function createPhoneDependencies(config: AppConfig): AppDependencies {
     appLifecycle,
     billing: unavailableBilling,
     carSurface: disconnectedCarSurface,
-    clock: { getTimeMs: () => Date.now() },
+    clock: { getTimeMs: () => Date.now(), getMonotonicTimeMs: () => performance.now() },
     createId: randomUUID,
     haptics,
     httpAdapter,

@@ -6,5 +6,5 @@ export function useLiveSpeed(): Quantity {
 }
 
 export function useHasGpsSignal(): boolean {
-  return useAppStore('location', (state) => state.speedKmh !== null);
+  return useAppStore('location', (state) => state.hasSignal);
 }

@@ -1,4 +1,5 @@
 import { Database } from './database/database';
+import { Timeline } from './location/timeline';
 import { getDefaultSettings, SettingsService } from './settingsService';
 import { ToastService } from './toastService';
 import { createStores, type Stores } from '../stores';
@@ -6,13 +7,14 @@ import type { AppDependencies } from '../types/dependencies';
 
 type Dependencies = Pick<
   AppDependencies,
-  'config' | 'keyValueStorage' | 'logger' | 'openSqlConnection' | 'operatingSystem'
+  'clock' | 'config' | 'keyValueStorage' | 'logger' | 'openSqlConnection' | 'operatingSystem'
 >;
 
 /** What nearly every service depends on. */
 export interface Core {
   stores: Stores;
   database: Database;
+  timeline: Timeline;
   toastService: ToastService;
   settingsService: SettingsService;
 }
@@ -23,6 +25,7 @@ export function createCore(dependencies: Dependencies): Core {
   return {
     stores,
     database: new Database(dependencies.openSqlConnection),
+    timeline: new Timeline(dependencies.clock),
     toastService,
     settingsService: new SettingsService({ ...dependencies, stores, toastService }),
   };

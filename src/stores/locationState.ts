@@ -11,7 +11,9 @@ export interface LocationState {
   hasStartFailed: boolean;
   /** Best current position for the map and for route origins. Indoors it can be coarser than 30 m. */
   lastFix: LocationFix | null;
-  /** Null when no fix was accepted in the last 5 s. */
+  /** A usable GPS fix was delivered in the last 5 s. */
+  hasSignal: boolean;
+  /** Null without a signal, and until the speed is known. */
   speedKmh: number | null;
   /** Direction of travel, held below 5 km/h. Null until the phone has moved. */
   headingDeg: number | null;
@@ -22,6 +24,7 @@ export const INITIAL_LOCATION_STATE: LocationState = {
   blocker: null,
   hasStartFailed: false,
   lastFix: null,
+  hasSignal: false,
   speedKmh: null,
   headingDeg: null,
 };

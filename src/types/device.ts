@@ -3,8 +3,10 @@ import type { ColorScheme } from './settings';
 export type Unsubscribe = () => void;
 
 export interface Clock {
-  /** Epoch milliseconds, on the same time base as `LocationFix.ts`. */
+  /** Epoch milliseconds, for dates. It can step, so intervals come from `Timeline`. */
   getTimeMs(): number;
+  /** Milliseconds from an arbitrary origin. It never steps, but pauses while the phone sleeps. */
+  getMonotonicTimeMs(): number;
 }
 
 export type SqlValue = string | number | null;

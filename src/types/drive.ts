@@ -9,10 +9,16 @@ export interface DriveStats {
   durationS: number;
   /** Best valid 0–100 km/h run. */
   zeroToHundredS: number | null;
+  /** Best valid 0–60 mph run. */
+  zeroToSixtyMphS: number | null;
+  /** The part of `durationS` that lies in gaps of the GPS signal. */
+  noSignalS: number;
 }
 
 export interface Drive extends DriveStats {
   id: string;
+  /** Null when the drive is named after its time of day. */
+  title: string | null;
   /** ISO 8601, UTC. */
   startedAt: string;
   endedAt: string;

@@ -18,6 +18,9 @@ export function buildDrive(overrides: Partial<Drive> = {}): Drive {
     stoppedS: 354,
     durationS,
     zeroToHundredS: 7.8,
+    zeroToSixtyMphS: 7.4,
+    noSignalS: 0,
+    title: null,
     speedProfileKmh: [0, 48, 112, 60, 0],
     ...overrides,
   };

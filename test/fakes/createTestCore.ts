@@ -30,7 +30,7 @@ export async function createFakeDevice() {
       defaultCenter: ORIGIN,
     },
     appLifecycle: new FakeAppLifecycle(),
-    clock: { getTimeMs: () => Date.now() },
+    clock: { getTimeMs: () => Date.now(), getMonotonicTimeMs: () => performance.now() },
     createId: () => `id-${++idCount}`,
     haptics: new FakeHaptics(),
     httpAdapter: network.adapter,

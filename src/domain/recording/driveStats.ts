@@ -37,6 +37,8 @@ export function getDriveStats(
     stoppedS: durationS - movingS,
     durationS,
     zeroToHundredS: accumulator.timer.bestTimeS,
+    zeroToSixtyMphS: null,
+    noSignalS: 0,
   };
 }
 

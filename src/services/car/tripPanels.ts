@@ -55,7 +55,7 @@ function buildTripDistanceStat(route: Route, { settings }: CarSnapshot): CarStat
 }
 
 function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): CarGuidance {
-  const status = getTripStatus(trip, location.speedKmh !== null);
+  const status = getTripStatus(trip, location.hasSignal);
   if (status !== null) {
     return {
       kind: 'status',

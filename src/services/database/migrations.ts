@@ -84,4 +84,19 @@ export const MIGRATIONS: string[] = [
     etag TEXT
   );
   `,
+  `
+  ALTER TABLE drives ADD COLUMN title TEXT;
+  ALTER TABLE drives ADD COLUMN zeroToSixtyMphS REAL;
+  ALTER TABLE drives ADD COLUMN noSignalS INTEGER NOT NULL DEFAULT 0;
+
+  -- Both are null in the points of version 1, which were stored before the track filter.
+  ALTER TABLE trackPoints ADD COLUMN isSpeedDerived INTEGER;
+  ALTER TABLE trackPoints ADD COLUMN isSegmentStart INTEGER;
+
+  -- The totals up to where the car was parked, as JSON, until the driver chooses an end.
+  CREATE TABLE earlierEnds (
+    driveId TEXT PRIMARY KEY REFERENCES drives (id) ON DELETE CASCADE,
+    totals TEXT NOT NULL
+  );
+  `,
 ];

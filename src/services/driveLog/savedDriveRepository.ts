@@ -21,6 +21,9 @@ const COLUMNS: (keyof DriveRow)[] = [
   'stoppedS',
   'durationS',
   'zeroToHundredS',
+  'zeroToSixtyMphS',
+  'noSignalS',
+  'title',
   'speedProfileKmh',
 ];
 

@@ -14,6 +14,8 @@ import { messages } from '../../i18n';
 import type { Clock, Unsubscribe } from '../../types/device';
 import type { FixHandler, LocationFix } from '../../types/location';
 
+const MAX_RECENT_FIX_AGE_MS = 15_000;
+
 type FilteredFixListener = (fixes: LocationFix[]) => void;
 
 interface Dependencies extends UpdateModeDependencies {
@@ -57,6 +59,13 @@ export class LocationService {
 
   requestBackgroundPermission(): Promise<void> {
     return this.requestPermission('requestBackgroundPermission');
+  }
+
+  /** The position to start a route from, or null when the last one is too old. */
+  getRecentFix(): LocationFix | null {
+    const { clock, stores } = this.dependencies;
+    const { lastFix } = stores.location.getState();
+    return lastFix && clock.getTimeMs() - lastFix.ts <= MAX_RECENT_FIX_AGE_MS ? lastFix : null;
   }
 
   /** `map` needs foreground updates; every other consumer needs background updates. */
@@ -112,7 +121,12 @@ export class LocationService {
     if (currentSpeedKmh !== null) this.scheduleSpeedExpiry(nowMs);
     if (hasNewPosition) {
       const { lastFix, headingDeg } = position;
-      stores.location.setState({ lastFix, headingDeg, speedKmh: currentSpeedKmh });
+      stores.location.setState({
+        lastFix,
+        headingDeg,
+        hasSignal: currentSpeedKmh !== null,
+        speedKmh: currentSpeedKmh,
+      });
     }
     if (filteredFixes.length > 0) this.notifyFilteredFixListeners(filteredFixes);
     if (acceptedFixes.length > 0) await this.notifyListeners(acceptedFixes);
@@ -154,12 +168,12 @@ export class LocationService {
   /** The phone can move any distance without updates, so no route may start from `lastFix`. */
   private clearPosition(): void {
     this.position = { ...INITIAL_LIVE_POSITION, acceptedUntilMs: this.position.acceptedUntilMs };
-    this.dependencies.stores.location.setState({ lastFix: null, speedKmh: null });
+    this.dependencies.stores.location.setState({ lastFix: null, hasSignal: false, speedKmh: null });
   }
 
   private clearSpeed(): void {
     clearTimeout(this.speedExpiryTimer);
     this.speedExpiresAtMs = Infinity;
-    this.dependencies.stores.location.setState({ speedKmh: null });
+    this.dependencies.stores.location.setState({ hasSignal: false, speedKmh: null });
   }
 }

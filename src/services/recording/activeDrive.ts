@@ -85,6 +85,7 @@ export class ActiveDrive {
     return {
       id: this.id,
       status: 'saved',
+      title: null,
       startedAt: this.startedAt,
       endedAt: new Date(endedAtMs).toISOString(),
       ...finishDrive(this.accumulator, endedAtMs),

@@ -48,6 +48,7 @@ export class DriveRecovery {
     return {
       id,
       status: 'saved',
+      title: null,
       startedAt,
       endedAt: new Date(endedAtMs).toISOString(),
       ...totals,
