@@ -12,6 +12,7 @@ it.each([
   ['themeId', 'trail'],
   ['voiceOn', false],
   ['routeUnits', 'mi'],
+  ['speedUnit', 'mph'],
   ['appearance', 'light'],
   ['lastCenter', { lat: 41.14, lon: -8.61 }],
 ] as const)('keeps %s across a relaunch', async (key, value) => {
@@ -48,7 +49,7 @@ it('keeps the first map theme when the system appearance changes later', async (
 });
 
 it.each(['"neon"', '{broken', '42'])(
-  'falls back alone from the stored themeId %s',
+  'resets only themeId when its stored value is %s',
   async (storedJson) => {
     const core = await launchCore();
     await core.settingsService.updateSetting('routeUnits', 'mi');

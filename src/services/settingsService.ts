@@ -1,23 +1,13 @@
-import { coordinateSchema } from '@pacenote/contract';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { readStoredValue } from './storedValue';
 import type { ToastService } from './toastService';
 import { messages } from '../i18n';
 import type { Stores } from '../stores';
-import { mapThemes } from '../theme';
+import { type Settings, settingsSchema } from '../stores/settingsState';
 import type { AppDependencies } from '../types/dependencies';
-import type { Settings } from '../types/settings';
 
-const SETTING_SCHEMAS: { [Key in keyof Settings]: z.ZodType<Settings[Key]> } = {
-  themeId: z.enum(Object.values(mapThemes).map((theme) => theme.id)),
-  voiceOn: z.boolean(),
-  routeUnits: z.enum(['km', 'mi']),
-  appearance: z.enum(['system', 'light', 'dark']),
-  lastCenter: coordinateSchema,
-  hasRequestedBackgroundLocation: z.boolean(),
-};
-
+const SETTING_SCHEMAS: { [Key in keyof Settings]: z.ZodType<Settings[Key]> } = settingsSchema.shape;
 const SETTING_KEYS = Object.keys(SETTING_SCHEMAS) as (keyof Settings)[];
 
 interface Dependencies extends Pick<AppDependencies, 'keyValueStorage' | 'logger'> {
@@ -29,17 +19,13 @@ export function getDefaultSettings({
   config,
   operatingSystem,
 }: Pick<AppDependencies, 'config' | 'operatingSystem'>): Settings {
-  return {
+  return settingsSchema.parse({
     themeId: operatingSystem.getColorScheme() === 'dark' ? 'midnight' : 'daylight',
-    voiceOn: true,
-    routeUnits: 'km',
-    appearance: 'system',
     lastCenter: config.defaultCenter,
-    hasRequestedBackgroundLocation: false,
-  };
+  });
 }
 
-/** Stores each setting under its own key, so an invalid value falls back without the others. */
+/** Stores each setting under its own key, so an invalid value resets only that setting. */
 export class SettingsService {
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -55,7 +41,7 @@ export class SettingsService {
       await keyValueStorage.setItem(getStorageKey(key), JSON.stringify(value));
     } catch (error) {
       logger.logError(`Failed to store setting ${key}`, error);
-      // The user did not choose lastCenter, so its loss is not worth an interruption.
+      // lastCenter is written without a user action, so its failure shows no toast.
       if (key === 'lastCenter') return;
       toastService.showToast({ message: messages.app.settingSaveFailed, tone: 'error' });
     }

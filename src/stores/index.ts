@@ -6,9 +6,9 @@ import { INITIAL_LOCATION_STATE, type LocationState } from './locationState';
 import { INITIAL_NAVIGATION_STATE, type NavigationState } from './navigationState';
 import { INITIAL_RECORDING_STATE, type RecordingState } from './recordingState';
 import { INITIAL_SAVED_PLACES_STATE, type SavedPlacesState } from './savedPlacesState';
+import type { Settings } from './settingsState';
 import { INITIAL_SUBSCRIPTION_STATE, type SubscriptionState } from './subscriptionState';
 import type { ToastState } from './toastState';
-import type { Settings } from '../types/settings';
 
 interface StartupState {
   status: 'starting' | 'ready' | 'failed';

@@ -21,7 +21,11 @@ it('formats miles with two decimals', () => {
 });
 
 it('rounds a speed to a whole number', () => {
-  expect(formatQuantity(formatSpeed(46.7))).toBe('47 km/h');
+  expect(formatQuantity(formatSpeed(46.7, 'kmh'))).toBe('47 km/h');
+});
+
+it('converts a speed to mph before rounding', () => {
+  expect(formatQuantity(formatSpeed(112.65, 'mph'))).toBe('70 mph');
 });
 
 it('formats a missing 0–100 time as a dash with no unit', () => {

@@ -3,9 +3,9 @@ import { format } from 'date-fns/format';
 import { roundToMultiple } from './math';
 import { FEET_PER_METER, MILES_PER_KM } from './units';
 import { messages } from '../i18n';
-import type { RouteUnits } from '../types/settings';
+import type { RouteUnits, SpeedUnit } from '../types/settings';
 
-const { units, missingValue } = messages.common;
+const { units, speedUnits, missingValue } = messages.common;
 
 /** A formatted value with its unit, kept apart so that each can have its own text style. */
 export interface Quantity {
@@ -25,10 +25,15 @@ export function formatMiles(distanceM: number): Quantity {
   return { value: ((distanceM / 1000) * MILES_PER_KM).toFixed(2), unit: units.miles };
 }
 
-export function formatSpeed(speedKmh: number | null): Quantity {
+/** The numeric value of `speedKmh` in `speedUnit`. */
+export function convertSpeed(speedKmh: number, speedUnit: SpeedUnit): number {
+  return speedUnit === 'mph' ? speedKmh * MILES_PER_KM : speedKmh;
+}
+
+export function formatSpeed(speedKmh: number | null, speedUnit: SpeedUnit): Quantity {
   return {
-    value: speedKmh === null ? missingValue : String(Math.round(speedKmh)),
-    unit: units.kilometersPerHour,
+    value: speedKmh === null ? missingValue : String(Math.round(convertSpeed(speedKmh, speedUnit))),
+    unit: speedUnits[speedUnit],
   };
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StatColumns } from './StatColumns';
 import { useApp } from '../../contexts/AppContext';
+import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { spacing } from '../../theme';
 import type { Drive } from '../../types/drive';
@@ -29,13 +30,14 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: messages.log.delete }];
 
 export function DriveCard({ drive, todayMs, onPress, onDelete }: DriveCardProps): ReactElement {
   const { operatingSystem } = useApp();
+  const speedUnit = useSpeedUnit();
   const labels = messages.log.stats;
   const startTime = formatTimeOfDay(drive.startedAt, operatingSystem.uses24HourClock());
   const title = `${formatRelativeDay(drive.startedAt, todayMs)}, ${startTime}`;
   const kilometers = formatQuantity(formatKilometers(drive.distanceM));
   const miles = formatQuantity(formatMiles(drive.distanceM));
   const stats = [
-    { label: labels.topSpeed, quantity: formatSpeed(drive.topSpeedKmh) },
+    { label: labels.topSpeed, quantity: formatSpeed(drive.topSpeedKmh, speedUnit) },
     { label: labels.duration, quantity: formatDuration(drive.durationS) },
     { label: labels.stoppage, quantity: formatDuration(drive.stoppedS) },
     { label: labels.zeroToHundredShort, quantity: formatZeroToHundred(drive.zeroToHundredS) },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RowGroup } from './RowGroup';
 import { useApp, useAppStore } from '../../contexts/AppContext';
+import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { ListRow, SegmentedControl, Switch } from '../ui';
 
@@ -9,6 +10,7 @@ export function PreferenceRows(): ReactElement {
   const { settingsService } = useApp();
   const voiceOn = useAppStore('settings', (settings) => settings.voiceOn);
   const routeUnits = useAppStore('settings', (settings) => settings.routeUnits);
+  const speedUnit = useSpeedUnit();
   const appearance = useAppStore('settings', (settings) => settings.appearance);
   const labels = messages.settings;
 
@@ -19,6 +21,17 @@ export function PreferenceRows(): ReactElement {
           label={labels.voice}
           isOn={voiceOn}
           onChange={(isOn) => void settingsService.updateSetting('voiceOn', isOn)}
+        />
+      </ListRow>
+      <ListRow icon="speedometer-outline" title={labels.speedUnit}>
+        <SegmentedControl
+          label={labels.speedUnit}
+          options={[
+            { value: 'kmh', label: messages.common.speedUnits.kmh },
+            { value: 'mph', label: messages.common.speedUnits.mph },
+          ]}
+          selectedValue={speedUnit}
+          onChange={(value) => void settingsService.updateSetting('speedUnit', value)}
         />
       </ListRow>
       <ListRow icon="swap-horizontal-outline" title={labels.routeUnits}>

@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPEED_AXIS_WIDTH, SpeedPlot } from './SpeedPlot';
+import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { spacing } from '../../theme';
 import type { Drive } from '../../types/drive';
-import { formatDuration } from '../../utils/format';
+import { convertSpeed, formatDuration } from '../../utils/format';
 import { Card, Icon, Label, Text } from '../ui';
 
 const TIME_TICK_FRACTIONS = [0, 0.5, 1];
 
 export function SpeedChartCard({ drive }: { drive: Drive }): ReactElement {
+  const speedUnit = useSpeedUnit();
   const { summary } = messages.log;
 
   if (drive.speedProfileKmh.length < 2) {
@@ -29,10 +31,12 @@ export function SpeedChartCard({ drive }: { drive: Drive }): ReactElement {
       <View style={[styles.row, styles.header]}>
         <Label>{summary.speed}</Label>
         <Text variant="small" color="onSurfaceVariant">
-          {messages.common.units.kilometersPerHour}
+          {messages.common.speedUnits[speedUnit]}
         </Text>
       </View>
-      <SpeedPlot speedsKmh={drive.speedProfileKmh} />
+      <SpeedPlot
+        speeds={drive.speedProfileKmh.map((speedKmh) => convertSpeed(speedKmh, speedUnit))}
+      />
       <View style={[styles.row, styles.timeAxis]}>
         {TIME_TICK_FRACTIONS.map((fraction) => (
           <Text key={fraction} variant="small" weight="regular" color="onSurfaceVariant">

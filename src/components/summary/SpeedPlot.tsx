@@ -2,15 +2,15 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, Line, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
 
-import { computeSpeedTicksKmh, createMonotonePath } from './speedChartGeometry';
+import { computeSpeedTicks, createMonotonePath } from './speedChartGeometry';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { textVariants } from '../../theme';
 import { Text } from '../ui';
 
 interface SpeedPlotProps {
-  /** At least two samples. */
-  speedsKmh: number[];
+  /** At least two samples, in the unit that the axis shows. */
+  speeds: number[];
 }
 
 export const SPEED_AXIS_WIDTH = 28;
@@ -18,25 +18,25 @@ const STROKE_WIDTH = 2;
 /** Centers the first and last grid lines on their labels. */
 const VERTICAL_INSET = textVariants.small.lineHeight / 2;
 
-export function SpeedPlot({ speedsKmh }: SpeedPlotProps): ReactElement {
+export function SpeedPlot({ speeds }: SpeedPlotProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
-  const ticksKmh = computeSpeedTicksKmh(Math.max(...speedsKmh));
+  const ticks = computeSpeedTicks(Math.max(...speeds));
 
   return (
     <View style={styles.plot}>
       <View style={styles.canvas} onLayout={handleLayout}>
-        {size.width > 0 && <SpeedCurve speedsKmh={speedsKmh} ticksKmh={ticksKmh} {...size} />}
+        {size.width > 0 && <SpeedCurve speeds={speeds} ticks={ticks} {...size} />}
       </View>
       <View style={styles.axis}>
-        {ticksKmh.map((tickKmh) => (
+        {ticks.map((tick) => (
           <Text
-            key={tickKmh}
+            key={tick}
             variant="small"
             weight="regular"
             color="onSurfaceVariant"
             allowFontScaling={false}
           >
-            {tickKmh}
+            {tick}
           </Text>
         ))}
       </View>
@@ -45,19 +45,19 @@ export function SpeedPlot({ speedsKmh }: SpeedPlotProps): ReactElement {
 }
 
 interface SpeedCurveProps extends SpeedPlotProps {
-  ticksKmh: number[];
+  ticks: number[];
   width: number;
   height: number;
 }
 
-function SpeedCurve({ speedsKmh, ticksKmh, width, height }: SpeedCurveProps): ReactElement {
+function SpeedCurve({ speeds, ticks, width, height }: SpeedCurveProps): ReactElement {
   const palette = usePalette();
   const gradientId = useId();
-  const pointsPerKmh = (height - 2 * VERTICAL_INSET) / Math.max(...ticksKmh);
-  const sampleWidth = width / (speedsKmh.length - 1);
-  const getY = (speedKmh: number): number => height - VERTICAL_INSET - speedKmh * pointsPerKmh;
+  const pointsPerUnit = (height - 2 * VERTICAL_INSET) / Math.max(...ticks);
+  const sampleWidth = width / (speeds.length - 1);
+  const getY = (speed: number): number => height - VERTICAL_INSET - speed * pointsPerUnit;
   const curvePath = createMonotonePath(
-    speedsKmh.map((speedKmh, index) => ({ x: index * sampleWidth, y: getY(speedKmh) })),
+    speeds.map((speed, index) => ({ x: index * sampleWidth, y: getY(speed) })),
   );
 
   return (
@@ -68,14 +68,14 @@ function SpeedCurve({ speedsKmh, ticksKmh, width, height }: SpeedCurveProps): Re
           <Stop offset="1" stopColor={palette.primary} stopOpacity={0.02} />
         </LinearGradient>
       </Defs>
-      {ticksKmh.map((tickKmh) => (
+      {ticks.map((tick) => (
         <Line
-          key={tickKmh}
+          key={tick}
           x2={width}
-          y1={getY(tickKmh)}
-          y2={getY(tickKmh)}
+          y1={getY(tick)}
+          y2={getY(tick)}
           stroke={palette.outline}
-          strokeDasharray={tickKmh === 0 ? undefined : [3, 4]}
+          strokeDasharray={tick === 0 ? undefined : [3, 4]}
         />
       ))}
       <Path d={`${curvePath} V${getY(0)} H0 Z`} fill={`url(#${gradientId})`} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { spacing } from '../../theme';
 import type { Drive } from '../../types/drive';
@@ -16,14 +17,19 @@ import { Card, type IconName, Stat } from '../ui';
 const LONG_DURATION_S = 10 * 3600;
 
 export function StatGrid({ drive }: { drive: Drive }): ReactElement {
+  const speedUnit = useSpeedUnit();
   const labels = messages.log.stats;
   const stats: { icon: IconName; label: string; quantity: Quantity }[] = [
     {
       icon: 'speedometer-outline',
       label: labels.topSpeed,
-      quantity: formatSpeed(drive.topSpeedKmh),
+      quantity: formatSpeed(drive.topSpeedKmh, speedUnit),
     },
-    { icon: 'pulse-outline', label: labels.average, quantity: formatSpeed(drive.avgSpeedKmh) },
+    {
+      icon: 'pulse-outline',
+      label: labels.average,
+      quantity: formatSpeed(drive.avgSpeedKmh, speedUnit),
+    },
     {
       icon: 'stopwatch-outline',
       label: labels.zeroToHundred,

@@ -1,9 +1,9 @@
 import { array, assert, integer, property } from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { computeSpeedTicksKmh, createMonotonePath } from './speedChartGeometry';
+import { computeSpeedTicks, createMonotonePath } from './speedChartGeometry';
 
-describe('computeSpeedTicksKmh', () => {
+describe('computeSpeedTicks', () => {
   it.each([
     [0, [0, 10]],
     [48, [0, 20, 40, 60]],
@@ -11,7 +11,7 @@ describe('computeSpeedTicksKmh', () => {
     [121, [0, 50, 100, 150]],
     [310, [0, 100, 200, 300, 400]],
   ])('covers a peak of %d km/h with round ticks', (peakSpeedKmh, expectedTicksKmh) => {
-    expect(computeSpeedTicksKmh(peakSpeedKmh)).toEqual(expectedTicksKmh);
+    expect(computeSpeedTicks(peakSpeedKmh)).toEqual(expectedTicksKmh);
   });
 });
 

@@ -3,17 +3,17 @@ export interface ChartPoint {
   y: number;
 }
 
-const TICK_STEPS_KMH = [10, 20, 30, 40, 50, 75];
-const LARGEST_TICK_STEP_KMH = 100;
+const TICK_STEPS = [10, 20, 30, 40, 50, 75];
+const LARGEST_TICK_STEP = 100;
 const MAX_INTERVAL_COUNT = 3;
 
-/** Evenly spaced round speeds, from 0 to the first one at or above `peakSpeedKmh`. */
-export function computeSpeedTicksKmh(peakSpeedKmh: number): number[] {
-  const stepKmh =
-    TICK_STEPS_KMH.find((step) => step * MAX_INTERVAL_COUNT >= peakSpeedKmh) ??
-    LARGEST_TICK_STEP_KMH;
-  const intervalCount = Math.max(1, Math.ceil(peakSpeedKmh / stepKmh));
-  return Array.from({ length: intervalCount + 1 }, (_, index) => index * stepKmh);
+/** Evenly spaced round speeds, from 0 to the first one at or above `peakSpeed`. */
+export function computeSpeedTicks(peakSpeed: number): number[] {
+  const step =
+    TICK_STEPS.find((candidate) => candidate * MAX_INTERVAL_COUNT >= peakSpeed) ??
+    LARGEST_TICK_STEP;
+  const intervalCount = Math.max(1, Math.ceil(peakSpeed / step));
+  return Array.from({ length: intervalCount + 1 }, (_, index) => index * step);
 }
 
 /**

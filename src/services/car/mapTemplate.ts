@@ -23,7 +23,7 @@ export function buildMapTemplate(snapshot: CarSnapshot): CarMapTemplate {
     trip: trip && buildCarTrip(trip, snapshot),
     recordingPanel: buildRecordingPanel(snapshot),
     notice: buildMapNotice(snapshot),
-    alert: recordingResult && buildRecordingAlert(recordingResult),
+    alert: recordingResult && buildRecordingAlert(recordingResult, snapshot.settings.speedUnit),
   };
 }
 

@@ -1,13 +1,14 @@
 import type { CarSnapshot, RecordingResult } from './carSnapshot';
 import { messages } from '../../i18n';
 import type { CarAction, CarAlert, CarButton, CarPanel, CarStat } from '../../types/car';
+import type { SpeedUnit } from '../../types/settings';
 import { formatDuration, formatKilometers, formatMiles, formatSpeed } from '../../utils/format';
 
 const texts = messages.car.recording;
 
 const DONE_BUTTON: CarButton = { label: messages.common.done, action: { type: 'dismissAlert' } };
 
-export function buildRecordingPanel({ location, recording }: CarSnapshot): CarPanel {
+export function buildRecordingPanel({ location, recording, settings }: CarSnapshot): CarPanel {
   const { status, liveDrive } = recording;
   if (liveDrive === null) {
     return {
@@ -23,7 +24,7 @@ export function buildRecordingPanel({ location, recording }: CarSnapshot): CarPa
   }
   return {
     stats: [
-      { label: texts.speed, quantity: formatSpeed(location.speedKmh) },
+      { label: texts.speed, quantity: formatSpeed(location.speedKmh, settings.speedUnit) },
       buildDistanceStat(liveDrive.stats.distanceM),
     ],
     button: {
@@ -35,7 +36,7 @@ export function buildRecordingPanel({ location, recording }: CarSnapshot): CarPa
   };
 }
 
-export function buildRecordingAlert(result: RecordingResult): CarAlert {
+export function buildRecordingAlert(result: RecordingResult, speedUnit: SpeedUnit): CarAlert {
   switch (result.outcome) {
     case 'saved':
       return {
@@ -44,7 +45,7 @@ export function buildRecordingAlert(result: RecordingResult): CarAlert {
         ...texts.saved,
         stats: [
           buildDistanceStat(result.drive.distanceM),
-          { label: texts.topSpeed, quantity: formatSpeed(result.drive.topSpeedKmh) },
+          { label: texts.topSpeed, quantity: formatSpeed(result.drive.topSpeedKmh, speedUnit) },
           { label: texts.duration, quantity: formatDuration(result.drive.durationS) },
         ],
         buttons: [DONE_BUTTON],

@@ -13,11 +13,11 @@ export const common = {
   retry: 'Retry',
   openFailed: 'That couldn’t be opened on this phone',
   missingValue: '—',
+  speedUnits: { kmh: 'km/h', mph: 'mph' },
   units: {
     feet: 'ft',
     hours: 'h',
     kilometers: 'km',
-    kilometersPerHour: 'km/h',
     meters: 'm',
     miles: 'mi',
     minutes: 'min',

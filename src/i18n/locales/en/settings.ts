@@ -7,6 +7,7 @@ export const settings = {
     information: 'Information',
   },
   voice: 'Voice guidance',
+  speedUnit: 'Speed',
   routeUnits: 'Route distances',
   appearance: 'Appearance',
   appearances: { system: 'Auto', light: 'Light', dark: 'Dark' },

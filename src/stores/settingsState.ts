@@ -1,0 +1,28 @@
+import { coordinateSchema } from '@pacenote/contract';
+import { z } from 'zod';
+
+import { mapThemes } from '../theme';
+
+// To add a setting, add one line to one of the two schemas. Its type, default, storage key and
+// inclusion in a backup all derive from that line.
+
+/** What the user chose. A backup holds these settings. */
+export const preferencesSchema = z.object({
+  themeId: z.enum(Object.values(mapThemes).map((theme) => theme.id)).default('midnight'),
+  voiceOn: z.boolean().default(true),
+  routeUnits: z.enum(['km', 'mi']).default('km'),
+  speedUnit: z.enum(['kmh', 'mph']).default('kmh'),
+  appearance: z.enum(['system', 'light', 'dark']).default('system'),
+});
+
+/** Positions and state that is specific to this phone. A backup never holds these settings. */
+const deviceSettingsSchema = z.object({
+  /** Where the map opens until the first fix. The default is `config.defaultCenter`. */
+  lastCenter: coordinateSchema,
+  /** "Always" permission is requested once, on the first Record. */
+  hasRequestedBackgroundLocation: z.boolean().default(false),
+});
+
+export const settingsSchema = preferencesSchema.extend(deviceSettingsSchema.shape);
+
+export type Settings = z.infer<typeof settingsSchema>;
