@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { useAppStore } from '../contexts/AppContext';
 import { type Bounds, getBounds } from '../domain/map/camera';
+import type { TurnGeometry } from '../domain/map/turnArrow';
 import { createRouteLine } from '../domain/navigation';
 import { isRouteStale } from '../services/navigation/tripStatus';
 import type { RoutePlan } from '../stores/destinationState';
@@ -20,7 +21,9 @@ interface Vehicle {
 interface RouteExtent {
   destination: Coordinate;
   wholeLine: RouteLine;
-  /** Contains the whole line and the destination. */
+  /** The routes of a plan that are not selected. */
+  alternativeLines: RouteLine[];
+  /** Contains every line and the destination. */
   bounds: Bounds;
 }
 
@@ -29,6 +32,8 @@ export interface MapScene {
   /** True while the car follows the route of a trip. */
   isOnRoute: boolean;
   vehicle: Vehicle | null;
+  /** The route around the next maneuver. */
+  turn: TurnGeometry | null;
   route: (RouteExtent & { line: RouteLine; isStale: boolean }) | null;
 }
 
@@ -46,6 +51,7 @@ export function useMapScene(plan: RoutePlan | null, isPaused: boolean): MapScene
   return {
     isOnRoute: trip !== null && !isStale,
     vehicle: location && getVehicle(location, trip),
+    turn: null,
     route: extent
       ? {
           ...extent,
@@ -70,17 +76,25 @@ function getVehicle(
 }
 
 function getPlanExtent(plan: RoutePlan): RouteExtent {
-  return getExtent(plan.status === 'ready' ? plan.route.geometry : [], plan.place);
+  if (plan.status !== 'ready') return getExtent([], plan.place);
+  const geometries = plan.routes.map((route) => route.geometry);
+  const alternatives = geometries.filter((_, index) => index !== plan.selectedIndex);
+  return getExtent(geometries[plan.selectedIndex], plan.place, alternatives);
 }
 
 function getTripExtent({ geometry, destLat, destLon }: Route): RouteExtent {
   return getExtent(geometry, { lat: destLat, lon: destLon });
 }
 
-function getExtent(geometry: LonLat[], { lat, lon }: Coordinate): RouteExtent {
+function getExtent(
+  geometry: LonLat[],
+  { lat, lon }: Coordinate,
+  alternatives: LonLat[][] = [],
+): RouteExtent {
   return {
     destination: { lat, lon },
     wholeLine: createRouteLine(geometry),
-    bounds: getBounds([...geometry, [lon, lat]]),
+    alternativeLines: alternatives.map(createRouteLine),
+    bounds: getBounds([[lon, lat], ...geometry, ...alternatives.flat()]),
   };
 }

@@ -35,6 +35,7 @@ export function MapScreen(): ReactElement {
         cameraMode={camera.mode}
         plan={plan}
         onLongPress={(coordinate) => destinationService.dropPin(coordinate)}
+        onRoutePress={(routeIndex) => destinationService.selectRoute(routeIndex)}
         onGesture={camera.suspendFollowing}
         onGestureEnd={(center) => settingsService.updateSetting('lastCenter', center)}
         sheetHeight={plan ? sheetContentSize.height + SHEET_HANDLE_HEIGHT : 0}

@@ -1,12 +1,20 @@
-import type { Place, RouteResponse } from '@pacenote/contract';
+import type { Place, RouteOption } from '@pacenote/contract';
 
 import type { ApiFailure } from '../types/api';
+
+export interface ReadyPlan {
+  status: 'ready';
+  place: Place;
+  /** One to three, the recommended route first. */
+  routes: RouteOption[];
+  selectedIndex: number;
+}
 
 export type RoutePlan =
   | { status: 'noLocation'; place: Place }
   | { status: 'routing'; place: Place }
   | { status: 'failed'; place: Place; failure: ApiFailure }
-  | { status: 'ready'; place: Place; route: RouteResponse };
+  | ReadyPlan;
 
 export interface DestinationState {
   /** The destination being previewed. A trip in progress continues until this one starts. */

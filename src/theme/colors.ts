@@ -12,6 +12,7 @@ export const fixedColors = {
   warningFill: '#fbbf24',
   onWarningFill: '#0a0b14',
   positionHalo: 'rgba(99, 102, 241, 0.25)',
+  turnArrowCasing: '#1e1b4b',
   transparent: 'transparent',
 };
 

@@ -1,4 +1,4 @@
-import type { Coordinate } from '@pacenote/contract';
+import type { Coordinate, LonLat } from '@pacenote/contract';
 import type { ReactElement } from 'react';
 
 import type { RouteLine } from './navigation';
@@ -29,12 +29,22 @@ export interface MapMarker {
   content: ReactElement;
 }
 
-export interface MapRoute {
-  line: RouteLine;
+/** A line over a wider casing. Widths are in points. */
+export interface MapStroke {
   color: string;
   casingColor: string;
   width: number;
   casingWidth: number;
+}
+
+export interface MapRoute extends MapStroke {
+  line: RouteLine;
+}
+
+export interface MapArrow extends MapStroke {
+  shaft: LonLat[];
+  /** A polygon, filled with `color` and outlined like the shaft. */
+  head: LonLat[];
 }
 
 /** The map view draws its props and nothing else. Users can pan and zoom, but not rotate or tilt. */
@@ -48,9 +58,16 @@ export interface MapViewProps {
   /** Runs whenever its identity changes. The first one is the initial camera. */
   cameraTransition: CameraTransition;
   route: MapRoute | null;
+  /** Drawn under `route`. */
+  alternativeRoutes: MapRoute[];
+  /** Drawn over `route`. */
+  turnArrow: MapArrow | null;
   markers: MapMarker[];
+  onPress?: (coordinate: Coordinate) => void;
   onLongPress?: (coordinate: Coordinate) => void;
   /** The user is panning or zooming. Can fire repeatedly during one gesture. */
   onGesture?: () => void;
   onGestureEnd?: (center: Coordinate) => void;
+  /** Reports the camera's zoom after each gesture. */
+  onZoomChange?: (zoom: number) => void;
 }

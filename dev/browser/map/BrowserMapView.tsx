@@ -5,7 +5,7 @@ import { Camera } from './Camera';
 import { createMap } from './createMap';
 import { addGestureListeners } from './gestures';
 import { MarkerPortal } from './MarkerPortal';
-import { RouteLayer } from './RouteLayer';
+import { RouteLayers } from './RouteLayers';
 import { TileLayer } from './TileLayer';
 import type { MapViewProps } from '../../../src/types/map';
 
@@ -31,7 +31,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
         <>
           <Camera map={map} transition={cameraTransition} />
           <TileLayer map={map} urlTemplate={tileUrlTemplate} />
-          {route && <RouteLayer map={map} route={route} />}
+          {route && <RouteLayers {...props} map={map} route={route} />}
           {markers.map((marker) => (
             <MarkerPortal key={marker.id} map={map} {...marker} />
           ))}

@@ -4,7 +4,7 @@ import type { MapCamera } from '../../../src/types/map';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../src/utils/tileUrl';
 
 /** MapLibre's world is 512 points wide at zoom 0, and the app's is 256. */
-const ZOOM_OFFSET = -1;
+export const ZOOM_OFFSET = -1;
 
 export function toCameraOptions({ center, zoom, bearingDeg }: MapCamera): CameraOptions {
   return { center, zoom: zoom + ZOOM_OFFSET, bearing: bearingDeg };

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@pacenote/contract';
 import type { LngLat, Map as MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-gl';
 
+import { ZOOM_OFFSET } from './createMap';
 import type { MapViewProps } from '../../../src/types/map';
 
 const LONG_PRESS_DELAY_MS = 500;
@@ -10,7 +11,7 @@ function toWrappedCoordinate(lngLat: LngLat): Coordinate {
   return { lat, lon: lng };
 }
 
-/** Reports press-and-hold, pan and zoom, by mouse or touch. */
+/** Reports press, long press, pan and zoom, by mouse or touch. */
 export function addGestureListeners(map: MapLibreMap, getProps: () => MapViewProps): void {
   let longPressTimer: ReturnType<typeof setTimeout> | undefined;
   let isGestureActive = false;
@@ -41,6 +42,7 @@ export function addGestureListeners(map: MapLibreMap, getProps: () => MapViewPro
   for (const type of ['mouseup', 'mouseout', 'touchend', 'touchcancel', 'remove']) {
     map.on(type, cancelLongPress);
   }
+  map.on('click', ({ lngLat }) => getProps().onPress?.(toWrappedCoordinate(lngLat)));
   map.on('wheel', reportGesture);
   // Only a movement that the user causes has an originalEvent.
   map.on('move', ({ originalEvent }) => originalEvent && reportGesture());
@@ -48,5 +50,6 @@ export function addGestureListeners(map: MapLibreMap, getProps: () => MapViewPro
     if (!isGestureActive) return;
     isGestureActive = false;
     getProps().onGestureEnd?.(toWrappedCoordinate(map.getCenter()));
+    getProps().onZoomChange?.(map.getZoom() - ZOOM_OFFSET);
   });
 }

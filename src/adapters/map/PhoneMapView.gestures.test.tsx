@@ -92,3 +92,22 @@ it('animates natively from where the user left the map', async () => {
     camera: { zoom: 14 },
   });
 });
+
+it('reports the coordinate of a press', async () => {
+  const { props, emitEvent } = await renderPhoneMap();
+
+  await emitEvent('press', { nativeEvent: { coordinate: { latitude: 47.2, longitude: 9.5 } } });
+
+  expect(props.onPress).toHaveBeenCalledWith({ lat: 47.2, lon: 9.5 });
+});
+
+it('reports the zoom of the native camera after a pinch', async () => {
+  const { props, nativeMap, emitEvent } = await renderPhoneMap();
+  const { camera } = nativeMap;
+
+  await emitEvent('touchMove', { nativeEvent: { touches: [{}, {}] } });
+  nativeMap.camera = { ...camera, zoom: 18, altitude: camera.altitude! / 4 };
+  await emitEvent('regionChangeComplete', REGION, {});
+
+  expect(props.onZoomChange).toHaveBeenCalledWith(expect.closeTo(18, 2));
+});

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import type { LonLat } from '@pacenote/contract';
 import { act, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { ORIGIN } from '../../../test/builders/fixes';
 import { describeOnPlatform } from '../../../test/platform';
@@ -25,6 +25,15 @@ const ROUTE = {
   width: 9,
   casingWidth: 13,
 };
+const ALTERNATIVE = { ...ROUTE, line: [buildPart(1, 4)], color: 'gray', casingColor: 'silver' };
+const ARROW = {
+  shaft: buildPart(1.5, 2, 2.5),
+  head: buildPart(2.7, 2.5, 2.4),
+  color: 'white',
+  casingColor: 'black',
+  width: 7,
+  casingWidth: 11,
+};
 const MARKER = { id: 'arrow', coordinate: ORIGIN, rotationDeg: 45, content: <Text>Arrow</Text> };
 const DAYLIGHT = {
   tileUrlTemplate: 'https://tiles.test/daylight/{z}/{x}/{y}',
@@ -37,6 +46,13 @@ function getElements(type: string) {
 
 function getProps(type: string) {
   return getElements(type).map((element) => element.props);
+}
+
+/** The route's shapes in insertion order, without Android's background polygon. */
+function getShapeProps() {
+  return screen.root
+    .findAll(({ type, props }) => typeof type === 'string' && 'strokeColor' in props)
+    .map((element) => element.props);
 }
 
 beforeEach(() => {
@@ -121,6 +137,53 @@ it('adds the lines again when only the casing color changes', async () => {
   updateProps({ route: { ...ROUTE, casingColor: 'white' } });
 
   expect(getElements('Polyline').includes(previousLine)).toBe(false);
+});
+
+it('inserts the alternatives before the route, and the arrow after it', async () => {
+  await renderPhoneMap({ route: ROUTE, alternativeRoutes: [ALTERNATIVE], turnArrow: ARROW });
+
+  expect(getShapeProps().map((props) => props.strokeColor)).toEqual([
+    ...['silver', 'gray'],
+    ...['navy', 'navy', 'blue', 'blue'],
+    ...['black', 'black', 'white'],
+  ]);
+});
+
+it('gives each shape a zIndex in the order of insertion', async () => {
+  const route = { ...ROUTE, line: [TAIL] };
+  await renderPhoneMap({ route, alternativeRoutes: [ALTERNATIVE], turnArrow: ARROW });
+
+  const zIndexes = getShapeProps().map((props) => props.zIndex);
+  expect(zIndexes).toEqual([...new Set(zIndexes)].sort((first, second) => first - second));
+});
+
+it('adds the route again when an alternative is added', async () => {
+  const { updateProps } = await renderPhoneMap({ route: ROUTE });
+  const previousLine = getElements('Polyline').at(-1);
+
+  updateProps({ alternativeRoutes: [ALTERNATIVE] });
+
+  expect(getElements('Polyline').includes(previousLine)).toBe(false);
+});
+
+it('draws the arrow’s head as a filled and outlined polygon', async () => {
+  await renderPhoneMap({ route: ROUTE, turnArrow: ARROW });
+
+  expect(getProps('Polygon').at(-1)).toMatchObject({
+    coordinates: [{ latitude: 2.7 }, { latitude: 2.5 }, { latitude: 2.4 }],
+    fillColor: 'white',
+    strokeColor: 'black',
+    strokeWidth: 2,
+  });
+});
+
+it('adds the arrow again when the line is trimmed, on iOS only', async () => {
+  const { updateProps } = await renderPhoneMap({ route: ROUTE, turnArrow: ARROW });
+  const previousHead = getElements('Polygon').at(-1);
+
+  updateProps({ route: { ...ROUTE, line: [buildPart(1.5, 2), TAIL] } });
+
+  expect(getElements('Polygon').includes(previousHead)).toBe(Platform.OS === 'android');
 });
 
 it('centers a marker’s content on its coordinate', async () => {

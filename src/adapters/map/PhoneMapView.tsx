@@ -1,3 +1,4 @@
+import type { Coordinate } from '@pacenote/contract';
 import { Fragment, type ReactElement, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, Platform, StyleSheet, View } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
@@ -5,20 +6,21 @@ import MapView, { UrlTile } from 'react-native-maps';
 import { BackgroundPolygon } from './BackgroundPolygon';
 import { CameraAnimator } from './cameraAnimator';
 import { ContentMarker } from './ContentMarker';
-import { fromLatLng, toNativeCamera } from './conversions';
+import { fromLatLng, getNativeZoom, toNativeCamera } from './conversions';
 import { getNativeMapOptions } from './nativeMapOptions';
-import { RoutePolylines } from './RoutePolylines';
+import { RouteShapes } from './RouteShapes';
 import { useMapGestures } from './useMapGestures';
 import { useMapProjection } from './useMapProjection';
 import { Z_INDEXES } from './zIndexes';
 import type { MapViewProps } from '../../types/map';
+import { consoleLogger } from '../consoleLogger';
 
 const TILE_SIZE_PX = 512;
 
 /** The map on react-native-maps: MapKit on iOS and Google Maps on Android, under raster tiles. */
 export function PhoneMapView(props: MapViewProps): ReactElement {
-  const { backgroundColor, cameraTransition, colorScheme, onGesture, onGestureEnd, onLongPress } =
-    props;
+  const { backgroundColor, cameraTransition, colorScheme } = props;
+  const { onGesture, onGestureEnd, onLongPress, onPress, onZoomChange } = props;
   const mapRef = useRef<MapView>(null);
   const [animator] = useState(() => new CameraAnimator());
   const [initialCamera] = useState(cameraTransition.camera);
@@ -29,13 +31,21 @@ export function PhoneMapView(props: MapViewProps): ReactElement {
   const { containerHandlers, mapHandlers } = useMapGestures(() => {
     animator.handleGesture();
     onGesture?.();
-  }, onGestureEnd);
+  }, handleGestureEnd);
 
   useEffect(() => {
     if (readyCount === 0 || mapRef.current === null) return;
     animator.runTransition(mapRef.current, cameraTransition, projection);
     return () => animator.cancelFrame();
   }, [animator, cameraTransition, projection, readyCount]);
+
+  function handleGestureEnd(center: Coordinate): void {
+    onGestureEnd?.(center);
+    mapRef.current?.getCamera().then(
+      (camera) => onZoomChange?.(getNativeZoom(camera, projection)),
+      (error: unknown) => consoleLogger.logError('Failed to read the map camera', error),
+    );
+  }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen can report a height of 0.
@@ -51,6 +61,7 @@ export function PhoneMapView(props: MapViewProps): ReactElement {
           style={StyleSheet.absoluteFill}
           initialCamera={toNativeCamera(initialCamera, projection)}
           onMapReady={() => setReadyCount((count) => count + 1)}
+          onPress={({ nativeEvent }) => onPress?.(fromLatLng(nativeEvent.coordinate))}
           onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
           {...mapHandlers}
           {...getNativeMapOptions(colorScheme, cameraTransition.camera.center.lat, projection)}
@@ -71,6 +82,8 @@ function MapOverlays({
   tileUrlTemplate,
   backgroundColor,
   route,
+  alternativeRoutes,
+  turnArrow,
   markers,
   readyCount,
 }: MapOverlaysProps): ReactElement {
@@ -85,7 +98,9 @@ function MapOverlays({
       {/* A recreated Android map restores each shape with the props of its first render. */}
       <Fragment key={readyCount}>
         {Platform.OS === 'android' && <BackgroundPolygon color={backgroundColor} />}
-        {route && <RoutePolylines {...route} />}
+        {route && (
+          <RouteShapes route={route} alternativeRoutes={alternativeRoutes} turnArrow={turnArrow} />
+        )}
       </Fragment>
       {markers.map((marker, index) => (
         // Android reads a marker's zIndex only once, so that of the last marker is constant.

@@ -1,14 +1,11 @@
 import type { LonLat } from '@pacenote/contract';
-import { Fragment, memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { type MapPolylineProps, Polyline } from 'react-native-maps';
 
-import { Z_INDEXES } from './zIndexes';
+import { toLatLngs } from './conversions';
 import type { MapRoute } from '../../types/map';
 
 type Stroke = Omit<MapPolylineProps, 'coordinates'>;
-
-const CASING_STROKE: Stroke = { lineCap: 'butt', zIndex: Z_INDEXES.casing };
-const LINE_STROKE: Stroke = { lineCap: 'round', zIndex: Z_INDEXES.line };
 
 interface PartPolylineProps extends Stroke {
   positions: LonLat[];
@@ -18,10 +15,7 @@ const PartPolyline = memo(function PartPolyline({
   positions,
   ...stroke
 }: PartPolylineProps): ReactElement {
-  const coordinates = useMemo(
-    () => positions.map(([longitude, latitude]) => ({ latitude, longitude })),
-    [positions],
-  );
+  const coordinates = useMemo(() => toLatLngs(positions), [positions]);
   return <Polyline {...stroke} coordinates={coordinates} />;
 });
 
@@ -29,8 +23,7 @@ const PartPolyline = memo(function PartPolyline({
  * A casing and a line for each part, mounted even while the part is empty.
  *
  * iOS moves an overlay to the top whenever it changes. Casings come first, so a changed part's line
- * ends above its casing, and they have butt caps, so none covers the next part's line. The key
- * re-adds the lines when only the casings change.
+ * ends above its casing, and they have butt caps, so none covers the next part's line.
  */
 export function RoutePolylines({
   line,
@@ -38,7 +31,8 @@ export function RoutePolylines({
   casingColor,
   width,
   casingWidth,
-}: MapRoute): ReactElement {
+  zIndex,
+}: MapRoute & { zIndex: number }): ReactElement {
   function renderParts(stroke: Stroke): ReactElement[] {
     return line.map((positions, partIndex) => (
       <PartPolyline key={partIndex} positions={positions} {...stroke} />
@@ -46,9 +40,14 @@ export function RoutePolylines({
   }
 
   return (
-    <Fragment key={`${casingColor} ${casingWidth}`}>
-      {renderParts({ ...CASING_STROKE, strokeColor: casingColor, strokeWidth: casingWidth })}
-      {renderParts({ ...LINE_STROKE, strokeColor: color, strokeWidth: width })}
-    </Fragment>
+    <>
+      {renderParts({ strokeColor: casingColor, strokeWidth: casingWidth, lineCap: 'butt', zIndex })}
+      {renderParts({
+        strokeColor: color,
+        strokeWidth: width,
+        lineCap: 'round',
+        zIndex: zIndex + 1,
+      })}
+    </>
   );
 }

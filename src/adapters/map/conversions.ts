@@ -1,13 +1,8 @@
-import type { Coordinate } from '@pacenote/contract';
+import type { Coordinate, LonLat } from '@pacenote/contract';
+import { Platform } from 'react-native';
 import type { Camera, LatLng } from 'react-native-maps';
 
-import {
-  METERS_PER_DEGREE,
-  offsetCoordinate,
-  RADIANS_PER_DEGREE,
-  TILE_SIZE,
-  wrapDegrees,
-} from '../../domain/geo';
+import { getMetersPerPoint, offsetCoordinate, wrapDegrees } from '../../domain/geo';
 import type { MapCamera } from '../../types/map';
 
 /** How the native map draws a camera. Both values are in points. */
@@ -22,16 +17,12 @@ export function toLatLng({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
+export function toLatLngs(positions: LonLat[]): LatLng[] {
+  return positions.map(([longitude, latitude]) => ({ latitude, longitude }));
+}
+
 export function fromLatLng({ latitude, longitude }: LatLng): Coordinate {
   return { lat: latitude, lon: wrapDegrees(longitude) };
-}
-
-export function getParallelLengthM(lat: number): number {
-  return 360 * METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
-}
-
-export function getMetersPerPoint(zoom: number, lat: number): number {
-  return getParallelLengthM(lat) / (TILE_SIZE * 2 ** zoom);
 }
 
 /** Android reads `zoom` and iOS reads `altitude`. */
@@ -47,4 +38,13 @@ export function toNativeCamera(
     zoom,
     altitude: focalLength * metersPerPoint,
   };
+}
+
+/** The inverse of `toNativeCamera` for the zoom. */
+export function getNativeZoom(
+  { center, zoom = 0, altitude = 0 }: Camera,
+  { focalLength }: MapProjection,
+): number {
+  if (Platform.OS === 'android') return zoom;
+  return Math.log2((focalLength * getMetersPerPoint(0, center.latitude)) / altitude);
 }

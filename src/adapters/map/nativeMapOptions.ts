@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 import type { MapViewProps as NativeMapProps } from 'react-native-maps';
 
-import { getMetersPerPoint, type MapProjection } from './conversions';
+import type { MapProjection } from './conversions';
+import { getMetersPerPoint } from '../../domain/geo';
 import type { ColorScheme } from '../../types/settings';
 import { MAX_ZOOM, MIN_ZOOM } from '../../utils/tileUrl';
 

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import type MapView from 'react-native-maps';
 import type { LatLng } from 'react-native-maps';
 
-import { fromLatLng, getParallelLengthM, type MapProjection } from './conversions';
-import { projectCoordinate, RADIANS_PER_DEGREE } from '../../domain/geo';
+import { fromLatLng, type MapProjection } from './conversions';
+import { getParallelLengthM, projectCoordinate, RADIANS_PER_DEGREE } from '../../domain/geo';
 import { consoleLogger } from '../consoleLogger';
 
 const ASSUMED_FIELD_OF_VIEW_DEG = 30;

@@ -49,7 +49,9 @@ export function DestinationSheet({ plan, onContentLayout }: DestinationSheetProp
             </>
           )}
           {(plan.status === 'routing' || plan.status === 'ready') && (
-            <RouteOptions route={plan.status === 'ready' ? plan.route : null} />
+            <RouteOptions
+              route={plan.status === 'ready' ? plan.routes[plan.selectedIndex] : null}
+            />
           )}
         </View>
       </BottomSheetView>

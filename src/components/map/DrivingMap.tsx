@@ -1,18 +1,21 @@
-import type { ReactElement } from 'react';
+import type { Coordinate } from '@pacenote/contract';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DestinationPin } from './DestinationPin';
 import { POSITION_MARKER_SIZE, PositionArrow, PositionDot } from './PositionMarker';
+import { buildAlternativeRoute, buildMapArrow, buildMapRoute } from './routeShapes';
 import { useApp } from '../../contexts/AppContext';
 import type { Insets } from '../../domain/map/camera';
+import { findPressedLineIndex } from '../../domain/map/lineHitTest';
 import type { CameraMode } from '../../hooks/useCameraControls';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { type MapScene, useMapScene } from '../../hooks/useMapScene';
 import { useMapTheme } from '../../hooks/useMapTheme';
+import { useMapZoom } from '../../hooks/useMapZoom';
 import type { RoutePlan } from '../../stores/destinationState';
-import { type MapTheme, routeLineWidth, staleRouteColors } from '../../theme';
-import type { MapMarker, MapRoute, MapViewProps } from '../../types/map';
+import type { MapMarker, MapViewProps } from '../../types/map';
 import { getTileUrlTemplate } from '../../utils/tileUrl';
 
 export interface DrivingMapProps extends Pick<
@@ -24,9 +27,14 @@ export interface DrivingMapProps extends Pick<
   insets: Insets;
   /** A destination to preview in place of the trip. */
   plan?: RoutePlan | null;
+  /** Receives the index in `plan.routes` of the line that was pressed. */
+  onRoutePress?: (routeIndex: number) => void;
   /** Set while another screen hides the map. */
   isPaused?: boolean;
 }
+
+/** At a lower zoom the turn arrow would be shorter than its head. */
+const MIN_TURN_ARROW_ZOOM = 14.5;
 
 const ARROW_MARKER = { id: 'arrow', content: <PositionArrow /> };
 const DOT_MARKER = { id: 'dot', content: <PositionDot />, rotationDeg: 0 };
@@ -38,6 +46,7 @@ export function DrivingMap({
   insets,
   plan = null,
   isPaused = false,
+  onRoutePress,
   ...eventHandlers
 }: DrivingMapProps): ReactElement {
   const { config, MapView } = useApp();
@@ -46,9 +55,23 @@ export function DrivingMap({
   const scene = useMapScene(plan, isPaused);
   const { transition, vehicleAnchor } = useMapCamera(cameraMode, scene, { ...size, insets });
   const vehicleMarker = getVehicleMarker(scene, transition.camera.bearingDeg);
+  const [zoom, setZoom] = useMapZoom(transition);
+  const { route, turn } = scene;
+  const alternativeLines = route?.alternativeLines;
+  const alternativeRoutes = useMemo(
+    () => alternativeLines?.map((line) => buildAlternativeRoute(line, mapTheme)) ?? [],
+    [alternativeLines, mapTheme],
+  );
+
+  function handlePress(coordinate: Coordinate): void {
+    if (plan?.status !== 'ready') return;
+    const lines = plan.routes.map(({ geometry }) => geometry);
+    const routeIndex = findPressedLineIndex(lines, plan.selectedIndex, coordinate, zoom);
+    if (routeIndex !== null) onRoutePress?.(routeIndex);
+  }
 
   const markers: MapMarker[] = [];
-  if (scene.route) markers.push({ ...PIN_MARKER, coordinate: scene.route.destination });
+  if (route) markers.push({ ...PIN_MARKER, coordinate: route.destination });
   if (vehicleMarker && !vehicleAnchor) markers.push(vehicleMarker);
 
   return (
@@ -58,8 +81,12 @@ export function DrivingMap({
         backgroundColor={mapTheme.backgroundColor}
         colorScheme={mapTheme.colorScheme}
         cameraTransition={transition}
-        route={getMapRoute(scene, mapTheme)}
+        route={route && buildMapRoute(route.line, route.isStale, mapTheme)}
+        alternativeRoutes={alternativeRoutes}
+        turnArrow={turn && zoom >= MIN_TURN_ARROW_ZOOM ? buildMapArrow(turn, zoom) : null}
         markers={markers}
+        onPress={handlePress}
+        onZoomChange={setZoom}
         {...eventHandlers}
       />
       {/* A followed vehicle is drawn over the map, where it stays still while the map glides. */}
@@ -87,18 +114,6 @@ function getVehicleMarker({ vehicle }: MapScene, mapBearingDeg: number): MapMark
   return headingDeg === null
     ? { ...DOT_MARKER, coordinate }
     : { ...ARROW_MARKER, coordinate, rotationDeg: headingDeg - mapBearingDeg };
-}
-
-function getMapRoute({ route }: MapScene, mapTheme: MapTheme): MapRoute | null {
-  if (route === null) return null;
-  const { routeColor, casingColor } = route.isStale ? staleRouteColors : mapTheme;
-  return {
-    line: route.line,
-    color: routeColor,
-    casingColor,
-    width: routeLineWidth.line,
-    casingWidth: routeLineWidth.casing,
-  };
 }
 
 const styles = StyleSheet.create({

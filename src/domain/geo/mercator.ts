@@ -1,6 +1,6 @@
 import type { Coordinate } from '@pacenote/contract';
 
-import { RADIANS_PER_DEGREE, wrapDegrees } from './spherical';
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapDegrees } from './spherical';
 import { clamp } from '../../utils/math';
 
 export const TILE_SIZE = 256;
@@ -22,4 +22,12 @@ export function unprojectPoint({ x, y }: WorldPoint): Coordinate {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lon: wrapDegrees((x - 0.5) * 360),
   };
+}
+
+export function getParallelLengthM(lat: number): number {
+  return 360 * METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+export function getMetersPerPoint(zoom: number, lat: number): number {
+  return getParallelLengthM(lat) / (TILE_SIZE * 2 ** zoom);
 }

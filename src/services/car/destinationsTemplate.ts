@@ -44,7 +44,11 @@ function buildPlanDetails(plan: RoutePlan, snapshot: CarSnapshot): PlanDetails {
   const { blocker } = snapshot.location;
   switch (plan.status) {
     case 'ready':
-      return { stats: buildEstimateStats(plan.route, snapshot), notice: null, button: GO_BUTTON };
+      return {
+        stats: buildEstimateStats(plan.routes[plan.selectedIndex], snapshot),
+        notice: null,
+        button: GO_BUTTON,
+      };
     case 'routing':
       return {
         stats: [],

@@ -30,7 +30,7 @@ describe('selectPlace', () => {
       lat: expect.closeTo(ORIGIN.lat, 8),
       lon: expect.closeTo(ORIGIN.lon, 8),
     });
-    expect(getState().plan).toMatchObject({ status: 'ready', route: { timeS: 160 } });
+    expect(getState().plan).toMatchObject({ status: 'ready', routes: [{ timeS: 160 }] });
   });
 
   it('plans again when a new fix shows that the origin was outdated', async () => {

@@ -54,6 +54,11 @@ export class DestinationService {
     if (plan !== null) await this.planRoute(plan.place);
   }
 
+  selectRoute(selectedIndex: number): void {
+    const plan = this.getPlan();
+    if (plan?.status === 'ready') this.setPlan({ ...plan, selectedIndex });
+  }
+
   clearPlan(): void {
     this.routeRequest.abortRequest();
     this.setPlan(null);
@@ -65,7 +70,8 @@ export class DestinationService {
     const plan = this.getPlan();
     if (plan?.status !== 'ready') return;
 
-    const { place, route } = plan;
+    const { place } = plan;
+    const route = plan.routes[plan.selectedIndex];
     const options = { destLabel: place.name, destLat: place.lat, destLon: place.lon, tracking };
     const tripStart = navigationService.startTrip(route, options);
     this.clearPlan();
@@ -86,7 +92,7 @@ export class DestinationService {
       (result) =>
         this.setPlan(
           result.status === 'ok'
-            ? { status: 'ready', place, route: result.value }
+            ? { status: 'ready', place, routes: [result.value], selectedIndex: 0 }
             : { status: 'failed', place, failure: result.failure },
         ),
     );
