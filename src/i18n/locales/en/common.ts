@@ -11,6 +11,7 @@ export const common = {
   notNow: 'Not now',
   openSettings: 'Open settings',
   retry: 'Retry',
+  save: 'Save',
   openFailed: 'That couldn’t be opened on this phone',
   missingValue: '—',
   speedUnits: { kmh: 'km/h', mph: 'mph' },
