@@ -1,7 +1,7 @@
-import type { Coordinate } from '@pacenote/contract';
+import type { Coordinate, Lane } from '@pacenote/contract';
 
 import type { ApiFailure } from '../types/api';
-import type { NavState, Route, RouteLine, Step } from '../types/navigation';
+import type { NavState, Route, RouteLine, Step, TurnArrow } from '../types/navigation';
 
 /** What the phone and the car display show of the trip in progress. */
 export interface Trip {
@@ -9,16 +9,32 @@ export interface Trip {
   navState: NavState;
   /** The route from the matched position onwards. */
   routeLine: RouteLine;
-  /** The next maneuver ahead. */
+  /** The next maneuver ahead, or the roundabout that the car is on. */
   nextStep: Step;
   /** The maneuver after `nextStep`, when it follows closely. */
   thenStep: Step | null;
+  /** On a roundabout, the distance to its exit. */
   distanceToManeuverM: number;
+  /** The lanes of `nextStep`, from when the junction is near until it is reached. */
+  lanes: Lane[] | null;
+  /** Null while `nextStep` is far away, and for arrival. Keeps its identity for one maneuver. */
+  turnArrow: TurnArrow | null;
+  /** Of the road that the car is on. Null when the map has none, and off the route. */
+  roadName: string | null;
+  speedLimitKmh: number | null;
   remainingDistanceM: number;
   remainingTimeS: number;
-  /** The car's position on the line. Null before the first fix and while away from the line. */
+  /** The distance driven since Start, off the route too. */
+  tripDistanceM: number;
+  /** How far the route ends from the destination, when that is over 100 m. */
+  destinationGapM: number | null;
+  /** The position on the line. Null before the first fix, off the line and against the route. */
   snappedPosition: (Coordinate & { bearingDeg: number }) | null;
-  /** Set when the backend refused a reroute, which only the driver retries. */
+  /** True in a tunnel without fixes. Everything but `navState` then follows the estimate. */
+  isPositionEstimated: boolean;
+  /** True while the car faces against its route, whatever `navState.state` is. */
+  mustTurnRound: boolean;
+  /** Set when a reroute failed with a client error, which is not retried on a timer. */
   rerouteFailure: ApiFailure | null;
   /** True once the route's end is reached. `arrived` can begin earlier. */
   isGuidanceFinished: boolean;

@@ -1,4 +1,4 @@
-import type { DrivingSide, LonLat, RouteStep } from '@pacenote/contract';
+import type { DrivingSide, LonLat, RoadSegment, RouteStep } from '@pacenote/contract';
 
 export interface Step extends RouteStep {
   index: number;
@@ -15,10 +15,14 @@ export interface Route {
   totalDistanceM: number;
   totalTimeS: number;
   steps: Step[];
+  /** Empty when the backend sent none. */
+  roadSegments: RoadSegment[];
   drivingSide: DrivingSide;
   tracking: boolean;
+  /** Whether a reroute prefers a route without tolls. */
+  avoidsTolls: boolean;
   milestonesFired: Milestone[];
-  /** Progress made on the earlier routes of the same trip. */
+  /** The distance driven on this trip, off the route too, minus the progress on this route. */
   completedDistanceM: number;
   /** ISO 8601, UTC. */
   createdAt: string;
@@ -38,3 +42,9 @@ export interface NavState {
  * it is unchanged, so the map converts only what a fix changed. A part can be empty.
  */
 export type RouteLine = LonLat[][];
+
+/** The route on either side of a maneuver's point, which both parts include. */
+export interface TurnArrow {
+  approach: LonLat[];
+  exit: LonLat[];
+}

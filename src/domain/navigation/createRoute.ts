@@ -1,17 +1,18 @@
-import type { RouteResponse, RouteStep } from '@pacenote/contract';
+import type { RouteOption, RouteStep } from '@pacenote/contract';
 
 import { createRoutePolyline } from './routePolyline';
 import type { Route, Step } from '../../types/navigation';
 
-export type TripOptions = Pick<Route, 'destLabel' | 'destLat' | 'destLon' | 'tracking'>;
+export type TripOptions = Pick<Route, 'destLabel' | 'destLat' | 'destLon' | 'tracking'> &
+  Partial<Pick<Route, 'avoidsTolls'>>;
 
-interface RouteOptions extends TripOptions, Pick<Route, 'id' | 'createdAt'> {
-  /** Instruction of the final step when `response` has no `arrive` step. */
+interface RouteFields extends TripOptions, Pick<Route, 'id' | 'createdAt'> {
+  /** Instruction of the final step when `option` has no `arrive` step. */
   arrivalInstruction: string;
 }
 
-export function createRoute(response: RouteResponse, options: RouteOptions): Route {
-  const { id, createdAt, destLabel, destLat, destLon, tracking } = options;
+export function createRoute(option: RouteOption, fields: RouteFields): Route {
+  const { id, createdAt, destLabel, destLat, destLon, tracking, avoidsTolls = false } = fields;
   return {
     id,
     createdAt,
@@ -19,19 +20,21 @@ export function createRoute(response: RouteResponse, options: RouteOptions): Rou
     destLat,
     destLon,
     tracking,
-    geometry: response.geometry,
-    // Progress is measured on the geometry, so `response.distanceM` would never give exactly 100%.
-    totalDistanceM: createRoutePolyline(response.geometry).lengthM,
-    totalTimeS: Math.round(response.timeS),
-    steps: createSteps(response, options.arrivalInstruction),
-    drivingSide: response.drivingSide ?? 'right',
+    avoidsTolls,
+    geometry: option.geometry,
+    // Progress is measured on the geometry, so `option.distanceM` would never give exactly 100%.
+    totalDistanceM: createRoutePolyline(option.geometry).lengthM,
+    totalTimeS: Math.round(option.timeS),
+    steps: createSteps(option, fields.arrivalInstruction),
+    roadSegments: option.roadSegments ?? [],
+    drivingSide: option.drivingSide ?? 'right',
     milestonesFired: [],
     completedDistanceM: 0,
   };
 }
 
 /** The steps in route order, always ending with an `arrive` step. */
-function createSteps({ geometry, steps }: RouteResponse, arrivalInstruction: string): Step[] {
+function createSteps({ geometry, steps }: RouteOption, arrivalInstruction: string): Step[] {
   const orderedSteps = steps
     .map(normalizeArrivalType)
     .sort((first, second) => first.fromIndex - second.fromIndex);

@@ -1,11 +1,12 @@
 import { updateArrival } from './arrival';
-import { isAtDestination } from './destination';
+import { getDestination, getDestinationGapM, isAtDestination } from './destination';
 import type { GuidanceState, GuidanceUpdate } from './guidanceState';
 import { updateManeuverPrompts } from './maneuverPrompts';
-import { createManeuvers } from './maneuvers';
+import { createManeuvers, createTurnArrow } from './maneuvers';
 import { announceDeparture, announceUTurn } from './openingPrompts';
 import { setProgress, updateMilestones } from './progress';
 import { applyRerouteFailure, retryReroute, updateRerouting } from './rerouting';
+import { createRoadIndex } from './roads';
 import { trimRouteLine } from './routeLine';
 import { createInitialMatch, isOffRoute, matchFixToRoute } from './routeMatching';
 import { createRoutePolyline } from './routePolyline';
@@ -50,15 +51,19 @@ export function updateGuidance(state: GuidanceState, input: GuidanceInput): Guid
 
 function createState(route: Route, progressM: number, fix: LocationFix | null): GuidanceState {
   const routePolyline = createRoutePolyline(route.geometry);
+  const maneuvers = createManeuvers(route, routePolyline);
   const state: GuidanceState = {
     route,
     routePolyline,
-    maneuvers: createManeuvers(route, routePolyline),
+    maneuvers,
+    roadIndex: createRoadIndex(route.roadSegments, routePolyline),
+    destinationGapM: getDestinationGapM(route.geometry, getDestination(route)),
     navState: { routeId: route.id, progressM, percent: 0, state: 'navigating', retryCount: 0 },
     lastFix: null,
     minFixAgeMs: Infinity,
     match: createInitialMatch(progressM),
     nextManeuverIndex: 0,
+    turnArrow: createTurnArrow(routePolyline, maneuvers[0]),
     trimmedLine: trimRouteLine(routePolyline, null, progressM),
     voice: { maneuverIndex: null, thresholdM: null, isOpeningDue: true, isUTurnPending: false },
     offRouteFixCount: 0,

@@ -1,17 +1,20 @@
 import type { Coordinate } from '@pacenote/contract';
 
 import type { Maneuver } from './maneuvers';
+import type { RoadIndex } from './roads';
 import type { TrimmedLine } from './routeLine';
 import type { RouteMatch } from './routeMatching';
 import type { RoutePolyline } from './routePolyline';
 import type { ApiFailure } from '../../types/api';
 import type { LocationFix } from '../../types/location';
-import type { Milestone, NavState, Route, Step } from '../../types/navigation';
+import type { Milestone, NavState, Route, Step, TurnArrow } from '../../types/navigation';
 
 export interface GuidanceState {
   route: Route;
   routePolyline: RoutePolyline;
   maneuvers: Maneuver[];
+  roadIndex: RoadIndex;
+  destinationGapM: number | null;
 
   navState: NavState;
   lastFix: LocationFix | null;
@@ -19,6 +22,7 @@ export interface GuidanceState {
   minFixAgeMs: number;
   match: RouteMatch;
   nextManeuverIndex: number;
+  turnArrow: TurnArrow | null;
   trimmedLine: TrimmedLine;
   voice: VoiceState;
 

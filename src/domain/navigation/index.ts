@@ -1,9 +1,12 @@
 export { createRoute, type TripOptions } from './createRoute';
+export { getDestinationGapM } from './destination';
 export { type GuidanceInput, resumeGuidance, startGuidance, updateGuidance } from './guidance';
 export type { GuidanceEvent, GuidanceState, GuidanceUpdate, VoicePrompt } from './guidanceState';
 export { getRemainingTimeS, getThenStep } from './maneuvers';
 export { MILESTONES } from './progress';
 export { isRerouting } from './rerouting';
+export { findRoadSegment } from './roads';
+export { fitRouteToCar, rankRoutes } from './routeChoice';
 export { createRouteLine } from './routeLine';
 export { matchFixToRoute, type RouteMatch } from './routeMatching';
 export { createRoutePolyline, getPositionAtDistance, type RoutePolyline } from './routePolyline';

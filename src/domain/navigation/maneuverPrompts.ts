@@ -1,5 +1,5 @@
 import type { GuidanceEvent, GuidanceState, GuidanceUpdate, VoicePrompt } from './guidanceState';
-import { getStepLengthM, getThenStep, MANEUVER_LENGTH_M } from './maneuvers';
+import { getStepLengthM, getThenStep } from './maneuvers';
 import { isDrivingAgainstRoute } from './openingPrompts';
 import type { Step } from '../../types/navigation';
 
@@ -93,7 +93,7 @@ function createAdvancePrompt(
 function createFinalPrompt(state: GuidanceState, distanceM: number): VoicePrompt | null {
   const { step } = state.maneuvers[state.nextManeuverIndex];
   // `arrive` has the arrival prompt instead.
-  if (step.maneuverType === 'arrive' || distanceM < -MANEUVER_LENGTH_M) return null;
+  if (step.maneuverType === 'arrive' || distanceM < -10) return null;
   return { kind: 'maneuver', step, distanceM: null, thenSteps: getFinalThenSteps(state) };
 }
 

@@ -1,16 +1,21 @@
-import type { RoutePolyline } from './routePolyline';
-import type { Route, Step } from '../../types/navigation';
+import { type RoutePolyline, slicePolyline } from './routePolyline';
+import type { Route, Step, TurnArrow } from '../../types/navigation';
 
-/** A maneuver stays current this far beyond its point, so noise at a stop line cannot skip it. */
-export const MANEUVER_LENGTH_M = 10;
-/** A roundabout's point is its entry, and the driver needs the exit number until leaving it. */
-const ROUNDABOUT_LENGTH_M = 50;
+/** A maneuver stays current this far beyond its end, so noise at a stop line cannot skip it. */
+const COMPLETION_DISTANCE_M = 10;
+/** Assumed for a roundabout step without `roundaboutExitIndex`. */
+const DEFAULT_ROUNDABOUT_LENGTH_M = 40;
 const CLOSE_MANEUVER_DISTANCE_M = 150;
+const TURN_ARROW_PART_LENGTH_M = 150;
 
 /** A step located on the route's polyline. `maneuvers[i]` belongs to `steps[i]`. */
 export interface Maneuver {
   step: Step;
   alongTrackM: number;
+  /** The exit of a roundabout, or `alongTrackM`. */
+  exitM: number;
+  /** Where the following maneuver becomes the next one. */
+  completionM: number;
   /** Travel time from this maneuver to the end of the route. */
   remainingTimeS: number;
 }
@@ -21,39 +26,40 @@ export function createManeuvers(route: Route, routePolyline: RoutePolyline): Man
   // Time that no step accounts for is spread evenly over the route.
   const unassignedTimeS = Math.max(0, route.totalTimeS - stepsTimeS);
 
-  return route.steps.map((step) => {
+  return route.steps.map((step, index) => {
     const alongTrackM = geometryDistancesM[step.fromIndex];
+    const exitM = geometryDistancesM[step.roundaboutExitIndex ?? step.fromIndex];
+    const followingM = geometryDistancesM[route.steps[index + 1]?.fromIndex] ?? Infinity;
+    const completionM = Math.min(exitM + getCompletionDistanceM(step), (exitM + followingM) / 2);
     const remainingFraction = lengthM > 0 ? 1 - alongTrackM / lengthM : 0;
     const remainingTimeS = stepsTimeS + unassignedTimeS * remainingFraction;
     stepsTimeS -= step.timeS;
-    return { step, alongTrackM, remainingTimeS };
+    return { step, alongTrackM, exitM, completionM, remainingTimeS };
   });
 }
 
-/** The first maneuver from `startIndex` that is not complete. The last one never completes. */
+function getCompletionDistanceM({ maneuverType, roundaboutExitIndex }: Step): number {
+  if (maneuverType === 'depart') return 0;
+  const isExitUnknown = maneuverType === 'roundabout' && roundaboutExitIndex === undefined;
+  return COMPLETION_DISTANCE_M + (isExitUnknown ? DEFAULT_ROUNDABOUT_LENGTH_M : 0);
+}
+
+/** The first maneuver that is not complete at `progressM`, searched outwards from `startIndex`. */
 export function findNextManeuverIndex(
   maneuvers: Maneuver[],
   startIndex: number,
   progressM: number,
 ): number {
   let index = startIndex;
-  while (index < maneuvers.length - 1 && progressM >= getCompletionDistanceM(maneuvers, index)) {
-    index += 1;
-  }
+  while (index > 0 && progressM < maneuvers[index - 1].completionM) index -= 1;
+  while (index < maneuvers.length - 1 && progressM >= maneuvers[index].completionM) index += 1;
   return index;
 }
 
-function getCompletionDistanceM(maneuvers: Maneuver[], index: number): number {
-  const { step, alongTrackM } = maneuvers[index];
-  if (step.maneuverType === 'depart') return alongTrackM;
-  const lengthM = step.maneuverType === 'roundabout' ? ROUNDABOUT_LENGTH_M : MANEUVER_LENGTH_M;
-  return alongTrackM + Math.min(lengthM, getStepLengthM(maneuvers, index) / 2);
-}
-
-/** Distance to the following maneuver, or `Infinity` for the last one. */
+/** Distance from the exit of a maneuver to the following one, or `Infinity` for the last one. */
 export function getStepLengthM(maneuvers: Maneuver[], index: number): number {
   return index + 1 < maneuvers.length
-    ? maneuvers[index + 1].alongTrackM - maneuvers[index].alongTrackM
+    ? maneuvers[index + 1].alongTrackM - maneuvers[index].exitM
     : Infinity;
 }
 
@@ -62,6 +68,18 @@ export function getThenStep(maneuvers: Maneuver[], index: number): Step | null {
   return getStepLengthM(maneuvers, index) <= CLOSE_MANEUVER_DISTANCE_M
     ? maneuvers[index + 1].step
     : null;
+}
+
+export function createTurnArrow(
+  routePolyline: RoutePolyline,
+  { step, alongTrackM, exitM }: Maneuver,
+): TurnArrow | null {
+  if (step.maneuverType === 'arrive' || exitM === 0 || exitM === routePolyline.lengthM) return null;
+  const startM = Math.min(alongTrackM, exitM - TURN_ARROW_PART_LENGTH_M);
+  return {
+    approach: slicePolyline(routePolyline, startM, exitM),
+    exit: slicePolyline(routePolyline, exitM, exitM + TURN_ARROW_PART_LENGTH_M),
+  };
 }
 
 /** Interpolates between the maneuvers on either side of `progressM`. */

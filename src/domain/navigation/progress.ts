@@ -1,5 +1,5 @@
 import type { GuidanceState, GuidanceUpdate } from './guidanceState';
-import { findNextManeuverIndex } from './maneuvers';
+import { createTurnArrow, findNextManeuverIndex } from './maneuvers';
 import { trimRouteLine } from './routeLine';
 import type { Milestone, Route } from '../../types/navigation';
 
@@ -7,10 +7,16 @@ export const MILESTONES: Milestone[] = [50, 80];
 
 /** Moves everything that follows from the position on the route to `progressM`. */
 export function setProgress(state: GuidanceState, progressM: number): GuidanceState {
+  const { maneuvers, routePolyline } = state;
+  const nextManeuverIndex = findNextManeuverIndex(maneuvers, state.nextManeuverIndex, progressM);
   return {
     ...state,
     navState: { ...state.navState, progressM, percent: getTripPercent(state.route, progressM) },
-    nextManeuverIndex: findNextManeuverIndex(state.maneuvers, state.nextManeuverIndex, progressM),
+    nextManeuverIndex,
+    turnArrow:
+      nextManeuverIndex === state.nextManeuverIndex
+        ? state.turnArrow
+        : createTurnArrow(routePolyline, maneuvers[nextManeuverIndex]),
     trimmedLine: trimRouteLine(state.routePolyline, state.trimmedLine, progressM),
   };
 }

@@ -1,7 +1,8 @@
 import type { Coordinate, LonLat } from '@pacenote/contract';
 
+import { findLastIndexAtMost } from '../../utils/binarySearch';
 import { clamp } from '../../utils/math';
-import { getBearingDeg, getDistanceM, toCoordinate, wrapDegrees } from '../geo';
+import { getBearingDeg, getDistanceM, toCoordinate, toLonLat, wrapDegrees } from '../geo';
 
 /** Points closer together than this are one repeated point. */
 const MIN_SEGMENT_LENGTH_M = 0.001;
@@ -47,16 +48,9 @@ export function createRoutePolyline(geometry: LonLat[]): RoutePolyline {
   return { points, pointDistancesM, geometryDistancesM, lengthM };
 }
 
-/** Binary search for the segment that contains `distanceM`, or the nearer end segment. */
+/** The segment that contains `distanceM`, or the nearer end segment. */
 export function findSegmentIndex({ pointDistancesM }: RoutePolyline, distanceM: number): number {
-  let lowIndex = 0;
-  let highIndex = pointDistancesM.length - 2;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex + 1) >> 1;
-    if (pointDistancesM[middleIndex] <= distanceM) lowIndex = middleIndex;
-    else highIndex = middleIndex - 1;
-  }
-  return lowIndex;
+  return clamp(findLastIndexAtMost(pointDistancesM, distanceM), 0, pointDistancesM.length - 2);
 }
 
 /** `distanceM` is clamped to the route. As in GeoJSON, a segment is linear in lon and lat. */
@@ -76,4 +70,20 @@ export function getPositionAtDistance(
     lon: wrapDegrees(start.lon + wrapDegrees(end.lon - start.lon) * fraction),
     bearingDeg: getBearingDeg(start, end),
   };
+}
+
+/** The part of the route from `startM` to `endM`, both clamped to it. */
+export function slicePolyline(
+  routePolyline: RoutePolyline,
+  startM: number,
+  endM: number,
+): LonLat[] {
+  const { points, pointDistancesM } = routePolyline;
+  const endIndex = findSegmentIndex(routePolyline, endM);
+  const lastInnerIndex = pointDistancesM[endIndex] < endM ? endIndex : endIndex - 1;
+  return [
+    toLonLat(getPositionAtDistance(routePolyline, startM)),
+    ...points.slice(findSegmentIndex(routePolyline, startM) + 1, lastInnerIndex + 1),
+    toLonLat(getPositionAtDistance(routePolyline, endM)),
+  ];
 }

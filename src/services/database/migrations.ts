@@ -99,4 +99,10 @@ export const MIGRATIONS: string[] = [
     totals TEXT NOT NULL
   );
   `,
+  `
+  ALTER TABLE routes ADD COLUMN roadSegments TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE routes ADD COLUMN avoidsTolls INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE routeProgress ADD COLUMN savedAt TEXT NOT NULL DEFAULT '';
+  UPDATE routeProgress SET savedAt = (SELECT createdAt FROM routes WHERE id = routeId);
+  `,
 ];

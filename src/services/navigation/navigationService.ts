@@ -1,10 +1,11 @@
-import type { Coordinate, RouteResponse } from '@pacenote/contract';
+import type { Coordinate, RouteOption } from '@pacenote/contract';
 
 import { Announcer, type AnnouncerDependencies } from './announcer';
 import { RouteStorage } from './routeStorage';
 import { selectTrip } from './selectTrip';
 import {
   createRoute,
+  fitRouteToCar,
   type GuidanceEvent,
   type GuidanceInput,
   type GuidanceState,
@@ -16,7 +17,7 @@ import {
 } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import type { AppDependencies } from '../../types/dependencies';
-import type { Route } from '../../types/navigation';
+import type { Milestone, Route } from '../../types/navigation';
 import type { ApiClient } from '../api/apiClient';
 import { LatestRequest } from '../api/latestRequest';
 import type { Database } from '../database/database';
@@ -28,11 +29,14 @@ interface Dependencies extends AnnouncerDependencies, Pick<AppDependencies, 'clo
   locationService: Pick<LocationService, 'addFilteredFixListener' | 'setConsumerActive'>;
 }
 
+type MilestoneListener = (milestone: Milestone) => void;
+
 /** Feeds the guidance state machine, publishes its state and carries out its events. */
 export class NavigationService {
   private readonly announcer: Announcer;
   private readonly routeStorage: RouteStorage;
   private readonly rerouteRequest = new LatestRequest();
+  private readonly milestoneListeners = new Set<MilestoneListener>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private guidance: GuidanceState | null = null;
   private resumableProgressM = 0;
@@ -45,12 +49,19 @@ export class NavigationService {
     });
   }
 
+  /** Returns a function that removes `listener`. */
+  addMilestoneListener(listener: MilestoneListener): () => void {
+    this.milestoneListeners.add(listener);
+    return () => this.milestoneListeners.delete(listener);
+  }
+
   /** Sets the trip synchronously, replacing one that is in progress or resumable. */
-  async startTrip(response: RouteResponse, options: TripOptions): Promise<void> {
+  async startTrip(option: RouteOption, options: TripOptions): Promise<void> {
     const { lastFix, speedKmh } = this.dependencies.stores.location.getState();
     // Without a live speed, `lastFix` is too old or too coarse to match to the route.
     const currentFix = speedKmh === null ? null : lastFix;
-    await this.beginTrip(startGuidance(this.createRoute(response, options), currentFix));
+    const { route } = fitRouteToCar(option, currentFix);
+    await this.beginTrip(startGuidance(this.createRoute(route, options), currentFix));
   }
 
   async loadResumableRoute(): Promise<void> {
@@ -108,7 +119,7 @@ export class NavigationService {
     const { route, navState } = state;
     this.guidance = state;
     if (!state.isFinished) {
-      void this.routeStorage.saveRoute({ route, progressM: navState.progressM });
+      void this.routeStorage.saveRoute(route, navState.progressM);
     }
     for (const event of events) this.handleEvent(event, route);
     this.dependencies.stores.navigation.setState({ trip: selectTrip(state), resumableRoute: null });
@@ -123,6 +134,7 @@ export class NavigationService {
       case 'discardWaitingPrompt':
         return this.announcer.discardWaitingPrompt();
       case 'milestone':
+        for (const listener of this.milestoneListeners) listener(event.milestone);
         return this.announcer.announceMilestone(event.milestone);
       case 'wentOffRoute':
         return this.announcer.announceOffRoute();
@@ -157,7 +169,7 @@ export class NavigationService {
     this.rerouteRequest.abortRequest();
   }
 
-  private createRoute(response: RouteResponse, options: TripOptions): Route {
+  private createRoute(response: RouteOption, options: TripOptions): Route {
     const { clock, createId } = this.dependencies;
     return createRoute(response, {
       ...options,

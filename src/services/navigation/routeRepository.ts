@@ -1,4 +1,9 @@
-import { drivingSideSchema, lonLatSchema, routeStepSchema } from '@pacenote/contract';
+import {
+  drivingSideSchema,
+  lonLatSchema,
+  roadSegmentSchema,
+  routeStepSchema,
+} from '@pacenote/contract';
 import { z } from 'zod';
 
 import { MILESTONES } from '../../domain/navigation';
@@ -8,6 +13,8 @@ import type { Database } from '../database/database';
 export interface StoredRoute {
   route: Route;
   progressM: number;
+  /** When the progress was written. ISO 8601, UTC. */
+  savedAt: string;
 }
 
 const jsonColumnSchema = z.string().transform((json): unknown => JSON.parse(json));
@@ -21,10 +28,13 @@ const rowSchema = z.object({
   totalTimeS: z.number(),
   drivingSide: drivingSideSchema,
   tracking: z.number().transform(Boolean),
+  avoidsTolls: z.number().transform(Boolean),
   completedDistanceM: z.number(),
   createdAt: z.string(),
   steps: jsonColumnSchema.pipe(z.array(routeStepSchema.extend({ index: z.number() })).min(1)),
   geometry: jsonColumnSchema.pipe(z.array(lonLatSchema).min(1)),
+  roadSegments: jsonColumnSchema.pipe(z.array(roadSegmentSchema)),
+  savedAt: z.string(),
   progressM: z.number(),
   milestonesFired: jsonColumnSchema.pipe(z.array(z.literal(MILESTONES))),
 });
@@ -38,17 +48,18 @@ export class RouteRepository {
       'SELECT * FROM routes JOIN routeProgress ON routeProgress.routeId = routes.id',
     );
     if (rows.length === 0) return null;
-    const { progressM, ...route } = rowSchema.parse(rows[0]);
-    return { route, progressM };
+    const { progressM, savedAt, ...route } = rowSchema.parse(rows[0]);
+    return { route, progressM, savedAt };
   }
 
-  async replaceRoute({ route, progressM }: StoredRoute): Promise<void> {
+  async replaceRoute({ route, progressM, savedAt }: StoredRoute): Promise<void> {
     await this.database.runTransaction(async (connection) => {
       await connection.runStatement('DELETE FROM routes');
       await connection.runStatement(
         `INSERT INTO routes (id, destLabel, destLat, destLon, totalDistanceM, totalTimeS,
-           drivingSide, tracking, completedDistanceM, createdAt, steps, geometry)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+           drivingSide, tracking, avoidsTolls, completedDistanceM, createdAt, steps, geometry,
+           roadSegments)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
         [
           route.id,
           route.destLabel,
@@ -58,24 +69,27 @@ export class RouteRepository {
           route.totalTimeS,
           route.drivingSide,
           Number(route.tracking),
+          Number(route.avoidsTolls),
           route.completedDistanceM,
           route.createdAt,
           JSON.stringify(route.steps),
           JSON.stringify(route.geometry),
+          JSON.stringify(route.roadSegments),
         ],
       );
       await connection.runStatement(
-        'INSERT INTO routeProgress (routeId, progressM, milestonesFired) VALUES (?, ?, ?)',
-        [route.id, progressM, JSON.stringify(route.milestonesFired)],
+        `INSERT INTO routeProgress (routeId, progressM, milestonesFired, savedAt)
+         VALUES (?, ?, ?, ?)`,
+        [route.id, progressM, JSON.stringify(route.milestonesFired), savedAt],
       );
     });
     await this.database.truncateWriteAheadLog();
   }
 
-  updateProgress({ route, progressM }: StoredRoute): Promise<void> {
+  updateProgress({ route, progressM, savedAt }: StoredRoute): Promise<void> {
     return this.database.runStatement(
-      'UPDATE routeProgress SET progressM = ?, milestonesFired = ? WHERE routeId = ?',
-      [progressM, JSON.stringify(route.milestonesFired), route.id],
+      'UPDATE routeProgress SET progressM = ?, milestonesFired = ?, savedAt = ? WHERE routeId = ?',
+      [progressM, JSON.stringify(route.milestonesFired), savedAt, route.id],
     );
   }
 

@@ -1,5 +1,6 @@
 import { RouteRepository, type StoredRoute } from './routeRepository';
-import type { Logger } from '../../types/device';
+import type { Clock, Logger } from '../../types/device';
+import type { Route } from '../../types/navigation';
 import type { Database } from '../database/database';
 
 /** Matching resumes from any earlier point, so progress needs no write per fix. */
@@ -12,7 +13,7 @@ export class RouteStorage {
   /** Null after a failed write, so that the next save writes the whole route again. */
   private savedRouteId: string | null = null;
 
-  constructor(private readonly dependencies: { database: Database; logger: Logger }) {
+  constructor(private readonly dependencies: { clock: Clock; database: Database; logger: Logger }) {
     this.repository = new RouteRepository(dependencies.database);
   }
 
@@ -26,13 +27,14 @@ export class RouteStorage {
   }
 
   /** Writes when `route` has changed, or `progressM` has advanced by the save interval. */
-  async saveRoute(current: StoredRoute): Promise<void> {
-    const { route, progressM } = current;
+  async saveRoute(route: Route, progressM: number): Promise<void> {
     const isUpToDate =
       route === this.lastSaved?.route &&
       progressM - this.lastSaved.progressM < PROGRESS_SAVE_INTERVAL_M;
     if (isUpToDate) return;
 
+    const savedAt = new Date(this.dependencies.clock.getTimeMs()).toISOString();
+    const current = { route, progressM, savedAt };
     const isNewRoute = route.id !== this.savedRouteId;
     this.lastSaved = current;
     this.savedRouteId = route.id;

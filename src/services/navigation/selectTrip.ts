@@ -1,27 +1,57 @@
+import type { Lane } from '@pacenote/contract';
+
 import {
+  findRoadSegment,
   getPositionAtDistance,
   getRemainingTimeS,
   getThenStep,
   type GuidanceState,
 } from '../../domain/navigation';
 import type { Trip } from '../../stores/navigationState';
+import type { Step } from '../../types/navigation';
+
+const TURN_ARROW_DISTANCE_M = 1000;
+const LANES_DISTANCE_M = 400;
+/** Changing lanes at motorway speed takes a longer distance. */
+const MOTORWAY_LANES_DISTANCE_M = 1000;
+const MOTORWAY_MANEUVER_TYPES = ['exit-left', 'exit-right', 'keep-left', 'keep-right'];
 
 export function selectTrip(state: GuidanceState): Trip {
   const { route, routePolyline, maneuvers, navState, nextManeuverIndex } = state;
   const { progressM } = navState;
-  const nextManeuver = maneuvers[nextManeuverIndex];
-  const isSnapped = state.match.isMatched && !state.isFinished;
+  const { step, alongTrackM, exitM } = maneuvers[nextManeuverIndex];
+  const distanceToEntryM = alongTrackM - progressM;
+  const mustTurnRound = state.voice.isUTurnPending;
+  const isOnLine = state.match.isMatched && !mustTurnRound && !state.isFinished;
+  const road = isOnLine ? findRoadSegment(state.roadIndex, progressM) : null;
   return {
     route,
     navState,
     routeLine: state.trimmedLine.parts,
-    nextStep: nextManeuver.step,
+    nextStep: step,
     thenStep: getThenStep(maneuvers, nextManeuverIndex),
-    distanceToManeuverM: Math.max(0, nextManeuver.alongTrackM - progressM),
+    distanceToManeuverM: distanceToEntryM > 0 ? distanceToEntryM : Math.max(0, exitM - progressM),
+    lanes: isOnLine ? selectLanes(step, distanceToEntryM) : null,
+    turnArrow: isOnLine && distanceToEntryM <= TURN_ARROW_DISTANCE_M ? state.turnArrow : null,
+    roadName: road?.name ?? null,
+    speedLimitKmh: road?.speedLimitKmh ?? null,
     remainingDistanceM: routePolyline.lengthM - progressM,
     remainingTimeS: getRemainingTimeS(route, maneuvers, nextManeuverIndex, progressM),
-    snappedPosition: isSnapped ? getPositionAtDistance(routePolyline, progressM) : null,
+    tripDistanceM: route.completedDistanceM + progressM,
+    destinationGapM: state.destinationGapM,
+    snappedPosition: isOnLine ? getPositionAtDistance(routePolyline, progressM) : null,
+    isPositionEstimated: road?.isTunnel ?? false,
+    mustTurnRound,
     rerouteFailure: state.rerouteFailure,
     isGuidanceFinished: state.isFinished,
   };
+}
+
+function selectLanes({ lanes, maneuverType }: Step, distanceM: number): Lane[] | null {
+  if (lanes === undefined) return null;
+  const isOnRoundabout = maneuverType === 'roundabout' && distanceM <= 0;
+  const maxDistanceM = MOTORWAY_MANEUVER_TYPES.includes(maneuverType)
+    ? MOTORWAY_LANES_DISTANCE_M
+    : LANES_DISTANCE_M;
+  return distanceM <= maxDistanceM && !isOnRoundabout ? lanes : null;
 }

@@ -1,0 +1,58 @@
+import { getPositionAtDistance, type RoutePolyline } from './routePolyline';
+import { findNearbySegments } from './segmentSearch';
+import type { LocationFix } from '../../types/location';
+import { getBearingDeg, wrapDegrees } from '../geo';
+
+/** Below this speed, a fix's heading and small changes of its position are noise. */
+const MIN_TRAVEL_SPEED_KMH = 5;
+const MAX_ALIGNED_ANGLE_DEG = 50;
+const MIN_OPPOSED_ANGLE_DEG = 120;
+/** A car within this distance of a route can be on its road. */
+const MAX_ON_ROAD_DISTANCE_M = 25;
+/** A route's bearing is measured over this length, because one segment can be very short. */
+const BEARING_SAMPLE_LENGTH_M = 15;
+
+export function isStationary({ speedKmh }: LocationFix): boolean {
+  return speedKmh !== null && speedKmh < MIN_TRAVEL_SPEED_KMH;
+}
+
+export function getTravelHeadingDeg(fix: LocationFix): number | null {
+  return isStationary(fix) ? null : fix.headingDeg;
+}
+
+export function isAligned(bearingDeg: number, headingDeg: number): boolean {
+  return Math.abs(wrapDegrees(bearingDeg - headingDeg)) <= MAX_ALIGNED_ANGLE_DEG;
+}
+
+/** Whether the route at `alongTrackM` leads away in the opposite direction to `headingDeg`. */
+export function isOpposedToRoute(
+  routePolyline: RoutePolyline,
+  alongTrackM: number,
+  headingDeg: number,
+): boolean {
+  if (alongTrackM >= routePolyline.lengthM) return false;
+  const bearingDeg = getBearingDeg(
+    getPositionAtDistance(routePolyline, alongTrackM),
+    getPositionAtDistance(routePolyline, alongTrackM + BEARING_SAMPLE_LENGTH_M),
+  );
+  return Math.abs(wrapDegrees(bearingDeg - headingDeg)) >= MIN_OPPOSED_ANGLE_DEG;
+}
+
+/**
+ * The distance along the route of its nearest point that is on the road of `fix` and leads the way
+ * that the car travels, or null. It searches the whole route.
+ */
+export function findAlignedPositionM(
+  routePolyline: RoutePolyline,
+  fix: LocationFix,
+  headingDeg: number,
+): number | null {
+  const wholeRoute = { startM: 0, endM: routePolyline.lengthM };
+  const [nearest] = findNearbySegments(routePolyline, wholeRoute, fix)
+    .candidates.filter(
+      ({ crossTrackDistanceM, bearingDeg }) =>
+        crossTrackDistanceM <= MAX_ON_ROAD_DISTANCE_M && isAligned(bearingDeg, headingDeg),
+    )
+    .sort((first, second) => first.crossTrackDistanceM - second.crossTrackDistanceM);
+  return nearest?.alongTrackM ?? null;
+}
