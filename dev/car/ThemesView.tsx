@@ -5,8 +5,8 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { useDispatchAction } from './CarControls';
 import { SidePanel } from './SidePanel';
 import { Icon, Text, Touchable } from '../../src/components/ui';
-import { usePalette } from '../../src/contexts/ColorSchemeContext';
-import { type MapTheme, mapThemes, radius, spacing, touchTarget } from '../../src/theme';
+import { useAppColorScheme, usePalette } from '../../src/contexts/ColorSchemeContext';
+import { type MapTheme, radius, resolveMapTheme, spacing } from '../../src/theme';
 import type { CarThemesTemplate } from '../../src/types/car';
 
 const SWATCH_ROUTE_PATH = 'M18 42V26H44V-2';
@@ -14,6 +14,7 @@ const SWATCH_ROUTE_PATH = 'M18 42V26H44V-2';
 export function ThemesView({ title, rows, selectedIndex }: CarThemesTemplate): ReactElement {
   const dispatchAction = useDispatchAction();
   const palette = usePalette();
+  const colorScheme = useAppColorScheme();
 
   return (
     <SidePanel title={title}>
@@ -31,7 +32,7 @@ export function ThemesView({ title, rows, selectedIndex }: CarThemesTemplate): R
             ]}
           >
             <View style={[styles.swatch, { borderColor: palette.outline }]}>
-              <ThemeSwatch {...mapThemes[row.themeId]} />
+              <ThemeSwatch {...resolveMapTheme(row.themeId, colorScheme)} />
             </View>
             <Text variant="title" weight="semibold" style={styles.fill}>
               {row.title}
@@ -61,7 +62,7 @@ function ThemeSwatch(theme: MapTheme): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: {
-    height: touchTarget.driving,
+    height: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,

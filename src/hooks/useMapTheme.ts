@@ -1,6 +1,8 @@
 import { useAppStore } from '../contexts/AppContext';
-import { type MapTheme, mapThemes } from '../theme';
+import { useAppColorScheme } from '../contexts/ColorSchemeContext';
+import { type MapTheme, resolveMapTheme } from '../theme';
 
 export function useMapTheme(): MapTheme {
-  return useAppStore('settings', (settings) => mapThemes[settings.themeId]);
+  const themeId = useAppStore('settings', (settings) => settings.themeId);
+  return resolveMapTheme(themeId, useAppColorScheme());
 }

@@ -73,6 +73,17 @@ describe('map', () => {
     expect(mapElement.props.tileUrlTemplate).toContain('/styles/v1/mapbox/dark-v11/');
   });
 
+  it.each([
+    ['dark', 'navigation-night-v1'],
+    ['light', 'navigation-day-v1'],
+  ] as const)('shows the Auto theme in %s appearance as %s', async (appearance, styleName) => {
+    const app = await renderLocatedApp();
+
+    await act(() => app.settingsService.updateSetting('appearance', appearance));
+
+    expect(getMapProps().tileUrlTemplate).toContain(styleName);
+  });
+
   it('reports unavailable tiles until the tile server answers again', async () => {
     const dependencies = await createFakeDependencies();
     dependencies.network.isOnline = false;

@@ -7,7 +7,7 @@ import type { AppDependencies } from '../types/dependencies';
 
 type Dependencies = Pick<
   AppDependencies,
-  'clock' | 'config' | 'keyValueStorage' | 'logger' | 'openSqlConnection' | 'operatingSystem'
+  'clock' | 'config' | 'keyValueStorage' | 'logger' | 'openSqlConnection'
 >;
 
 /** What nearly every service depends on. */

@@ -24,28 +24,19 @@ it.each([
   expect(stores.settings.getState()[key]).toEqual(value);
 });
 
-it.each([
-  ['dark', 'midnight'],
-  ['light', 'daylight'],
-] as const)(
-  'picks the first map theme from a %s system appearance',
-  async (colorScheme, expectedThemeId) => {
-    const device = await createFakeDevice();
-    device.operatingSystem.colorScheme = colorScheme;
+it('defaults themeId to auto on a new install', async () => {
+  const { stores } = await launchCore();
 
-    const { stores } = await launchCore(device);
+  expect(stores.settings.getState().themeId).toBe('auto');
+});
 
-    expect(stores.settings.getState().themeId).toBe(expectedThemeId);
-  },
-);
+it('keeps the themeId that release 1.0.0 stored on its first launch', async () => {
+  const device = await createFakeDevice();
+  device.keyValueStorage.items.set('settings.themeId', '"daylight"');
 
-it('keeps the first map theme when the system appearance changes later', async () => {
-  const core = await launchCore();
-  core.operatingSystem.colorScheme = 'light';
+  const { stores } = await launchCore(device);
 
-  const { stores } = await launchCore(core);
-
-  expect(stores.settings.getState().themeId).toBe('midnight');
+  expect(stores.settings.getState().themeId).toBe('daylight');
 });
 
 it.each(['"neon"', '{broken', '42'])(
@@ -57,7 +48,7 @@ it.each(['"neon"', '{broken', '42'])(
 
     const { stores } = await launchCore(core);
 
-    expect(stores.settings.getState()).toMatchObject({ themeId: 'midnight', routeUnits: 'mi' });
+    expect(stores.settings.getState()).toMatchObject({ themeId: 'auto', routeUnits: 'mi' });
   },
 );
 

@@ -15,14 +15,8 @@ interface Dependencies extends Pick<AppDependencies, 'keyValueStorage' | 'logger
   toastService: ToastService;
 }
 
-export function getDefaultSettings({
-  config,
-  operatingSystem,
-}: Pick<AppDependencies, 'config' | 'operatingSystem'>): Settings {
-  return settingsSchema.parse({
-    themeId: operatingSystem.getColorScheme() === 'dark' ? 'midnight' : 'daylight',
-    lastCenter: config.defaultCenter,
-  });
+export function getDefaultSettings({ config }: Pick<AppDependencies, 'config'>): Settings {
+  return settingsSchema.parse({ lastCenter: config.defaultCenter });
 }
 
 /** Stores each setting under its own key, so an invalid value resets only that setting. */
@@ -54,12 +48,7 @@ export class SettingsService {
       getStorageKey(key),
       SETTING_SCHEMAS[key],
     );
-    if (storedValue.status === 'valid') {
-      stores.settings.setState({ [key]: storedValue.value });
-    } else if (storedValue.status === 'missing' && key === 'themeId') {
-      // Only the first launch takes the map theme from the system appearance.
-      await this.updateSetting('themeId', stores.settings.getState().themeId);
-    }
+    if (storedValue.status === 'valid') stores.settings.setState({ [key]: storedValue.value });
   }
 }
 

@@ -1,14 +1,14 @@
 import { coordinateSchema } from '@pacenote/contract';
 import { z } from 'zod';
 
-import { mapThemes } from '../theme';
+import { AUTO_THEME_ID, THEME_IDS } from '../theme';
 
 // To add a setting, add one line to one of the two schemas. Its type, default, storage key and
 // inclusion in a backup all derive from that line.
 
 /** What the user chose. A backup holds these settings. */
 export const preferencesSchema = z.object({
-  themeId: z.enum(Object.values(mapThemes).map((theme) => theme.id)).default('midnight'),
+  themeId: z.enum(THEME_IDS).default(AUTO_THEME_ID),
   voiceOn: z.boolean().default(true),
   routeUnits: z.enum(['km', 'mi']).default('km'),
   speedUnit: z.enum(['kmh', 'mph']).default('kmh'),

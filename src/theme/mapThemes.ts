@@ -1,7 +1,7 @@
-import type { ColorScheme, MapThemeId } from '../types/settings';
+import type { ColorScheme } from '../types/settings';
 
 export interface MapTheme {
-  id: MapThemeId;
+  id: string;
   name: string;
   /** A Mapbox style as `owner/style`. */
   styleRef: string;
@@ -17,7 +17,7 @@ export interface MapTheme {
   waterColor: string;
 }
 
-export const mapThemes: Record<MapThemeId, MapTheme> = {
+export const mapThemes = {
   midnight: {
     id: 'midnight',
     name: 'Midnight',
@@ -90,7 +90,21 @@ export const mapThemes: Record<MapThemeId, MapTheme> = {
     streetColor: '#77756a',
     waterColor: '#12303c',
   },
+} satisfies Record<string, MapTheme>;
+
+/** The `themeId` that follows the app's appearance. */
+export const AUTO_THEME_ID = 'auto';
+
+export const THEME_IDS = [AUTO_THEME_ID, ...Object.values(mapThemes).map(({ id }) => id)];
+
+export const autoMapThemes: Record<ColorScheme, MapTheme> = {
+  dark: mapThemes.midnight,
+  light: mapThemes.daylight,
 };
+
+export function resolveMapTheme(themeId: string, colorScheme: ColorScheme): MapTheme {
+  return Object.values(mapThemes).find(({ id }) => id === themeId) ?? autoMapThemes[colorScheme];
+}
 
 /** The route line while the car is off it. */
 export const staleRouteColors = { routeColor: '#64748b', casingColor: '#334155' };

@@ -1,7 +1,6 @@
 import type { DrivingSide, Place } from '@pacenote/contract';
 
 import type { Unsubscribe } from './device';
-import type { MapThemeId } from './settings';
 import type { TripStatus } from '../services/navigation/tripStatus';
 import type { Tone } from '../theme';
 import type { Quantity, RoundedDistance } from '../utils/format';
@@ -21,7 +20,7 @@ export type CarAction =
   | { type: 'changeQuery'; query: string }
   | { type: 'submitQuery' }
   | { type: 'selectPlace'; place: Place }
-  | { type: 'selectTheme'; themeId: MapThemeId }
+  | { type: 'selectTheme'; themeId: string }
   | { type: 'retryRoute' | 'startTrip' | 'retryReroute' | 'endTrip' }
   | { type: 'resumeTrip' | 'discardResumableRoute' }
   | { type: 'toggleVoice' | 'toggleOverview' | 'toggleTracking' }
@@ -119,7 +118,7 @@ export interface CarPlaceRow extends Pick<Place, 'category'> {
 }
 
 interface CarThemeRow {
-  themeId: MapThemeId;
+  themeId: string;
   title: string;
   action: CarAction;
 }
@@ -132,7 +131,8 @@ interface CarMessageTemplate {
 /** The root template. It hosts `DrivingMap`, which reads position and geometry from the stores. */
 export interface CarMapTemplate {
   kind: 'map';
-  themeId: MapThemeId;
+  /** The setting, which `DrivingMap` resolves against the appearance when it is `auto`. */
+  themeId: string;
   cameraMode: 'headingUp' | 'overview';
   /** At most four. */
   mapButtons: CarMapButton[];

@@ -15,6 +15,15 @@ it('selects the current theme in the list', async () => {
   expect(rows[selectedIndex].title).toBe('Paper');
 });
 
+it('offers Auto, which a new install has selected', async () => {
+  const app = await createConnectedApp();
+
+  await pressControl(app, 'Map theme');
+
+  const { rows, selectedIndex } = app.carSurface.getTemplate('themes');
+  expect(rows[selectedIndex].title).toBe('Auto');
+});
+
 it('applies a theme chosen in the car to the phone', async () => {
   const app = await createConnectedApp();
   await pressControl(app, 'Map theme');

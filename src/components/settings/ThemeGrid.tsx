@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AutoThemeOption } from './AutoThemeOption';
 import { ThemePreview } from './ThemePreview';
-import { useApp } from '../../contexts/AppContext';
+import { useApp, useAppStore } from '../../contexts/AppContext';
 import { usePalette } from '../../contexts/ColorSchemeContext';
-import { useMapTheme } from '../../hooks/useMapTheme';
 import { messages } from '../../i18n';
-import { fixedColors, type MapTheme, mapThemes, radius, spacing } from '../../theme';
+import { AUTO_THEME_ID, fixedColors, type MapTheme, mapThemes, radius, spacing } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
 export function ThemeGrid(): ReactElement {
-  const selectedTheme = useMapTheme();
+  const themeId = useAppStore('settings', (settings) => settings.themeId);
 
   return (
     <View role="radiogroup" aria-label={messages.settings.sections.mapTheme} style={styles.grid}>
+      <View style={styles.autoOption}>
+        <AutoThemeOption isSelected={themeId === AUTO_THEME_ID} />
+      </View>
       {Object.values(mapThemes).map((theme) => (
-        <ThemeOption key={theme.id} theme={theme} isSelected={theme === selectedTheme} />
+        <ThemeOption key={theme.id} theme={theme} isSelected={theme.id === themeId} />
       ))}
     </View>
   );
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     marginHorizontal: -RING_INSET,
   },
+  autoOption: { width: '100%', paddingHorizontal: RING_INSET },
   option: { flexGrow: 1, flexBasis: '30%', gap: 2 },
   ring: {
     padding: RING_WIDTH,

@@ -3,9 +3,8 @@ import { buildDestinationsTemplate } from './destinationsTemplate';
 import { buildMapTemplate } from './mapTemplate';
 import { buildSearchTemplate } from './searchTemplate';
 import { messages } from '../../i18n';
-import { mapThemes } from '../../theme';
+import { AUTO_THEME_ID, mapThemes } from '../../theme';
 import type { CarTemplate, CarThemesTemplate } from '../../types/car';
-import type { MapThemeId } from '../../types/settings';
 
 /** The template that a subscriber's car shows. */
 export function buildCarTemplate(snapshot: CarSnapshot): CarTemplate {
@@ -19,8 +18,11 @@ export function buildCarTemplate(snapshot: CarSnapshot): CarTemplate {
   return buildMapTemplate(snapshot);
 }
 
-function buildThemesTemplate(selectedThemeId: MapThemeId): CarThemesTemplate {
-  const themes = Object.values(mapThemes);
+function buildThemesTemplate(selectedThemeId: string): CarThemesTemplate {
+  const themes = [
+    { id: AUTO_THEME_ID, name: messages.settings.autoTheme.name },
+    ...Object.values(mapThemes),
+  ];
   return {
     kind: 'themes',
     title: messages.car.themes,

@@ -6,6 +6,11 @@ export const settings = {
     subscription: 'Subscription',
     information: 'Information',
   },
+  autoTheme: {
+    name: 'Auto',
+    description: (lightName: string, darkName: string): string =>
+      `${lightName} in light appearance, ${darkName} in dark`,
+  },
   voice: 'Voice guidance',
   speedUnit: 'Speed',
   routeUnits: 'Route distances',
