@@ -3,13 +3,12 @@ import { useMemo } from 'react';
 
 import { useAppStore } from '../contexts/AppContext';
 import { type Bounds, getBounds } from '../domain/map/camera';
-import type { TurnGeometry } from '../domain/map/turnArrow';
 import { createRouteLine } from '../domain/navigation';
 import { isRouteStale } from '../services/navigation/tripStatus';
 import type { RoutePlan } from '../stores/destinationState';
 import type { LocationState } from '../stores/locationState';
 import type { Trip } from '../stores/navigationState';
-import type { Route, RouteLine } from '../types/navigation';
+import type { Route, RouteLine, TurnArrow } from '../types/navigation';
 
 interface Vehicle {
   coordinate: Coordinate;
@@ -33,7 +32,7 @@ export interface MapScene {
   isOnRoute: boolean;
   vehicle: Vehicle | null;
   /** The route around the next maneuver. */
-  turn: TurnGeometry | null;
+  turn: TurnArrow | null;
   route: (RouteExtent & { line: RouteLine; isStale: boolean }) | null;
 }
 
@@ -51,7 +50,7 @@ export function useMapScene(plan: RoutePlan | null, isPaused: boolean): MapScene
   return {
     isOnRoute: trip !== null && !isStale,
     vehicle: location && getVehicle(location, trip),
-    turn: null,
+    turn: trip === null || isStale ? null : trip.turnArrow,
     route: extent
       ? {
           ...extent,

@@ -1,9 +1,9 @@
 import { interpolateColor } from 'react-native-reanimated';
 
-import { buildArrowShape, type TurnGeometry } from '../../domain/map/turnArrow';
+import { buildArrowShape } from '../../domain/map/turnArrow';
 import { fixedColors, type MapTheme, routeLineWidth, staleRouteColors } from '../../theme';
 import type { MapArrow, MapRoute } from '../../types/map';
-import type { RouteLine } from '../../types/navigation';
+import type { RouteLine, TurnArrow } from '../../types/navigation';
 
 const ALTERNATIVE_WIDTHS = { width: 6, casingWidth: 10 };
 const ARROW_WIDTHS = { width: 7, casingWidth: 11 };
@@ -31,7 +31,7 @@ export function buildAlternativeRoute(line: RouteLine, mapTheme: MapTheme): MapR
   };
 }
 
-export function buildMapArrow(turn: TurnGeometry, zoom: number): MapArrow {
+export function buildMapArrow(turn: TurnArrow, zoom: number): MapArrow {
   return {
     ...buildArrowShape(turn, zoom),
     color: fixedColors.onFill,

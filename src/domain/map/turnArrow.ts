@@ -1,10 +1,11 @@
 import type { LonLat } from '@pacenote/contract';
 
+import type { TurnArrow } from '../../types/navigation';
 import { getBearingDeg, getMetersPerPoint, offsetCoordinate, toLonLat } from '../geo';
 import {
   createRoutePolyline,
-  findSegmentIndex,
   getPositionAtDistance,
+  slicePolyline,
 } from '../navigation/routePolyline';
 
 /** Sizes in points. */
@@ -13,12 +14,6 @@ const EXIT_LENGTH = 22;
 const HEAD_LENGTH = 20;
 const HEAD_WIDTH = 24;
 
-/** The route on both sides of a maneuver. `approach` ends at the first point of `exit`. */
-export interface TurnGeometry {
-  approach: LonLat[];
-  exit: LonLat[];
-}
-
 interface ArrowShape {
   shaft: LonLat[];
   /** A triangle whose base is centered on the end of `shaft`. Its first vertex is the tip. */
@@ -26,7 +21,7 @@ interface ArrowShape {
 }
 
 /** An arrow along the route through the maneuver, with a constant size on screen at `zoom`. */
-export function buildArrowShape({ approach, exit }: TurnGeometry, zoom: number): ArrowShape {
+export function buildArrowShape({ approach, exit }: TurnArrow, zoom: number): ArrowShape {
   const path = createRoutePolyline([...approach, ...exit]);
   const maneuverM = path.geometryDistancesM[approach.length];
   const metersPerPoint = getMetersPerPoint(zoom, exit[0][1]);
@@ -39,11 +34,7 @@ export function buildArrowShape({ approach, exit }: TurnGeometry, zoom: number):
   const bearingDeg = getBearingDeg(base, getPositionAtDistance(path, endM + headLengthM));
   const halfWidthM = (HEAD_WIDTH / 2) * metersPerPoint;
   return {
-    shaft: [
-      toLonLat(getPositionAtDistance(path, startM)),
-      ...path.points.slice(findSegmentIndex(path, startM) + 1, findSegmentIndex(path, endM) + 1),
-      toLonLat(base),
-    ],
+    shaft: slicePolyline(path, startM, endM),
     head: [
       offsetCoordinate(base, bearingDeg, headLengthM),
       offsetCoordinate(base, bearingDeg + 90, halfWidthM),
