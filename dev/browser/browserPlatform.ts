@@ -36,7 +36,7 @@ function pickTextFile(): Promise<string | null> {
   });
 }
 
-/** Speech, haptics, keep-awake and system settings have no effect here; the panel lists them. */
+/** Haptics, keep-awake and system settings have no effect here; the panel lists them. */
 export function createBrowserPlatform(config: AppConfig): Platform {
   return {
     config,
@@ -50,7 +50,6 @@ export function createBrowserPlatform(config: AppConfig): Platform {
     MapView: BrowserMapView,
     openSqlConnection: openPersistentSqlConnection,
     operatingSystem,
-    speechSynthesizer: { speakText: doNothing, stopSpeech: doNothing },
     pickTextFile,
     ...getFaultOverrides(new URLSearchParams(location.search).get('fault')),
   };

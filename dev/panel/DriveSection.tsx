@@ -9,6 +9,7 @@ import type { DriveMode } from '../simulator/world';
 const MODE_DESCRIPTIONS: Record<DriveMode, string> = {
   parked: 'Parked. Search, or press and hold the map.',
   route: 'Driving the route.',
+  missTurn: 'Driving past the next turn.',
   cruise: 'Cruising nearby roads.',
   trace: 'Replaying a trace.',
 };
@@ -18,7 +19,7 @@ const TIME_SCALE_LABELS: Record<string, string> = { 1: '1×', 5: '5×', 20: '20�
 export function DriveSection(): ReactElement {
   const { simulator, world } = useStandIns();
   const { autopilot } = simulator;
-  const { driveMode, targetSpeedKmh, timeScale } = useWorldState();
+  const { driveMode, isInTunnel, targetSpeedKmh, timeScale } = useWorldState();
   const hasRoute = useAppStore('navigation', ({ trip }) => trip?.isGuidanceFinished === false);
   const isParked = driveMode === 'parked';
 
@@ -28,6 +29,7 @@ export function DriveSection(): ReactElement {
         {isParked && hasRoute
           ? 'Parked, with a route ready to drive.'
           : MODE_DESCRIPTIONS[driveMode]}
+        {isInTunnel && ' In a tunnel, without GPS.'}
       </Text>
       <ControlRow>
         <RowButton
@@ -46,14 +48,20 @@ export function DriveSection(): ReactElement {
       </ControlRow>
       <ControlRow>
         <RowButton
+          label="Miss the next turn"
+          icon="arrow-up"
+          isDisabled={!hasRoute}
+          onPress={() => autopilot.missNextTurn()}
+        />
+        <RowButton
           label="Leave the route"
           icon="git-branch-outline"
           isDisabled={!hasRoute}
           onPress={() => autopilot.leaveRoute()}
         />
-        <RowButton label="Launch 0–100" icon="flash" onPress={() => autopilot.startLaunch()} />
       </ControlRow>
       <ControlRow>
+        <RowButton label="Launch 0–100" icon="flash" onPress={() => autopilot.startLaunch()} />
         <RowButton
           label="Park the car"
           icon="pause"

@@ -11,7 +11,7 @@ const NETWORK_LABELS: Record<NetworkCondition, string> = {
   slow: 'Slow',
   offline: 'Offline',
   serverError: '5xx',
-  refusing: '4xx',
+  clientError: '4xx',
 };
 
 const BILLING_LABELS: Record<WorldState['billingOutcome'], string> = {

@@ -1,10 +1,12 @@
 import { ApiClient } from '../../src/services/api/apiClient';
 import type { AppDependencies } from '../../src/types/dependencies';
+import type { SpeechSynthesizer } from '../../src/types/device';
 import type { LocationProvider } from '../../src/types/location';
 import { FakeBilling } from '../billing/fakeBilling';
 import { OnScreenCarSurface } from '../car/onScreenCarSurface';
 import { type DeviceEventStore, observeDevices } from '../simulator/deviceEvents';
 import { createSimulatedHttpAdapter, SLOW_LATENCY_MS } from '../simulator/simulatedNetwork';
+import { SimulatedSpeechSynthesizer } from '../simulator/simulatedSpeech';
 import { createSimulatedSqlConnection } from '../simulator/simulatedStorage';
 import { Simulator } from '../simulator/simulator';
 import { createWorld, type World } from '../simulator/world';
@@ -14,10 +16,12 @@ const BILLING_LATENCY_MS = 400;
 /** What a dev entry supplies. The other dependencies are the same in both entries. */
 export interface Platform extends Omit<
   AppDependencies,
-  'billing' | 'carSurface' | 'clock' | 'locationProvider'
+  'billing' | 'carSurface' | 'clock' | 'locationProvider' | 'speechSynthesizer'
 > {
   /** The phone's own GPS. */
   locationProvider?: LocationProvider;
+  /** The phone's own voice. */
+  speechSynthesizer?: SpeechSynthesizer;
   /** Resolves to the text of the file that the user picks, or null on cancel. */
   pickTextFile: () => Promise<string | null>;
 }
@@ -42,7 +46,10 @@ export function applyStandIns(platform: Platform): {
   const simulator = new Simulator({ ...platform, routeSource: new ApiClient(platform), world });
   const billing = new FakeBilling({ clock: simulator.clock, keyValueStorage });
   const carSurface = new OnScreenCarSurface();
-  const { devices, eventStore } = observeDevices(platform);
+  const { devices, eventStore } = observeDevices({
+    speechSynthesizer: new SimulatedSpeechSynthesizer(world),
+    ...platform,
+  });
 
   billing.latencyMs = BILLING_LATENCY_MS;
   world.subscribe(({ billingOutcome, networkCondition }) => {

@@ -8,7 +8,7 @@ export const SLOW_LATENCY_MS = 5000;
 
 const BACKEND_ERRORS: Partial<Record<NetworkCondition, { status: number; data: ErrorResponse }>> = {
   serverError: { status: 500, data: { code: 'internal_error', message: 'Simulated error' } },
-  refusing: { status: 429, data: { code: 'rate_limited', message: 'Simulated refusal' } },
+  clientError: { status: 429, data: { code: 'rate_limited', message: 'Simulated client error' } },
 };
 
 /** Applies the world's network condition. Error statuses affect only requests to `apiUrl`. */

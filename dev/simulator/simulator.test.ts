@@ -14,6 +14,7 @@ import {
   repeatSpeed,
   START_TIME_MS,
 } from '../../test/builders/fixes';
+import { buildCornerRoute } from '../../test/builders/routes';
 import { createFakeDependencies } from '../../test/fakes/createTestApp';
 
 const DESTINATION = buildCoordinate(600, 400);
@@ -31,8 +32,8 @@ async function launchApp({ device = undefined, usesDeviceGps = false } = {}) {
   return { ...app, autopilot, device, fixes, simulator, world };
 }
 
-async function launchAppOnTrip() {
-  const app = await launchApp();
+async function launchAppOnTrip(device = undefined) {
+  const app = await launchApp({ device });
   await advanceSeconds(1);
   await app.destinationService.dropPin(DESTINATION);
   await app.destinationService.startPlannedTrip(false);
@@ -106,6 +107,59 @@ describe('driving the route', () => {
     await navigationService.endTrip();
     await advanceSeconds(5);
     expect(fixes.at(-1).speedKmh).toBe(0);
+  });
+});
+
+describe('tunnels', () => {
+  it('delivers no fix between the portals', async () => {
+    const device = await createFakeDependencies();
+    device.network.calculateRoute = ({ from, to }) => ({
+      ...buildCornerRoute(from, to),
+      roadSegments: [{ fromIndex: 0 }, { fromIndex: 1, isTunnel: true }],
+    });
+
+    const { fixes } = await launchAppOnTrip(device);
+    await advanceSeconds(120);
+
+    expect(getDistanceM(fixes.at(-1), buildCoordinate(600))).toBeLessThan(10);
+  });
+});
+
+describe('receiver errors', () => {
+  async function receiveRawFixes() {
+    const app = await launchApp();
+    const rawFixes = [];
+    app.simulator.locationProvider.setFixHandler(async (batch) => void rawFixes.push(...batch));
+    return { ...app, rawFixes };
+  }
+
+  it('shifts the timestamps by gpsClockOffsetS', async () => {
+    const { clock, rawFixes, world } = await receiveRawFixes();
+    world.setState({ gpsClockOffsetS: -120 });
+    await advanceSeconds(1);
+    expect(rawFixes[0].ts).toBe(clock.getTimeMs() - 120_000);
+  });
+
+  it('keeps the timestamps when the phone’s clock steps', async () => {
+    const { clock, rawFixes } = await receiveRawFixes();
+    clock.stepClock(3_600_000);
+    await advanceSeconds(2);
+    expect(rawFixes.map((fix) => clock.getTimeMs() - fix.ts)).toEqual([3_601_000, 3_600_000]);
+  });
+
+  it('moves a parked car by more than its accuracy, at speed 0', async () => {
+    const { rawFixes, world } = await receiveRawFixes();
+    world.setState({ hasParkedDrift: true });
+    await advanceSeconds(120);
+    const driftedFixes = rawFixes.filter((fix) => getDistanceM(fix, ORIGIN) > fix.accuracyM);
+    expect(new Set(driftedFixes.map((fix) => fix.speedKmh))).toEqual(new Set([0]));
+  });
+
+  it('displaces exactly one fix for an outlier', async () => {
+    const { rawFixes, simulator } = await receiveRawFixes();
+    simulator.gpsReceiver.scheduleOutlier();
+    await advanceSeconds(3);
+    expect(rawFixes.map((fix) => Math.round(getDistanceM(fix, ORIGIN)))).toEqual([2000, 0, 0]);
   });
 });
 

@@ -3,7 +3,8 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { Autopilot } from './autopilot';
-import type { RouteSource } from './cruisePath';
+import type { RouteSource } from './cruiseRoad';
+import { GpsReceiver } from './gpsReceiver';
 import { SimulatedClock } from './simulatedClock';
 import { SimulatedLocationProvider } from './simulatedLocationProvider';
 import { rebaseTrace } from './trace';
@@ -44,14 +45,16 @@ export class Simulator {
   readonly clock = new SimulatedClock();
   readonly locationProvider: SimulatedLocationProvider;
   readonly autopilot: Autopilot;
+  readonly gpsReceiver: GpsReceiver;
   private readonly vehicle: Vehicle;
   private lastFixTimeMs = 0;
   private pendingTraceFixes: LocationFix[] = [];
 
   constructor(private readonly dependencies: Dependencies) {
-    const { config, locationProvider: deviceProvider, routeSource, world } = dependencies;
+    const { config, locationProvider: deviceProvider, logger, routeSource, world } = dependencies;
     this.vehicle = new Vehicle({ ...config.defaultCenter, headingDeg: 0 });
-    this.autopilot = new Autopilot({ routeSource, vehicle: this.vehicle, world });
+    this.autopilot = new Autopilot({ logger, routeSource, vehicle: this.vehicle, world });
+    this.gpsReceiver = new GpsReceiver(world);
     this.locationProvider = new SimulatedLocationProvider(world, deviceProvider);
     deviceProvider?.setFixHandler((fixes) =>
       this.locationProvider.deliverDeviceFixes(
@@ -71,7 +74,7 @@ export class Simulator {
         .catch((error) => logger.logError('Failed to apply simulated location access', error));
     });
     await this.restoreSnapshot();
-    this.lastFixTimeMs = this.clock.getTimeMs();
+    this.lastFixTimeMs = this.clock.getTrueTimeMs();
     this.scheduleTick();
   }
 
@@ -98,15 +101,16 @@ export class Simulator {
   private async runTick(): Promise<void> {
     const { driveMode, timeScale, usesDeviceGps } = this.dependencies.world.getState();
     if (usesDeviceGps) {
-      this.lastFixTimeMs = this.clock.getTimeMs();
+      this.lastFixTimeMs = this.clock.getTrueTimeMs();
       return;
     }
     this.clock.offsetMs += TICK_INTERVAL_MS * (timeScale - 1);
-    const timeMs = this.clock.getTimeMs();
+    const timeMs = this.clock.getTrueTimeMs();
+    const previousFixTimeMs = this.lastFixTimeMs;
     const fixes = driveMode === 'trace' ? this.takeTraceFixes(timeMs) : this.driveVehicle(timeMs);
-    if (fixes.length === 0) return;
+    if (this.lastFixTimeMs === previousFixTimeMs) return;
     await this.storeSnapshot();
-    await this.locationProvider.deliverSimulatedFixes(fixes);
+    if (fixes.length > 0) await this.locationProvider.deliverSimulatedFixes(fixes);
   }
 
   private driveVehicle(untilMs: number): LocationFix[] {
@@ -116,9 +120,17 @@ export class Simulator {
       this.lastFixTimeMs += FIX_INTERVAL_MS;
       this.autopilot.advanceOneSecond();
       const { pose, speedKmh } = this.vehicle;
-      fixes.push({ ...pose, ts: this.lastFixTimeMs, speedKmh, accuracyM: 5 });
+      if (!this.isInTunnel())
+        fixes.push(this.gpsReceiver.measureFix(pose, speedKmh, this.lastFixTimeMs));
     }
+    const { world } = this.dependencies;
+    if (this.isInTunnel() !== world.getState().isInTunnel)
+      world.setState({ isInTunnel: this.isInTunnel() });
     return fixes;
+  }
+
+  private isInTunnel(): boolean {
+    return this.vehicle.getRoadSegment()?.isTunnel === true;
   }
 
   private takeTraceFixes(untilMs: number): LocationFix[] {

@@ -1,21 +1,28 @@
-import type { Coordinate, LonLat } from '@pacenote/contract';
+import type { Coordinate, LonLat, RoadSegment } from '@pacenote/contract';
 
+import { buildTurningArc, createRoad, type Road } from './road';
 import { offsetCoordinate, toLonLat, wrapDegrees } from '../../src/domain/geo';
 import {
   createRoutePolyline,
+  findRoadSegment,
   getPositionAtDistance,
   type RoutePolyline,
 } from '../../src/domain/navigation';
+import { findNearestPoint } from '../../src/domain/navigation/nearestPoint';
+import { slicePolyline } from '../../src/domain/navigation/routePolyline';
 import { clamp } from '../../src/utils/math';
 import { KMH_PER_MPS } from '../../src/utils/units';
 
 const ACCELERATION_KMH_PER_S = 8;
 export const MAX_BRAKING_KMH_PER_S = 25;
+export const MAX_TURNING_SPEED_KMH = 10;
 const PLANNED_BRAKING_MPS2 = 2;
 const CORNER_ANGLE_DEG = 50;
 const CORNER_SPEED_MPS = 6;
 const CORNER_SAMPLE_INTERVAL_M = 20;
 const CORNER_LOOKAHEAD_M = 300;
+/** The car merges onto a road over this distance, so it never moves sideways. */
+const MERGE_LENGTH_M = 12;
 
 export interface Pose extends Coordinate {
   headingDeg: number;
@@ -29,24 +36,41 @@ function getApproachSpeedKmh(distanceM: number, finalSpeedMps: number): number {
 /** A car that moves along a path in steps of one second. */
 export class Vehicle {
   speedKmh = 0;
+  private road: Road;
+  /** From the position where the car made for `road` to the end of `road`. */
   private path: RoutePolyline;
   private progressM = 0;
+  /** The length of the turning arc at the start of `path`. */
+  private arcLengthM = 0;
 
   constructor(public pose: Pose) {
-    this.path = createRoutePolyline([toLonLat(pose)]);
+    this.road = createRoad({ geometry: [toLonLat(pose)] });
+    this.path = this.road.polyline;
   }
 
-  /** The path starts at the current position, so the car drives to `geometry` and never jumps. */
-  setPath(geometry: LonLat[]): void {
-    this.path = createRoutePolyline([toLonLat(this.pose), ...geometry]);
-    this.progressM = 0;
+  /** Follows `road` from `positionM`, where the car already is. */
+  joinRoad(road: Road, positionM: number): void {
+    this.setPath([], road, positionM + MERGE_LENGTH_M);
   }
 
-  /** Leaves the car parked at `pose`, with no path. */
+  /** Steers along an arc towards the nearest point of `road`, then follows it. */
+  turnOntoRoad(road: Road): void {
+    const mergeM = findNearestPoint(road.polyline, this.pose).alongTrackM + MERGE_LENGTH_M;
+    const arc = buildTurningArc(this.pose, getPositionAtDistance(road.polyline, mergeM));
+    this.setPath(arc, road, mergeM);
+  }
+
+  /** Leaves the car parked at `pose`, on no road. */
   jumpToPose(pose: Pose): void {
     this.pose = pose;
     this.speedKmh = 0;
-    this.setPath([]);
+    this.joinRoad(createRoad({ geometry: [toLonLat(pose)] }), 0);
+  }
+
+  /** Null where the road is unknown. */
+  getRoadSegment(): RoadSegment | null {
+    const { polyline, roadIndex } = this.road;
+    return findRoadSegment(roadIndex, polyline.lengthM - this.getRemainingDistanceM());
   }
 
   getRemainingDistanceM(): number {
@@ -58,6 +82,7 @@ export class Vehicle {
     const remainingM = this.getRemainingDistanceM();
     const safeSpeedKmh = Math.min(
       targetSpeedKmh,
+      this.progressM < this.arcLengthM ? MAX_TURNING_SPEED_KMH : Infinity,
       this.getCornerSpeedKmh(),
       getApproachSpeedKmh(remainingM, 0),
       remainingM * KMH_PER_MPS,
@@ -86,6 +111,15 @@ export class Vehicle {
       const coordinate = offsetCoordinate(this.pose, headingDeg, distanceM - pathDistanceM);
       this.pose = { ...coordinate, headingDeg };
     }
+  }
+
+  private setPath(arc: LonLat[], road: Road, mergeM: number): void {
+    const { polyline } = road;
+    const roadAhead = slicePolyline(polyline, Math.min(mergeM, polyline.lengthM), polyline.lengthM);
+    this.road = road;
+    this.path = createRoutePolyline([toLonLat(this.pose), ...arc, ...roadAhead]);
+    this.arcLengthM = this.path.geometryDistancesM[arc.length];
+    this.progressM = 0;
   }
 
   private getCornerSpeedKmh(): number {

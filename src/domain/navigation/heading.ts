@@ -1,3 +1,5 @@
+import type { Coordinate } from '@pacenote/contract';
+
 import { getPositionAtDistance, type RoutePolyline } from './routePolyline';
 import { findNearbySegments } from './segmentSearch';
 import type { LocationFix } from '../../types/location';
@@ -39,16 +41,16 @@ export function isOpposedToRoute(
 }
 
 /**
- * The distance along the route of its nearest point that is on the road of `fix` and leads the way
+ * The distance along the route of its nearest point that is on the road of `position` and leads the way
  * that the car travels, or null. It searches the whole route.
  */
 export function findAlignedPositionM(
   routePolyline: RoutePolyline,
-  fix: LocationFix,
+  position: Coordinate,
   headingDeg: number,
 ): number | null {
   const wholeRoute = { startM: 0, endM: routePolyline.lengthM };
-  const [nearest] = findNearbySegments(routePolyline, wholeRoute, fix)
+  const [nearest] = findNearbySegments(routePolyline, wholeRoute, position)
     .candidates.filter(
       ({ crossTrackDistanceM, bearingDeg }) =>
         crossTrackDistanceM <= MAX_ON_ROAD_DISTANCE_M && isAligned(bearingDeg, headingDeg),

@@ -1,0 +1,23 @@
+import type { World } from './world';
+import type { SpeechSynthesizer } from '../../src/types/device';
+
+const CHARACTERS_PER_SECOND = 15;
+
+/** Makes no sound, but each utterance lasts as long in simulated time as a real one. */
+export class SimulatedSpeechSynthesizer implements SpeechSynthesizer {
+  private endUtterance: (() => void) | null = null;
+
+  constructor(private readonly world: World) {}
+
+  speakText(text: string): Promise<void> {
+    const durationS = text.length / CHARACTERS_PER_SECOND / this.world.getState().timeScale;
+    return new Promise((resolve) => {
+      this.endUtterance = resolve;
+      setTimeout(resolve, durationS * 1000);
+    });
+  }
+
+  async stopSpeech(): Promise<void> {
+    this.endUtterance?.();
+  }
+}
