@@ -3,14 +3,17 @@ import { copyFile } from 'node:fs/promises';
 import type { DrivingSide } from '@pacenote/contract';
 
 import { buildPlaces } from './buildPlaces';
-import { createFallbackBoundary, resolveDrivingSide } from './drivingSide';
+import { resolveDrivingSide } from './drivingSide';
+import { createFallbackBoundaries } from './fallbackBoundaries';
 import { findRegionCenter } from './findRegionCenter';
 import { readExtract } from './readExtract';
 import { replaceRegionDirectory } from './replaceRegionDirectory';
 import { RoutingGraphBuilder } from './routingGraphBuilder';
+import { findTimeZoneAreas } from './timeZoneAreas';
 import {
   getRegionPaths,
   measureServedBytes,
+  readSourceDrivingSide,
   REGION_FORMAT_VERSION,
   type RegionManifest,
   writeRegionManifest,
@@ -20,7 +23,10 @@ import { writeSearchIndex } from '../search/writeSearchIndex';
 interface ImportOptions {
   sourcePath: string;
   outputDirectory: string;
-  /** Required when the extract lacks the complete boundary of its country. */
+  /**
+   * Required when the extract lacks the complete boundary of its country, unless `sourcePath` is
+   * the `source.osm.pbf` of a region, whose side then applies.
+   */
   drivingSide?: DrivingSide;
   /** Receives a line such as "Reading the extract: 40%" whenever that line changes. */
   onProgress?: (message: string) => void;
@@ -54,11 +60,13 @@ export async function importRegion(options: ImportOptions): Promise<RegionManife
     reportProgress('Reading country boundaries');
     const graphBuilder = new RoutingGraphBuilder(paths.sourceExtract, workDirectory, signal);
     const countries = await graphBuilder.findCountries();
-    const drivingSide = resolveDrivingSide(countries, extract.roadPoints, options.drivingSide);
+    const requestedSide = options.drivingSide ?? (await readSourceDrivingSide(sourcePath));
+    const drivingSide = resolveDrivingSide(countries, extract.roadPoints, requestedSide);
 
     reportProgress('Building the routing graph');
-    const fallbackBoundary = createFallbackBoundary(extract.roadBounds, drivingSide);
-    await graphBuilder.writeGraph(paths.routingGraph, fallbackBoundary);
+    const timeZoneAreas = findTimeZoneAreas(extract.roadPoints, extract.roadBounds);
+    const fallbackBoundaries = createFallbackBoundaries(timeZoneAreas, drivingSide);
+    await graphBuilder.writeGraph(paths.routingGraph, fallbackBoundaries);
 
     reportProgress('Resolving addresses');
     const places = buildPlaces(extract);

@@ -5,6 +5,7 @@ import Database from 'libsql';
 import { create as createTar } from 'tar';
 
 import type { Country } from './drivingSide';
+import { FALLBACK_NAME_PREFIX } from './fallbackBoundaries';
 import { runValhallaTool } from './runValhallaTool';
 import { encodeOsmPbf, type OsmData } from '../osm/pbfEncoder';
 
@@ -38,10 +39,11 @@ export class RoutingGraphBuilder {
   }
 
   /** Writes one archive, which Valhalla memory-maps, so threads and replicas share its pages. */
-  async writeGraph(archivePath: string, fallbackBoundary: OsmData): Promise<void> {
+  async writeGraph(archivePath: string, fallbackBoundaries: OsmData): Promise<void> {
     const boundaryPath = path.join(this.workDirectory, 'boundary.osm.pbf');
-    await writeFile(boundaryPath, encodeOsmPbf(fallbackBoundary));
+    await writeFile(boundaryPath, encodeOsmPbf(fallbackBoundaries));
     await this.runTool('valhalla_build_admins', [this.sourcePath, boundaryPath]);
+    this.addTimeZoneTable();
     await this.runTool('valhalla_build_tiles', [this.sourcePath]);
     await createTar(
       { file: archivePath, cwd: this.tileDirectory, portable: true },
@@ -49,10 +51,33 @@ export class RoutingGraphBuilder {
     );
   }
 
+  /**
+   * Valhalla obeys a timed restriction only at nodes that have a time zone, which it reads from a
+   * SpatiaLite table. The fallback boundaries supply that table's polygons and spatial index.
+   */
+  private addTimeZoneTable(): void {
+    const database = new Database(this.adminDatabasePath);
+    database.exec(`
+      CREATE TABLE tz_world (id INTEGER PRIMARY KEY, TZID TEXT, geom MULTIPOLYGON);
+      INSERT INTO tz_world
+        SELECT rowid, substr(name, ${FALLBACK_NAME_PREFIX.length + 1}), geom FROM admins
+        WHERE name LIKE '${FALLBACK_NAME_PREFIX}%';
+      CREATE VIRTUAL TABLE idx_tz_world_geom USING rtree(pkid, xmin, xmax, ymin, ymax);
+      INSERT INTO idx_tz_world_geom
+        SELECT * FROM idx_admins_geom WHERE pkid IN (SELECT id FROM tz_world);
+      INSERT INTO geometry_columns
+        SELECT 'tz_world', f_geometry_column, geometry_type, coord_dimension, srid,
+               spatial_index_enabled
+        FROM geometry_columns WHERE f_table_name = 'admins';
+    `);
+    database.close();
+  }
+
   private runTool(toolName: string, inputPaths: string[]): Promise<void> {
     const graphConfig = {
       tile_dir: this.tileDirectory,
       admin: this.adminDatabasePath,
+      timezone: this.adminDatabasePath,
       include_bicycle: false,
       include_pedestrian: false,
     };

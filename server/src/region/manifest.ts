@@ -1,13 +1,13 @@
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { coordinateSchema, drivingSideSchema } from '@pacenote/contract';
+import { coordinateSchema, type DrivingSide, drivingSideSchema } from '@pacenote/contract';
 import { z } from 'zod';
 
 export const DEFAULT_REGION_DIRECTORY = 'data/region';
 
-/** Increment when the search schema, the tokenizer or Valhalla's tile format changes. */
-export const REGION_FORMAT_VERSION = 1;
+/** Increment when the search schema, the tokenizer or the routing graph's content changes. */
+export const REGION_FORMAT_VERSION = 2;
 
 const versionedSchema = z.object({ formatVersion: z.number().int() });
 
@@ -16,6 +16,7 @@ const manifestSchema = versionedSchema.extend({
   bounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
   /** A point on a drivable road in the most important settlement. */
   center: coordinateSchema,
+  /** That of most roads. A route has the side of the road that it starts on. */
   drivingSide: drivingSideSchema,
   counts: z.object({
     nodes: z.number(),
@@ -62,10 +63,20 @@ export async function readRegionManifest(regionDirectory: string): Promise<Regio
     throw new Error(
       `${regionDirectory} has formatVersion ${content.formatVersion}, expected ` +
         `${REGION_FORMAT_VERSION}. Rebuild it with: npm run import-region -- ` +
-        `${paths.sourceExtract} --output ${regionDirectory}`,
+        `"${paths.sourceExtract}" --output "${path.resolve(regionDirectory)}"`,
     );
   }
   return manifestSchema.parseAsync(content).catch(throwInvalidManifest);
+}
+
+/** When `sourcePath` is the extract inside a region of any format, returns that region's side. */
+export async function readSourceDrivingSide(sourcePath: string): Promise<DrivingSide | undefined> {
+  const { manifest, sourceExtract } = getRegionPaths(path.dirname(sourcePath));
+  if (path.resolve(sourcePath) !== sourceExtract) return undefined;
+  // A damaged manifest must not prevent the rebuild that replaces it.
+  return readFile(manifest, 'utf8')
+    .then((text) => manifestSchema.pick({ drivingSide: true }).parse(JSON.parse(text)).drivingSide)
+    .catch(() => undefined);
 }
 
 export async function writeRegionManifest(
