@@ -10,6 +10,11 @@ function createManeuver(type: number, fields: Partial<ValhallaManeuver> = {}): V
 
 const start = createManeuver(ValhallaType.Start, { street_names: ['High Street'] });
 const millLane = { street_names: ['Mill Lane'] };
+const sign = {
+  exit_number_elements: [{ text: '6' }],
+  exit_branch_elements: [{ text: 'N230' }],
+  exit_toward_elements: [{ text: 'Maarssen' }, { text: 'Vleuten' }],
+};
 const enterRoundabout = createManeuver(ValhallaType.RoundaboutEnter, {
   street_names: ['Crown Circus'],
   roundabout_exit_count: 2,
@@ -46,7 +51,9 @@ describe('buildSteps', () => {
         distanceM: 200,
         timeS: 20,
         fromIndex: 4,
+        roadName: 'Mill Lane',
         roundaboutExit: 2,
+        roundaboutExitIndex: 9,
       },
     ]);
   });
@@ -57,6 +64,30 @@ describe('buildSteps', () => {
     ['continuing on an unnamed street', createManeuver(ValhallaType.Continue)],
   ])('adds %s to the previous step', (_title, maneuver) => {
     expect(buildSteps([start, maneuver])).toMatchObject([{ distanceM: 200, timeS: 20 }]);
+  });
+
+  it.each(['ExitRight', 'StayLeft', 'StayStraight', 'RampRight', 'Right', 'Continue'])(
+    'keeps the signpost of %s',
+    (name) => {
+      expect(buildSteps([start, createManeuver(ValhallaType[name], { sign })])[1]).toMatchObject({
+        exitNumber: '6',
+        roadRefs: ['N230'],
+        towards: ['Maarssen', 'Vleuten'],
+      });
+    },
+  );
+
+  it("gives a roundabout its exit's signpost", () => {
+    const exit = createManeuver(ValhallaType.RoundaboutExit, { sign });
+    expect(buildSteps([start, enterRoundabout, exit])[1].towards).toEqual(['Maarssen', 'Vleuten']);
+  });
+
+  it.each([
+    ['left', ValhallaType.DestinationLeft],
+    ['right', ValhallaType.DestinationRight],
+    [undefined, ValhallaType.Destination],
+  ])('sets arrivalSide to %s', (expectedSide, type) => {
+    expect(buildSteps([start, createManeuver(type)])[1].arrivalSide).toBe(expectedSide);
   });
 
   it.each([
@@ -77,6 +108,17 @@ describe('buildSteps', () => {
       'Take exit 7 on the right towards Chur',
       ValhallaType.ExitRight,
       { sign: { exit_number_elements: [{ text: '7' }], exit_toward_elements: [{ text: 'Chur' }] } },
+    ],
+    ['Keep right to take exit 6 onto N230 towards Maarssen', ValhallaType.StayRight, { sign }],
+    [
+      'Keep left to take exit 6 onto N230 towards Maarssen',
+      ValhallaType.StayLeft,
+      { sign, street_names: ['High Street'] },
+    ],
+    [
+      'Take the exit on the right onto High Street',
+      ValhallaType.ExitRight,
+      { street_names: ['High Street'] },
     ],
   ])('words an instruction as: %s', (expectedInstruction, type, fields) => {
     const [, step] = buildSteps([start, createManeuver(type, fields)]);

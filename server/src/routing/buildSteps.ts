@@ -1,6 +1,7 @@
 import type { RouteStep } from '@pacenote/contract';
 
 import { formatInstruction } from './formatInstruction';
+import { buildLanes } from './lanes';
 import {
   getManeuverDefinition,
   getStreetName,
@@ -9,6 +10,12 @@ import {
   type ValhallaManeuver,
   ValhallaType,
 } from './maneuver';
+import { buildSignpost } from './signpost';
+
+const ARRIVAL_SIDES: Record<number, RouteStep['arrivalSide']> = {
+  [ValhallaType.DestinationLeft]: 'left',
+  [ValhallaType.DestinationRight]: 'right',
+};
 
 /** Whether `maneuver` needs no driver action beyond the instruction of `previous`. */
 function isRedundant(previous: ValhallaManeuver, maneuver: ValhallaManeuver): boolean {
@@ -16,6 +23,7 @@ function isRedundant(previous: ValhallaManeuver, maneuver: ValhallaManeuver): bo
     case ValhallaType.Becomes:
       return true;
     case ValhallaType.Continue:
+      if (maneuver.sign) return false;
       return getStreetName(maneuver) === undefined || isSameStreet(previous, maneuver);
     case ValhallaType.RoundaboutExit:
       return previous.type === ValhallaType.RoundaboutEnter;
@@ -38,7 +46,38 @@ function mergeManeuvers(previous: MergedManeuver, next: ValhallaManeuver): Merge
     begin_street_names,
     sign,
     roundaboutExit: previous.roundabout_exit_count || undefined,
+    roundaboutExitIndex: next.begin_shape_index,
   };
+}
+
+function buildStep(maneuver: MergedManeuver, previous?: MergedManeuver): RouteStep {
+  const [maneuverType] = getManeuverDefinition(maneuver);
+  const endsOnRoundabout =
+    maneuver.type === ValhallaType.RoundaboutEnter && !maneuver.roundaboutExit;
+  const leadsOntoRoad = maneuverType !== 'arrive' && maneuverType !== 'ferry' && !endsOnRoundabout;
+  const signpost = maneuverType === 'depart' ? {} : buildSignpost(maneuver.sign);
+  const roadName = leadsOntoRoad ? getStreetName(maneuver) : undefined;
+  // A slip road often bears the name of the motorway that it leaves.
+  const isSameRoad =
+    previous &&
+    roadName &&
+    !/^(exit|ramp|roundabout)/.test(maneuverType) &&
+    (signpost.roadRefs?.[0] ?? roadName) === roadName &&
+    isSameStreet(previous, maneuver);
+  const fields = {
+    maneuverType,
+    distanceM: Math.round(maneuver.length * 1000),
+    timeS: Math.round(maneuver.time),
+    fromIndex: maneuver.begin_shape_index,
+    roadName,
+    isSameRoad: isSameRoad || undefined,
+    roundaboutExit: maneuver.roundaboutExit,
+    roundaboutExitIndex: maneuver.roundaboutExitIndex,
+    arrivalSide: ARRIVAL_SIDES[maneuver.type],
+    ...signpost,
+    lanes: buildLanes(maneuver.lanes),
+  };
+  return { instruction: formatInstruction(maneuver, fields), ...fields };
 }
 
 /** Converts Valhalla's maneuvers to steps, one for each decision that the driver makes. */
@@ -52,12 +91,5 @@ export function buildSteps(allManeuvers: ValhallaManeuver[]): RouteStep[] {
       maneuvers.push(maneuver);
     }
   }
-  return maneuvers.map((maneuver, index) => ({
-    instruction: formatInstruction(maneuver, maneuvers[index - 1]),
-    maneuverType: getManeuverDefinition(maneuver)[0],
-    distanceM: Math.round(maneuver.length * 1000),
-    timeS: Math.round(maneuver.time),
-    fromIndex: maneuver.begin_shape_index,
-    roundaboutExit: maneuver.roundaboutExit,
-  }));
+  return maneuvers.map((maneuver, index) => buildStep(maneuver, maneuvers[index - 1]));
 }

@@ -1,5 +1,9 @@
 import type { ManeuverType } from '@pacenote/contract';
 
+import type { ValhallaLane } from './lanes';
+import { selectRoadName } from './roadName';
+import type { ValhallaSign } from './signpost';
+
 /** The fields used of a maneuver in Valhalla's `route` response. */
 export interface ValhallaManeuver {
   type: number;
@@ -14,19 +18,15 @@ export interface ValhallaManeuver {
   /** Names at the junction, where they differ from `street_names`. */
   begin_street_names?: string[];
   roundabout_exit_count?: number;
-  sign?: Partial<
-    Record<'exit_number_elements' | 'exit_branch_elements' | 'exit_toward_elements', SignElement[]>
-  >;
+  sign?: ValhallaSign;
+  lanes?: ValhallaLane[];
 }
 
 /** A maneuver merged with the redundant ones after it. */
 export interface MergedManeuver extends ValhallaManeuver {
   /** Absent when the route starts or ends on the roundabout. */
   roundaboutExit?: number;
-}
-
-interface SignElement {
-  text: string;
+  roundaboutExitIndex?: number;
 }
 
 /** The values of `DirectionsLeg.Maneuver.Type` in Valhalla's directions.proto that cars get. */
@@ -105,13 +105,12 @@ export function getManeuverDefinition({ type }: ValhallaManeuver): ManeuverDefin
   return DEFINITIONS[type] ?? DEFINITIONS[ValhallaType.Continue];
 }
 
-/** Returns one name for the road that `maneuver` leads onto. A bare road number comes last. */
+/** Returns one name for the road that `maneuver` leads onto. */
 export function getStreetName(maneuver: ValhallaManeuver): string | undefined {
-  const names = maneuver.begin_street_names ?? maneuver.street_names ?? [];
-  return names.find((name) => /\D/.test(name)) ?? (names[0] && `route ${names[0]}`);
+  return selectRoadName(maneuver.begin_street_names ?? maneuver.street_names);
 }
 
 export function isSameStreet(previous: ValhallaManeuver, maneuver: ValhallaManeuver): boolean {
   const streetName = getStreetName(maneuver);
-  return streetName !== undefined && (previous.street_names ?? []).includes(streetName);
+  return (previous.street_names ?? []).some((name) => selectRoadName([name]) === streetName);
 }

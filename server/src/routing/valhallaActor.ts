@@ -2,12 +2,17 @@ import { Actor } from '@valhallajs/valhallajs';
 
 /** Valhalla's default of 35 km would route a pin far outside the region to its border. */
 export const MAX_ROAD_DISTANCE_M = 1000;
+export const MAX_ALTERNATE_COUNT = 2;
+
+/** Only routes that Valhalla has returned are traced, so these are above any route's. */
+const MAX_TRACE_DISTANCE_M = 50_000_000;
+const MAX_TRACE_POINT_COUNT = 5_000_000;
 
 /** Valhalla requires each of these keys, including those of services that are never called. */
 const SERVICE_CONFIG = {
   logging: { type: '' },
   loki: {
-    actions: ['route', 'locate'],
+    actions: ['route', 'locate', 'trace_attributes'],
     service_defaults: {
       search_cutoff: MAX_ROAD_DISTANCE_M,
       radius: 0,
@@ -20,7 +25,8 @@ const SERVICE_CONFIG = {
       mvt_cache_min_zoom: 11,
     },
   },
-  meili: { default: { breakage_distance: 2000 } },
+  // A trace is refused when its points are further apart, as those of a ferry crossing can be.
+  meili: { default: { breakage_distance: 500_000 } },
   service_limits: {
     auto: {
       max_distance: 5_000_000,
@@ -37,16 +43,17 @@ const SERVICE_CONFIG = {
       max_distance_contour: 0,
     },
     trace: {
-      max_distance: 0,
+      max_distance: MAX_TRACE_DISTANCE_M,
       max_gps_accuracy: 0,
       max_search_radius: 0,
-      max_shape: 0,
+      max_shape: MAX_TRACE_POINT_COUNT,
       max_alternates: 0,
       max_alternates_shape: 0,
     },
     max_reachability: 1000,
     max_radius: MAX_ROAD_DISTANCE_M,
-    max_alternates: 0,
+    max_alternates: MAX_ALTERNATE_COUNT,
+    allow_hard_exclusions: true,
     max_exclude_locations: 0,
     max_exclude_polygons_length: 0,
   },

@@ -1,0 +1,175 @@
+import type { Coordinate, RouteRequest } from '@pacenote/contract';
+import type { Actor } from '@valhallajs/valhallajs';
+
+import type { ValhallaManeuver } from './maneuver';
+import { MAX_ALTERNATE_COUNT, MAX_ROAD_DISTANCE_M } from './valhallaActor';
+import { ApiError } from '../apiError';
+import { getDistanceM } from '../geo/geometry';
+
+/** The fields used of a leg in Valhalla's `route` response. */
+export interface Path {
+  /** Polyline with 6 decimals, latitude first. */
+  shape: string;
+  maneuvers: ValhallaManeuver[];
+  summary: { has_toll: boolean; has_ferry: boolean };
+}
+
+/** A coordinate with Valhalla's options for snapping it to a road. */
+type Location = Coordinate & Record<string, unknown>;
+
+interface Endpoints {
+  origin: Location;
+  destination: Location;
+}
+
+/** Distance limit exceeded, disconnected regions, no road nearby, unreachable, no path. */
+const NO_ROUTE_CODES: unknown[] = [154, 170, 171, 441, 442, 443];
+
+/** A car can start on a motorway, a slip road or a ferry, but it cannot stop there. */
+const ORDINARY_ROAD = { max_road_class: 'trunk', exclude_ramp: true, exclude_ferry: true };
+/** A destination above a tunnel is not reached through it. */
+const SURFACE_ROAD = { ...ORDINARY_ROAD, exclude_tunnel: true };
+/**
+ * Ways to snap the endpoints, cheapest first. The nearest road is the most exact and the cheapest to
+ * find, but a gate or the edge of the region can cut it off. `minimum_reachability` then asks for a
+ * road that leads to that many junctions, and `radius` admits every road within that many meters.
+ */
+const SNAP_ATTEMPTS = [
+  { snap: { minimum_reachability: 0 }, destinationFilter: SURFACE_ROAD },
+  { snap: { minimum_reachability: 50 }, destinationFilter: SURFACE_ROAD },
+  { snap: { minimum_reachability: 0, radius: 200 }, destinationFilter: ORDINARY_ROAD },
+  { snap: { minimum_reachability: 500, radius: 200 }, destinationFilter: ORDINARY_ROAD },
+  { snap: { minimum_reachability: 500, radius: 200 }, destinationFilter: {} },
+];
+
+/** How far from the origin the other carriageway of a divided road is looked for. */
+const OPPOSITE_ROAD_RADIUS_M = 40;
+const HEADING_TOLERANCE_DEG = 60;
+
+const ROUTE_OPTIONS = {
+  costing: 'auto',
+  directions_type: 'maneuvers',
+  turn_lanes: true,
+  // Departing now applies timed restrictions. Only the bidirectional search finds alternates.
+  date_time: { type: 0 },
+  prioritize_bidirectional: true,
+};
+const TOLL_FREE_OPTIONS = { costing_options: { auto: { exclude_tolls: true, use_tolls: 0 } } };
+
+/** Returns the best path and then its alternates, or no path when none exists. */
+export async function requestPaths(
+  actor: Actor,
+  { origin, destination }: Endpoints,
+  options: object = {},
+): Promise<Path[]> {
+  try {
+    const request = { locations: [origin, destination], ...ROUTE_OPTIONS, ...options };
+    const { trip, alternates = [] } = await actor.route(request);
+    return [{ trip }, ...alternates].map((route) => route.trip.legs[0]);
+  } catch (error) {
+    if (NO_ROUTE_CODES.includes((error as { code?: unknown }).code)) return [];
+    throw error;
+  }
+}
+
+function getDepartureBearingDeg(path: Path): number {
+  return path.maneuvers[0].bearing_after ?? 0;
+}
+
+function departsTowards(path: Path, bearingDeg: number): boolean {
+  return Math.cos(((getDepartureBearingDeg(path) - bearingDeg) * Math.PI) / 180) > 0;
+}
+
+/** Returns the nearest point to `origin` on a road that a car can leave along `bearingDeg`. */
+async function findDeparturePoint(
+  actor: Actor,
+  origin: Location,
+  bearingDeg: number,
+): Promise<Location | undefined> {
+  const heading = { heading: bearingDeg, heading_tolerance: HEADING_TOLERANCE_DEG };
+  const locations = [{ ...origin, ...heading, radius: OPPOSITE_ROAD_RADIUS_M }];
+  const [{ edges }] = await actor.locate({ locations, costing: 'auto' });
+  const [nearestPoint] = ((edges ?? []) as Record<string, number>[])
+    .filter((edge) => edge.percent_along < 1)
+    .map((edge) => ({ lat: edge.correlated_lat, lon: edge.correlated_lon }))
+    .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second));
+  return nearestPoint && { ...origin, ...nearestPoint, ...heading, radius: 0 };
+}
+
+/** Returns a toll-free path along `bearingDeg` when each of `paths` that departs so has a toll. */
+async function findTollFreePaths(
+  actor: Actor,
+  { origin, destination }: Endpoints,
+  bearingDeg: number,
+  paths: Path[],
+): Promise<Path[]> {
+  const isTollFreeOption = (path: Path): boolean =>
+    !path.summary.has_toll && departsTowards(path, bearingDeg);
+  if (paths.some(isTollFreeOption)) return [];
+  const endpoints = { origin: { ...origin, heading: bearingDeg }, destination };
+  return (await requestPaths(actor, endpoints, TOLL_FREE_OPTIONS)).filter(isTollFreeOption);
+}
+
+async function findOppositePaths(
+  actor: Actor,
+  { origin, destination }: Endpoints,
+  bestPaths: Path[],
+): Promise<Path[]> {
+  const bearingDeg = (getDepartureBearingDeg(bestPaths[0]) + 180) % 360;
+  const departurePoint = await findDeparturePoint(actor, origin, bearingDeg);
+  if (!departurePoint) return [];
+  const endpoints = { origin: departurePoint, destination };
+  // Valhalla drops `heading` when no path satisfies it.
+  const [path] = await requestPaths(actor, endpoints);
+  if (!path || !departsTowards(path, bearingDeg)) return [];
+  return [path, ...(await findTollFreePaths(actor, endpoints, bearingDeg, [path, ...bestPaths]))];
+}
+
+async function hasRoadNearby(actor: Actor, point: Coordinate): Promise<boolean> {
+  const [{ edges }] = await actor.locate({ locations: [point], costing: 'auto' });
+  return edges?.length > 0;
+}
+
+async function createNoRouteError(actor: Actor, { from, to }: RouteRequest): Promise<ApiError> {
+  const noRoadMessage = `has no road within ${MAX_ROAD_DISTANCE_M} m`;
+  if (!(await hasRoadNearby(actor, from))) {
+    return new ApiError('no_road_near_origin', `from ${noRoadMessage}`);
+  }
+  if (!(await hasRoadNearby(actor, to))) {
+    return new ApiError('no_road_near_destination', `to ${noRoadMessage}`);
+  }
+  return new ApiError('no_route', 'no drivable path connects from and to');
+}
+
+/** Returns the best path and its alternates, with the endpoints that they were found for. */
+export async function findBestPaths(
+  actor: Actor,
+  request: RouteRequest,
+): Promise<{ endpoints: Endpoints; bestPaths: Path[] }> {
+  for (const { snap, destinationFilter } of SNAP_ATTEMPTS) {
+    const endpoints = {
+      // Snapped to a junction, the origin would lose the direction of the road that the car is on.
+      origin: { ...request.from, ...snap, node_snap_tolerance: 0 },
+      destination: { ...request.to, ...snap, search_filter: destinationFilter },
+    };
+    const bestPaths = await requestPaths(actor, endpoints, { alternates: MAX_ALTERNATE_COUNT });
+    if (bestPaths.length > 0) return { endpoints, bestPaths };
+  }
+  throw await createNoRouteError(actor, request);
+}
+
+/**
+ * The request has no heading and no preference, so this returns what `bestPaths` lacks: the best
+ * path in the opposite direction, and a toll-free path for each direction that has none.
+ */
+export async function findAdditionalPaths(
+  actor: Actor,
+  endpoints: Endpoints,
+  bestPaths: Path[],
+): Promise<Path[]> {
+  const paths = await Promise.all([
+    findTollFreePaths(actor, endpoints, getDepartureBearingDeg(bestPaths[0]), bestPaths),
+    findOppositePaths(actor, endpoints, bestPaths),
+  ]);
+  return paths.flat().filter((path) => bestPaths.every(({ shape }) => shape !== path.shape));
+}
