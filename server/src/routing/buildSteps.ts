@@ -11,6 +11,7 @@ import {
   ValhallaType,
 } from './maneuver';
 import { buildSignpost } from './signpost';
+import type { Edge } from './traceEdges';
 
 const ARRIVAL_SIDES: Record<number, RouteStep['arrivalSide']> = {
   [ValhallaType.DestinationLeft]: 'left',
@@ -50,6 +51,13 @@ function mergeManeuvers(previous: MergedManeuver, next: ValhallaManeuver): Merge
   };
 }
 
+/** Completes the sign of `maneuver` with the guide sign of the edge that it leads onto. */
+function addGuideSign(maneuver: MergedManeuver, edges: Edge[]): MergedManeuver {
+  const exitIndex = maneuver.roundaboutExitIndex ?? maneuver.begin_shape_index;
+  const guideSign = edges.find(({ fromIndex }) => fromIndex === exitIndex)?.guideSign;
+  return { ...maneuver, sign: { ...guideSign, ...maneuver.sign } };
+}
+
 function buildStep(maneuver: MergedManeuver, previous?: MergedManeuver): RouteStep {
   const [maneuverType] = getManeuverDefinition(maneuver);
   const endsOnRoundabout =
@@ -81,7 +89,7 @@ function buildStep(maneuver: MergedManeuver, previous?: MergedManeuver): RouteSt
 }
 
 /** Converts Valhalla's maneuvers to steps, one for each decision that the driver makes. */
-export function buildSteps(allManeuvers: ValhallaManeuver[]): RouteStep[] {
+export function buildSteps(allManeuvers: ValhallaManeuver[], edges: Edge[] = []): RouteStep[] {
   const maneuvers: MergedManeuver[] = [];
   for (const maneuver of allManeuvers) {
     const previous = maneuvers.at(-1);
@@ -91,5 +99,8 @@ export function buildSteps(allManeuvers: ValhallaManeuver[]): RouteStep[] {
       maneuvers.push(maneuver);
     }
   }
-  return maneuvers.map((maneuver, index) => buildStep(maneuver, maneuvers[index - 1]));
+  const signedEdges = edges.filter(({ guideSign }) => guideSign);
+  return maneuvers.map((maneuver, index) =>
+    buildStep(addGuideSign(maneuver, signedEdges), maneuvers[index - 1]),
+  );
 }

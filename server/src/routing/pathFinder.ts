@@ -1,17 +1,25 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Coordinate, RouteRequest } from '@pacenote/contract';
 import type { Actor } from '@valhallajs/valhallajs';
 
 import type { ValhallaManeuver } from './maneuver';
+import { decodeShape, type Geometry } from './shape';
 import { MAX_ALTERNATE_COUNT, MAX_ROAD_DISTANCE_M } from './valhallaActor';
 import { ApiError } from '../apiError';
 import { getDistanceM } from '../geo/geometry';
 
 /** The fields used of a leg in Valhalla's `route` response. */
-export interface Path {
+interface Leg {
   /** Polyline with 6 decimals, latitude first. */
   shape: string;
   maneuvers: ValhallaManeuver[];
   summary: { has_toll: boolean; has_ferry: boolean };
+}
+
+export interface Path extends Leg {
+  /** `shape`, decoded. */
+  geometry: Geometry;
 }
 
 /** A coordinate with Valhalla's options for snapping it to a road. */
@@ -65,11 +73,17 @@ export async function requestPaths(
   try {
     const request = { locations: [origin, destination], ...ROUTE_OPTIONS, ...options };
     const { trip, alternates = [] } = await actor.route(request);
-    return [{ trip }, ...alternates].map((route) => route.trip.legs[0]);
+    const legs: Leg[] = [{ trip }, ...alternates].map((route) => route.trip.legs[0]);
+    return legs.map((leg) => ({ ...leg, geometry: decodeShape(leg.shape) }));
   } catch (error) {
     if (NO_ROUTE_CODES.includes((error as { code?: unknown }).code)) return [];
     throw error;
   }
+}
+
+/** Ignores the first point, which rounding moves when the origin is snapped a second time. */
+function isSamePath(first: Path, second: Path): boolean {
+  return isDeepStrictEqual(first.geometry.slice(1), second.geometry.slice(1));
 }
 
 function getDepartureBearingDeg(path: Path): number {
@@ -171,5 +185,5 @@ export async function findAdditionalPaths(
     findTollFreePaths(actor, endpoints, getDepartureBearingDeg(bestPaths[0]), bestPaths),
     findOppositePaths(actor, endpoints, bestPaths),
   ]);
-  return paths.flat().filter((path) => bestPaths.every(({ shape }) => shape !== path.shape));
+  return paths.flat().filter((path) => !bestPaths.some((best) => isSamePath(best, path)));
 }

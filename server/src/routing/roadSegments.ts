@@ -1,15 +1,14 @@
 import type { RoadSegment } from '@pacenote/contract';
 
-import { selectRoadName } from './roadName';
 import type { Edge } from './traceEdges';
 
-function createSegment(edge: Edge): RoadSegment {
-  const isOneWay = edge.traversability === 'forward' || edge.traversability === 'backward';
+/** False flags are left out of the response. */
+function createSegment({ fromIndex, name, speedLimitKmh, isTunnel, isOneWay }: Edge): RoadSegment {
   return {
-    fromIndex: edge.begin_shape_index,
-    name: selectRoadName(edge.names),
-    speedLimitKmh: edge.speed_limit === 'unlimited' ? undefined : edge.speed_limit,
-    isTunnel: edge.tunnel || undefined,
+    fromIndex,
+    name,
+    speedLimitKmh,
+    isTunnel: isTunnel || undefined,
     isOneWay: isOneWay || undefined,
   };
 }
@@ -27,7 +26,7 @@ function hasSameAttributes(first: RoadSegment, second: RoadSegment): boolean {
 export function buildRoadSegments(edges: Edge[]): RoadSegment[] {
   if (edges.length === 0) return [{ fromIndex: 0 }];
   return edges
-    .filter((edge, index) => edge.begin_shape_index !== edges[index + 1]?.begin_shape_index)
+    .filter((edge, index) => edge.fromIndex !== edges[index + 1]?.fromIndex)
     .map(createSegment)
     .filter((segment, index, all) => index === 0 || !hasSameAttributes(all[index - 1], segment));
 }

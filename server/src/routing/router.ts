@@ -11,7 +11,6 @@ import { buildSteps } from './buildSteps';
 import { findAdditionalPaths, findBestPaths, type Path, requestPaths } from './pathFinder';
 import { buildRoadSegments } from './roadSegments';
 import { selectViaRoads } from './selectViaRoads';
-import { decodeShape } from './shape';
 import { type Edge, traceEdges } from './traceEdges';
 import { createValhallaActor } from './valhallaActor';
 import { getDistanceM } from '../geo/geometry';
@@ -31,7 +30,7 @@ const WARM_UP_CALL_COUNT = 16;
 
 function tracePaths(actor: Actor, paths: Path[]): Promise<TracedPath[]> {
   return Promise.all(
-    paths.map(async (path) => ({ ...path, edges: await traceEdges(actor, path.shape) })),
+    paths.map(async (path) => ({ ...path, edges: await traceEdges(actor, path) })),
   );
 }
 
@@ -78,15 +77,14 @@ export class Router {
     return { ...route, alternatives };
   }
 
-  private buildRoute({ shape, maneuvers, summary, edges }: TracedPath): RouteOption {
-    const steps = buildSteps(maneuvers);
-    const firstEdgeSide = edges[0]?.drive_on_right ? 'right' : 'left';
+  private buildRoute({ geometry, maneuvers, summary, edges }: TracedPath): RouteOption {
+    const steps = buildSteps(maneuvers, edges);
     return {
       distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
       timeS: steps.reduce((sum, step) => sum + step.timeS, 0),
-      geometry: decodeShape(shape),
+      geometry,
       steps,
-      drivingSide: edges.length > 0 ? firstEdgeSide : this.regionSide,
+      drivingSide: edges[0]?.drivingSide ?? this.regionSide,
       roadSegments: buildRoadSegments(edges),
       hasToll: summary.has_toll,
       hasFerry: summary.has_ferry,

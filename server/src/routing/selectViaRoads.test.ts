@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { selectViaRoads } from './selectViaRoads';
 
 function createEdges(lengthsKm: Record<string, number>) {
-  return Object.entries(lengthsKm).map(([name, length]) => ({ names: [name], length }));
+  return Object.entries(lengthsKm).map(([name, lengthKm]) => ({ name, lengthKm }));
 }
 
 describe('selectViaRoads', () => {
@@ -22,6 +22,6 @@ describe('selectViaRoads', () => {
   });
 
   it('returns undefined for a route on unnamed roads', () => {
-    expect(selectViaRoads([[{ length: 1 }]])).toEqual([undefined]);
+    expect(selectViaRoads([[{ lengthKm: 1 }]])).toEqual([undefined]);
   });
 });

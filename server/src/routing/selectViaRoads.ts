@@ -1,13 +1,11 @@
-import { selectRoadName } from './roadName';
 import type { Edge } from './traceEdges';
 
-type RouteEdges = Pick<Edge, 'names' | 'length'>[];
+type RouteEdges = Pick<Edge, 'name' | 'lengthKm'>[];
 
 function sumLengthsByRoad(edges: RouteEdges): Map<string, number> {
   const lengthsKm = new Map<string, number>();
-  for (const edge of edges) {
-    const name = selectRoadName(edge.names);
-    if (name) lengthsKm.set(name, (lengthsKm.get(name) ?? 0) + edge.length);
+  for (const { name, lengthKm } of edges) {
+    if (name) lengthsKm.set(name, (lengthsKm.get(name) ?? 0) + lengthKm);
   }
   return lengthsKm;
 }

@@ -1,15 +1,17 @@
 import type { RouteStep } from '@pacenote/contract';
 
-type SignElements = { text: string }[];
+export interface SignElement {
+  text: string;
+}
 
 /** Each list is ordered by relevance: an element that later signs repeat comes first. */
 export interface ValhallaSign {
-  exit_number_elements?: SignElements;
+  exit_number_elements?: SignElement[];
   /** The numbers and names of the roads that the exit leads onto. */
-  exit_branch_elements?: SignElements;
-  exit_toward_elements?: SignElements;
+  exit_branch_elements?: SignElement[];
+  exit_toward_elements?: SignElement[];
   /** The name of the junction. */
-  exit_name_elements?: SignElements;
+  exit_name_elements?: SignElement[];
 }
 
 type Signpost = Pick<RouteStep, 'exitNumber' | 'roadRefs' | 'towards'>;
@@ -17,7 +19,7 @@ type Signpost = Pick<RouteStep, 'exitNumber' | 'roadRefs' | 'towards'>;
 /** Matches "N230", "28", "M-30" and "I 95 North", but not "4th Street" or "Pier 4". */
 const ROAD_REF = /^(\p{Lu}\p{L}{0,2}[ -]?)?\d+\p{L}?\b/u;
 
-function getTexts(elements: SignElements = []): string[] {
+function getTexts(elements: SignElement[] = []): string[] {
   return elements.map(({ text }) => text);
 }
 
