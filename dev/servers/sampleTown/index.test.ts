@@ -69,7 +69,8 @@ describe('generateSampleTown', () => {
   it('puts no building across a street', () => {
     // The index has a tolerance in meters, so degrees are scaled to about that unit.
     const getScaledPoints = (way) => getPoints(way).map(([lon, lat]) => [lon * 1e5, lat * 1e5]);
-    const streetIndex = new SegmentIndex(streets.map(getScaledPoints));
+    const surfaceStreets = streets.filter(({ tags }) => !tags.tunnel);
+    const streetIndex = new SegmentIndex(surfaceStreets.map(getScaledPoints));
     const walls = buildings.map(getScaledPoints).flatMap(getSegments);
 
     expect(walls.flatMap((wall) => streetIndex.findIntersections(wall))).toEqual([]);

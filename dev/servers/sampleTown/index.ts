@@ -9,6 +9,7 @@ import { PLACES, SETTLEMENTS } from './places';
 import { SegmentIndex } from './segmentIndex';
 import { addStreetWays } from './streetWays';
 import { CORRIDORS, type Feature, NATURAL_AREAS, RIVER_AND_RAILWAY } from './terrain';
+import { TUNNEL_SLIP_ROADS } from './tollTunnel';
 import type { OsmData } from '../../../server/src/osm/pbfEncoder';
 import { getDistance, type Point } from '../planarGeometry';
 
@@ -41,7 +42,8 @@ export function generateSampleTown(): OsmData {
     ...getLines([...NATURAL_AREAS, ...parks.areas, ...publicBuildings]),
     ...createRoundaboutRings(1.3 * ROUNDABOUT_RADIUS_M),
   ];
-  const streets = [...MAIN_STREETS, ...generateLocalStreets(new AreaIndex(obstacleRings))];
+  const localStreets = generateLocalStreets(new AreaIndex(obstacleRings));
+  const streets = [...MAIN_STREETS, ...localStreets, ...TUNNEL_SLIP_ROADS];
   const streetIndex = new SegmentIndex(getLines(streets));
   const buildings = generateBuildings(streets, streetIndex, new AreaIndex(obstacleRings));
   const islands = createRoundaboutRings(ROUNDABOUT_RADIUS_M - 4).map((points) => ({

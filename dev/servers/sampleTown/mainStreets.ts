@@ -19,9 +19,9 @@ export const ROUNDABOUTS = [
   createLandmark('Westgate Roundabout', -1830, 600),
 ];
 
-/** No local street or building adjoins the ring road or a roundabout. */
+/** No local street or building adjoins the ring road, a slip road or a roundabout. */
 export function hasFrontage({ tags }: Feature): boolean {
-  return !tags.junction && tags.highway !== TRUNK.highway;
+  return !tags.junction && tags.highway !== TRUNK.highway && !tags.highway.endsWith('_link');
 }
 
 function createStreet(name: string, tags: Feature['tags'], ...controlPoints: Point[]): Feature {
@@ -60,7 +60,7 @@ const ARTERIALS: Feature[] = [
   createStreet('Castle Avenue', SECONDARY, [-640, -760], [-700, -420], [-620, 20], [-560, 230], [-450, 440]),
   createStreet('Beacon Hill', SECONDARY, [-450, 440], [-590, 700], [-640, 1150], [-800, 1560]),
   createStreet('Kingsholt Road', SECONDARY, [370, 530], [450, 850], [690, 1230], [820, 1580]),
-  createStreet('Infirmary Road', SECONDARY, [340, -700], [560, -960], [790, -1215], [1150, -1450]),
+  createStreet('Infirmary Road', { ...SECONDARY, maxspeed: '30' }, [340, -700], [560, -960], [790, -1215], [1150, -1450]),
   createStreet('Spinney Road', SECONDARY, [-640, -760], [-900, -1000], [-1250, -1420]),
   createStreet('Market Street', ONE_WAY, [70, 190], oneWayStart.point, [-190, 125], oneWayEnd.point, [-560, 230]),
   createStreet('Lakeside Drive', TERTIARY, [545, 350], [760, 560], [1080, 710], [1400, 540], [1450, 140]),

@@ -21,6 +21,10 @@ export class OsmBuilder {
     return id;
   }
 
+  setVertexTags(point: Point, tags: Feature['tags']): void {
+    this.data.nodes[this.addVertex(point) - 1].tags = tags;
+  }
+
   addTurnRestriction(restriction: string, fromWayId: number, via: Point, toWayId: number): void {
     this.data.relations.push({
       id: this.data.relations.length + 1,

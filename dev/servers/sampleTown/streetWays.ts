@@ -4,6 +4,7 @@ import { ROUNDABOUT_RADIUS_M, ROUNDABOUTS } from './mainStreets';
 import type { OsmBuilder } from './osmBuilder';
 import type { SegmentIndex } from './segmentIndex';
 import { CORRIDORS, type Feature } from './terrain';
+import { TOLL_TUNNEL, TUNNEL_EXIT_JUNCTION } from './tollTunnel';
 import {
   getDistance,
   getSegments,
@@ -16,6 +17,22 @@ type SegmentKind = 'ground' | 'bridge' | 'roundaboutIsland';
 
 const RESTRICTED_JUNCTION = LANDMARKS.noLeftTurn.point;
 const TOLERANCE_M = 1e-4;
+
+/** `direction` is that of the traffic that approaches `junction`, relative to the street's points. */
+const TURN_LANES = [
+  {
+    streetName: 'High Street',
+    junction: RESTRICTED_JUNCTION,
+    direction: 'forward',
+    lanes: 'through|through|right',
+  },
+  {
+    streetName: 'Victory Avenue',
+    junction: TUNNEL_EXIT_JUNCTION,
+    direction: 'backward',
+    lanes: 'through|through;slight_right|slight_right',
+  },
+];
 
 const corridorIndex = new AreaIndex(CORRIDORS);
 
@@ -57,14 +74,26 @@ function splitIntoWays(street: Feature, streetIndex: SegmentIndex): Feature[] {
   return ways;
 }
 
-/** Adds the streets as connected ways, with the turn restriction between two of them. */
+function addTurnLanes({ tags, points }: Feature): Feature {
+  const approach = TURN_LANES.find(
+    ({ streetName, junction, direction }) =>
+      streetName === tags.name &&
+      isSamePoint(points[direction === 'forward' ? points.length - 1 : 0], junction),
+  );
+  const laneTags = approach && { [`turn:lanes:${approach.direction}`]: approach.lanes };
+  return { tags: { ...tags, ...laneTags }, points };
+}
+
+/** Adds the streets and the tunnel as connected ways, with their lanes and a turn restriction. */
 export function addStreetWays(
   builder: OsmBuilder,
   streets: Feature[],
   streetIndex: SegmentIndex,
 ): void {
-  const ways = streets.flatMap((street) => splitIntoWays(street, streetIndex));
+  const ways = streets.flatMap((street) => splitIntoWays(street, streetIndex)).map(addTurnLanes);
   const wayIds = ways.map((way) => builder.addWay(way));
+  builder.addWay(TOLL_TUNNEL);
+  builder.setVertexTags(TUNNEL_EXIT_JUNCTION, { highway: 'motorway_junction', ref: '4' });
   const fromIndex = ways.findIndex(
     ({ tags, points }) =>
       tags.name === LANDMARKS.noLeftTurn.name &&

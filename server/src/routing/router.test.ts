@@ -1,4 +1,4 @@
-import { type Coordinate, routeResponseSchema } from '@pacenote/contract';
+import { type Coordinate, type RouteResponse, routeResponseSchema } from '@pacenote/contract';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
@@ -74,6 +74,50 @@ describe('Router in the sample town', () => {
       }
     });
     await fc.assert(property, { seed: 1, numRuns: 50 });
+  });
+
+  describe('to the hospital', () => {
+    let route: RouteResponse;
+
+    beforeAll(async () => {
+      route = await findRoute(townCenter, LANDMARKS.hospital.coordinate);
+    });
+
+    it('shows the signpost of the exit to the tunnel', () => {
+      expect(route.steps.find(({ exitNumber }) => exitNumber)).toMatchObject({
+        exitNumber: '4',
+        roadRefs: ['B12'],
+        towards: ['Hospital', 'Ring Road'],
+      });
+    });
+
+    it('shows the lanes of the first turn', () => {
+      expect(route.steps[1].lanes.map(({ isValid }) => isValid)).toEqual([false, false, true]);
+    });
+
+    it('gives each road its name and speed limit', () => {
+      const namedSegments = route.roadSegments.filter(({ name }) => name);
+      expect(namedSegments.map(({ name, speedLimitKmh }) => [name, speedLimitKmh])).toEqual([
+        ['High Street', 50],
+        ['Bridge Street', 50],
+        ['Ferry Cross', 30],
+        ['Victory Avenue', 50],
+        ['Jubilee Tunnel', 50],
+        ['Infirmary Road', 30],
+      ]);
+    });
+
+    it('marks the tunnel from portal to portal', () => {
+      const index = route.roadSegments.findIndex(({ isTunnel }) => isTunnel);
+      const [tunnel, next] = route.roadSegments.slice(index);
+      const tunnelLine = route.geometry.slice(tunnel.fromIndex, next.fromIndex + 1);
+      expect(getLineLengthM(tunnelLine)).toBeCloseTo(462, -1);
+    });
+
+    it('offers the toll tunnel and a toll-free route', () => {
+      expect(route).toMatchObject({ via: 'Jubilee Tunnel', hasToll: true, hasFerry: false });
+      expect(route.alternatives[0]).toMatchObject({ via: 'Infirmary Road', hasToll: false });
+    });
   });
 
   it('returns a valid route of 0 m between equal points', async () => {
