@@ -31,7 +31,7 @@ export function DataSection(): ReactElement {
   async function addSampleDrives(): Promise<string> {
     const repository = new SavedDriveRepository(database);
     const drives = buildSampleDrives(createId, clock.getTimeMs());
-    await Promise.all(drives.map((drive) => repository.insertDrive(drive)));
+    await repository.insertDrives(drives);
     await driveLogService.reloadDrives();
     return `Added ${drives.length} drives to the log.`;
   }

@@ -1,5 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Path } from 'react-native-svg';
 
@@ -35,6 +35,18 @@ describe('figures', () => {
     expect(screen.getByLabelText('0–100 km/h: —')).toBeOnTheScreen();
   });
 
+  it('shows speeds in mph and the 0–60 time with the mph setting', async () => {
+    const app = await renderSummary();
+    await act(() => app.settingsService.updateSetting('speedUnit', 'mph'));
+    const stats = screen.getAllByLabelText(/mph|km\/h/);
+    expect(stats.map(({ props }) => props['aria-label'])).toEqual([
+      'Top speed: 70 mph',
+      'Average: 35 mph',
+      '0–100 km/h: 7.8 s',
+      '0–60 mph: 7.4 s',
+    ]);
+  });
+
   it('shows a chip for each personal best', async () => {
     await renderSummary({}, [buildDrive({ id: 'other', distanceM: 900, zeroToHundredS: 12 })]);
     expect(screen.getByText('Longest drive')).toBeOnTheScreen();
@@ -44,6 +56,42 @@ describe('figures', () => {
   it('shows no chip for an only drive', async () => {
     await renderSummary();
     expect(screen.queryByText(/Longest|Quickest/)).toBeNull();
+  });
+});
+
+describe('time without GPS', () => {
+  it('is shown above 60 s', async () => {
+    await renderSummary({ noSignalS: 250 });
+    expect(screen.getByText('No GPS for 4 min')).toBeOnTheScreen();
+  });
+
+  it('is not shown at 60 s', async () => {
+    await renderSummary({ noSignalS: 60 });
+    expect(screen.queryByText(/No GPS/)).toBeNull();
+  });
+});
+
+describe('renaming', () => {
+  async function typeTitle(text: string) {
+    await pressButton(/Rename drive/);
+    fireEvent.changeText(screen.getByLabelText('Title'), text);
+  }
+
+  it('shows the new title in Log', async () => {
+    await renderSummary();
+    await typeTitle('Coast run');
+    await pressButton('Save');
+    await pressButton('Done');
+    expect(screen.getByRole('button', { name: /^Coast run, Fri 10 Jan/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when the save fails', async () => {
+    const app = await renderSummary();
+    await typeTitle('Coast run');
+    jest.spyOn(app.sqlConnection, 'runStatement').mockRejectedValueOnce(new Error('disk full'));
+    await pressButton('Save');
+    expect(screen.getByText('That title couldn’t be saved. Try again.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Coast run')).toBeOnTheScreen();
   });
 });
 

@@ -3,6 +3,7 @@ import { type ReactElement, useCallback } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ReturnToRouteBar } from '../components/navigation/ReturnToRouteBar';
+import { NoSignalCard } from '../components/summary/NoSignalCard';
 import { SpeedChartCard } from '../components/summary/SpeedChartCard';
 import { StatGrid } from '../components/summary/StatGrid';
 import { SummaryHeader } from '../components/summary/SummaryHeader';
@@ -33,6 +34,7 @@ export function DriveSummaryScreen(): ReactElement {
       {result?.status === 'ready' && (
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
           <SummaryHeader drive={result.drive} personalBests={result.personalBests} />
+          <NoSignalCard drive={result.drive} />
           <SpeedChartCard drive={result.drive} />
           <StatGrid drive={result.drive} />
           <TimeSplitCard drive={result.drive} />

@@ -27,8 +27,35 @@ describe('list', () => {
   it('shows the date and every figure of a drive', async () => {
     await renderAppWithDrives([buildDrive()]);
     const name =
-      'Fri 10 Jan, 9:08, 24.86 km, 15.45 mi, Top speed 112 km/h, Duration 32:04, Stoppage 5:54, 0–100 7.8 s';
+      'Morning drive, Fri 10 Jan, 9:08, 24.86 km, 15.45 mi, Top speed 112 km/h, Duration 32:04, Stoppage 5:54, 0–100 7.8 s';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('shows miles first and the 0–60 time with the mph setting', async () => {
+    const app = await renderAppWithDrives([buildDrive({ zeroToSixtyMphS: null })]);
+    await act(() => app.settingsService.updateSetting('speedUnit', 'mph'));
+    const name = /15\.45 mi, 24\.86 km, Top speed 70 mph, .*, 0–100 7\.8 s, 0–60 —$/;
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('shows the drives, distance and time of a month in its heading', async () => {
+    await renderAppWithDrives(buildDrives(4));
+    expect(screen.getByText('4 drives · 10 km · 2 h 8 min')).toBeOnTheScreen();
+  });
+
+  it('shows a bar for each of the last six months', async () => {
+    await renderAppWithDrives([buildDrive({ startedAt: new Date(START_TIME_MS).toISOString() })]);
+    const bars = screen.getAllByLabelText(/^\w+ \d{4}: /);
+    const distances = bars.map(({ props }) => props['aria-label'].split(': ')[1]);
+    expect(distances).toEqual([...Array(5).fill('0 km'), '25 km']);
+  });
+
+  it('changes Today to Yesterday at midnight while Log is open', async () => {
+    const startedAt = new Date(START_TIME_MS);
+    jest.setSystemTime(new Date(startedAt).setHours(23, 59, 58));
+    await renderAppWithDrives([buildDrive({ startedAt: startedAt.toISOString() })]);
+    await advanceTime(2000);
+    expect(screen.getByText(/^Yesterday/)).toBeOnTheScreen();
   });
 
   it('groups the drives by month, newest first', async () => {
@@ -115,6 +142,22 @@ describe('deleting', () => {
     await pressButton('Delete');
     await pressButton('Undo');
     expect(queryDeleteButtons()).toHaveLength(0);
+  });
+
+  it('ignores a tap on the next row straight after Delete', async () => {
+    await renderAppWithDrives(buildDrives(2));
+    await deleteByScreenReader(/1\.00 km/);
+    await advanceTime(200);
+    await pressButton(/2\.00 km/);
+    expect(screen.queryByText('Drive summary')).toBeNull();
+  });
+
+  it('opens a row that is tapped a second after Delete', async () => {
+    await renderAppWithDrives(buildDrives(2));
+    await deleteByScreenReader(/1\.00 km/);
+    await advanceTime(1000);
+    await pressButton(/2\.00 km/);
+    expect(screen.getByText('Drive summary')).toBeOnTheScreen();
   });
 
   it('deletes through the screen-reader action', async () => {

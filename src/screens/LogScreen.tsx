@@ -6,6 +6,7 @@ import { ClearHistoryButton } from '../components/log/ClearHistoryButton';
 import { DriveList } from '../components/log/DriveList';
 import { Button, EmptyState, Screen, ScreenTitle, Spinner } from '../components/ui';
 import { useApp, useAppStore } from '../contexts/AppContext';
+import { useTodayMs } from '../hooks/useTodayMs';
 import { messages } from '../i18n';
 
 export function LogScreen(): ReactElement {
@@ -14,9 +15,12 @@ export function LogScreen(): ReactElement {
     state.status === 'ready' && state.drives.length === 0 ? 'empty' : state.status,
   );
 
+  const todayMs = useTodayMs();
+
+  // A new day or time zone can change the recent months and their boundaries.
   useEffect(() => {
     void driveLogService.reloadDrives();
-  }, [driveLogService]);
+  }, [driveLogService, todayMs]);
 
   return (
     <Screen isTab>
@@ -28,7 +32,7 @@ export function LogScreen(): ReactElement {
           <Spinner size="large" />
         </View>
       )}
-      {status === 'ready' && <DriveList />}
+      {status === 'ready' && <DriveList todayMs={todayMs} />}
       {status === 'empty' && (
         <EmptyState icon="speedometer-outline" title={messages.log.empty}>
           <Button

@@ -47,5 +47,6 @@ export function createApp(dependencies: AppDependencies): App {
   };
   startKeepAwakeSync(core);
   startLastCenterSync(core);
+  phoneServices.driveLogService.startListening();
   return { ...phoneServices, carDisplayService: new CarDisplayService(phoneServices) };
 }

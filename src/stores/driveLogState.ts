@@ -4,6 +4,13 @@ export interface DriveTotals {
   driveCount: number;
   distanceM: number;
   bestZeroToHundredS: number | null;
+  bestZeroToSixtyMphS: number | null;
+}
+
+export interface MonthTotals {
+  driveCount: number;
+  distanceM: number;
+  durationS: number;
 }
 
 export interface DriveLogState {
@@ -13,6 +20,8 @@ export interface DriveLogState {
   nextPageStatus: 'none' | 'available' | 'failed';
   /** Over every saved drive. Read after the rows; null until then, and when that read fails. */
   totals: DriveTotals | null;
+  /** By `getMonthStartMs`, for the last six months and those of `drives`. Read with `totals`. */
+  monthTotals: ReadonlyMap<number, MonthTotals>;
 }
 
 export const INITIAL_DRIVE_LOG_STATE: DriveLogState = {
@@ -20,4 +29,5 @@ export const INITIAL_DRIVE_LOG_STATE: DriveLogState = {
   drives: [],
   nextPageStatus: 'none',
   totals: null,
+  monthTotals: new Map(),
 };

@@ -9,7 +9,7 @@ import {
   formatRouteDistance,
   formatSpeed,
   formatTravelTime,
-  formatZeroToHundred,
+  formatRunTime,
 } from './format';
 
 it('formats kilometers with two decimals', () => {
@@ -18,6 +18,10 @@ it('formats kilometers with two decimals', () => {
 
 it('formats miles with two decimals', () => {
   expect(formatQuantity(formatMiles(2000))).toBe('1.24 mi');
+});
+
+it('groups the thousands of a distance', () => {
+  expect(formatQuantity(formatKilometers(3_412_600))).toBe('3,412.60 km');
 });
 
 it('rounds a speed to a whole number', () => {
@@ -29,7 +33,7 @@ it('converts a speed to mph before rounding', () => {
 });
 
 it('formats a missing 0–100 time as a dash with no unit', () => {
-  expect(formatQuantity(formatZeroToHundred(null))).toBe('—');
+  expect(formatQuantity(formatRunTime(null))).toBe('—');
 });
 
 it.each([

@@ -17,12 +17,29 @@ export function formatQuantity({ value, unit }: Quantity): string {
   return unit ? `${value} ${unit}` : value;
 }
 
-export function formatKilometers(distanceM: number): Quantity {
-  return { value: (distanceM / 1000).toFixed(2), unit: units.kilometers };
+/** `3,412.60`. */
+export function formatNumber(value: number, fractionDigitCount = 0): string {
+  return value.toFixed(fractionDigitCount).replace(/\B(?=(\d{3})+(\.|$))/g, ',');
 }
 
-export function formatMiles(distanceM: number): Quantity {
-  return { value: ((distanceM / 1000) * MILES_PER_KM).toFixed(2), unit: units.miles };
+export function formatKilometers(distanceM: number, fractionDigitCount = 2): Quantity {
+  return { value: formatNumber(distanceM / 1000, fractionDigitCount), unit: units.kilometers };
+}
+
+export function formatMiles(distanceM: number, fractionDigitCount = 2): Quantity {
+  const miles = (distanceM / 1000) * MILES_PER_KM;
+  return { value: formatNumber(miles, fractionDigitCount), unit: units.miles };
+}
+
+/** A recorded distance in both units. The one that matches `speedUnit` is first. */
+export function formatDistances(
+  distanceM: number,
+  speedUnit: SpeedUnit,
+  fractionDigitCount = 2,
+): [primary: Quantity, secondary: Quantity] {
+  const kilometers = formatKilometers(distanceM, fractionDigitCount);
+  const miles = formatMiles(distanceM, fractionDigitCount);
+  return speedUnit === 'mph' ? [miles, kilometers] : [kilometers, miles];
 }
 
 /** The numeric value of `speedKmh` in `speedUnit`. */
@@ -37,10 +54,11 @@ export function formatSpeed(speedKmh: number | null, speedUnit: SpeedUnit): Quan
   };
 }
 
-export function formatZeroToHundred(zeroToHundredS: number | null): Quantity {
-  return zeroToHundredS === null
+/** A 0–100 km/h or 0–60 mph time. */
+export function formatRunTime(timeS: number | null): Quantity {
+  return timeS === null
     ? { value: missingValue }
-    : { value: zeroToHundredS.toFixed(1), unit: units.seconds };
+    : { value: timeS.toFixed(1), unit: units.seconds };
 }
 
 /** `m:ss`, or `h:mm:ss` from one hour. */

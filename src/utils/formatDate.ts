@@ -4,11 +4,16 @@ import { format } from 'date-fns/format';
 import { formatClockTime, formatQuantity } from './format';
 import { messages } from '../i18n';
 
-// Each function takes an ISO 8601 instant and formats it in the phone's time zone.
+// Each function takes an instant (ISO 8601 or epoch milliseconds) and formats it in the phone's time zone.
 
 /** `January 2027`. */
-export function formatMonth(instant: string): string {
+export function formatMonth(instant: string | number): string {
   return format(instant, 'MMMM yyyy');
+}
+
+/** `Jan`. */
+export function formatShortMonth(instant: string | number): string {
+  return format(instant, 'MMM');
 }
 
 /** `10 Jan 2027`. */

@@ -43,5 +43,5 @@ export async function insertDrives(
   drives: Drive[],
 ): Promise<void> {
   const repository = new SavedDriveRepository(new Database(device.openSqlConnection));
-  for (const drive of drives) await repository.insertDrive(drive);
+  await repository.insertDrives(drives);
 }

@@ -9,13 +9,13 @@ import { spacing } from '../../theme';
 import type { Drive } from '../../types/drive';
 import {
   formatDuration,
-  formatKilometers,
-  formatMiles,
+  formatDistances,
   formatQuantity,
   formatSpeed,
-  formatZeroToHundred,
+  formatRunTime,
 } from '../../utils/format';
 import { formatRelativeDay, formatTimeOfDay } from '../../utils/formatDate';
+import { formatDriveTitle } from '../../utils/formatDrive';
 import { Card, Label, QuantityText, Text, Touchable } from '../ui';
 
 interface DriveCardProps {
@@ -33,42 +33,52 @@ export function DriveCard({ drive, todayMs, onPress, onDelete }: DriveCardProps)
   const speedUnit = useSpeedUnit();
   const labels = messages.log.stats;
   const startTime = formatTimeOfDay(drive.startedAt, operatingSystem.uses24HourClock());
-  const title = `${formatRelativeDay(drive.startedAt, todayMs)}, ${startTime}`;
-  const kilometers = formatQuantity(formatKilometers(drive.distanceM));
-  const miles = formatQuantity(formatMiles(drive.distanceM));
+  const title = formatDriveTitle(drive);
+  const date = `${formatRelativeDay(drive.startedAt, todayMs)}, ${startTime}`;
+  const distances = formatDistances(drive.distanceM, speedUnit).map(formatQuantity);
   const stats = [
     { label: labels.topSpeed, quantity: formatSpeed(drive.topSpeedKmh, speedUnit) },
     { label: labels.duration, quantity: formatDuration(drive.durationS) },
     { label: labels.stoppage, quantity: formatDuration(drive.stoppedS) },
-    { label: labels.zeroToHundredShort, quantity: formatZeroToHundred(drive.zeroToHundredS) },
+    { label: labels.zeroToHundredShort, quantity: formatRunTime(drive.zeroToHundredS) },
   ];
+  if (speedUnit === 'mph') {
+    stats.push({ label: labels.zeroToSixtyShort, quantity: formatRunTime(drive.zeroToSixtyMphS) });
+  }
   const statTexts = stats.map(({ label, quantity }) => `${label} ${formatQuantity(quantity)}`);
 
   return (
     <Touchable
-      aria-label={[title, kilometers, miles, ...statTexts].join(', ')}
+      aria-label={[title, date, ...distances, ...statTexts].join(', ')}
       accessibilityHint={messages.log.rowHint}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
       onPress={onPress}
     >
       <Card style={styles.card}>
-        <View style={styles.header}>
-          <Text variant="subtitle">{title}</Text>
-          <View style={styles.distances}>
+        <View>
+          <View style={styles.line}>
+            <Text variant="subtitle" numberOfLines={1} style={styles.leading}>
+              {title}
+            </Text>
             <Text variant="subtitle" weight="bold" color="primaryLabel">
-              {kilometers}
+              {distances[0]}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="onSurfaceVariant" style={styles.leading}>
+              {date}
             </Text>
             <Text variant="caption" color="onSurfaceVariant">
-              {miles}
+              {distances[1]}
             </Text>
           </View>
         </View>
-        <StatColumns>
+        <StatColumns key={speedUnit}>
           {stats.map(({ label, quantity }) => (
             <View key={label}>
               <Label>{label}</Label>
-              <QuantityText quantity={quantity} variant="body" weight="semibold" />
+              <QuantityText quantity={quantity} variant="subtitle" />
             </View>
           ))}
         </StatColumns>
@@ -79,11 +89,6 @@ export function DriveCard({ drive, todayMs, onPress, onDelete }: DriveCardProps)
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  distances: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  line: { flexDirection: 'row', gap: spacing.md },
+  leading: { flex: 1 },
 });

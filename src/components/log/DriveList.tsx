@@ -1,25 +1,26 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { DriveRow } from './DriveRow';
-import { createLogItems, getLogItemKey, type LogItem } from './logItems';
+import { createLogItems, type LogItem } from './logItems';
+import { MonthHeading } from './MonthHeading';
 import { NextPageFooter } from './NextPageFooter';
 import { TotalsCard } from './TotalsCard';
 import { useApp, useAppStore } from '../../contexts/AppContext';
-import { useTodayMs } from '../../hooks/useTodayMs';
-import { SCREEN_MARGIN, spacing } from '../../theme';
-import { Label } from '../ui';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import type { Drive } from '../../types/drive';
 
-export function DriveList(): ReactElement {
+export function DriveList({ todayMs }: { todayMs: number }): ReactElement {
   const { driveLogService } = useApp();
   const drives = useAppStore('driveLog', (state) => state.drives);
   const stopResult = useAppStore('recording', (state) => state.stopResult);
-  const todayMs = useTodayMs();
   const items = useMemo(() => createLogItems(drives), [drives]);
   const listRef = useRef<FlashListRef<LogItem>>(null);
   const [openDriveId, setOpenDriveId] = useState<string | null>(null);
+  const [deletionCount, setDeletionCount] = useState(0);
+  // After a deletion, the next row moves to where Delete was.
+  const isPressIgnored = useDoubleTapGuard(String(deletionCount));
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -31,17 +32,32 @@ export function DriveList(): ReactElement {
     else setOpenDriveId((currentId) => (currentId === driveId ? null : currentId));
   }, []);
 
+  const handlePress = useCallback(
+    ({ id }: Drive) => {
+      if (!isPressIgnored) router.navigate({ pathname: '/drive/[id]', params: { id } });
+    },
+    [isPressIgnored],
+  );
+
+  const handleDelete = useCallback(
+    (drive: Drive) => {
+      setDeletionCount((count) => count + 1);
+      void driveLogService.deleteDrive(drive);
+    },
+    [driveLogService],
+  );
+
   function renderItem({ item }: ListRenderItemInfo<LogItem>): ReactElement {
     return item.type === 'month' ? (
-      <Label role="heading" style={styles.month}>
-        {item.title}
-      </Label>
+      <MonthHeading monthStartMs={item.monthStartMs} />
     ) : (
       <DriveRow
         drive={item.drive}
         todayMs={todayMs}
         isOpen={item.drive.id === openDriveId}
         onOpenChange={handleOpenChange}
+        onPress={handlePress}
+        onDelete={handleDelete}
       />
     );
   }
@@ -51,9 +67,9 @@ export function DriveList(): ReactElement {
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      keyExtractor={getLogItemKey}
+      keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      ListHeaderComponent={TotalsCard}
+      ListHeaderComponent={<TotalsCard todayMs={todayMs} />}
       ListFooterComponent={NextPageFooter}
       // Enabled, it would keep a drive that is added or restored at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -63,7 +79,3 @@ export function DriveList(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  month: { paddingVertical: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
-});

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
@@ -6,7 +5,6 @@ import ReanimatedSwipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { DriveCard } from './DriveCard';
-import { useApp } from '../../contexts/AppContext';
 import { messages } from '../../i18n';
 import { fixedColors, radius, SCREEN_MARGIN, spacing } from '../../theme';
 import type { Drive } from '../../types/drive';
@@ -18,6 +16,8 @@ interface DriveRowProps {
   /** True from the start of a swipe until the row has closed. */
   isOpen: boolean;
   onOpenChange: (driveId: string, isOpen: boolean) => void;
+  onPress: (drive: Drive) => void;
+  onDelete: (drive: Drive) => void;
 }
 
 /** A drive's card, which reveals Delete when swiped left. */
@@ -26,8 +26,9 @@ export const DriveRow = memo(function DriveRow({
   todayMs,
   isOpen,
   onOpenChange,
+  onPress,
+  onDelete,
 }: DriveRowProps): ReactElement {
-  const { driveLogService } = useApp();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const wasOpenRef = useRef(false);
 
@@ -43,12 +44,12 @@ export const DriveRow = memo(function DriveRow({
   }, [isOpen]);
 
   function handlePress(): void {
-    if (!isOpen) router.navigate({ pathname: '/drive/[id]', params: { id: drive.id } });
+    if (!isOpen) onPress(drive);
   }
 
   function handleDelete(): void {
     onOpenChange(drive.id, false);
-    void driveLogService.deleteDrive(drive);
+    onDelete(drive);
   }
 
   return (
@@ -88,7 +89,7 @@ function DeleteAction({ isVisible, onPress }: DeleteActionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { marginBottom: spacing.md, paddingHorizontal: SCREEN_MARGIN },
+  row: { marginBottom: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
   hidden: { opacity: 0 },
   action: {
     width: 84,

@@ -13,11 +13,15 @@ export function StatColumns({ children }: PropsWithChildren): ReactElement {
 
   return (
     <View style={styles.columns}>
-      {Children.map(children, (child) => (
-        <View onLayout={handleCellLayout} style={hasWrapped && styles.halfWidth}>
-          {child}
-        </View>
-      ))}
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <View onLayout={handleCellLayout} style={hasWrapped && styles.halfWidth}>
+              {child}
+            </View>
+          ),
+      )}
     </View>
   );
 }

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MonthBars } from './MonthBars';
+import { StatColumns } from './StatColumns';
 import { useAppStore } from '../../contexts/AppContext';
+import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { SCREEN_MARGIN, spacing } from '../../theme';
 import {
-  formatKilometers,
-  formatMiles,
+  formatDistances,
+  formatNumber,
   formatQuantity,
-  formatZeroToHundred,
+  formatRunTime,
   type Quantity,
 } from '../../utils/format';
 import { Card, Stat, Text } from '../ui';
@@ -16,47 +19,48 @@ import { Card, Stat, Text } from '../ui';
 const MISSING_QUANTITY: Quantity = { value: messages.common.missingValue };
 
 /** Has its final height before the totals arrive, so the rows under it do not move. */
-export function TotalsCard(): ReactElement {
+export function TotalsCard({ todayMs }: { todayMs: number }): ReactElement {
   const totals = useAppStore('driveLog', (state) => state.totals);
+  const speedUnit = useSpeedUnit();
   const { stats } = messages.log;
+  const [distance, secondaryDistance] = totals
+    ? formatDistances(totals.distanceM, speedUnit)
+    : [MISSING_QUANTITY, MISSING_QUANTITY];
 
   return (
     <Card variant="accent" style={styles.card}>
-      <View style={styles.column}>
-        <Stat
-          label={stats.totalDistance}
-          quantity={totals ? formatKilometers(totals.distanceM) : MISSING_QUANTITY}
-          variant="headline"
-        />
-        <Text variant="caption" color="onSurfaceVariant">
-          {formatQuantity(totals ? formatMiles(totals.distanceM) : MISSING_QUANTITY)}
-        </Text>
-      </View>
-      <View style={[styles.column, styles.pair]}>
+      <StatColumns key={speedUnit}>
+        <View>
+          <Stat label={stats.totalDistance} quantity={distance} />
+          <Text variant="caption" color="onSurfaceVariant">
+            {formatQuantity(secondaryDistance)}
+          </Text>
+        </View>
         <Stat
           label={stats.driveCount}
-          quantity={totals ? { value: String(totals.driveCount) } : MISSING_QUANTITY}
-          variant="headline"
-          style={styles.column}
+          quantity={totals ? { value: formatNumber(totals.driveCount) } : MISSING_QUANTITY}
         />
         <Stat
           label={stats.bestZeroToHundred}
-          quantity={formatZeroToHundred(totals?.bestZeroToHundredS ?? null)}
-          variant="headline"
+          quantity={formatRunTime(totals?.bestZeroToHundredS ?? null)}
         />
-      </View>
+        {speedUnit === 'mph' && (
+          <Stat
+            label={stats.bestZeroToSixty}
+            quantity={formatRunTime(totals?.bestZeroToSixtyMphS ?? null)}
+          />
+        )}
+      </StatColumns>
+      <MonthBars todayMs={todayMs} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.md,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
     marginHorizontal: SCREEN_MARGIN,
-    marginBottom: spacing.md,
+    marginBottom: spacing.xs,
   },
-  column: { flexGrow: 1 },
-  pair: { flexDirection: 'row', gap: spacing.md },
 });

@@ -5,7 +5,7 @@ import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { messages } from '../../i18n';
 import type { LiveDrive } from '../../stores/recordingState';
 import { type ColorName, spacing } from '../../theme';
-import { formatQuantity, formatZeroToHundred } from '../../utils/format';
+import { formatQuantity, formatRunTime } from '../../utils/format';
 import { Card, Icon, Label, Text } from '../ui';
 
 type Phase = LiveDrive['zeroToHundredPhase'];
@@ -37,7 +37,7 @@ export function ZeroToHundredStatus({ phase, bestTimeS }: ZeroToHundredStatusPro
             </Text>
           )}
           {bestTimeS !== null && (
-            <Text weight="bold">{text.best(formatQuantity(formatZeroToHundred(bestTimeS)))}</Text>
+            <Text weight="bold">{text.best(formatQuantity(formatRunTime(bestTimeS)))}</Text>
           )}
           {phase === 'unarmed' && bestTimeS === null && (
             <Text color="onSurfaceVariant">{text.unarmed}</Text>

@@ -5,13 +5,14 @@ import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { spacing } from '../../theme';
 import type { Drive } from '../../types/drive';
-import {
-  formatDuration,
-  formatSpeed,
-  formatZeroToHundred,
-  type Quantity,
-} from '../../utils/format';
+import { formatDuration, formatSpeed, formatRunTime, type Quantity } from '../../utils/format';
 import { Card, type IconName, Stat } from '../ui';
+
+interface GridStat {
+  icon: IconName;
+  label: string;
+  quantity: Quantity;
+}
 
 /** From 10:00:00, the larger numerals do not fit a card on a small phone with large text. */
 const LONG_DURATION_S = 10 * 3600;
@@ -19,7 +20,12 @@ const LONG_DURATION_S = 10 * 3600;
 export function StatGrid({ drive }: { drive: Drive }): ReactElement {
   const speedUnit = useSpeedUnit();
   const labels = messages.log.stats;
-  const stats: { icon: IconName; label: string; quantity: Quantity }[] = [
+  const zeroToSixtyStat: GridStat = {
+    icon: 'stopwatch-outline',
+    label: labels.zeroToSixty,
+    quantity: formatRunTime(drive.zeroToSixtyMphS),
+  };
+  const stats: GridStat[] = [
     {
       icon: 'speedometer-outline',
       label: labels.topSpeed,
@@ -33,8 +39,9 @@ export function StatGrid({ drive }: { drive: Drive }): ReactElement {
     {
       icon: 'stopwatch-outline',
       label: labels.zeroToHundred,
-      quantity: formatZeroToHundred(drive.zeroToHundredS),
+      quantity: formatRunTime(drive.zeroToHundredS),
     },
+    ...(speedUnit === 'mph' ? [zeroToSixtyStat] : []),
     { icon: 'time-outline', label: labels.duration, quantity: formatDuration(drive.durationS) },
   ];
 

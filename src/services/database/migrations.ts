@@ -105,4 +105,48 @@ export const MIGRATIONS: string[] = [
   ALTER TABLE routeProgress ADD COLUMN savedAt TEXT NOT NULL DEFAULT '';
   UPDATE routeProgress SET savedAt = (SELECT createdAt FROM routes WHERE id = routeId);
   `,
+  `
+  CREATE INDEX drivesByZeroToHundred ON drives (status, zeroToHundredS);
+  CREATE INDEX drivesByZeroToSixtyMph ON drives (status, zeroToSixtyMphS);
+
+  -- Derived from the saved drives by the triggers below. month is yyyy-MM.
+  CREATE TABLE utcMonthTotals (
+    month TEXT PRIMARY KEY,
+    driveCount INTEGER,
+    distanceM REAL,
+    durationS INTEGER
+  ) WITHOUT ROWID;
+
+  INSERT INTO utcMonthTotals
+  SELECT substr(startedAt, 1, 7), COUNT(*), TOTAL(distanceM), TOTAL(durationS)
+  FROM drives WHERE status = 'saved' GROUP BY 1;
+
+  CREATE TRIGGER updateTotalsAfterInsert AFTER INSERT ON drives BEGIN
+    INSERT INTO utcMonthTotals
+    SELECT substr(NEW.startedAt, 1, 7), 1, NEW.distanceM, NEW.durationS
+    WHERE NEW.status = 'saved'
+    ON CONFLICT (month) DO UPDATE SET driveCount = driveCount + 1,
+      distanceM = distanceM + excluded.distanceM, durationS = durationS + excluded.durationS;
+  END;
+
+  CREATE TRIGGER updateTotalsAfterDelete AFTER DELETE ON drives BEGIN
+    UPDATE utcMonthTotals SET driveCount = driveCount - 1,
+      distanceM = distanceM - OLD.distanceM, durationS = durationS - OLD.durationS
+    WHERE month = substr(OLD.startedAt, 1, 7) AND OLD.status = 'saved';
+    DELETE FROM utcMonthTotals WHERE month = substr(OLD.startedAt, 1, 7) AND driveCount = 0;
+  END;
+
+  CREATE TRIGGER updateTotalsAfterUpdate
+  AFTER UPDATE OF status, startedAt, distanceM, durationS ON drives BEGIN
+    UPDATE utcMonthTotals SET driveCount = driveCount - 1,
+      distanceM = distanceM - OLD.distanceM, durationS = durationS - OLD.durationS
+    WHERE month = substr(OLD.startedAt, 1, 7) AND OLD.status = 'saved';
+    DELETE FROM utcMonthTotals WHERE month = substr(OLD.startedAt, 1, 7) AND driveCount = 0;
+    INSERT INTO utcMonthTotals
+    SELECT substr(NEW.startedAt, 1, 7), 1, NEW.distanceM, NEW.durationS
+    WHERE NEW.status = 'saved'
+    ON CONFLICT (month) DO UPDATE SET driveCount = driveCount + 1,
+      distanceM = distanceM + excluded.distanceM, durationS = durationS + excluded.durationS;
+  END;
+  `,
 ];

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { DriveLogService, PAGE_SIZE } from './driveLogService';
-import { SavedDriveRepository } from './savedDriveRepository';
+import { DriveTotalsRepository } from './driveTotalsRepository';
 import { buildDrive, buildDrives, insertDrives } from '../../../test/builders/drives';
 import { createTestCore } from '../../../test/fakes/createTestCore';
 import type { Drive } from '../../types/drive';
@@ -19,6 +19,7 @@ async function launchApp(drives: Drive[] = []) {
   await insertDrives(core, drives);
   core = await createTestCore(core);
   service = new DriveLogService(core);
+  service.startListening();
   await service.reloadDrives();
 }
 
@@ -53,6 +54,15 @@ describe('paging', () => {
     expect(getState().totals?.driveCount).toBe(drives.length);
   });
 
+  it('counts unread drives in the totals of a listed month', () => {
+    expect(getState().monthTotals.get(new Date(2024, 11).getTime())?.driveCount).toBe(31);
+  });
+
+  it('reads the totals of the months on the next page', async () => {
+    await service.loadNextPage();
+    expect(getState().monthTotals.get(new Date(2024, 10).getTime())?.driveCount).toBe(30);
+  });
+
   it('lists each drive once after overlapping page requests', async () => {
     await Promise.all([service.loadNextPage(), service.loadNextPage()]);
     expect(getState()).toMatchObject({ drives, nextPageStatus: 'none' });
@@ -80,7 +90,7 @@ describe('paging', () => {
 
 describe('reloading', () => {
   it('publishes the rows while the totals query is pending', async () => {
-    vi.spyOn(SavedDriveRepository.prototype, 'getTotals').mockReturnValue(new Promise(() => {}));
+    vi.spyOn(DriveTotalsRepository.prototype, 'getTotals').mockReturnValue(new Promise(() => {}));
     void launchApp(DRIVES);
     await vi.advanceTimersByTimeAsync(0);
     expect(getState()).toMatchObject({ status: 'ready', drives: DRIVES, totals: null });
@@ -88,7 +98,7 @@ describe('reloading', () => {
 
   it('drops outdated totals when their query fails', async () => {
     await launchApp(DRIVES);
-    vi.spyOn(SavedDriveRepository.prototype, 'getTotals').mockRejectedValue(STORAGE_ERROR);
+    vi.spyOn(DriveTotalsRepository.prototype, 'getTotals').mockRejectedValue(STORAGE_ERROR);
     await service.deleteDrive(DRIVES[0]);
     expect(getState()).toMatchObject({ status: 'ready', totals: null });
   });
@@ -105,11 +115,44 @@ describe('reloading', () => {
   });
 });
 
+describe('renaming', () => {
+  beforeEach(() => launchApp(DRIVES));
+
+  it.each([
+    ['  Coast \n run ', 'Coast run'],
+    ["Robert'); DROP TABLE drives;--", "Robert'); DROP TABLE drives;--"],
+    ['   ', null],
+  ])('stores the text %j as the title %j', async (text, expectedTitle) => {
+    await service.renameDrive(DRIVES[1], text);
+    expect(getState().drives.map(({ title }) => title)).toEqual([null, expectedTitle, null]);
+  });
+
+  it('resolves to null when the write fails', async () => {
+    failNextCall('runStatement');
+    expect(await service.renameDrive(DRIVES[1], 'Coast run')).toBeNull();
+  });
+});
+
 describe('deleting', () => {
   beforeEach(() => launchApp(DRIVES));
 
-  it('restores only the second of two deleted drives on Undo', async () => {
+  it('restores both of two drives deleted within 5 s on Undo', async () => {
+    await service.deleteDrive(DRIVES[0]);
+    await vi.advanceTimersByTimeAsync(4900);
+    await service.deleteDrive(DRIVES[1]);
+    await pressToastAction();
+    expect(getState().drives).toEqual(DRIVES);
+  });
+
+  it('counts the drives that Undo restores in the toast', async () => {
     await Promise.all([service.deleteDrive(DRIVES[0]), service.deleteDrive(DRIVES[1])]);
+    expect(getToast()?.message).toBe('2 drives deleted');
+  });
+
+  it('restores only the second of two drives deleted 5 s apart on Undo', async () => {
+    await service.deleteDrive(DRIVES[0]);
+    await vi.advanceTimersByTimeAsync(5000);
+    await service.deleteDrive(DRIVES[1]);
     await pressToastAction();
     expect(getState().drives).toEqual(DRIVES.slice(1));
   });

@@ -1,15 +1,22 @@
 import { Mutex } from 'async-mutex';
 
+import { DriveTotalsRepository } from './driveTotalsRepository';
 import { type PersonalBests, SavedDriveRepository } from './savedDriveRepository';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
+import type { MonthTotals } from '../../stores/driveLogState';
 import type { Toast } from '../../stores/toastState';
-import type { Logger } from '../../types/device';
+import type { Clock, Logger } from '../../types/device';
 import type { Drive } from '../../types/drive';
+import { getMonthStartMs, listRecentMonthStartsMs } from '../../utils/months';
 import type { Database } from '../database/database';
+import type { Timeline } from '../location/timeline';
 import type { ToastService } from '../toastService';
 
 export const PAGE_SIZE = 30;
+export const MAX_TITLE_LENGTH = 60;
+/** A deletion within this time of the previous one shares its Undo. */
+const UNDO_WINDOW_MS = 5000;
 
 export interface DriveSummary {
   drive: Drive;
@@ -19,27 +26,38 @@ export interface DriveSummary {
 type DriveSummaryResult = ({ status: 'ready' } & DriveSummary) | { status: 'notFound' | 'failed' };
 
 interface Dependencies {
+  clock: Clock;
   database: Database;
   logger: Logger;
   stores: Stores;
+  timeline: Timeline;
   toastService: ToastService;
 }
 
 /** Keeps the `driveLog` store equal to the saved drives in the database. */
 export class DriveLogService {
   private readonly repository: SavedDriveRepository;
-  /** Operations run in call order, so a page never lands on a list that has since changed. */
+  private readonly totalsRepository: DriveTotalsRepository;
+  /** Serializes operations, so `drives` cannot change while a page is being read. */
   private readonly mutex = new Mutex();
-  /** The drives that Undo can still restore. */
-  private readonly deletedDriveIds = new Set<string>();
+  /** The drives that Undo inserts again, by `id`. */
+  private readonly deletedDrives = new Map<string, Drive>();
+  private lastDeletionTimeMs = -Infinity;
 
   constructor(private readonly dependencies: Dependencies) {
     this.repository = new SavedDriveRepository(dependencies.database);
-    dependencies.stores.recording.subscribe(({ recoveredDriveId, stopResult }, previousState) => {
-      const isSaved = stopResult !== previousState.stopResult && stopResult?.outcome === 'saved';
-      const isRecovered = recoveredDriveId !== previousState.recoveredDriveId;
-      if (isSaved || isRecovered) void this.reloadDrives();
-    });
+    this.totalsRepository = new DriveTotalsRepository(dependencies.database);
+  }
+
+  /** Reloads the log whenever a recording is saved or recovered. */
+  startListening(): void {
+    this.dependencies.stores.recording.subscribe(
+      ({ recoveredDriveId, stopResult }, previousState) => {
+        const isSaved = stopResult !== previousState.stopResult && stopResult?.outcome === 'saved';
+        const isRecovered = recoveredDriveId !== previousState.recoveredDriveId;
+        if (isSaved || isRecovered) void this.reloadDrives();
+      },
+    );
   }
 
   reloadDrives(): Promise<void> {
@@ -56,7 +74,9 @@ export class DriveLogService {
       } catch (error) {
         logger.logError(`Failed to read the drives after row ${drives.length}`, error);
         stores.driveLog.setState({ nextPageStatus: 'failed' });
+        return;
       }
+      await this.loadTotals(stores.driveLog.getState().monthTotals);
     });
   }
 
@@ -72,6 +92,21 @@ export class DriveLogService {
     }
   }
 
+  /** A blank `text` restores the time-of-day title. Resolves to the stored drive, or null on failure. */
+  renameDrive(drive: Drive, text: string): Promise<Drive | null> {
+    const title = text.replace(/\s+/g, ' ').trim() || null;
+    return this.mutex.runExclusive(async () => {
+      try {
+        await this.repository.updateTitle(drive.id, title);
+      } catch (error) {
+        this.dependencies.logger.logError(`Failed to update the title of drive ${drive.id}`, error);
+        return null;
+      }
+      await this.refreshStore();
+      return { ...drive, title };
+    });
+  }
+
   /** Deletes at once, so the deletion survives a kill. Undo inserts the drive again. */
   deleteDrive(drive: Drive): Promise<void> {
     const { logger, toastService } = this.dependencies;
@@ -83,10 +118,10 @@ export class DriveLogService {
         toastService.showToast({ message: messages.log.deleteFailed, tone: 'error' });
         return;
       }
-      this.deletedDriveIds.add(drive.id);
+      this.addDeletedDrive(drive);
       toastService.showToast({
-        message: messages.log.deleted,
-        action: this.createRestoreAction(messages.log.undo, drive),
+        message: messages.log.deleted(this.deletedDrives.size),
+        action: this.createUndoAction(messages.log.undo),
       });
       await this.finishDeletion();
     });
@@ -102,32 +137,39 @@ export class DriveLogService {
         toastService.showToast({ message: messages.log.clearFailed, tone: 'error' });
         return;
       }
-      this.deletedDriveIds.clear();
+      this.deletedDrives.clear();
       toastService.showToast({ message: messages.log.cleared, tone: 'success' });
       await this.finishDeletion();
     });
   }
 
-  private createRestoreAction(label: string, drive: Drive): Toast['action'] {
-    return { label, onPress: () => void this.restoreDrive(drive) };
+  private addDeletedDrive(drive: Drive): void {
+    const timeMs = this.dependencies.timeline.getTimeMs();
+    if (timeMs - this.lastDeletionTimeMs >= UNDO_WINDOW_MS) this.deletedDrives.clear();
+    this.deletedDrives.set(drive.id, drive);
+    this.lastDeletionTimeMs = timeMs;
   }
 
-  private restoreDrive(drive: Drive): Promise<void> {
+  private createUndoAction(label: string): Toast['action'] {
+    return { label, onPress: () => void this.undoDeletions() };
+  }
+
+  private undoDeletions(): Promise<void> {
     const { logger, toastService } = this.dependencies;
     return this.mutex.runExclusive(async () => {
-      if (!this.deletedDriveIds.has(drive.id)) return;
+      const drives = [...this.deletedDrives.values()];
       try {
-        await this.repository.insertDrive(drive);
+        await this.repository.insertDrives(drives);
       } catch (error) {
-        logger.logError(`Failed to restore drive ${drive.id}`, error);
+        logger.logError(`Failed to insert ${drives.length} deleted drives again`, error);
         toastService.showToast({
-          message: messages.log.undoFailed,
+          message: messages.log.undoFailed(drives.length),
           tone: 'error',
-          action: this.createRestoreAction(messages.common.retry, drive),
+          action: this.createUndoAction(messages.common.retry),
         });
         return;
       }
-      this.deletedDriveIds.delete(drive.id);
+      this.deletedDrives.clear();
       await this.refreshStore();
     });
   }
@@ -155,11 +197,26 @@ export class DriveLogService {
       stores.driveLog.setState({ status: 'failed' });
       return;
     }
+    await this.loadTotals(new Map());
+  }
+
+  /** Reads the overall totals, and those of each displayed month that `cachedMonthTotals` lacks. */
+  private async loadTotals(cachedMonthTotals: ReadonlyMap<number, MonthTotals>): Promise<void> {
+    const { clock, logger, stores } = this.dependencies;
+    const monthStartsMs = [
+      ...listRecentMonthStartsMs(clock.getTimeMs()),
+      ...stores.driveLog.getState().drives.map((drive) => getMonthStartMs(drive.startedAt)),
+    ];
     try {
-      stores.driveLog.setState({ totals: await this.repository.getTotals() });
+      const monthTotals = new Map(cachedMonthTotals);
+      for (const monthStartMs of monthStartsMs) {
+        if (monthTotals.has(monthStartMs)) continue;
+        monthTotals.set(monthStartMs, await this.totalsRepository.getMonthTotals(monthStartMs));
+      }
+      stores.driveLog.setState({ totals: await this.totalsRepository.getTotals(), monthTotals });
     } catch (error) {
       logger.logError('Failed to read the drive totals', error);
-      stores.driveLog.setState({ totals: null });
+      stores.driveLog.setState({ totals: null, monthTotals: new Map() });
     }
   }
 

@@ -1,46 +1,45 @@
-import type { DriveTotals } from '../../stores/driveLogState';
+import { DRIVE_COLUMNS, type DriveRow, getColumnValues, parseDriveRow } from './driveRow';
+import type { SqlConnection } from '../../types/device';
 import type { Drive } from '../../types/drive';
 import type { Database } from '../database/database';
 
-type DriveRow = Omit<Drive, 'speedProfileKmh'> & { speedProfileKmh: string };
-
 export interface PersonalBests {
   isLongest: boolean;
-  isQuickest: boolean;
+  isQuickestToHundred: boolean;
+  isQuickestToSixtyMph: boolean;
 }
 
-const COLUMNS: (keyof DriveRow)[] = [
-  'id',
-  'status',
-  'startedAt',
-  'endedAt',
-  'distanceM',
-  'topSpeedKmh',
-  'avgSpeedKmh',
-  'movingS',
-  'stoppedS',
-  'durationS',
-  'zeroToHundredS',
-  'zeroToSixtyMphS',
-  'noSignalS',
-  'title',
-  'speedProfileKmh',
-];
+/** Rows per statement. Times `DRIVE_COLUMNS.length`, it is under SQLite's 32,766 parameters. */
+const BATCH_SIZE = 250;
 
 const SAVED_DRIVES = "drives WHERE status = 'saved'";
+const ROW_PLACEHOLDERS = `(${DRIVE_COLUMNS.map(() => '?').join(', ')})`;
 
-/** Reads and deletes saved drives. No query matches a drive that is still recording. */
+/** The stored `startedAt` takes precedence, because `parseDriveRow` replaces an invalid one. */
+const AFTER_CURSOR = `AND (startedAt, id) <
+  (COALESCE((SELECT startedAt FROM drives WHERE id = ?), ?), ?)`;
+
+/** Reads and changes saved drives. No query matches a drive that is still recording. */
 export class SavedDriveRepository {
   constructor(private readonly database: Database) {}
 
   /** Newest first, starting after `cursor`. The keyset makes every page one index range scan. */
   async listDrives(limit: number, cursor?: Pick<Drive, 'startedAt' | 'id'>): Promise<Drive[]> {
     const rows = await this.database.selectRows<DriveRow>(
-      `SELECT * FROM ${SAVED_DRIVES} ${cursor ? 'AND (startedAt, id) < (?, ?)' : ''}
+      `SELECT * FROM ${SAVED_DRIVES} ${cursor ? AFTER_CURSOR : ''}
        ORDER BY startedAt DESC, id DESC LIMIT ?`,
-      cursor ? [cursor.startedAt, cursor.id, limit] : [limit],
+      cursor ? [cursor.id, cursor.startedAt, cursor.id, limit] : [limit],
     );
-    return rows.map(parseRow);
+    return rows.map(parseDriveRow);
+  }
+
+  /** Passes every drive to `handleBatch`, newest first. Other queries can run between batches. */
+  async readAllDrives(handleBatch: (drives: Drive[]) => void): Promise<void> {
+    let drives = await this.listDrives(BATCH_SIZE);
+    while (drives.length > 0) {
+      handleBatch(drives);
+      drives = await this.listDrives(BATCH_SIZE, drives.at(-1));
+    }
   }
 
   async findDrive(driveId: string): Promise<Drive | null> {
@@ -48,35 +47,35 @@ export class SavedDriveRepository {
       `SELECT * FROM ${SAVED_DRIVES} AND id = ?`,
       [driveId],
     );
-    return rows.length > 0 ? parseRow(rows[0]) : null;
+    return rows.length > 0 ? parseDriveRow(rows[0]) : null;
   }
 
-  async getTotals(): Promise<DriveTotals> {
-    const [totals] = await this.database.selectRows<DriveTotals>(
-      `SELECT COUNT(*) AS driveCount, TOTAL(distanceM) AS distanceM,
-              MIN(zeroToHundredS) AS bestZeroToHundredS
-       FROM ${SAVED_DRIVES}`,
-    );
-    return totals;
-  }
-
-  /** A personal best beats every other drive's value, so at least one other value must exist. */
+  /** A personal best exceeds every other drive's value, so at least one other value must exist. */
   async getPersonalBests(drive: Drive): Promise<PersonalBests> {
     const [row] = await this.database.selectRows<Record<keyof PersonalBests, number | null>>(
-      `SELECT ? > MAX(distanceM) AS isLongest, ? < MIN(zeroToHundredS) AS isQuickest
+      `SELECT ? > MAX(distanceM) AS isLongest, ? < MIN(zeroToHundredS) AS isQuickestToHundred,
+              ? < MIN(zeroToSixtyMphS) AS isQuickestToSixtyMph
        FROM ${SAVED_DRIVES} AND id != ?`,
-      [drive.distanceM, drive.zeroToHundredS, drive.id],
+      [drive.distanceM, drive.zeroToHundredS, drive.zeroToSixtyMphS, drive.id],
     );
-    return { isLongest: row.isLongest === 1, isQuickest: row.isQuickest === 1 };
+    return {
+      isLongest: row.isLongest === 1,
+      isQuickestToHundred: row.isQuickestToHundred === 1,
+      isQuickestToSixtyMph: row.isQuickestToSixtyMph === 1,
+    };
   }
 
-  /** Does nothing when a drive with the same `id` exists. */
-  async insertDrive(drive: Drive): Promise<void> {
-    const row: DriveRow = { ...drive, speedProfileKmh: JSON.stringify(drive.speedProfileKmh) };
+  /** Inserts, in one transaction, each drive whose `id` is not stored. */
+  insertDrives(drives: Drive[]): Promise<void> {
+    return this.database.runTransaction(async (connection) => {
+      await mergeDrives(connection, drives);
+    });
+  }
+
+  async updateTitle(driveId: string, title: string | null): Promise<void> {
     await this.database.runStatement(
-      `INSERT INTO drives (${COLUMNS.join(', ')}) VALUES (${COLUMNS.map(() => '?').join(', ')})
-       ON CONFLICT (id) DO NOTHING`,
-      COLUMNS.map((column) => row[column]),
+      "UPDATE drives SET title = ? WHERE status = 'saved' AND id = ?",
+      [title, driveId],
     );
   }
 
@@ -89,6 +88,28 @@ export class SavedDriveRepository {
   }
 }
 
-function parseRow(row: DriveRow): Drive {
-  return { ...row, speedProfileKmh: JSON.parse(row.speedProfileKmh) as number[] };
+/**
+ * Inserts each drive whose `id` is not stored, in the caller's transaction, and returns their
+ * count. `onProgress` receives the number of drives processed so far.
+ */
+export async function mergeDrives(
+  connection: SqlConnection,
+  drives: Drive[],
+  onProgress?: (processedCount: number) => void,
+): Promise<number> {
+  let insertedCount = 0;
+  for (let startIndex = 0; startIndex < drives.length; startIndex += BATCH_SIZE) {
+    const batch = drives.slice(startIndex, startIndex + BATCH_SIZE);
+    await connection.runStatement(
+      `INSERT INTO drives (${DRIVE_COLUMNS.join(', ')})
+       VALUES ${batch.map(() => ROW_PLACEHOLDERS).join(', ')} ON CONFLICT (id) DO NOTHING`,
+      batch.flatMap(getColumnValues),
+    );
+    const [{ rowCount }] = await connection.selectRows<{ rowCount: number }>(
+      'SELECT changes() AS rowCount',
+    );
+    insertedCount += rowCount;
+    onProgress?.(startIndex + batch.length);
+  }
+  return insertedCount;
 }

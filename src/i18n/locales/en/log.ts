@@ -1,3 +1,5 @@
+import { countDrives } from './counts';
+
 export const log = {
   title: 'Log',
   empty: 'No drives yet, tap Record on the map',
@@ -9,10 +11,19 @@ export const log = {
   nextPageFailed: 'Older drives couldn’t be loaded',
   today: 'Today',
   yesterday: 'Yesterday',
+  defaultTitles: {
+    morning: 'Morning drive',
+    afternoon: 'Afternoon drive',
+    evening: 'Evening drive',
+    night: 'Night drive',
+  },
+  countDrives,
+  recentMonths: 'Distance by month',
   rowHint: 'Opens the drive summary',
   stats: {
     average: 'Average',
     bestZeroToHundred: 'Best 0–100',
+    bestZeroToSixty: 'Best 0–60',
     distance: 'Distance',
     driveCount: 'Drives',
     duration: 'Duration',
@@ -22,12 +33,16 @@ export const log = {
     totalDistance: 'Total distance',
     zeroToHundred: '0–100 km/h',
     zeroToHundredShort: '0–100',
+    zeroToSixty: '0–60 mph',
+    zeroToSixtyShort: '0–60',
   },
   delete: 'Delete',
-  deleted: 'Drive deleted',
+  deleted: (driveCount: number): string =>
+    driveCount === 1 ? 'Drive deleted' : `${driveCount} drives deleted`,
   deleteFailed: 'That drive couldn’t be deleted',
   undo: 'Undo',
-  undoFailed: 'That drive couldn’t be brought back',
+  undoFailed: (driveCount: number): string =>
+    `${driveCount === 1 ? 'That drive' : 'Those drives'} couldn’t be brought back`,
   clearHistory: 'Clear history',
   clearDialog: {
     title: 'Clear your history?',
@@ -41,6 +56,14 @@ export const log = {
     title: 'Drive summary',
     longestDrive: 'Longest drive',
     quickestZeroToHundred: 'Quickest 0–100',
+    quickestZeroToSixty: 'Quickest 0–60',
+    rename: 'Rename drive',
+    titleLabel: 'Title',
+    renameFailed: 'That title couldn’t be saved. Try again.',
+    noSignal: {
+      title: (time: string): string => `No GPS for ${time}`,
+      body: 'That part is measured in a straight line, so the distance may be short.',
+    },
     speed: 'Speed',
     speedChart: 'Chart of speed over the drive',
     noSpeedProfile: 'Too few speed readings for a chart',
