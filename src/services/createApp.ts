@@ -45,6 +45,7 @@ export function createApp(dependencies: AppDependencies): App {
     recordingService: new RecordingService(baseServices),
     subscriptionService: new SubscriptionService(core),
   };
+  baseServices.locationService.startListening();
   startKeepAwakeSync(core);
   startLastCenterSync(core);
   phoneServices.driveLogService.startListening();

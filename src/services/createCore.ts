@@ -7,7 +7,7 @@ import type { AppDependencies } from '../types/dependencies';
 
 type Dependencies = Pick<
   AppDependencies,
-  'clock' | 'config' | 'keyValueStorage' | 'logger' | 'openSqlConnection'
+  'appLifecycle' | 'clock' | 'config' | 'keyValueStorage' | 'logger' | 'openSqlConnection'
 >;
 
 /** What nearly every service depends on. */
@@ -25,7 +25,7 @@ export function createCore(dependencies: Dependencies): Core {
   return {
     stores,
     database: new Database(dependencies.openSqlConnection),
-    timeline: new Timeline(dependencies.clock),
+    timeline: new Timeline(dependencies),
     toastService,
     settingsService: new SettingsService({ ...dependencies, stores, toastService }),
   };

@@ -1,13 +1,19 @@
 import type { Drive, DriveStats } from '../types/drive';
 
 export type StopResult =
-  { outcome: 'saved'; drive: Drive } | { outcome: 'discarded' } | { outcome: 'failed' };
+  | { outcome: 'saved'; drive: Drive }
+  | { outcome: 'discarded'; cause: 'tooShort' | 'noSignal' }
+  | { outcome: 'failed' };
 
 export interface LiveDrive {
   /** Advances every second, also while no fix arrives. */
   stats: DriveStats;
   /** `unarmed` while the car is moving outside a run. */
   zeroToHundredPhase: 'unarmed' | 'ready' | 'timing';
+  /** While writes fail, the distance that is stored. Null while every fix is. */
+  storedDistanceM: number | null;
+  /** No fix has arrived for two minutes. */
+  isSignalLost: boolean;
 }
 
 export interface RecordingState {

@@ -15,7 +15,13 @@ export interface DriveStats {
   noSignalS: number;
 }
 
-export interface Drive extends DriveStats {
+/** Everything that is computed from a drive's fixes. */
+export interface FinalDriveStats extends DriveStats {
+  /** Up to 120 samples, evenly spaced in time. */
+  speedProfileKmh: number[];
+}
+
+export interface Drive extends FinalDriveStats {
   id: string;
   /** Null when the drive is named after its time of day. */
   title: string | null;
@@ -23,6 +29,4 @@ export interface Drive extends DriveStats {
   startedAt: string;
   endedAt: string;
   status: 'recording' | 'saved';
-  /** Up to 120 samples, evenly spaced in time. */
-  speedProfileKmh: number[];
 }

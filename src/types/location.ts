@@ -9,6 +9,14 @@ export interface LocationFix {
   headingDeg: number | null;
 }
 
+/** A fix that the track filter has confirmed. Its `ts` is on the app's timeline. */
+export interface TrackFix extends LocationFix {
+  /** `speedKmh` comes from displacement, because the receiver's was missing or an invalid 0. */
+  isSpeedDerived: boolean;
+  /** The car did not travel here from the previous fix: there is none, or its position was wrong. */
+  isSegmentStart: boolean;
+}
+
 export type LocationPermission = 'undetermined' | 'denied' | 'whileUsing' | 'always';
 
 export interface LocationAccess {

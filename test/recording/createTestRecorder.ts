@@ -23,6 +23,7 @@ export async function createTestRecorder(databaseFile?: Uint8Array) {
     openSqlConnection: async () => addInterceptor(connection, interceptSql),
   });
   const locationService = new LocationService(core);
+  locationService.startListening();
   return {
     ...core,
     locationService,

@@ -26,7 +26,7 @@ const steps: Step[] = [
   {
     name: 'recording-discarded-toast',
     action: (app) => app.phone.pressButton(recordingControls.stop),
-    expectedText: recording.discarded,
+    expectedText: recording.discarded.tooShort,
   },
   {
     name: 'recording-zero-to-hundred-timing',
@@ -59,7 +59,7 @@ const steps: Step[] = [
   {
     name: 'recording-recovered-toast',
     action: (app) => app.launchApp(),
-    expectedText: recording.recovered,
+    expectedText: 'Recording was interrupted',
   },
 ];
 

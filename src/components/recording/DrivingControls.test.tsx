@@ -25,7 +25,9 @@ it('shows exact moving and stopped time when every second has its fix', async ()
   await pressButton('Record');
   const fixes = buildFixSequence(buildFix(), [...repeatSpeed(0, 15), ...repeatSpeed(60, 60)]);
 
-  jest.setSystemTime(fixes[fixes.length - 1].ts);
+  // The tick timer is suspended, so no second is displayed before its fix.
+  jest.clearAllTimers();
+  jest.advanceTimersByTime(75_000);
   await act(() => app.locationProvider.deliverFixes(fixes));
 
   expect(screen.getByLabelText('Moving: 1:00')).toBeOnTheScreen();

@@ -24,11 +24,8 @@ export function normalizeFixes(rawFixes: LocationFix[]): LocationFix[] {
     .sort((first, second) => first.ts - second.ts);
 }
 
-/** Keeps the normalized fixes that are accurate enough and later than `afterMs`, one per `ts`. */
-export function selectAcceptedFixes(fixes: LocationFix[], afterMs: number): LocationFix[] {
-  return fixes
-    .filter((fix) => fix.accuracyM <= MAX_ACCURACY_M && fix.ts > afterMs)
-    .filter((fix, index, accurateFixes) => index === 0 || fix.ts > accurateFixes[index - 1].ts);
+export function isAccurateFix(fix: LocationFix): boolean {
+  return fix.accuracyM <= MAX_ACCURACY_M;
 }
 
 function isValidFix({ ts, lat, lon, accuracyM }: LocationFix): boolean {

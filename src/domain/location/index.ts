@@ -1,4 +1,5 @@
-export { getDisplacementSpeedKmh, isWithinDriftRadius, MIN_MOVING_SPEED_KMH } from './displacement';
-export { MAX_FIX_INTERVAL_MS, normalizeFixes, selectAcceptedFixes } from './fixValidation';
-export { INITIAL_LIVE_POSITION, updateLivePosition } from './livePosition';
-export { advanceTrack, EMPTY_TRACK, type Track, type TrackStep } from './track';
+export { isCoarseFixBetter } from './coarseFix';
+export { isAccurateFix, MAX_FIX_INTERVAL_MS, normalizeFixes } from './fixValidation';
+export { estimateHeadingDeg } from './heading';
+export { getDisplacementSpeedKmh, getTravelDistanceM, MIN_MOVING_SPEED_KMH } from './motion';
+export { advanceTrack, EMPTY_TRACK, filterFixes, isReachable } from './track';

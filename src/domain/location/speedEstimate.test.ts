@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { advanceTrack, EMPTY_TRACK } from './track';
+import { filterFixes } from './track';
 import { buildFixAt } from '../../../test/builders/fixes';
 
 /** Estimates the last of a 1 Hz sequence of fixes. */
@@ -13,7 +13,7 @@ function estimateLastSpeedKmh(
     buildFixAt(index, northM, { speedKmh: earlierSpeedKmh }),
   );
   fixes[fixes.length - 1].speedKmh = speedKmh;
-  return fixes.reduce((track, fix) => advanceTrack(track, fix).track, EMPTY_TRACK).speedKmh;
+  return filterFixes(fixes).find(({ ts }) => ts === fixes.at(-1).ts).speedKmh;
 }
 
 it('prefers the reported speed to displacement', () => {
@@ -39,12 +39,12 @@ describe('a reported speed of 0', () => {
     expect(estimateLastSpeedKmh([0, 20, 40], 0, 72)).toBeCloseTo(72);
   });
 
-  it('is replaced when consecutive fixes leave the drift radius', () => {
-    expect(estimateLastSpeedKmh([0, 5, 10, 15], 0)).toBeCloseTo(18);
+  it('is replaced after four intervals of progress in one direction', () => {
+    expect(estimateLastSpeedKmh([0, 5, 10, 15, 20], 0)).toBeCloseTo(18);
   });
 
   it('is still replaced after the car slows to walking pace', () => {
-    expect(estimateLastSpeedKmh([0, 20, 21, 22, 23, 24, 25, 26], 0)).toBeCloseTo(3.6);
+    expect(estimateLastSpeedKmh([0, 5, 10, 15, 20, 21, 22, 23, 24, 25, 26], 0)).toBeCloseTo(3.6);
   });
 
   it('is kept when the distance matches braking to a stop', () => {
@@ -56,6 +56,6 @@ describe('a reported speed of 0', () => {
   });
 
   it('is kept when the position of a parked car is corrected once', () => {
-    expect(estimateLastSpeedKmh([0, 0, 0, 25], 0)).toBe(0);
+    expect(estimateLastSpeedKmh([0, 0, 0, 25, 25], 0)).toBe(0);
   });
 });

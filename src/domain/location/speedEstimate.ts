@@ -1,75 +1,95 @@
-import { getDisplacementSpeedKmh, isWithinDriftRadius, MIN_MOVING_SPEED_KMH } from './displacement';
-import type { LocationFix } from '../../types/location';
+import {
+  getDisplacementSpeedKmh,
+  getPositionErrorM,
+  getSpeedKmh,
+  MIN_MOVING_SPEED_KMH,
+} from './motion';
+import type { LocationFix, TrackFix } from '../../types/location';
 import { getDistanceM } from '../geo';
 
+/** Net displacement over path length. A right-angle turn gives 0.71, position noise far less. */
+const MIN_TRAVEL_STRAIGHTNESS = 0.7;
+const MIN_PROGRESS_STRAIGHTNESS = 0.9;
+/** A parked phone's position can jump a few times in one direction; travel spans more intervals. */
+const PROGRESS_INTERVAL_COUNT = 4;
+/** The shortest interval of sustained progress, as a fraction of the whole. */
+const MIN_PROGRESS_INTERVAL_FRACTION = 0.08;
+const MIN_PROGRESS_M = 15;
+/** A higher speed in the first interval after a standstill is a position jump. */
+const MAX_INITIAL_SPEED_KMH = 25;
 /** About 0.3 g. */
 const HARD_BRAKING_KMH_PER_S = 10;
 /** Mean over initial speed of an interval: 0.5 when braking to a stop, 1 at a constant speed. */
 const MAX_BRAKING_SPEED_RATIO = 0.75;
-/** Net displacement over path length. A right-angle turn gives 0.71, position noise far less. */
-const MIN_PATH_STRAIGHTNESS = 0.7;
 
 /**
- * Returns the receiver's speed for `fix`, or derives a missing one from displacement.
- * `recentFixes` precede `fix`, oldest first, and hold at least one fix. `previousSpeedKmh` is the
- * estimate for the last of them.
+ * Returns the speed from displacement, or null when the receiver's own speed is valid.
+ * `recentFixes` precede `fix`, oldest first, and hold at least one fix.
  */
-export function estimateSpeedKmh(
-  recentFixes: LocationFix[],
-  previousSpeedKmh: number,
-  fix: LocationFix,
-): number {
-  // Android reports 0 for a speed that is unavailable.
-  if (
-    fix.speedKmh === null ||
-    (fix.speedKmh === 0 && isStandstillDisproved(recentFixes, previousSpeedKmh, fix))
-  ) {
-    return deriveSpeedKmh(recentFixes, fix);
-  }
-  return fix.speedKmh;
-}
-
-function deriveSpeedKmh(recentFixes: LocationFix[], fix: LocationFix): number {
-  if (isStraightPath([...recentFixes, fix])) {
-    return getDisplacementSpeedKmh(recentFixes[recentFixes.length - 1], fix);
-  }
-  // The latest interval may be position noise, which cancels out over the whole window.
-  const [oldestFix] = recentFixes;
-  return isWithinDriftRadius(oldestFix, fix) ? 0 : getDisplacementSpeedKmh(oldestFix, fix);
-}
-
-function isStraightPath(path: LocationFix[]): boolean {
-  let lengthM = 0;
-  for (let index = 1; index < path.length; index++) {
-    lengthM += getDistanceM(path[index - 1], path[index]);
-  }
-  return getDistanceM(path[0], path[path.length - 1]) >= lengthM * MIN_PATH_STRAIGHTNESS;
-}
-
-function isStandstillDisproved(
-  recentFixes: LocationFix[],
-  previousSpeedKmh: number,
-  fix: LocationFix,
-): boolean {
+export function deriveSpeedKmh(recentFixes: TrackFix[], fix: LocationFix): number | null {
+  if (fix.speedKmh !== null && fix.speedKmh > 0) return null;
   const previousFix = recentFixes[recentFixes.length - 1];
-  const displacementSpeedKmh = getDisplacementSpeedKmh(previousFix, fix);
-  if (displacementSpeedKmh < MIN_MOVING_SPEED_KMH) return false;
+  const path = [...recentFixes, fix];
+  const wasStopped = previousFix.speedKmh !== null && previousFix.speedKmh < MIN_MOVING_SPEED_KMH;
 
-  if (previousFix.speedKmh) {
-    const intervalS = (fix.ts - previousFix.ts) / 1000;
-    const needsHardBraking = previousFix.speedKmh > HARD_BRAKING_KMH_PER_S * intervalS;
-    return (
-      needsHardBraking && displacementSpeedKmh > previousFix.speedKmh * MAX_BRAKING_SPEED_RATIO
-    );
+  if (fix.speedKmh === 0) {
+    // Android reports 0 for a speed that is unavailable.
+    const isZeroSpeedInvalid = wasStopped
+      ? hasSustainedProgress(path)
+      : isStillMoving(previousFix, fix);
+    return isZeroSpeedInvalid ? measureSpeedKmh(previousFix, path) : null;
   }
+  const speedKmh = measureSpeedKmh(previousFix, path);
+  const isLaunch = speedKmh <= MAX_INITIAL_SPEED_KMH && isStraight(path, MIN_TRAVEL_STRAIGHTNESS);
+  return !wasStopped || isLaunch || hasSustainedProgress(path) ? speedKmh : 0;
+}
 
-  if (previousSpeedKmh >= MIN_MOVING_SPEED_KMH) return true;
+/** `path` ends with `previousFix` and the fix to measure. */
+function measureSpeedKmh(previousFix: TrackFix, path: LocationFix[]): number {
+  const [firstFix] = path;
+  const fix = path[path.length - 1];
+  const netDistanceM = getDistanceM(firstFix, fix);
+  const meanSpeedKmh = getSpeedKmh(netDistanceM, fix.ts - firstFix.ts);
+  if (!isStraight(path, MIN_TRAVEL_STRAIGHTNESS)) {
+    // The latest interval may be position noise, which cancels out over the whole path.
+    return netDistanceM <= getPositionErrorM(firstFix, fix) ? 0 : meanSpeedKmh;
+  }
+  // Sideways position error lengthens an interval, but hardly adds to the advance.
+  const advanceM = netDistanceM - getDistanceM(firstFix, previousFix);
+  const advanceSpeedKmh = getSpeedKmh(advanceM, fix.ts - previousFix.ts);
+  const maxSpeedKmh = Math.max(advanceSpeedKmh, meanSpeedKmh);
+  return Math.min(getDisplacementSpeedKmh(previousFix, fix), maxSpeedKmh);
+}
 
-  // One displaced fix is a position correction; travel spans consecutive intervals.
-  const wasStationary =
-    recentFixes.length > 1 &&
-    getDisplacementSpeedKmh(recentFixes[recentFixes.length - 2], previousFix) <
-      MIN_MOVING_SPEED_KMH;
-  const baselineFix = recentFixes.filter(({ speedKmh }) => speedKmh).pop() ?? recentFixes[0];
-  return !wasStationary && !isWithinDriftRadius(baselineFix, fix);
+/** True when the car covered too much distance since `previousFix` to have braked to a stop. */
+function isStillMoving(previousFix: TrackFix, fix: LocationFix): boolean {
+  const displacementSpeedKmh = getDisplacementSpeedKmh(previousFix, fix);
+  if (previousFix.isSpeedDerived) return displacementSpeedKmh >= MIN_MOVING_SPEED_KMH;
+  const previousSpeedKmh = previousFix.speedKmh ?? 0;
+  const intervalS = (fix.ts - previousFix.ts) / 1000;
+  return (
+    previousSpeedKmh > HARD_BRAKING_KMH_PER_S * intervalS &&
+    displacementSpeedKmh > previousSpeedKmh * MAX_BRAKING_SPEED_RATIO
+  );
+}
+
+/** True when the latest intervals of `path` all advance in one direction. */
+function hasSustainedProgress(path: LocationFix[]): boolean {
+  if (path.length <= PROGRESS_INTERVAL_COUNT) return false;
+  const latestPath = path.slice(-PROGRESS_INTERVAL_COUNT - 1);
+  const progressM = getDistanceM(latestPath[0], latestPath[PROGRESS_INTERVAL_COUNT]);
+  return (
+    progressM >= MIN_PROGRESS_M &&
+    isStraight(latestPath, MIN_PROGRESS_STRAIGHTNESS) &&
+    Math.min(...getIntervalLengthsM(latestPath)) >= progressM * MIN_PROGRESS_INTERVAL_FRACTION
+  );
+}
+
+function isStraight(path: LocationFix[], minStraightness: number): boolean {
+  const lengthM = getIntervalLengthsM(path).reduce((sumM, intervalM) => sumM + intervalM);
+  return getDistanceM(path[0], path[path.length - 1]) >= lengthM * minStraightness;
+}
+
+function getIntervalLengthsM(path: LocationFix[]): number[] {
+  return path.slice(1).map((fix, index) => getDistanceM(path[index], fix));
 }

@@ -1,75 +1,133 @@
-import { getDisplacementSpeedKmh } from './displacement';
-import { MAX_SPEED_KMH } from './fixValidation';
-import { estimateSpeedKmh } from './speedEstimate';
-import type { LocationFix } from '../../types/location';
+import { isAccurateFix, MAX_FIX_INTERVAL_MS, MAX_SPEED_KMH, normalizeFixes } from './fixValidation';
+import { getDisplacementSpeedKmh, getPositionErrorM, getTravelDistanceM } from './motion';
+import { deriveSpeedKmh } from './speedEstimate';
+import type { LocationFix, TrackFix } from '../../types/location';
+import { getDistanceM } from '../geo';
 
-/** This many consecutive jumped fixes that agree with each other replace the reference fix. */
-const REPLACEMENT_FIX_COUNT = 3;
+/** This many consecutive pending fixes are confirmed wherever they lie. */
+const MAX_PENDING_FIX_COUNT = 3;
 const RECENT_FIX_COUNT = 5;
 /** Thins a receiver faster than 1 Hz, so that `recentFixes` spans several seconds. */
 const MIN_RECENT_FIX_SPACING_MS = 800;
 
-/** State of the filter that removes position jumps and fills in missing speeds. */
-export interface Track {
-  /** Oldest first. The last one is the reference fix, against which a jump is measured. */
-  recentFixes: LocationFix[];
-  /** Speed at the reference fix. */
-  speedKmh: number | null;
-  /** Consecutive fixes that agree with each other but not with the reference fix. */
-  jumpedFixes: LocationFix[];
-}
-
-export interface TrackStep {
-  fix: LocationFix;
-  /** Null for the first fix, and for the first one after the reference fix was replaced. */
-  previousFix: LocationFix | null;
-  /** Null when the speed is missing and there is no `previousFix` to derive it from. */
-  speedKmh: number | null;
+/**
+ * State of the filter that removes outliers and fills in missing speeds. A fix where
+ * the car is expected passes at once. Any other is pending until later fixes confirm or drop it.
+ */
+interface Track {
+  /** Confirmed fixes, oldest first. The last one is the reference fix. */
+  recentFixes: TrackFix[];
+  /** Consecutive unconfirmed fixes, each reachable from the one before. */
+  pendingFixes: LocationFix[];
 }
 
 interface TrackUpdate {
   track: Track;
-  /** Empty for a jump. Holds every jumped fix once they replace the reference fix. */
-  steps: TrackStep[];
+  confirmedFixes: TrackFix[];
 }
 
-export const EMPTY_TRACK: Track = { recentFixes: [], speedKmh: null, jumpedFixes: [] };
+export const EMPTY_TRACK: Track = { recentFixes: [], pendingFixes: [] };
 
-/** `fix` must be an accepted fix that is later than every fix passed before. */
+/** `fix` must be normalized, accurate, and later than every fix passed before. */
 export function advanceTrack(track: Track, fix: LocationFix): TrackUpdate {
-  const { recentFixes, jumpedFixes } = track;
-  if (recentFixes.length === 0) return appendFixes(track, [fix]);
+  const { recentFixes } = track;
+  const referenceFix = recentFixes.at(-1);
+  if (referenceFix === undefined) return confirmFixes([], [fix]);
 
-  const speedFromReferenceKmh = getSpeedFromLastFixKmh(recentFixes, fix);
-  const speedFromJumpKmh = getSpeedFromLastFixKmh(jumpedFixes, fix);
-  // A wrong reference fix becomes reachable as time passes, so the lower speed decides.
-  if (speedFromReferenceKmh <= Math.min(MAX_SPEED_KMH, speedFromJumpKmh)) {
-    return appendFixes(track, [fix]);
+  const lastPendingFix = track.pendingFixes.at(-1);
+  const followsPendingFix = lastPendingFix !== undefined && isExpected(lastPendingFix, fix, track);
+  if (!followsPendingFix && continuesTrack(track, fix)) return confirmFixes(recentFixes, [fix]);
+
+  const pendingFixes = appendPendingFix(track, fix, followsPendingFix);
+  const isJump = !isReachable(referenceFix, pendingFixes[0]);
+  if (pendingFixes.length === MAX_PENDING_FIX_COUNT || (followsPendingFix && !isJump)) {
+    return confirmFixes(isJump ? [] : recentFixes, pendingFixes);
   }
-
-  const agreeingFixes = speedFromJumpKmh <= MAX_SPEED_KMH ? [...jumpedFixes, fix] : [fix];
-  return agreeingFixes.length < REPLACEMENT_FIX_COUNT
-    ? { track: { ...track, jumpedFixes: agreeingFixes }, steps: [] }
-    : appendFixes(EMPTY_TRACK, agreeingFixes);
+  return { track: { recentFixes, pendingFixes }, confirmedFixes: [] };
 }
 
-function getSpeedFromLastFixKmh(fixes: LocationFix[], fix: LocationFix): number {
-  return fixes.length === 0 ? Infinity : getDisplacementSpeedKmh(fixes[fixes.length - 1], fix);
+/** Runs the filter over raw fixes whose timestamps all come from one clock. */
+export function filterFixes(rawFixes: LocationFix[]): TrackFix[] {
+  let track = EMPTY_TRACK;
+  return normalizeFixes(rawFixes)
+    .filter(isAccurateFix)
+    .filter((fix, index, fixes) => index === 0 || fix.ts > fixes[index - 1].ts)
+    .flatMap((fix) => {
+      const update = advanceTrack(track, fix);
+      track = update.track;
+      return update.confirmedFixes;
+    });
 }
 
-function appendFixes(track: Track, fixes: LocationFix[]): TrackUpdate {
-  const steps: TrackStep[] = [];
-  let { recentFixes, speedKmh } = track;
-  for (const fix of fixes) {
-    const previousFix = recentFixes.at(-1) ?? null;
-    speedKmh = previousFix ? estimateSpeedKmh(recentFixes, speedKmh ?? 0, fix) : fix.speedKmh;
-    steps.push({ fix, previousFix, speedKmh });
-    recentFixes = appendRecentFix(recentFixes, fix);
-  }
-  return { track: { recentFixes, speedKmh, jumpedFixes: [] }, steps };
+export function isReachable(from: LocationFix, to: LocationFix): boolean {
+  return getDisplacementSpeedKmh(from, to) <= MAX_SPEED_KMH;
 }
 
-function appendRecentFix(recentFixes: LocationFix[], fix: LocationFix): LocationFix[] {
+/** True when the highest known speed and the position error explain the distance between fixes. */
+function isExpected(from: LocationFix, to: LocationFix, { recentFixes }: Track): boolean {
+  const intervalMs = to.ts - from.ts;
+  const trackSpeedKmh = recentFixes[recentFixes.length - 1].speedKmh;
+  const speedKmh = Math.max(from.speedKmh ?? 0, to.speedKmh ?? 0, trackSpeedKmh ?? 0);
+  const maxDistanceM = Math.min(
+    getTravelDistanceM(speedKmh, intervalMs) + getPositionErrorM(from, to),
+    getTravelDistanceM(MAX_SPEED_KMH, intervalMs),
+  );
+  return getDistanceM(from, to) <= maxDistanceM;
+}
+
+/** True when `fix` needs no confirmation: it is where the car stood, or the expected distance on. */
+function continuesTrack(track: Track, fix: LocationFix): boolean {
+  const { recentFixes } = track;
+  const referenceFix = recentFixes[recentFixes.length - 1];
+  const errorM = getPositionErrorM(referenceFix, fix);
+  if (fix.ts - referenceFix.ts > MAX_FIX_INTERVAL_MS)
+    return getDistanceM(referenceFix, fix) <= errorM;
+  const earlierFix = recentFixes.at(-2) ?? referenceFix;
+  const reversalM = getDistanceM(earlierFix, referenceFix) - getDistanceM(earlierFix, fix);
+  return isExpected(referenceFix, fix, track) && reversalM <= errorM;
+}
+
+function appendPendingFix(
+  track: Track,
+  fix: LocationFix,
+  followsPendingFix: boolean,
+): LocationFix[] {
+  const { pendingFixes } = track;
+  const lastPendingFix = pendingFixes.at(-1);
+  if (lastPendingFix === undefined || !isReachable(lastPendingFix, fix)) return [fix];
+  const isFirstFixOutlier =
+    followsPendingFix &&
+    pendingFixes.length > 1 &&
+    !isExpected(pendingFixes[0], lastPendingFix, track);
+  return isFirstFixOutlier ? [lastPendingFix, fix] : [...pendingFixes, fix];
+}
+
+function confirmFixes(earlierFixes: TrackFix[], fixes: LocationFix[]): TrackUpdate {
+  let recentFixes = earlierFixes;
+  const confirmedFixes = fixes.map((fix) => {
+    const trackFix = createTrackFix(recentFixes, fix);
+    recentFixes = appendRecentFix(recentFixes, trackFix);
+    return trackFix;
+  });
+  return { track: { recentFixes, pendingFixes: [] }, confirmedFixes };
+}
+
+function createTrackFix(recentFixes: TrackFix[], fix: LocationFix): TrackFix {
+  const previousFix = recentFixes.at(-1);
+  const derivedSpeedKmh = previousFix ? deriveSpeedKmh(recentFixes, fix) : null;
+  return {
+    ts: fix.ts,
+    lat: fix.lat,
+    lon: fix.lon,
+    speedKmh: derivedSpeedKmh ?? fix.speedKmh,
+    accuracyM: fix.accuracyM,
+    headingDeg: fix.headingDeg,
+    isSpeedDerived: derivedSpeedKmh !== null,
+    isSegmentStart: previousFix === undefined,
+  };
+}
+
+function appendRecentFix(recentFixes: TrackFix[], fix: TrackFix): TrackFix[] {
   const lastIndex = recentFixes.length - 1;
   const isLastFixRedundant =
     lastIndex > 0 &&

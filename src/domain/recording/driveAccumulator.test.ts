@@ -11,6 +11,7 @@ import {
 } from '../../../test/builders/fixes';
 import { computeStats } from '../../../test/recording/computeStats';
 import type { LocationFix } from '../../types/location';
+import { filterFixes } from '../location';
 
 /** Statistics of one fix per second at each of `positionsM`. */
 function computePathStats(positionsM: number[], overrides: Partial<LocationFix> = {}) {
@@ -38,15 +39,15 @@ describe('distance', () => {
   });
 
   it('counts a segment just under 300 km/h', () => {
-    expect(computePathStats([0, 83], MOVING).distanceM).toBeCloseTo(83);
+    expect(computePathStats([0, 83], { speedKmh: 299 }).distanceM).toBeCloseTo(83);
   });
 
   it.each([
     ['a jump just over 300 km/h', [0, 10, 94], 10],
     ['one jumped fix', [0, 10, 900, 30, 40], 40],
     ['a jumped fix within reach of the next fix', [0, 10, 100, 30, 40], 40],
-    ['two jumped fixes that agree', [0, 10, 900, 910, 40], 40],
-    ['three jumped fixes that disagree', [0, 900, 2000, -900, 40], 40],
+    ['two jumped fixes that are consistent', [0, 10, 900, 910, 40], 40],
+    ['three jumped fixes that are inconsistent', [0, 900, 2000, -900, 40], 40],
     ['both jumps of a long excursion', [0, 10, 900, 910, 920, 50, 60, 70], 50],
     ['a distant cached first fix', [-5000, 10, 20, 30, 40], 30],
     ['a cached first fix that becomes reachable after 2 s', [-140, 10, 20, 30, 40], 30],
@@ -70,7 +71,7 @@ describe('drift', () => {
     expect(computeStats(fixes).distanceM).toBe(0);
   });
 
-  it('does not hide creeping in a queue', () => {
+  it('keeps the distance of creeping in a queue', () => {
     const stats = computeStats(buildDriveFixes([...repeatSpeed(1.8, 101), 36]));
 
     expect(stats).toMatchObject({ distanceM: expect.closeTo(60), movingS: 1 });
@@ -99,10 +100,17 @@ describe('moving time', () => {
     expect(computeStats(fixes)).toMatchObject({ movingS: 10, distanceM: expect.closeTo(100) });
   });
 
-  it.each([null, 0])('comes from displacement when every speed is %s', (speedKmh) => {
-    expect(computePathStats([0, 20, 40, 60, 60], { speedKmh })).toMatchObject({
+  it('comes from displacement when every speed is missing', () => {
+    expect(computePathStats([0, 20, 40, 60, 60], { speedKmh: null })).toMatchObject({
       movingS: 3,
       stoppedS: 1,
+    });
+  });
+
+  it('comes from displacement from the fourth interval on when every speed is 0', () => {
+    expect(computePathStats([0, 20, 40, 60, 80, 100, 100], { speedKmh: 0 })).toMatchObject({
+      movingS: 2,
+      stoppedS: 4,
     });
   });
 
@@ -111,17 +119,23 @@ describe('moving time', () => {
   });
 
   it('includes a tunnel that ends in a queue', () => {
-    const fixes = [buildFixAt(0, 0, MOVING), buildFixAt(60, 900, { speedKmh: 1 })];
+    const fixes = [
+      buildFixAt(0, 0, MOVING),
+      buildFixAt(60, 900, { speedKmh: 1 }),
+      buildFixAt(61, 900),
+    ];
 
     expect(computeStats(fixes)).toMatchObject({ movingS: 60, distanceM: expect.closeTo(900) });
   });
 
-  it('excludes an hour in a car park that is entered and left at speed', () => {
-    expect(computeStats([buildFixAt(0, 0, MOVING), buildFixAt(3600, 80, MOVING)]).movingS).toBe(0);
+  it('is the distance at the slower end speed for an hour in a car park', () => {
+    const exitFixes = [buildFixAt(3600, 80, MOVING), buildFixAt(3601, 90, MOVING)];
+
+    expect(computeStats([buildFixAt(0, 0, { speedKmh: 50 }), ...exitFixes]).movingS).toBe(8 + 1);
   });
 
   it('excludes drift across a short gap', () => {
-    expect(computeStats([buildFixAt(0, 0), buildFixAt(6, 9)]).movingS).toBe(0);
+    expect(computeStats([buildFixAt(0, 0), buildFixAt(6, 30), buildFixAt(7, 30)]).movingS).toBe(0);
   });
 });
 
@@ -155,6 +169,18 @@ describe('top speed', () => {
     expect(computeStats(buildDriveFixes([70, 80, 90, 85, 60])).topSpeedKmh).toBe(85);
   });
 
+  it('is 100 km/h after a timed run that brakes at once', () => {
+    const stats = computeStats(buildDriveFixes([0, 0, 25, 50, 75, 98, 101, 80]));
+
+    expect(stats).toMatchObject({ zeroToHundredS: expect.any(Number), topSpeedKmh: 100 });
+  });
+
+  it('is the mean speed across a tunnel that is entered and left slowly', () => {
+    const exitFixes = [buildFixAt(60, 1500, MOVING), buildFixAt(61, 1510, MOVING)];
+
+    expect(computeStats([buildFixAt(0, 0, MOVING), ...exitFixes]).topSpeedKmh).toBeCloseTo(90);
+  });
+
   it.each([0, 2, 4])('ignores a spike at fix %i', (spikeIndex) => {
     const fixes = buildDriveFixes(repeatSpeed(50, 5));
     fixes[spikeIndex].speedKmh = 220;
@@ -165,7 +191,7 @@ describe('top speed', () => {
 
 describe('the accumulator', () => {
   function accumulateFixes(fixes: LocationFix[]) {
-    return fixes.reduce(addFix, createDriveAccumulator(START_TIME_MS));
+    return filterFixes(fixes).reduce(addFix, createDriveAccumulator(START_TIME_MS));
   }
 
   it('is not mutated by an update', () => {
@@ -173,7 +199,7 @@ describe('the accumulator', () => {
     const accumulator = accumulateFixes(fixes.slice(0, 3));
     const expectedAccumulator = structuredClone(accumulator);
 
-    fixes.slice(3).reduce(addFix, accumulator);
+    filterFixes(fixes).slice(3).reduce(addFix, accumulator);
 
     expect(accumulator).toEqual(expectedAccumulator);
   });

@@ -1,47 +1,37 @@
+import { type Interval, measureInterval } from './interval';
+import { createTimer, disarmTimer, type LaunchTimer, updateTimer } from './launchTimer';
+import { advanceOdometer, INITIAL_ODOMETER, type Odometer } from './odometer';
 import { EMPTY_SPEED_PROFILE, extendSpeedProfile, type SpeedProfile } from './speedProfile';
-import {
-  createTimer,
-  disarmTimer,
-  updateTimer,
-  type ZeroToHundredTimer,
-} from './zeroToHundredTimer';
-import type { LocationFix } from '../../types/location';
+import type { TrackFix } from '../../types/location';
 import { clamp } from '../../utils/math';
-import { KMH_PER_MPS } from '../../utils/units';
-import { getDistanceM } from '../geo';
-import {
-  advanceTrack,
-  EMPTY_TRACK,
-  getDisplacementSpeedKmh,
-  isWithinDriftRadius,
-  MAX_FIX_INTERVAL_MS,
-  MIN_MOVING_SPEED_KMH,
-  type Track,
-  type TrackStep,
-} from '../location';
+import { getDisplacementSpeedKmh, getTravelDistanceM, MIN_MOVING_SPEED_KMH } from '../location';
 
-/** Speeds derived from less accurate positions are too noisy to time a 0–100 km/h run. */
+/** Speeds derived from less accurate positions are too noisy to time a launch. */
 const MAX_TIMING_ACCURACY_M = 5;
+/** Faster than a driver on foot. */
+const MIN_DRIVING_SPEED_KMH = 20;
 
 /** Running totals of one drive. Its size does not depend on the length of the drive. */
 export interface DriveAccumulator {
   startedAtMs: number;
   /** End of the time that has been classified as moving or stopped. */
   countedUntilMs: number;
-  track: Track;
-  /** The position up to which `distanceM` is counted. */
-  countedFix: LocationFix | null;
-  distanceM: number;
-  /** Moving time before the first fix, until the second fix adds its distance. */
-  leadInMs: number;
+  /** The last two fixes, newest first. */
+  latestFixes: TrackFix[];
+  odometer: Odometer;
+  /** Distance covered before the first fix, which the odometer has no start position for. */
+  leadInDistanceM: number;
   movingMs: number;
+  noSignalMs: number;
   /** Classification of the latest interval. */
   isMoving: boolean;
-  /** The last two speeds, oldest first. */
-  recentSpeedsKmh: [number, number];
   topSpeedKmh: number;
-  timer: ZeroToHundredTimer;
+  timer: LaunchTimer;
   speedProfile: SpeedProfile;
+  /** The latest interval, which joins `speedProfile` once the next fix has smoothed its speed. */
+  unsmoothedMs: number;
+  /** The totals at the first stop since the last driving speed. Null until that stop. */
+  parkedTotals: DriveAccumulator | null;
 }
 
 /** `isMoving` classifies the displayed time until the first fix arrives. */
@@ -49,100 +39,100 @@ export function createDriveAccumulator(startedAtMs: number, isMoving = false): D
   return {
     startedAtMs,
     countedUntilMs: startedAtMs,
-    track: EMPTY_TRACK,
-    countedFix: null,
-    distanceM: 0,
-    leadInMs: 0,
+    latestFixes: [],
+    odometer: INITIAL_ODOMETER,
+    leadInDistanceM: 0,
     movingMs: 0,
+    noSignalMs: 0,
     isMoving,
-    recentSpeedsKmh: [0, 0],
     topSpeedKmh: 0,
     timer: createTimer(startedAtMs),
     speedProfile: EMPTY_SPEED_PROFILE,
+    unsmoothedMs: 0,
+    parkedTotals: null,
   };
 }
 
 /**
- * The one update behind live recording, Stop and recovery. `fix` must be an accepted fix, later
- * than the one before and not earlier than `startedAtMs`.
+ * The one update behind live recording, Stop and recovery. `fix` must be later than the one
+ * before, and not earlier than `startedAtMs`.
  */
-export function addFix(accumulator: DriveAccumulator, fix: LocationFix): DriveAccumulator {
-  const { track, steps } = advanceTrack(accumulator.track, fix);
-  return steps.reduce(addTrackStep, { ...accumulator, track });
-}
+export function addFix(accumulator: DriveAccumulator, fix: TrackFix): DriveAccumulator {
+  const { latestFixes, odometer } = accumulator;
+  const previousFix = latestFixes.at(0) ?? null;
+  const interval = measureInterval(previousFix, fix, fix.ts - accumulator.countedUntilMs);
+  const { durationMs, isGap, movingMs, speedKmh } = interval;
+  const smoothedSpeedKmh = smoothSpeedKmh(latestFixes, fix);
+  const timer = isTimeable(previousFix, fix)
+    ? updateTimer(accumulator.timer, { ts: fix.ts, speedKmh: fix.speedKmh ?? 0 })
+    : disarmTimer(accumulator.timer);
 
-function addTrackStep(accumulator: DriveAccumulator, step: TrackStep): DriveAccumulator {
-  const { recentSpeedsKmh } = accumulator;
-  const speedKmh = step.speedKmh ?? 0;
-  const intervalMs = step.fix.ts - accumulator.countedUntilMs;
-  const intervalSpeedKmh = intervalMs > MAX_FIX_INTERVAL_MS ? getGapSpeedKmh(step) : speedKmh;
-  const isMoving = intervalSpeedKmh >= MIN_MOVING_SPEED_KMH;
-  const { countedFix, distanceM } = countDistance(accumulator, step, isMoving);
   return {
     startedAtMs: accumulator.startedAtMs,
-    countedUntilMs: step.fix.ts,
-    track: accumulator.track,
-    countedFix,
-    distanceM,
-    leadInMs: accumulator.countedFix === null && isMoving ? intervalMs : 0,
-    movingMs: accumulator.movingMs + (isMoving ? intervalMs : 0),
-    isMoving,
-    recentSpeedsKmh: [recentSpeedsKmh[1], speedKmh],
-    topSpeedKmh: Math.max(accumulator.topSpeedKmh, getMedian(speedKmh, ...recentSpeedsKmh)),
-    timer: advanceTimer(accumulator, step),
-    speedProfile: extendSpeedProfile(accumulator.speedProfile, intervalMs, intervalSpeedKmh),
+    countedUntilMs: fix.ts,
+    latestFixes: previousFix ? [fix, previousFix] : [fix],
+    odometer: advanceOdometer(odometer, fix, speedKmh, isGap ? movingMs : durationMs),
+    leadInDistanceM:
+      latestFixes.length === 1
+        ? estimateLeadInDistanceM(accumulator, fix, interval)
+        : accumulator.leadInDistanceM,
+    movingMs: accumulator.movingMs + movingMs,
+    noSignalMs: accumulator.noSignalMs + (isGap ? durationMs : 0),
+    isMoving: speedKmh >= MIN_MOVING_SPEED_KMH,
+    topSpeedKmh: Math.max(accumulator.topSpeedKmh, smoothedSpeedKmh, isGap ? speedKmh : 0),
+    timer,
+    speedProfile: updateSpeedProfile(accumulator, interval, smoothedSpeedKmh),
+    unsmoothedMs: isGap ? 0 : durationMs,
+    parkedTotals: updateParkedTotals(accumulator, interval, smoothedSpeedKmh),
   };
 }
 
-/** Mean speed across a gap in the signal, or 0 without evidence of movement. */
-function getGapSpeedKmh({ fix, previousFix, speedKmh }: TrackStep): number {
-  if (previousFix === null) return 0;
-  const isDrift = (speedKmh ?? 0) < MIN_MOVING_SPEED_KMH && isWithinDriftRadius(previousFix, fix);
-  return isDrift ? 0 : getDisplacementSpeedKmh(previousFix, fix);
+/** The median of the last three speeds. A speed from before the first fix counts as 0. */
+function smoothSpeedKmh([previousFix, earlierFix]: TrackFix[], fix: TrackFix): number {
+  const speedKmh = fix.speedKmh ?? 0;
+  const previousKmh = previousFix?.speedKmh ?? 0;
+  const earlierKmh = earlierFix?.speedKmh ?? 0;
+  return clamp(speedKmh, Math.min(previousKmh, earlierKmh), Math.max(previousKmh, earlierKmh));
 }
 
-function countDistance(
-  accumulator: DriveAccumulator,
-  { fix, previousFix }: TrackStep,
-  isMoving: boolean,
-): Pick<DriveAccumulator, 'countedFix' | 'distanceM'> {
-  const { countedFix, distanceM } = accumulator;
-  if (countedFix === null || previousFix === null) return { countedFix: fix, distanceM };
-  if (!isMoving && isWithinDriftRadius(countedFix, fix)) return { countedFix, distanceM };
-  const leadInM = isMoving ? estimateLeadInDistanceM(accumulator, previousFix, fix) : 0;
-  return { countedFix: fix, distanceM: distanceM + leadInM + getDistanceM(countedFix, fix) };
+function updateSpeedProfile(
+  { speedProfile, unsmoothedMs }: DriveAccumulator,
+  { durationMs, isGap, movingMs, speedKmh }: Interval,
+  smoothedSpeedKmh: number,
+): SpeedProfile {
+  const profile = extendSpeedProfile(speedProfile, unsmoothedMs, smoothedSpeedKmh);
+  if (!isGap) return profile;
+  const stoppedProfile = extendSpeedProfile(profile, durationMs - movingMs, 0);
+  return extendSpeedProfile(stoppedProfile, movingMs, speedKmh);
 }
 
 /**
- * The time before the first fix has no start position, and moving time without its distance would
- * lower the average speed. The first fix's speed counts as far as the next position confirms it.
+ * Moving time without its distance would lower the average speed, so the time before the first fix
+ * counts at that fix's speed, as far as `secondFix` confirms it.
  */
 function estimateLeadInDistanceM(
-  { leadInMs, recentSpeedsKmh }: DriveAccumulator,
-  previousFix: LocationFix,
-  fix: LocationFix,
+  { latestFixes: [firstFix], movingMs }: DriveAccumulator,
+  secondFix: TrackFix,
+  interval: Interval,
 ): number {
-  if (leadInMs === 0) return 0;
-  const speedKmh = Math.min(recentSpeedsKmh[1], getDisplacementSpeedKmh(previousFix, fix));
-  return (speedKmh / KMH_PER_MPS) * (leadInMs / 1000);
+  if (interval.movingMs === 0 || secondFix.isSegmentStart) return 0;
+  const speedKmh = Math.min(firstFix.speedKmh ?? 0, getDisplacementSpeedKmh(firstFix, secondFix));
+  return getTravelDistanceM(speedKmh, movingMs);
 }
 
-function advanceTimer(
-  { timer, countedFix }: DriveAccumulator,
-  { fix, previousFix, speedKmh }: TrackStep,
-): ZeroToHundredTimer {
-  const isReferenceReplaced = previousFix === null && countedFix !== null;
-  return speedKmh !== null && !isReferenceReplaced && isTimeableSpeed(fix, speedKmh)
-    ? updateTimer(timer, { ts: fix.ts, speedKmh })
-    : disarmTimer(timer);
-}
-
-function isTimeableSpeed(fix: LocationFix, speedKmh: number): boolean {
-  if (speedKmh === fix.speedKmh || speedKmh < MIN_MOVING_SPEED_KMH) return true;
+function isTimeable(previousFix: TrackFix | null, fix: TrackFix): boolean {
+  if (fix.speedKmh === null || (fix.isSegmentStart && previousFix !== null)) return false;
+  if (!fix.isSpeedDerived || fix.speedKmh < MIN_MOVING_SPEED_KMH) return true;
   // A speed that replaces a reported 0 is detected seconds after the launch, too late to time it.
-  return fix.speedKmh === null && fix.accuracyM <= MAX_TIMING_ACCURACY_M;
+  const replacesReportedSpeed = previousFix?.isSpeedDerived === false;
+  return fix.accuracyM <= MAX_TIMING_ACCURACY_M && !replacesReportedSpeed;
 }
 
-function getMedian(first: number, second: number, third: number): number {
-  return clamp(first, Math.min(second, third), Math.max(second, third));
+function updateParkedTotals(
+  accumulator: DriveAccumulator,
+  { durationMs, movingMs }: Interval,
+  smoothedSpeedKmh: number,
+): DriveAccumulator | null {
+  if (movingMs < durationMs) return accumulator.parkedTotals ?? accumulator;
+  return smoothedSpeedKmh >= MIN_DRIVING_SPEED_KMH ? null : accumulator.parkedTotals;
 }

@@ -64,6 +64,14 @@ it('counts the time after the signal was lost as stopped', () => {
   expect(stats).toMatchObject({ movingS: 10, stoppedS: 4 });
 });
 
+it('counts the gaps before, between and after the fixes as noSignalS', () => {
+  const fixes = [20, 21, 51, 52].map((elapsedS) => buildFixAt(elapsedS, 0));
+
+  expect(computeDriveStats(fixes, START_TIME_MS, START_TIME_MS + 92_000).noSignalS).toBe(
+    20 + 30 + 40,
+  );
+});
+
 it('adds no stopped time when a moving drive ends between two fixes', () => {
   const stats = computeDriveStats(TEN_SECOND_DRIVE, START_TIME_MS - 300, START_TIME_MS + 10_900);
 
@@ -97,6 +105,13 @@ describe('for any sequence of fixes', () => {
     assertProperty((fixes) => {
       const { movingS, stoppedS, durationS } = computeStats(fixes);
       expect(Math.floor(movingS) + Math.floor(stoppedS)).toBe(durationS);
+    });
+  });
+
+  it('the average does not exceed the top speed', () => {
+    assertProperty((fixes) => {
+      const { avgSpeedKmh, topSpeedKmh } = computeStats(fixes);
+      expect(avgSpeedKmh).toBeLessThanOrEqual(topSpeedKmh);
     });
   });
 

@@ -1,17 +1,20 @@
 import { addFix, createDriveAccumulator, type DriveAccumulator } from './driveAccumulator';
+import { getTimedSpeedKmh } from './launchTimer';
 import { extendSpeedProfile, getSpeedSamplesKmh } from './speedProfile';
-import type { Drive, DriveStats } from '../../types/drive';
+import type { DriveStats, FinalDriveStats } from '../../types/drive';
 import type { LocationFix } from '../../types/location';
 import { clamp } from '../../utils/math';
 import { KMH_PER_MPS } from '../../utils/units';
-import { normalizeFixes, selectAcceptedFixes } from '../location';
+import { filterFixes, MAX_FIX_INTERVAL_MS } from '../location';
 
 const MIN_DURATION_S = 10;
 const MIN_DISTANCE_M = 20;
 /** A drive ends between two fixes: up to one fix interval, plus delivery latency, after the last. */
 const FINAL_EXTRAPOLATION_MS = 1500;
 
-type FinalDriveStats = DriveStats & Pick<Drive, 'speedProfileKmh'>;
+export function getDriveDistanceM({ odometer, leadInDistanceM }: DriveAccumulator): number {
+  return odometer.distanceM + leadInDistanceM;
+}
 
 /**
  * Returns the statistics at `timeMs`. The time since the last fix is stopped time, unless the car
@@ -22,33 +25,38 @@ export function getDriveStats(
   timeMs: number,
   maxExtrapolationMs: number,
 ): DriveStats {
-  const { startedAtMs, countedUntilMs, distanceM, movingMs } = accumulator;
+  const { startedAtMs, countedUntilMs, movingMs, timer } = accumulator;
   const durationS = Math.floor((Math.max(timeMs, countedUntilMs) - startedAtMs) / 1000);
   // Rounding the total that is not growing keeps it constant from one second to the next.
   const roundedMovingS = isMovingAt(accumulator, timeMs, maxExtrapolationMs)
     ? durationS - Math.round((countedUntilMs - startedAtMs - movingMs) / 1000)
     : Math.round(movingMs / 1000);
   const movingS = clamp(roundedMovingS, 0, durationS);
+  const distanceM = getDriveDistanceM(accumulator);
+  const topSpeedKmh = Math.max(accumulator.topSpeedKmh, getTimedSpeedKmh(timer));
+  const finalGapMs = timeMs - countedUntilMs > MAX_FIX_INTERVAL_MS ? timeMs - countedUntilMs : 0;
   return {
     distanceM,
-    topSpeedKmh: accumulator.topSpeedKmh,
-    avgSpeedKmh: movingS === 0 ? 0 : (distanceM / movingS) * KMH_PER_MPS,
+    topSpeedKmh,
+    // Creeping adds distance but no moving time, which can raise the quotient above the top speed.
+    avgSpeedKmh: movingS === 0 ? 0 : Math.min((distanceM / movingS) * KMH_PER_MPS, topSpeedKmh),
     movingS,
     stoppedS: durationS - movingS,
     durationS,
-    zeroToHundredS: accumulator.timer.bestTimeS,
-    zeroToSixtyMphS: null,
-    noSignalS: 0,
+    noSignalS: Math.floor((accumulator.noSignalMs + finalGapMs) / 1000),
+    zeroToHundredS: timer.bestTimes.zeroToHundredS,
+    zeroToSixtyMphS: timer.bestTimes.zeroToSixtyMphS,
   };
 }
 
 export function finishDrive(accumulator: DriveAccumulator, endedAtMs: number): FinalDriveStats {
   const stats = getDriveStats(accumulator, endedAtMs, FINAL_EXTRAPOLATION_MS);
   const isMoving = isMovingAt(accumulator, endedAtMs, FINAL_EXTRAPOLATION_MS);
+  const lastSpeedKmh = accumulator.latestFixes.at(0)?.speedKmh ?? 0;
   const speedProfile = extendSpeedProfile(
-    accumulator.speedProfile,
+    extendSpeedProfile(accumulator.speedProfile, accumulator.unsmoothedMs, lastSpeedKmh),
     endedAtMs - accumulator.countedUntilMs,
-    isMoving ? accumulator.recentSpeedsKmh[1] : 0,
+    isMoving ? lastSpeedKmh : 0,
   );
   return { ...stats, speedProfileKmh: getSpeedSamplesKmh(speedProfile, stats.topSpeedKmh) };
 }
@@ -62,8 +70,8 @@ export function computeDriveStats(
   // Rounded like `ts`, so that a fix on either boundary stays in range.
   const startMs = Math.round(startedAtMs);
   const endMs = Math.round(endedAtMs);
-  const accumulator = selectAcceptedFixes(normalizeFixes(fixes), startMs - 1)
-    .filter((fix) => fix.ts <= endMs)
+  const accumulator = filterFixes(fixes)
+    .filter((fix) => fix.ts >= startMs && fix.ts <= endMs)
     .reduce(addFix, createDriveAccumulator(startMs));
   return finishDrive(accumulator, endMs);
 }

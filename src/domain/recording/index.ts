@@ -1,3 +1,4 @@
 export { addFix, createDriveAccumulator, type DriveAccumulator } from './driveAccumulator';
-export { computeDriveStats, finishDrive, isDriveTooShort } from './driveStats';
+export { computeDriveStats, finishDrive, getDriveDistanceM, isDriveTooShort } from './driveStats';
 export { getLiveDriveStats, getLiveTimerPhase } from './liveDriveStats';
+export { findEarlierEnd, isDriveEndNear } from './parking';

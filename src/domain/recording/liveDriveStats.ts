@@ -1,6 +1,6 @@
 import type { DriveAccumulator } from './driveAccumulator';
 import { getDriveStats } from './driveStats';
-import type { ZeroToHundredTimer } from './zeroToHundredTimer';
+import type { LaunchTimer } from './launchTimer';
 import type { DriveStats } from '../../types/drive';
 import { clamp } from '../../utils/math';
 import { MAX_FIX_INTERVAL_MS } from '../location';
@@ -31,6 +31,6 @@ export function getLiveDriveStats(
 export function getLiveTimerPhase(
   { countedUntilMs, timer }: DriveAccumulator,
   nowMs: number,
-): ZeroToHundredTimer['phase'] {
+): LaunchTimer['phase'] {
   return nowMs - countedUntilMs > MAX_FIX_INTERVAL_MS ? 'unarmed' : timer.phase;
 }

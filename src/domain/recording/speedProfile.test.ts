@@ -25,11 +25,37 @@ it('spaces the samples of a long drive evenly in time', () => {
 });
 
 it('fills a tunnel with its mean speed', () => {
-  const fixes = [buildFixAt(0, 0, { speedKmh: 90 }), buildFixAt(10, 200, { speedKmh: 90 })];
+  const fixes = [
+    [0, 0],
+    [10, 200],
+    [11, 225],
+  ].map(([elapsedS, northM]) => buildFixAt(elapsedS, northM, { speedKmh: 90 }));
 
-  expect(computeStats(fixes).speedProfileKmh).toEqual(repeatSpeed(72, 10));
+  expect(computeStats(fixes).speedProfileKmh).toEqual([...repeatSpeed(72, 10), 90]);
 });
 
 it('never exceeds the top speed', () => {
   expect(computeProfile([50, 50, 220, 50])).toEqual(repeatSpeed(50, 4));
+});
+
+it('reaches a top speed that lasts 5 s of an hour', () => {
+  const speedsKmh = [...repeatSpeed(60, 1800), ...repeatSpeed(122, 5), ...repeatSpeed(60, 1800)];
+
+  expect(Math.max(...computeProfile(speedsKmh))).toBe(122);
+});
+
+it('keeps a peak below the top speed', () => {
+  const speedsKmh = [120, 50, 90, 50].flatMap((speedKmh) =>
+    repeatSpeed(speedKmh, speedKmh === 90 ? 5 : 1200),
+  );
+
+  expect(computeProfile(speedsKmh)).toContain(90);
+});
+
+it('keeps each stop that lasts 5 s of an hour', () => {
+  const legKmh = [...repeatSpeed(60, 610), ...repeatSpeed(0, 5), ...repeatSpeed(60, 590)];
+
+  expect(computeProfile([...legKmh, ...legKmh, ...legKmh]).filter((kmh) => kmh === 0)).toHaveLength(
+    3,
+  );
 });

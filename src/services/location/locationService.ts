@@ -1,50 +1,50 @@
-import { Mutex } from 'async-mutex';
-
+import { SignalMonitor } from './signalMonitor';
+import type { Timeline } from './timeline';
 import {
   type LocationConsumer,
   UpdateModeController,
   type UpdateModeDependencies,
 } from './updateModeController';
 import {
-  INITIAL_LIVE_POSITION,
+  advanceTrack,
+  EMPTY_TRACK,
+  estimateHeadingDeg,
+  isAccurateFix,
+  isCoarseFixBetter,
   MAX_FIX_INTERVAL_MS,
-  updateLivePosition,
+  normalizeFixes,
 } from '../../domain/location';
 import { messages } from '../../i18n';
-import type { Clock, Unsubscribe } from '../../types/device';
-import type { FixHandler, LocationFix } from '../../types/location';
+import type { Unsubscribe } from '../../types/device';
+import type { LocationFix, TrackFix } from '../../types/location';
 
 const MAX_RECENT_FIX_AGE_MS = 15_000;
 
-type FilteredFixListener = (fixes: LocationFix[]) => void;
+/** The provider's task waits for a returned promise. Calls overlap while one is pending. */
+type FixListener = (fixes: TrackFix[]) => void | Promise<void>;
 
 interface Dependencies extends UpdateModeDependencies {
-  clock: Clock;
+  timeline: Timeline;
 }
 
-/** Shares one stream of location updates between the map, the car, recording and navigation. */
+/** Orders, time-maps and filters fixes once, for the map, the car, recording and navigation. */
 export class LocationService {
   private readonly modeController: UpdateModeController;
-  /** One queue per listener, so a slow listener does not delay the others. */
-  private readonly listenerQueues = new Map<FixHandler, Mutex>();
-  private readonly filteredFixListeners = new Set<FilteredFixListener>();
-  private position = INITIAL_LIVE_POSITION;
-  private speedExpiresAtMs = Infinity;
-  private speedExpiryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly signalMonitor: SignalMonitor;
+  private readonly listeners = new Set<FixListener>();
+  private track = EMPTY_TRACK;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { appLifecycle, clock, locationProvider, stores } = dependencies;
     this.modeController = new UpdateModeController(dependencies);
+    this.signalMonitor = new SignalMonitor(dependencies, this.modeController);
+  }
+
+  startListening(): void {
+    const { appLifecycle, locationProvider } = this.dependencies;
     locationProvider.setFixHandler((rawFixes) => this.handleFixes(rawFixes));
     appLifecycle.addChangeListener((isInForeground) => {
-      if (!isInForeground) return;
-      // Android suspends the expiry timer in the background.
-      if (clock.getTimeMs() >= this.speedExpiresAtMs) this.clearSpeed();
-      void this.refreshAccess();
-    });
-    stores.location.subscribe(({ blocker }, previous) => {
-      const hasNoUpdates = blocker !== null && blocker !== 'approximate';
-      if (hasNoUpdates && blocker !== previous.blocker) this.clearPosition();
+      this.signalMonitor.checkDeadlines();
+      if (isInForeground) void this.refreshAccess();
     });
   }
 
@@ -63,33 +63,21 @@ export class LocationService {
 
   /** The position to start a route from, or null when the last one is too old. */
   getRecentFix(): LocationFix | null {
-    const { clock, stores } = this.dependencies;
+    const { stores, timeline } = this.dependencies;
     const { lastFix } = stores.location.getState();
-    return lastFix && clock.getTimeMs() - lastFix.ts <= MAX_RECENT_FIX_AGE_MS ? lastFix : null;
+    return lastFix && timeline.getTimeMs() - lastFix.ts <= MAX_RECENT_FIX_AGE_MS ? lastFix : null;
   }
 
   /** `map` needs foreground updates; every other consumer needs background updates. */
-  setConsumerActive(consumer: LocationConsumer, isActive: boolean): Promise<void> {
-    return this.modeController.setConsumerActive(consumer, isActive);
+  async setConsumerActive(consumer: LocationConsumer, isActive: boolean): Promise<void> {
+    await this.modeController.setConsumerActive(consumer, isActive);
+    this.signalMonitor.postponeRestart();
   }
 
-  /**
-   * `listener` receives accepted fixes, one batch at a time: accurate to 30 m, with an integer `ts`
-   * that increases unless the clock steps backwards. Position jumps are not removed.
-   */
-  addFixListener(listener: FixHandler): Unsubscribe {
-    this.listenerQueues.set(listener, new Mutex());
-    return () => this.listenerQueues.delete(listener);
-  }
-
-  /** `listener` receives the accepted fixes that are not position jumps. */
-  addFilteredFixListener(listener: FilteredFixListener): void {
-    this.filteredFixListeners.add(listener);
-  }
-
-  /** Resolves once `listener` has handled every batch received so far. */
-  async waitForQueuedFixes(listener: FixHandler): Promise<void> {
-    await this.listenerQueues.get(listener)?.runExclusive(() => undefined);
+  /** `listener` receives the confirmed fixes of each batch, with strictly increasing `ts`. */
+  addFixListener(listener: FixListener): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   }
 
   private async requestPermission(
@@ -109,71 +97,55 @@ export class LocationService {
   }
 
   private async handleFixes(rawFixes: LocationFix[]): Promise<void> {
-    const { clock, stores } = this.dependencies;
-    const nowMs = clock.getTimeMs();
-    const { position, acceptedFixes, filteredFixes, currentSpeedKmh } = updateLivePosition(
-      this.position,
-      rawFixes,
-      nowMs,
-    );
-    const hasNewPosition = position.lastFix !== null && position.lastFix !== this.position.lastFix;
-    this.position = position;
-    if (currentSpeedKmh !== null) this.scheduleSpeedExpiry(nowMs);
-    if (hasNewPosition) {
-      const { lastFix, headingDeg } = position;
-      stores.location.setState({
-        lastFix,
-        headingDeg,
-        hasSignal: currentSpeedKmh !== null,
-        speedKmh: currentSpeedKmh,
-      });
-    }
-    if (filteredFixes.length > 0) this.notifyFilteredFixListeners(filteredFixes);
-    if (acceptedFixes.length > 0) await this.notifyListeners(acceptedFixes);
-  }
-
-  private notifyFilteredFixListeners(fixes: LocationFix[]): void {
-    for (const listener of this.filteredFixListeners) {
-      try {
-        listener(fixes);
-      } catch (error) {
-        this.dependencies.logger.logError('A filtered fix listener failed', error);
-      }
-    }
-  }
-
-  private async notifyListeners(fixes: LocationFix[]): Promise<void> {
-    const deliveries = Array.from(this.listenerQueues, async ([listener, queue]) => {
-      try {
-        await queue.runExclusive(async () => {
-          if (this.listenerQueues.has(listener)) await listener(fixes);
-        });
-      } catch (error) {
-        this.dependencies.logger.logError('A fix listener failed', error);
-      }
+    const fixes = normalizeFixes(rawFixes);
+    const previousFix = this.track.recentFixes.at(-1) ?? null;
+    const mappedFixes = this.dependencies.timeline.mapFixes(fixes.filter(isAccurateFix));
+    const confirmedFixes = mappedFixes.flatMap((fix) => {
+      const update = advanceTrack(this.track, fix);
+      this.track = update.track;
+      return update.confirmedFixes;
     });
-    await Promise.all(deliveries);
+
+    if (confirmedFixes.length > 0) {
+      this.publishFixes(previousFix, confirmedFixes);
+      await Promise.all(
+        [...this.listeners].map((listener) => this.notifyListener(listener, confirmedFixes)),
+      );
+      return;
+    }
+    const latestFix = fixes.at(-1);
+    if (latestFix && !isAccurateFix(latestFix)) this.publishCoarseFix(latestFix);
   }
 
-  private scheduleSpeedExpiry(nowMs: number): void {
-    clearTimeout(this.speedExpiryTimer);
-    this.speedExpiresAtMs = nowMs + MAX_FIX_INTERVAL_MS;
-    this.speedExpiryTimer = setTimeout(() => {
-      this.clearSpeed();
-      // Fixes also stop when location services are switched off, which raises no event.
-      void this.refreshAccess();
-    }, MAX_FIX_INTERVAL_MS);
+  private publishFixes(previousFix: TrackFix | null, fixes: TrackFix[]): void {
+    const { stores, timeline } = this.dependencies;
+    const lastFix = fixes[fixes.length - 1];
+    const nowMs = timeline.getTimeMs();
+    const hasSignal = nowMs - lastFix.ts <= MAX_FIX_INTERVAL_MS;
+    this.signalMonitor.recordFix(nowMs);
+    stores.location.setState((state) => ({
+      lastFix,
+      hasSignal,
+      speedKmh: hasSignal ? lastFix.speedKmh : null,
+      headingDeg: estimateHeadingDeg(fixes.at(-2) ?? previousFix, lastFix) ?? state.headingDeg,
+    }));
   }
 
-  /** The phone can move any distance without updates, so no route may start from `lastFix`. */
-  private clearPosition(): void {
-    this.position = { ...INITIAL_LIVE_POSITION, acceptedUntilMs: this.position.acceptedUntilMs };
-    this.dependencies.stores.location.setState({ lastFix: null, hasSignal: false, speedKmh: null });
+  /** Wi-Fi and cell positions can have another clock than GPS, so they get the time of receipt. */
+  private publishCoarseFix(fix: LocationFix): void {
+    const { stores, timeline } = this.dependencies;
+    const { hasSignal, lastFix } = stores.location.getState();
+    const coarseFix = { ...fix, ts: timeline.getTimeMs() };
+    if (!hasSignal && isCoarseFixBetter(coarseFix, lastFix)) {
+      stores.location.setState({ lastFix: coarseFix });
+    }
   }
 
-  private clearSpeed(): void {
-    clearTimeout(this.speedExpiryTimer);
-    this.speedExpiresAtMs = Infinity;
-    this.dependencies.stores.location.setState({ hasSignal: false, speedKmh: null });
+  private async notifyListener(listener: FixListener, fixes: TrackFix[]): Promise<void> {
+    try {
+      await listener(fixes);
+    } catch (error) {
+      this.dependencies.logger.logError('A fix listener failed', error);
+    }
   }
 }

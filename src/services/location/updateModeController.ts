@@ -10,6 +10,8 @@ import type { LocationAccess, LocationUpdateMode } from '../../types/location';
 import type { ToastService } from '../toastService';
 
 const SERVICES_POLL_INTERVAL_MS = 3000;
+/** The phone can move any distance without updates, so its last position is not shown. */
+const NO_POSITION = { lastFix: null, hasSignal: false, speedKmh: null };
 
 export type LocationConsumer = 'map' | 'car' | 'recording' | 'navigation';
 
@@ -37,6 +39,18 @@ export class UpdateModeController {
     return this.syncUpdateMode();
   }
 
+  hasConsumers(): boolean {
+    return this.activeConsumers.size > 0;
+  }
+
+  /** Never rejects. */
+  restartUpdates(): Promise<void> {
+    const { locationProvider, logger } = this.dependencies;
+    return this.mutex
+      .runExclusive(() => locationProvider.restartUpdates())
+      .catch((error: unknown) => logger.logError('Failed to restart location updates', error));
+  }
+
   /** Reads the current access into the store, then applies the update mode. Never rejects. */
   syncUpdateMode(): Promise<void> {
     return this.mutex.runExclusive(async () => {
@@ -54,7 +68,8 @@ export class UpdateModeController {
       const blocker = getBlocker(access);
       // Updates that were requested under a blocker do not start when it is removed.
       if (blocker === null && stores.location.getState().blocker !== null) this.appliedMode = null;
-      stores.location.setState({ access, blocker });
+      const hasUpdates = blocker === null || blocker === 'approximate';
+      stores.location.setState({ access, blocker, ...(hasUpdates ? {} : NO_POSITION) });
     } catch (error) {
       logger.logError('Failed to read location access', error);
     }
@@ -64,7 +79,7 @@ export class UpdateModeController {
     const permission = this.dependencies.stores.location.getState().access?.permission;
     // Other blockers leave the task running: Android cannot restart it from the background.
     const isPermitted = permission !== 'undetermined' && permission !== 'denied';
-    if (!isPermitted || this.activeConsumers.size === 0) return 'off';
+    if (!isPermitted || !this.hasConsumers()) return 'off';
     const isMapOnly = this.activeConsumers.size === 1 && this.activeConsumers.has('map');
     return isMapOnly ? 'foreground' : 'background';
   }

@@ -26,7 +26,7 @@ import type { LocationService } from '../location/locationService';
 interface Dependencies extends AnnouncerDependencies, Pick<AppDependencies, 'clock' | 'createId'> {
   apiClient: Pick<ApiClient, 'requestRoute'>;
   database: Database;
-  locationService: Pick<LocationService, 'addFilteredFixListener' | 'setConsumerActive'>;
+  locationService: Pick<LocationService, 'addFixListener' | 'setConsumerActive'>;
 }
 
 type MilestoneListener = (milestone: Milestone) => void;
@@ -44,7 +44,7 @@ export class NavigationService {
   constructor(private readonly dependencies: Dependencies) {
     this.announcer = new Announcer(dependencies);
     this.routeStorage = new RouteStorage(dependencies);
-    dependencies.locationService.addFilteredFixListener((fixes) => {
+    dependencies.locationService.addFixListener((fixes) => {
       this.dispatchInput({ type: 'fixes', fixes, timeMs: dependencies.clock.getTimeMs() });
     });
   }

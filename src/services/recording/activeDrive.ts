@@ -1,66 +1,78 @@
+import { Mutex } from 'async-mutex';
+
 import type { DriveRepository } from './driveRepository';
+import { buildDriveResult, type DriveResult } from './driveResult';
+import { getDriveTitle } from './driveTitle';
 import { MIN_MOVING_SPEED_KMH } from '../../domain/location';
 import {
   addFix,
   createDriveAccumulator,
   type DriveAccumulator,
-  finishDrive,
+  getDriveDistanceM,
   getLiveDriveStats,
   getLiveTimerPhase,
 } from '../../domain/recording';
 import type { LiveDrive } from '../../stores/recordingState';
-import type { Clock } from '../../types/device';
-import type { Drive } from '../../types/drive';
-import type { LocationFix } from '../../types/location';
+import type { AppDependencies } from '../../types/dependencies';
+import type { TrackFix } from '../../types/location';
+import type { Route } from '../../types/navigation';
+import type { Core } from '../createCore';
 
 /** Bounds the parameters of one INSERT, and the work that a failing write repeats. */
 const MAX_FIXES_PER_WRITE = 100;
+/** Longer than most tunnels. */
+const SIGNAL_WARNING_DELAY_MS = 120_000;
 
-/**
- * The drive being recorded. Its times are drive time: the clock plus every backward step that the
- * clock has made since Record, so they never decrease.
- */
+type Dependencies = Pick<AppDependencies, 'clock' | 'createId' | 'logger'> &
+  Pick<Core, 'stores' | 'timeline'>;
+
+/** The drive being recorded: its running totals, and the fixes that are not stored yet. */
 export class ActiveDrive {
+  readonly id: string;
   readonly startedAt: string;
+  private readonly writeMutex = new Mutex();
+  private readonly unwrittenFixes: TrackFix[] = [];
   private accumulator: DriveAccumulator;
-  private readonly unwrittenFixes: LocationFix[] = [];
-  private lastClockTimeMs: number;
-  private clockOffsetMs = 0;
-  private lastFixTimeMs: number;
   private endedAtMs: number | null = null;
+  /** The route of the latest trip during this drive. */
+  private route: Route | null = null;
+  private storedTitle: string | null = null;
+  private storedDistanceM = 0;
+  private hasWriteFailed = false;
 
   constructor(
-    readonly id: string,
-    initialSpeedKmh: number,
-    private readonly clock: Clock,
+    private readonly dependencies: Dependencies,
     private readonly repository: DriveRepository,
   ) {
-    const startedAtMs = Math.round(clock.getTimeMs());
-    this.startedAt = new Date(startedAtMs).toISOString();
-    this.accumulator = createDriveAccumulator(startedAtMs, initialSpeedKmh >= MIN_MOVING_SPEED_KMH);
-    this.lastClockTimeMs = startedAtMs;
-    this.lastFixTimeMs = startedAtMs - 1;
+    const { clock, createId, stores, timeline } = dependencies;
+    const isMoving = (stores.location.getState().speedKmh ?? 0) >= MIN_MOVING_SPEED_KMH;
+    this.id = createId();
+    this.startedAt = new Date(clock.getTimeMs()).toISOString();
+    this.accumulator = createDriveAccumulator(timeline.getTimeMs(), isMoving);
   }
 
-  /** Counts the fixes that lie within the drive and queues them for `writeTrackPoints`. */
-  addFixes(fixes: LocationFix[]): void {
-    this.syncClock();
-    for (const receivedFix of fixes) {
-      const fix = { ...receivedFix, ts: receivedFix.ts + this.clockOffsetMs };
-      if (fix.ts <= this.lastFixTimeMs || fix.ts > (this.endedAtMs ?? Infinity)) continue;
-      this.lastFixTimeMs = fix.ts;
+  /** Counts the fixes that lie within the drive and queues them for `writeProgress`. */
+  addFixes(fixes: TrackFix[]): void {
+    this.route = this.dependencies.stores.navigation.getState().trip?.route ?? this.route;
+    for (const fix of fixes) {
+      if (fix.ts < this.accumulator.startedAtMs) continue;
       this.accumulator = addFix(this.accumulator, fix);
       this.unwrittenFixes.push(fix);
     }
   }
 
-  /** Calls must not overlap. After a rejection, the next call writes the remaining fixes. */
-  async writeTrackPoints(): Promise<void> {
-    while (this.unwrittenFixes.length > 0) {
-      const fixes = this.unwrittenFixes.slice(0, MAX_FIXES_PER_WRITE);
-      await this.repository.insertTrackPoints(this.id, fixes);
-      this.unwrittenFixes.splice(0, fixes.length);
-    }
+  /** Stores what recovery needs. After a failure, the next call writes the same fixes again. */
+  writeProgress(): Promise<void> {
+    return this.writeMutex.runExclusive(async () => {
+      try {
+        await this.writeTrackPoints();
+        await this.writeTitle();
+        this.hasWriteFailed = false;
+      } catch (error) {
+        this.hasWriteFailed = true;
+        this.dependencies.logger.logError(`Failed to store progress of drive ${this.id}`, error);
+      }
+    });
   }
 
   getElapsedMs(): number {
@@ -68,40 +80,50 @@ export class ActiveDrive {
   }
 
   getLiveDrive(displayedDrive: LiveDrive | null): LiveDrive {
+    const { accumulator } = this;
     const nowMs = this.getTimeMs();
     return {
-      stats: getLiveDriveStats(this.accumulator, nowMs, displayedDrive?.stats ?? null),
-      zeroToHundredPhase: getLiveTimerPhase(this.accumulator, nowMs),
+      stats: getLiveDriveStats(accumulator, nowMs, displayedDrive?.stats ?? null),
+      zeroToHundredPhase: getLiveTimerPhase(accumulator, nowMs),
+      storedDistanceM: this.hasWriteFailed ? this.storedDistanceM : null,
+      isSignalLost: nowMs - accumulator.countedUntilMs >= SIGNAL_WARNING_DELAY_MS,
     };
   }
 
-  /** Freezes drive time. Later calls keep the first end time. */
+  /** Later calls keep the first end time. */
   stopClock(): void {
     this.endedAtMs = this.getTimeMs();
   }
 
-  buildSavedDrive(): Drive {
-    const endedAtMs = this.getTimeMs();
-    return {
-      id: this.id,
-      status: 'saved',
-      title: null,
-      startedAt: this.startedAt,
-      endedAt: new Date(endedAtMs).toISOString(),
-      ...finishDrive(this.accumulator, endedAtMs),
-    };
+  buildResult(): DriveResult {
+    const { id, startedAt, accumulator } = this;
+    const title = getDriveTitle(accumulator, this.route);
+    return buildDriveResult({ id, startedAt, title }, accumulator, this.getTimeMs());
+  }
+
+  private async writeTrackPoints(): Promise<void> {
+    // Stored timestamps count from `startedAt`, because the timeline ends with the process.
+    const offsetMs = Date.parse(this.startedAt) - this.accumulator.startedAtMs;
+    while (this.unwrittenFixes.length > 0) {
+      const distanceM = getDriveDistanceM(this.accumulator);
+      const fixes = this.unwrittenFixes
+        .slice(0, MAX_FIXES_PER_WRITE)
+        .map((fix) => ({ ...fix, ts: fix.ts + offsetMs }));
+      await this.repository.insertTrackPoints(this.id, fixes);
+      this.unwrittenFixes.splice(0, fixes.length);
+      if (this.unwrittenFixes.length === 0) this.storedDistanceM = distanceM;
+    }
+  }
+
+  private async writeTitle(): Promise<void> {
+    const title = getDriveTitle(this.accumulator, this.route);
+    if (title === this.storedTitle) return;
+    await this.repository.updateTitle(this.id, title);
+    this.storedTitle = title;
   }
 
   private getTimeMs(): number {
-    this.syncClock();
-    return (
-      this.endedAtMs ?? Math.max(this.lastClockTimeMs + this.clockOffsetMs, this.lastFixTimeMs)
-    );
-  }
-
-  private syncClock(): void {
-    const clockTimeMs = Math.round(this.clock.getTimeMs());
-    this.clockOffsetMs += Math.max(0, this.lastClockTimeMs - clockTimeMs);
-    this.lastClockTimeMs = clockTimeMs;
+    const { timeline } = this.dependencies;
+    return this.endedAtMs ?? Math.max(timeline.getTimeMs(), this.accumulator.countedUntilMs);
   }
 }

@@ -51,7 +51,7 @@ describe('an interrupted drive', () => {
 
     recorder.appLifecycle.setInForeground(true);
 
-    expect(getToast(recorder)?.message).toBe(messages.recording.recovered);
+    expect(getToast(recorder)?.message).toBe(messages.recording.recovered('0.15 km'));
   });
 
   it('is discarded with a toast when it has no fixes', async () => {

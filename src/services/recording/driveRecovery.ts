@@ -1,14 +1,15 @@
 import { Mutex } from 'async-mutex';
 
-import type { DriveRepository, UnfinishedDrive } from './driveRepository';
+import type { DriveRepository } from './driveRepository';
+import { buildDriveResult, type DriveResult, type UnfinishedDrive } from './driveResult';
 import { finalizeDrive } from './finalizeDrive';
-import { computeDriveStats } from '../../domain/recording';
+import { addFix, createDriveAccumulator } from '../../domain/recording';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { StopResult } from '../../stores/recordingState';
 import type { Toast } from '../../stores/toastState';
 import type { AppDependencies } from '../../types/dependencies';
-import type { Drive } from '../../types/drive';
+import { formatKilometers, formatQuantity } from '../../utils/format';
 import { runInForeground } from '../location/runInForeground';
 import type { ToastService } from '../toastService';
 
@@ -31,49 +32,54 @@ export class DriveRecovery {
       const unfinishedDrives = await repository.selectUnfinishedDrives();
       const interruptedDrives = unfinishedDrives.filter(({ id }) => id !== getActiveDriveId());
       for (const interruptedDrive of interruptedDrives) {
-        const drive = await this.rebuildDrive(interruptedDrive);
-        const { outcome } = await finalizeDrive(drive, repository, logger);
-        if (outcome === 'saved') stores.recording.setState({ recoveredDriveId: drive.id });
-        this.showOutcome(outcome);
+        const result = await finalizeDrive(
+          await this.rebuildDrive(interruptedDrive),
+          repository,
+          logger,
+        );
+        if (result.outcome === 'saved')
+          stores.recording.setState({ recoveredDriveId: result.drive.id });
+        this.showResult(result);
       }
     });
   }
 
   /** Returns the drive that Stop would have given at its last stored fix. */
-  private async rebuildDrive({ id, startedAt }: UnfinishedDrive): Promise<Drive> {
-    const fixes = await this.dependencies.repository.selectTrackPoints(id);
-    const startedAtMs = Date.parse(startedAt);
-    const endedAtMs = fixes.at(-1)?.ts ?? startedAtMs;
-    const totals = computeDriveStats(fixes, startedAtMs, endedAtMs);
-    return {
-      id,
-      status: 'saved',
-      title: null,
-      startedAt,
-      endedAt: new Date(endedAtMs).toISOString(),
-      ...totals,
-    };
+  private async rebuildDrive(drive: UnfinishedDrive): Promise<DriveResult> {
+    const fixes = await this.dependencies.repository.selectTrackPoints(drive.id);
+    const accumulator = fixes.reduce(addFix, createDriveAccumulator(Date.parse(drive.startedAt)));
+    return buildDriveResult(drive, accumulator, accumulator.countedUntilMs);
   }
 
   private retryRecovery(): void {
     this.recoverDrives().catch((error: unknown) => {
       this.dependencies.logger.logError('Failed to read interrupted drives', error);
-      this.showOutcome('failed');
+      this.showResult({ outcome: 'failed' });
     });
   }
 
-  private showOutcome(outcome: StopResult['outcome']): void {
+  private showResult(result: StopResult): void {
     const { appLifecycle, toastService } = this.dependencies;
-    const toasts: Record<StopResult['outcome'], Toast> = {
-      saved: { message: messages.recording.recovered, tone: 'success' },
-      discarded: { message: messages.recording.recoveryDiscarded },
-      failed: {
-        message: messages.recording.recoveryFailed,
-        tone: 'error',
-        action: { label: messages.common.retry, onPress: () => this.retryRecovery() },
-      },
-    };
     // The system can launch the app in the background, where a toast would expire unseen.
-    runInForeground(appLifecycle, () => toastService.showToast(toasts[outcome]));
+    runInForeground(appLifecycle, () => toastService.showToast(this.createToast(result)));
+  }
+
+  private createToast(result: StopResult): Toast {
+    const text = messages.recording;
+    switch (result.outcome) {
+      case 'saved':
+        return {
+          message: text.recovered(formatQuantity(formatKilometers(result.drive.distanceM))),
+          tone: 'success',
+        };
+      case 'discarded':
+        return { message: text.recoveryDiscarded };
+      case 'failed':
+        return {
+          message: text.recoveryFailed,
+          tone: 'error',
+          action: { label: messages.common.retry, onPress: () => this.retryRecovery() },
+        };
+    }
   }
 }

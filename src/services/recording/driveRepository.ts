@@ -1,18 +1,35 @@
-import type { Logger } from '../../types/device';
-import type { Drive } from '../../types/drive';
-import type { LocationFix } from '../../types/location';
+import { type DriveResult, getEndedAt, type UnfinishedDrive } from './driveResult';
+import { filterFixes } from '../../domain/location';
+import type { Logger, SqlConnection } from '../../types/device';
+import type { Drive, FinalDriveStats } from '../../types/drive';
+import type { LocationFix, TrackFix } from '../../types/location';
 import type { Database } from '../database/database';
 
-export type UnfinishedDrive = Pick<Drive, 'id' | 'startedAt'>;
+interface TrackPointRow extends LocationFix {
+  isSpeedDerived: number | null;
+  isSegmentStart: number | null;
+}
 
-/** Stores a drive from Record until it is saved or discarded. Each write is atomic. */
+const STAT_COLUMNS = [
+  'distanceM',
+  'topSpeedKmh',
+  'avgSpeedKmh',
+  'movingS',
+  'stoppedS',
+  'durationS',
+  'noSignalS',
+  'zeroToHundredS',
+  'zeroToSixtyMphS',
+] as const;
+
+/** Stores a drive from Record until its end is settled. Each write is atomic. */
 export class DriveRepository {
   constructor(
     private readonly database: Database,
     private readonly logger: Logger,
   ) {}
 
-  insertUnfinishedDrive({ id, startedAt }: UnfinishedDrive): Promise<void> {
+  insertUnfinishedDrive({ id, startedAt }: Pick<Drive, 'id' | 'startedAt'>): Promise<void> {
     return this.database.runStatement(
       "INSERT INTO drives (id, status, startedAt) VALUES (?, 'recording', ?)",
       [id, startedAt],
@@ -21,51 +38,80 @@ export class DriveRepository {
 
   selectUnfinishedDrives(): Promise<UnfinishedDrive[]> {
     return this.database.selectRows(
-      "SELECT id, startedAt FROM drives WHERE status = 'recording' ORDER BY startedAt",
+      "SELECT id, startedAt, title FROM drives WHERE status = 'recording' ORDER BY startedAt",
     );
   }
 
-  insertTrackPoints(driveId: string, fixes: LocationFix[]): Promise<void> {
+  updateTitle(driveId: string, title: string | null): Promise<void> {
+    return this.database.runStatement('UPDATE drives SET title = ? WHERE id = ?', [title, driveId]);
+  }
+
+  insertTrackPoints(driveId: string, fixes: TrackFix[]): Promise<void> {
     return this.database.runStatement(
-      `INSERT INTO trackPoints (driveId, ts, lat, lon, speedKmh, accuracyM)
-       VALUES ${fixes.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}
+      `INSERT INTO trackPoints
+         (driveId, ts, lat, lon, speedKmh, accuracyM, isSpeedDerived, isSegmentStart)
+       VALUES ${fixes.map(() => '(?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}
        ON CONFLICT (driveId, ts) DO NOTHING`,
-      fixes.flatMap((fix) => [driveId, fix.ts, fix.lat, fix.lon, fix.speedKmh, fix.accuracyM]),
+      fixes.flatMap((fix) => [
+        driveId,
+        fix.ts,
+        fix.lat,
+        fix.lon,
+        fix.speedKmh,
+        fix.accuracyM,
+        Number(fix.isSpeedDerived),
+        Number(fix.isSegmentStart),
+      ]),
     );
   }
 
-  selectTrackPoints(driveId: string): Promise<LocationFix[]> {
-    return this.database.selectRows(
-      `SELECT ts, lat, lon, speedKmh, accuracyM, NULL AS headingDeg
+  async selectTrackPoints(driveId: string): Promise<TrackFix[]> {
+    const rows = await this.database.selectRows<TrackPointRow>(
+      `SELECT ts, lat, lon, speedKmh, accuracyM, NULL AS headingDeg, isSpeedDerived, isSegmentStart
        FROM trackPoints WHERE driveId = ? ORDER BY ts`,
       [driveId],
     );
+    // Database version 1 stored points before the track filter.
+    if (rows.at(0)?.isSegmentStart === null) return filterFixes(rows);
+    return rows.map((row) => ({
+      ...row,
+      isSpeedDerived: row.isSpeedDerived === 1,
+      isSegmentStart: row.isSegmentStart === 1,
+    }));
   }
 
   /** Writes the totals and deletes the track points in one transaction. */
-  async saveDrive(drive: Drive): Promise<void> {
+  async saveDrive({ drive, earlierEnd }: DriveResult): Promise<void> {
     await this.database.runTransaction(async (connection) => {
-      await connection.runStatement(
-        `UPDATE drives
-         SET status = 'saved', endedAt = ?, distanceM = ?, topSpeedKmh = ?, avgSpeedKmh = ?,
-           movingS = ?, stoppedS = ?, durationS = ?, zeroToHundredS = ?, speedProfileKmh = ?
-         WHERE id = ?`,
-        [
-          drive.endedAt,
-          drive.distanceM,
-          drive.topSpeedKmh,
-          drive.avgSpeedKmh,
-          drive.movingS,
-          drive.stoppedS,
-          drive.durationS,
-          drive.zeroToHundredS,
-          JSON.stringify(drive.speedProfileKmh),
-          drive.id,
-        ],
-      );
+      await connection.runStatement("UPDATE drives SET status = 'saved', title = ? WHERE id = ?", [
+        drive.title,
+        drive.id,
+      ]);
+      await updateTotals(connection, drive, drive);
       await connection.runStatement('DELETE FROM trackPoints WHERE driveId = ?', [drive.id]);
+      if (earlierEnd === null) return;
+      await connection.runStatement('INSERT INTO earlierEnds (driveId, totals) VALUES (?, ?)', [
+        drive.id,
+        JSON.stringify(earlierEnd),
+      ]);
     });
     await this.eraseDeletedCoordinates();
+  }
+
+  async findEarlierEnd(driveId: string): Promise<FinalDriveStats | null> {
+    const rows = await this.database.selectRows<{ totals: string }>(
+      'SELECT totals FROM earlierEnds WHERE driveId = ?',
+      [driveId],
+    );
+    return rows.length > 0 ? (JSON.parse(rows[0].totals) as FinalDriveStats) : null;
+  }
+
+  /** Stores the chosen `totals` and deletes the drive's earlier end, in one transaction. */
+  chooseEnd(drive: Drive, totals: FinalDriveStats): Promise<void> {
+    return this.database.runTransaction(async (connection) => {
+      await updateTotals(connection, drive, totals);
+      await connection.runStatement('DELETE FROM earlierEnds WHERE driveId = ?', [drive.id]);
+    });
   }
 
   /** The foreign key deletes the drive's track points with it. */
@@ -82,4 +128,22 @@ export class DriveRepository {
       this.logger.logError('Failed to truncate the write-ahead log', error);
     }
   }
+}
+
+function updateTotals(
+  connection: SqlConnection,
+  drive: Drive,
+  totals: FinalDriveStats,
+): Promise<void> {
+  return connection.runStatement(
+    `UPDATE drives SET endedAt = ?, speedProfileKmh = ?,
+       ${STAT_COLUMNS.map((column) => `${column} = ?`).join(', ')}
+     WHERE id = ?`,
+    [
+      getEndedAt(drive.startedAt, totals),
+      JSON.stringify(totals.speedProfileKmh),
+      ...STAT_COLUMNS.map((column) => totals[column]),
+      drive.id,
+    ],
+  );
 }

@@ -113,7 +113,7 @@ describe('Stop', () => {
 
     expect(await stopTestDrive(recorder)).toBeUndefined();
     expect(await countTrackPoints(recorder)).toBe(0);
-    expect(getToast(recorder)?.message).toBe(messages.recording.discarded);
+    expect(getToast(recorder)?.message).toBe(messages.recording.discarded.tooShort);
   });
 
   it('includes the batches that are still queued', async () => {

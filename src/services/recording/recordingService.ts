@@ -8,7 +8,7 @@ import { messages } from '../../i18n';
 import type { StopResult } from '../../stores/recordingState';
 import type { AppDependencies } from '../../types/dependencies';
 import type { Unsubscribe } from '../../types/device';
-import type { FixHandler } from '../../types/location';
+import type { TrackFix } from '../../types/location';
 import type { Core } from '../createCore';
 import type { LocationService } from '../location/locationService';
 
@@ -17,13 +17,12 @@ const MIN_TICK_DELAY_MS = 50;
 interface Dependencies
   extends
     Pick<AppDependencies, 'appLifecycle' | 'clock' | 'createId' | 'logger'>,
-    Pick<Core, 'database' | 'stores' | 'toastService'> {
+    Pick<Core, 'database' | 'stores' | 'timeline' | 'toastService'> {
   locationService: LocationService;
 }
 
 interface Recording {
   drive: ActiveDrive;
-  fixListener: FixHandler;
   removeFixListener: Unsubscribe;
 }
 
@@ -48,13 +47,14 @@ export class RecordingService {
     return this.recovery.recoverDrives();
   }
 
-  async startRecording(): Promise<void> {
+  /** Resolves to `failed` after a toast that names the cause. */
+  async startRecording(): Promise<'started' | 'alreadyRecording' | 'failed'> {
     const { locationService, logger, stores } = this.dependencies;
-    if (this.recording) return;
+    if (this.recording) return 'alreadyRecording';
     const { blocker } = stores.location.getState();
     if (blocker) {
       this.showError(messages.map.locationBlockers[blocker].title);
-      return;
+      return 'failed';
     }
 
     this.recording = this.createRecording();
@@ -68,11 +68,12 @@ export class RecordingService {
       this.recording = null;
       stores.recording.setState({ status: 'idle' });
       this.showError(messages.recording.startFailed);
-      return;
+      return 'failed';
     }
     stores.recording.setState({ status: 'recording', liveDrive: drive.getLiveDrive(null) });
     this.scheduleTick(drive);
     await locationService.setConsumerActive('recording', true);
+    return 'started';
   }
 
   /** Returns null when there is nothing to stop. In the `saveFailed` status, retries the save. */
@@ -81,41 +82,35 @@ export class RecordingService {
     const { status } = stores.recording.getState();
     if (!this.recording || (status !== 'recording' && status !== 'saveFailed')) return null;
 
-    const { drive, fixListener, removeFixListener } = this.recording;
+    const { drive, removeFixListener } = this.recording;
     drive.stopClock();
     clearTimeout(this.tickTimer);
     stores.recording.setState({ status: 'saving' });
-    await locationService.waitForQueuedFixes(fixListener);
     removeFixListener();
     // If the save fails and the app is then killed, recovery needs every track point.
-    await this.writeTrackPoints(drive);
+    await drive.writeProgress();
 
-    const stopResult = await finalizeDrive(drive.buildSavedDrive(), this.repository, logger);
-    this.publishStopResult(stopResult);
+    const stopResult = await finalizeDrive(drive.buildResult(), this.repository, logger);
+    this.publishStopResult(drive, stopResult);
     // Last, because the system can suspend a backgrounded app once location updates stop.
     await locationService.setConsumerActive('recording', false);
     return stopResult;
   }
 
   private createRecording(): Recording {
-    const { clock, createId, locationService, stores } = this.dependencies;
-    const speedKmh = stores.location.getState().speedKmh ?? 0;
-    const drive = new ActiveDrive(createId(), speedKmh, clock, this.repository);
-    const fixListener: FixHandler = async (fixes) => {
-      drive.addFixes(fixes);
-      this.publishLiveDrive(drive);
-      await this.writeTrackPoints(drive);
-    };
-    return { drive, fixListener, removeFixListener: locationService.addFixListener(fixListener) };
+    const { locationService } = this.dependencies;
+    const drive = new ActiveDrive(this.dependencies, this.repository);
+    const removeFixListener = locationService.addFixListener((fixes) =>
+      this.addFixes(drive, fixes),
+    );
+    return { drive, removeFixListener };
   }
 
-  /** A failure does not affect the totals, and the next call writes the same fixes again. */
-  private async writeTrackPoints(drive: ActiveDrive): Promise<void> {
-    try {
-      await drive.writeTrackPoints();
-    } catch (error) {
-      this.dependencies.logger.logError(`Failed to write track points of drive ${drive.id}`, error);
-    }
+  private async addFixes(drive: ActiveDrive, fixes: TrackFix[]): Promise<void> {
+    drive.addFixes(fixes);
+    // A write that fails or recovers is published with the next fix or tick.
+    this.publishLiveDrive(drive);
+    await drive.writeProgress();
   }
 
   /** Ticks on each whole second of elapsed time. */
@@ -135,17 +130,21 @@ export class RecordingService {
     if (!isEqual(liveDrive, displayedDrive)) store.setState({ liveDrive });
   }
 
-  private publishStopResult(stopResult: StopResult): void {
+  private publishStopResult(drive: ActiveDrive, stopResult: StopResult): void {
     const { stores, toastService } = this.dependencies;
     if (stopResult.outcome === 'failed') {
-      stores.recording.setState({ status: 'saveFailed', stopResult });
+      stores.recording.setState({
+        status: 'saveFailed',
+        liveDrive: drive.getLiveDrive(null),
+        stopResult,
+      });
       this.showError(messages.recording.saveFailed);
       return;
     }
     this.recording = null;
     stores.recording.setState({ status: 'idle', liveDrive: null, stopResult });
     if (stopResult.outcome === 'discarded') {
-      toastService.showToast({ message: messages.recording.discarded });
+      toastService.showToast({ message: messages.recording.discarded[stopResult.cause] });
     }
   }
 

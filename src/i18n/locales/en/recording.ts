@@ -1,7 +1,12 @@
 export const recording = {
-  discarded: 'Drive not saved: it was shorter than 10 s or 20 m',
-  recovered: 'Your interrupted drive was saved to the log',
-  recoveryDiscarded: 'Your interrupted drive was too short to save',
+  titleTo: (destination: string): string => `To ${destination}`,
+  discarded: {
+    tooShort: 'Drive not saved: it was shorter than 10 s or 20 m',
+    noSignal: 'Drive not saved: there was no GPS signal',
+  },
+  recovered: (distance: string): string =>
+    `Recording was interrupted. The first ${distance} is in your log.`,
+  recoveryDiscarded: 'Recording was interrupted before enough of the drive was stored',
   recoveryFailed: 'Your interrupted drive couldn’t be saved. Free up some storage.',
   saveFailed: 'The drive couldn’t be saved',
   startFailed: 'Recording couldn’t start. Free up some storage and try again.',

@@ -1,6 +1,9 @@
 import { estimateCrossingTimeMs, getAccelerationKmhPerS, type SpeedSample } from './speedCrossing';
+import type { DriveStats } from '../../types/drive';
+import { MILES_PER_KM } from '../../utils/units';
 
 const START_SPEED_KMH = 2;
+const SIXTY_MPH_KMH = 60 / MILES_PER_KM;
 const FINISH_SPEED_KMH = 100;
 const MIN_STANDSTILL_MS = 1000;
 const MAX_RUN_MS = 20_000;
@@ -15,12 +18,14 @@ const MAX_FINISH_EXCESS_KMH = 25;
 /** Samples kept at each end of a run to estimate its crossing. */
 const CROSSING_SAMPLE_COUNT = 3;
 
-interface WaitingTimer {
+type BestTimes = Pick<DriveStats, 'zeroToHundredS' | 'zeroToSixtyMphS'>;
+
+interface IdleTimer {
   phase: 'unarmed' | 'ready';
   lastSample: SpeedSample | null;
   /** Null while the car is moving. */
   standstillSinceMs: number | null;
-  bestTimeS: number | null;
+  bestTimes: BestTimes;
 }
 
 interface RunningTimer {
@@ -33,23 +38,31 @@ interface RunningTimer {
   /** The run's latest samples, newest first. */
   latestSamples: SpeedSample[];
   peakSpeedKmh: number;
-  bestTimeS: number | null;
+  bestTimes: BestTimes;
 }
 
-export type ZeroToHundredTimer = WaitingTimer | RunningTimer;
+/** Times a launch from a standstill to 60 mph, and on to 100 km/h. */
+export type LaunchTimer = IdleTimer | RunningTimer;
 
 /** A car that stands still in its first samples counts as standing since `startedAtMs`. */
-export function createTimer(startedAtMs: number): ZeroToHundredTimer {
-  return { phase: 'unarmed', lastSample: null, standstillSinceMs: startedAtMs, bestTimeS: null };
+export function createTimer(startedAtMs: number): LaunchTimer {
+  const bestTimes = { zeroToHundredS: null, zeroToSixtyMphS: null };
+  return { phase: 'unarmed', lastSample: null, standstillSinceMs: startedAtMs, bestTimes };
 }
 
 /** Aborts any run and requires a new standstill. */
-export function disarmTimer({ bestTimeS }: ZeroToHundredTimer): WaitingTimer {
-  return { phase: 'unarmed', lastSample: null, standstillSinceMs: null, bestTimeS };
+export function disarmTimer({ bestTimes }: LaunchTimer): IdleTimer {
+  return { phase: 'unarmed', lastSample: null, standstillSinceMs: null, bestTimes };
 }
 
-export function updateTimer(timer: ZeroToHundredTimer, sample: SpeedSample): ZeroToHundredTimer {
-  const { lastSample, bestTimeS } = timer;
+/** The speed that the timed runs prove, which the median over three fixes can fall short of. */
+export function getTimedSpeedKmh({ bestTimes }: LaunchTimer): number {
+  if (bestTimes.zeroToHundredS !== null) return FINISH_SPEED_KMH;
+  return bestTimes.zeroToSixtyMphS === null ? 0 : SIXTY_MPH_KMH;
+}
+
+export function updateTimer(timer: LaunchTimer, sample: SpeedSample): LaunchTimer {
+  const { lastSample, bestTimes } = timer;
   if (lastSample && !isContinuous(lastSample, sample)) {
     return trackStandstill(disarmTimer(timer), sample);
   }
@@ -62,7 +75,7 @@ export function updateTimer(timer: ZeroToHundredTimer, sample: SpeedSample): Zer
       launchSamples: [sample],
       latestSamples: [sample],
       peakSpeedKmh: sample.speedKmh,
-      bestTimeS,
+      bestTimes,
     };
   }
   return trackStandstill(timer, sample);
@@ -72,35 +85,39 @@ export function updateTimer(timer: ZeroToHundredTimer, sample: SpeedSample): Zer
 function isContinuous(from: SpeedSample, to: SpeedSample): boolean {
   if (to.ts - from.ts > MAX_SAMPLE_INTERVAL_MS) return false;
   const riseKmh = to.speedKmh - from.speedKmh;
-  if (riseKmh >= FINISH_SPEED_KMH - START_SPEED_KMH) return false;
+  if (riseKmh >= SIXTY_MPH_KMH - START_SPEED_KMH) return false;
   return (
     riseKmh <= SPEED_NOISE_KMH || getAccelerationKmhPerS(from, to) <= MAX_ACCELERATION_KMH_PER_S
   );
 }
 
-function trackStandstill(timer: WaitingTimer, sample: SpeedSample): WaitingTimer {
-  const { lastSample, bestTimeS } = timer;
+function trackStandstill(timer: IdleTimer, sample: SpeedSample): IdleTimer {
+  const { lastSample, bestTimes } = timer;
   if (sample.speedKmh > START_SPEED_KMH) {
-    return { phase: 'unarmed', lastSample: sample, standstillSinceMs: null, bestTimeS };
+    return { phase: 'unarmed', lastSample: sample, standstillSinceMs: null, bestTimes };
   }
   const standstillSinceMs = timer.standstillSinceMs ?? sample.ts;
   const isArmed = lastSample !== null && sample.ts - standstillSinceMs >= MIN_STANDSTILL_MS;
-  return { phase: isArmed ? 'ready' : 'unarmed', lastSample: sample, standstillSinceMs, bestTimeS };
+  return { phase: isArmed ? 'ready' : 'unarmed', lastSample: sample, standstillSinceMs, bestTimes };
 }
 
-function continueRun(timer: RunningTimer, sample: SpeedSample): ZeroToHundredTimer {
-  const { standstillSample, launchSamples, latestSamples, peakSpeedKmh } = timer;
-  const startedAtMs = estimateCrossingTimeMs(START_SPEED_KMH, standstillSample, launchSamples);
-  if (sample.speedKmh >= FINISH_SPEED_KMH) return finishRun(timer, sample, startedAtMs);
-
-  const isAborted =
+function continueRun(timer: RunningTimer, sample: SpeedSample): LaunchTimer {
+  const { launchSamples, latestSamples, peakSpeedKmh } = timer;
+  const { zeroToHundredS, zeroToSixtyMphS } = timer.bestTimes;
+  const bestTimes = {
+    zeroToHundredS: updateBestTimeS(zeroToHundredS, FINISH_SPEED_KMH, timer, sample),
+    zeroToSixtyMphS: updateBestTimeS(zeroToSixtyMphS, SIXTY_MPH_KMH, timer, sample),
+  };
+  const hasEnded =
+    sample.speedKmh >= FINISH_SPEED_KMH ||
     sample.speedKmh <= START_SPEED_KMH ||
     peakSpeedKmh - sample.speedKmh > MAX_SPEED_DROP_KMH ||
-    sample.ts - startedAtMs > MAX_RUN_MS;
-  if (isAborted) return trackStandstill(disarmTimer(timer), sample);
+    sample.ts - estimateStartMs(timer) > MAX_RUN_MS;
+  if (hasEnded) return trackStandstill(disarmTimer({ ...timer, bestTimes }), sample);
 
   return {
     ...timer,
+    bestTimes,
     lastSample: sample,
     launchSamples: [...launchSamples, sample].slice(0, CROSSING_SAMPLE_COUNT),
     latestSamples: [sample, ...latestSamples].slice(0, CROSSING_SAMPLE_COUNT),
@@ -108,14 +125,25 @@ function continueRun(timer: RunningTimer, sample: SpeedSample): ZeroToHundredTim
   };
 }
 
-function finishRun(timer: RunningTimer, sample: SpeedSample, startedAtMs: number): WaitingTimer {
-  // A speed of exactly 100 km/h may have been held for part of the interval. Above it, the car
+/** Returns `bestTimeS`, or the run's time when `sample` is its first at `targetKmh` and quicker. */
+function updateBestTimeS(
+  bestTimeS: number | null,
+  targetKmh: number,
+  timer: RunningTimer,
+  sample: SpeedSample,
+): number | null {
+  const isCrossing = timer.peakSpeedKmh < targetKmh && sample.speedKmh >= targetKmh;
+  if (!isCrossing || isSpeedSpike(timer, sample)) return bestTimeS;
+  // A speed of exactly `targetKmh` may have been held for part of the interval. Above it, the car
   // was still accelerating, and interpolation is less sensitive to noise and gear changes.
-  const runSamples = sample.speedKmh > FINISH_SPEED_KMH ? [timer.lastSample] : timer.latestSamples;
-  const runMs = estimateCrossingTimeMs(FINISH_SPEED_KMH, sample, runSamples) - startedAtMs;
-  if (runMs > MAX_RUN_MS || isSpeedSpike(timer, sample)) return disarmTimer(timer);
-  const runS = Math.round(runMs / 10) / 100;
-  return { ...disarmTimer(timer), bestTimeS: Math.min(runS, timer.bestTimeS ?? Infinity) };
+  const runSamples = sample.speedKmh > targetKmh ? [timer.lastSample] : timer.latestSamples;
+  const runMs = estimateCrossingTimeMs(targetKmh, sample, runSamples) - estimateStartMs(timer);
+  if (runMs > MAX_RUN_MS) return bestTimeS;
+  return Math.min(Math.round(runMs / 10) / 100, bestTimeS ?? Infinity);
+}
+
+function estimateStartMs({ standstillSample, launchSamples }: RunningTimer): number {
+  return estimateCrossingTimeMs(START_SPEED_KMH, standstillSample, launchSamples);
 }
 
 function isSpeedSpike(timer: RunningTimer, sample: SpeedSample): boolean {

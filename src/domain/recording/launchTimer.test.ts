@@ -149,3 +149,16 @@ describe('a run does not count', () => {
     expect(computeStats(fixes).zeroToHundredS).toBeNull();
   });
 });
+
+describe('0–60 mph', () => {
+  it('ends at 96.56 km/h of the same launch', () => {
+    expect(computeStats(buildRampFixes()).zeroToSixtyMphS).toBe(7.56);
+  });
+
+  it('counts for a launch that stays below 100 km/h', () => {
+    expect(computeStats(buildDriveFixes([0, 0, 24.5, 49, 73.5, 98, 98, 80]))).toMatchObject({
+      zeroToSixtyMphS: 3.86,
+      zeroToHundredS: null,
+    });
+  });
+});

@@ -1,0 +1,33 @@
+import { type DriveAccumulator, findEarlierEnd, finishDrive } from '../../domain/recording';
+import type { Drive, FinalDriveStats } from '../../types/drive';
+
+export type UnfinishedDrive = Pick<Drive, 'id' | 'startedAt' | 'title'>;
+
+export interface DriveResult {
+  drive: Drive;
+  /** The alternative to offer when the driver may have forgotten Stop. */
+  earlierEnd: FinalDriveStats | null;
+}
+
+export function buildDriveResult(
+  { id, startedAt, title }: UnfinishedDrive,
+  accumulator: DriveAccumulator,
+  endedAtMs: number,
+): DriveResult {
+  const totals = finishDrive(accumulator, endedAtMs);
+  return {
+    drive: {
+      id,
+      status: 'saved',
+      title,
+      startedAt,
+      endedAt: getEndedAt(startedAt, totals),
+      ...totals,
+    },
+    earlierEnd: findEarlierEnd(accumulator, endedAtMs),
+  };
+}
+
+export function getEndedAt(startedAt: string, { durationS }: FinalDriveStats): string {
+  return new Date(Date.parse(startedAt) + durationS * 1000).toISOString();
+}
