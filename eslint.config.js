@@ -15,10 +15,12 @@ const DEVICE_MODULES = [
   '@react-native-async-storage/async-storage',
   'expo-audio',
   'expo-crypto',
+  'expo-file-system',
   'expo-haptics',
   'expo-keep-awake',
   'expo-localization',
   'expo-location',
+  'expo-sharing',
   'expo-speech',
   'expo-sqlite',
   'expo-task-manager',
@@ -75,7 +77,10 @@ module.exports = defineConfig([
     files: ['src/services/**', 'src/stores/**', 'src/domain/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', '@react*', 'expo', 'expo-*', '@expo*'] },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Take the time from Clock or a parameter.' },

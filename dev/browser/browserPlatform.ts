@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Appearance, Linking } from 'react-native';
 
+import { browserFileAccess } from './browserFileAccess';
 import { getFaultOverrides } from './faults';
 import { BrowserMapView } from './map/BrowserMapView';
 import { openPersistentSqlConnection } from './persistentSqlConnection';
@@ -20,21 +21,12 @@ const operatingSystem: OperatingSystem = {
   },
   uses24HourClock: () =>
     !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
+  getDecimalSeparator: () => ((1.5).toLocaleString().includes(',') ? ',' : '.'),
   openAppSettings: doNothing,
   openLocationSettings: doNothing,
   openSubscriptionSettings: doNothing,
   openUrl: (url) => Linking.openURL(url),
 };
-
-function pickTextFile(): Promise<string | null> {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.onchange = () => resolve(input.files?.[0]?.text() ?? null);
-    input.oncancel = () => resolve(null);
-    input.click();
-  });
-}
 
 /** Haptics, keep-awake and system settings have no effect here; the panel lists them. */
 export function createBrowserPlatform(config: AppConfig): Platform {
@@ -42,6 +34,7 @@ export function createBrowserPlatform(config: AppConfig): Platform {
     config,
     appLifecycle,
     createId: () => crypto.randomUUID(),
+    fileAccess: browserFileAccess,
     haptics: { playFeedback: doNothing },
     httpAdapter,
     keepAwake: { setEnabled: doNothing },
@@ -50,7 +43,6 @@ export function createBrowserPlatform(config: AppConfig): Platform {
     MapView: BrowserMapView,
     openSqlConnection: openPersistentSqlConnection,
     operatingSystem,
-    pickTextFile,
     ...getFaultOverrides(new URLSearchParams(location.search).get('fault')),
   };
 }

@@ -21,9 +21,9 @@ export function DataSection(): ReactElement {
   const [result, setResult] = useState<ActionResult | null>(null);
 
   async function replayTrace(): Promise<string | null> {
-    const csvText = await platform.pickTextFile();
-    if (csvText === null) return null;
-    const fixes = parseTrace(csvText);
+    const file = await platform.fileAccess.pickFile();
+    if (file === null) return null;
+    const fixes = parseTrace(new TextDecoder().decode(await file.readBytes()));
     simulator.replayTrace(fixes);
     return `Loaded ${fixes.length} fixes. The time scale sets the pace.`;
   }

@@ -22,8 +22,6 @@ export interface Platform extends Omit<
   locationProvider?: LocationProvider;
   /** The phone's own voice. */
   speechSynthesizer?: SpeechSynthesizer;
-  /** Resolves to the text of the file that the user picks, or null on cancel. */
-  pickTextFile: () => Promise<string | null>;
 }
 
 /** What the panel controls. */

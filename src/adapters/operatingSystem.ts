@@ -1,4 +1,4 @@
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance, Linking, Platform } from 'react-native';
 
 import type { OperatingSystem } from '../types/device';
@@ -12,6 +12,7 @@ export const operatingSystem: OperatingSystem = {
   getColorScheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
   overrideColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme ?? 'unspecified'),
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+  getDecimalSeparator: () => getLocales()[0].decimalSeparator ?? '.',
   openAppSettings: () => Linking.openSettings(),
   // iOS has no public URL for the Location Services page.
   openLocationSettings: () =>

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ClearHistoryButton } from '../components/log/ClearHistoryButton';
 import { DriveList } from '../components/log/DriveList';
-import { Button, EmptyState, Screen, ScreenTitle, Spinner } from '../components/ui';
+import { LogHeader } from '../components/log/LogHeader';
+import { Button, EmptyState, Screen, Spinner } from '../components/ui';
 import { useApp, useAppStore } from '../contexts/AppContext';
 import { useTodayMs } from '../hooks/useTodayMs';
 import { messages } from '../i18n';
@@ -24,9 +24,7 @@ export function LogScreen(): ReactElement {
 
   return (
     <Screen isTab>
-      <ScreenTitle title={messages.log.title}>
-        <ClearHistoryButton isVisible={status === 'ready'} />
-      </ScreenTitle>
+      <LogHeader hasDrives={status === 'ready'} />
       {status === 'loading' && (
         <View style={styles.loading}>
           <Spinner size="large" />

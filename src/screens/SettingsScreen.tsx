@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackupRows } from '../components/settings/BackupRows';
 import { LinkRow } from '../components/settings/LinkRow';
 import { PreferenceRows } from '../components/settings/PreferenceRows';
 import { PreviewCredit } from '../components/settings/PreviewCredit';
@@ -27,6 +28,9 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title={settings.sections.subscription}>
           <SubscriptionRow />
+        </Section>
+        <Section title={messages.backup.section}>
+          <BackupRows />
         </Section>
         <Section title={settings.sections.information}>
           <RowGroup>

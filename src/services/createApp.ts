@@ -1,4 +1,6 @@
 import { ApiClient } from './api/apiClient';
+import { ExportService } from './backup/exportService';
+import { RestoreService } from './backup/restoreService';
 import { CarDisplayService } from './car/carDisplayService';
 import { type Core, createCore } from './createCore';
 import { DriveLogService } from './driveLog/driveLogService';
@@ -18,10 +20,12 @@ export interface App extends AppDependencies, Core {
   carDisplayService: CarDisplayService;
   destinationService: DestinationService;
   driveLogService: DriveLogService;
+  exportService: ExportService;
   locationService: LocationService;
   navigationService: NavigationService;
   recentPlacesService: RecentPlacesService;
   recordingService: RecordingService;
+  restoreService: RestoreService;
   savedPlacesService: SavedPlacesService;
   subscriptionService: SubscriptionService;
 }
@@ -49,5 +53,10 @@ export function createApp(dependencies: AppDependencies): App {
   startKeepAwakeSync(core);
   startLastCenterSync(core);
   phoneServices.driveLogService.startListening();
-  return { ...phoneServices, carDisplayService: new CarDisplayService(phoneServices) };
+  return {
+    ...phoneServices,
+    carDisplayService: new CarDisplayService(phoneServices),
+    exportService: new ExportService(core),
+    restoreService: new RestoreService(phoneServices),
+  };
 }

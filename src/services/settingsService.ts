@@ -41,6 +41,15 @@ export class SettingsService {
     }
   }
 
+  /** Stores each of `settings` that differs from its current value, and returns their count. */
+  async updateSettings(settings: Partial<Settings>): Promise<number> {
+    const currentSettings = this.dependencies.stores.settings.getState();
+    const nextSettings = { ...currentSettings, ...settings };
+    const changedKeys = SETTING_KEYS.filter((key) => nextSettings[key] !== currentSettings[key]);
+    await Promise.all(changedKeys.map((key) => this.updateSetting(key, nextSettings[key])));
+    return changedKeys.length;
+  }
+
   private async loadSetting<Key extends keyof Settings>(key: Key): Promise<void> {
     const { stores } = this.dependencies;
     const storedValue = await readStoredValue(

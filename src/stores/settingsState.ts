@@ -25,4 +25,5 @@ const deviceSettingsSchema = z.object({
 
 export const settingsSchema = preferencesSchema.extend(deviceSettingsSchema.shape);
 
+export type Preferences = z.infer<typeof preferencesSchema>;
 export type Settings = z.infer<typeof settingsSchema>;

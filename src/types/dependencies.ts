@@ -15,6 +15,7 @@ import type {
   SpeechSynthesizer,
   SqlConnection,
 } from './device';
+import type { FileAccess } from './files';
 import type { LocationProvider } from './location';
 import type { MapViewProps } from './map';
 
@@ -36,6 +37,7 @@ export interface AppDependencies {
   carSurface: CarSurface;
   clock: Clock;
   createId: () => string;
+  fileAccess: FileAccess;
   haptics: Haptics;
   httpAdapter: AxiosAdapter;
   keepAwake: KeepAwake;

@@ -49,6 +49,8 @@ export interface OperatingSystem {
   /** Applies the app's appearance to the keyboard and system dialogs; null follows the system. */
   overrideColorScheme(colorScheme: ColorScheme | null): void;
   uses24HourClock(): boolean;
+  /** Of the phone's region, which may differ from that of its language. */
+  getDecimalSeparator(): string;
   openAppSettings(): Promise<void>;
   /** Opens the switch for location services, or the nearest page that the platform allows. */
   openLocationSettings(): Promise<void>;

@@ -7,6 +7,7 @@ import {
   FakeOperatingSystem,
   FakeSpeechSynthesizer,
 } from './fakeDevices';
+import { FakeFileAccess } from './fakeFileAccess';
 import { FakeLocationProvider } from './fakeLocationProvider';
 import { API_URL, FakeNetwork, TILE_BASE_URL } from './fakeNetwork';
 import { createSqlJsConnection, openSqlJsDatabase } from '../../dev/sql/sqlJsConnection';
@@ -32,6 +33,7 @@ export async function createFakeDevice() {
     appLifecycle: new FakeAppLifecycle(),
     clock: { getTimeMs: () => Date.now(), getMonotonicTimeMs: () => performance.now() },
     createId: () => `id-${++idCount}`,
+    fileAccess: new FakeFileAccess(),
     haptics: new FakeHaptics(),
     httpAdapter: network.adapter,
     keepAwake: new FakeKeepAwake(),

@@ -99,6 +99,10 @@ export class FakeOperatingSystem implements OperatingSystem {
     return true;
   }
 
+  getDecimalSeparator() {
+    return '.';
+  }
+
   openAppSettings() {
     return this.openUrl('appSettings');
   }

@@ -13,6 +13,7 @@ export * from './IconTile';
 export * from './Label';
 export * from './ListRow';
 export * from './Notice';
+export * from './ProgressBar';
 export * from './QuantityText';
 export * from './Screen';
 export * from './ScreenTitle';

@@ -1,5 +1,6 @@
 import { about } from './about';
 import { app } from './app';
+import { backup } from './backup';
 import { car } from './car';
 import { common } from './common';
 import { log } from './log';
@@ -16,6 +17,7 @@ import { voice } from './voice';
 export const en = {
   about,
   app,
+  backup,
   car,
   common,
   log,
