@@ -5,7 +5,9 @@ import { MapButton } from './CarControls';
 import { CAR_BOTTOM_MARGIN, CAR_MARGIN, SIDE_PANEL_WIDTH } from './carLayout';
 import { AlertOverlay, NoticeCard } from './MapMessages';
 import { EtaPanel, GuidancePanel, RecordingPanel } from './MapPanels';
-import { spacing } from '../../src/theme';
+import { SpeedBadge } from '../../src/components/map/SpeedBadge';
+import { TunnelPill } from '../../src/components/navigation/TunnelPill';
+import { spacing, touchTarget } from '../../src/theme';
 import type { CarMapTemplate } from '../../src/types/car';
 
 interface MapOverlayProps extends CarMapTemplate {
@@ -26,6 +28,11 @@ export function MapOverlay({
 
   return (
     <>
+      {trip && (
+        <View style={styles.speed}>
+          <SpeedBadge {...trip.speedReading} />
+        </View>
+      )}
       {alert ? (
         <AlertOverlay alert={alert} isBesideGuidance={trip !== null} />
       ) : (
@@ -40,6 +47,7 @@ export function MapOverlay({
       )}
       <View style={[columnStyle, styles.leftColumn]}>
         {trip && <GuidancePanel guidance={trip.guidance} />}
+        {trip?.isPositionEstimated && <TunnelPill />}
         {notice && !alert && <NoticeCard {...notice} />}
         {trip && <EtaPanel {...trip} />}
       </View>
@@ -54,6 +62,11 @@ const styles = StyleSheet.create({
     bottom: CAR_BOTTOM_MARGIN,
     gap: spacing.sm,
     pointerEvents: 'box-none',
+  },
+  speed: {
+    position: 'absolute',
+    top: CAR_MARGIN + spacing.xl,
+    right: CAR_MARGIN + touchTarget.driving + spacing.md,
   },
   guarded: { pointerEvents: 'none' },
   leftColumn: { left: CAR_MARGIN, width: SIDE_PANEL_WIDTH },

@@ -6,7 +6,6 @@ import { SIDE_PANEL_WIDTH } from './carLayout';
 import { StatRow } from './StatRow';
 import { ManeuverCard } from '../../src/components/navigation/ManeuverCard';
 import { StatusCard } from '../../src/components/navigation/StatusCard';
-import { ThenChip } from '../../src/components/navigation/ThenChip';
 import { TrackingProgress } from '../../src/components/navigation/TrackingProgress';
 import { Card } from '../../src/components/ui';
 import { radius, spacing } from '../../src/theme';
@@ -22,10 +21,13 @@ export function GuidancePanel({ guidance }: { guidance: CarGuidance }): ReactEle
     );
   }
   return (
-    <>
-      <ManeuverCard {...guidance.maneuver} distance={guidance.formattedDistance} />
-      {guidance.thenManeuver && <ThenChip {...guidance.thenManeuver} />}
-    </>
+    <ManeuverCard
+      step={guidance.maneuver}
+      thenStep={guidance.thenManeuver}
+      lanes={guidance.lanes}
+      drivingSide={guidance.maneuver.drivingSide}
+      distance={guidance.formattedDistance}
+    />
   );
 }
 

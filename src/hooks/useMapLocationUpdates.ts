@@ -3,10 +3,13 @@ import { useEffect } from 'react';
 
 import { useApp } from '../contexts/AppContext';
 
-/** Requests foreground fixes on Map, and on Search, where they give distances and the route's origin. */
+/** Search needs fixes for distances and the route's origin, and Navigation after guidance finishes. */
+const LOCATED_PATHNAMES = ['/', '/search', '/navigation'];
+
+/** Requests foreground fixes while a screen that shows the position is open. */
 export function useMapLocationUpdates(): void {
   const { locationService } = useApp();
-  const isNeeded = ['/', '/search'].includes(usePathname());
+  const isNeeded = LOCATED_PATHNAMES.includes(usePathname());
 
   useEffect(() => {
     if (!isNeeded) return undefined;

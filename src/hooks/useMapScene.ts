@@ -15,6 +15,9 @@ interface Vehicle {
   /** Null until the direction of travel is known. */
   headingDeg: number | null;
   speedKmh: number;
+  roadName: string | null;
+  /** True in a tunnel without fixes. */
+  isEstimated: boolean;
 }
 
 interface RouteExtent {
@@ -48,7 +51,7 @@ export function useMapScene(plan: RoutePlan | null, isPaused: boolean): MapScene
   const isStale = trip !== null && isRouteStale(trip);
 
   return {
-    isOnRoute: trip !== null && !isStale,
+    isOnRoute: trip !== null && !isStale && !trip.mustTurnRound,
     vehicle: location && getVehicle(location, trip),
     turn: trip === null || isStale ? null : trip.turnArrow,
     route: extent
@@ -71,6 +74,8 @@ function getVehicle(
     coordinate: { lat: position.lat, lon: position.lon },
     headingDeg: trip?.snappedPosition?.bearingDeg ?? headingDeg,
     speedKmh: speedKmh ?? lastFix?.speedKmh ?? 0,
+    roadName: trip?.roadName ?? null,
+    isEstimated: trip?.isPositionEstimated ?? false,
   };
 }
 

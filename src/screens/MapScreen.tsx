@@ -2,20 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DestinationSheet } from '../components/destination/DestinationSheet';
-import { CompassButton } from '../components/map/CompassButton';
+import { CameraButton } from '../components/map/CameraButton';
 import { MapLayout } from '../components/map/MapLayout';
 import { MapNotice } from '../components/map/MapNotice';
 import { MapStatusPill } from '../components/map/MapStatusPill';
 import { SearchButton } from '../components/map/SearchButton';
-import { SpeedBadge } from '../components/map/SpeedBadge';
 import { DrivingControls } from '../components/recording/DrivingControls';
-import { IconButton, SHEET_HANDLE_HEIGHT, ToastHost } from '../components/ui';
+import { RecordingNotices } from '../components/recording/RecordingNotices';
+import { SpeedRow } from '../components/recording/SpeedRow';
+import { SHEET_HANDLE_HEIGHT } from '../components/ui';
 import { useApp, useAppStore } from '../contexts/AppContext';
 import { useCameraControls } from '../hooks/useCameraControls';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useMapLocationUpdates } from '../hooks/useMapLocationUpdates';
 import { useOpenNavigationOnTripStart } from '../hooks/useOpenNavigationOnTripStart';
-import { messages } from '../i18n';
+import { useRecordingPanel } from '../hooks/useRecordingPanel';
 
 export function MapScreen(): ReactElement {
   const { destinationService, settingsService } = useApp();
@@ -25,6 +26,7 @@ export function MapScreen(): ReactElement {
   const hasLocationAccess = useAppStore('location', (state) => state.blocker === null);
   const isDriving = isRecording || hasTrip;
   const camera = useCameraControls({ isDriving, previewedPlace: plan?.place });
+  const recordingPanel = useRecordingPanel(!hasTrip && hasLocationAccess);
   const [sheetContentSize, handleSheetLayout] = useLayoutSize();
   useMapLocationUpdates();
   useOpenNavigationOnTripStart();
@@ -38,47 +40,26 @@ export function MapScreen(): ReactElement {
         onRoutePress={(routeIndex) => destinationService.selectRoute(routeIndex)}
         onGesture={camera.suspendFollowing}
         onGestureEnd={(center) => settingsService.updateSetting('lastCenter', center)}
+        hasTabBar={!plan}
         sheetHeight={plan ? sheetContentSize.height + SHEET_HANDLE_HEIGHT : 0}
-        topControls={
-          plan ? (
-            isDriving && <SpeedBadge />
-          ) : (
+        isRecordingPanelExpanded={!plan && recordingPanel.isExpanded}
+        topControls={!plan && <SearchButton />}
+        notices={
+          !plan && (
             <>
-              <SearchButton />
               <MapNotice />
+              <RecordingNotices />
             </>
           )
         }
+        buttons={
+          !plan && hasLocationAccess && <CameraButton camera={camera} isDriving={isDriving} />
+        }
         bottomControls={
-          !plan && <DrivingControls isExpandedByDefault={!hasTrip && hasLocationAccess} />
+          plan ? isDriving && <SpeedRow /> : <DrivingControls panel={recordingPanel} />
         }
       >
-        {!plan && (
-          <>
-            <MapStatusPill />
-            {hasLocationAccess && (
-              <View style={styles.cameraButton}>
-                {isDriving && camera.isFollowing ? (
-                  <CompassButton
-                    isNorthUp={camera.mode === 'northUp'}
-                    onPress={camera.toggleNorthUp}
-                  />
-                ) : (
-                  <IconButton
-                    isFloating
-                    icon="locate"
-                    color={camera.isFollowing ? 'primaryLabel' : 'onSurface'}
-                    label={messages.map.recenter}
-                    onPress={camera.resumeFollowing}
-                  />
-                )}
-              </View>
-            )}
-          </>
-        )}
-        <View style={styles.toast}>
-          <ToastHost />
-        </View>
+        {!plan && <MapStatusPill />}
       </MapLayout>
       {plan && <DestinationSheet plan={plan} onContentLayout={handleSheetLayout} />}
     </View>
@@ -87,6 +68,4 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  cameraButton: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -7,56 +7,67 @@ import { MapLayout } from '../components/map/MapLayout';
 import { GuidanceBanner } from '../components/navigation/GuidanceBanner';
 import { NavigationButtons } from '../components/navigation/NavigationButtons';
 import { StepListSheet } from '../components/navigation/StepListSheet';
-import { ThenChip } from '../components/navigation/ThenChip';
 import { TripBar } from '../components/navigation/TripBar';
+import { TunnelPill } from '../components/navigation/TunnelPill';
 import { DrivingControls } from '../components/recording/DrivingControls';
-import { Button, FLOATING_BUTTON_SIZE, ToastHost } from '../components/ui';
+import { RecordingNotices } from '../components/recording/RecordingNotices';
+import { Button } from '../components/ui';
 import { useAppStore } from '../contexts/AppContext';
+import { useIsLandscape } from '../contexts/CompactLayoutContext';
 import { useCameraControls } from '../hooks/useCameraControls';
-import { useLayoutSize } from '../hooks/useLayoutSize';
-import { useHasGpsSignal } from '../hooks/useLiveSpeed';
+import { useRecordingPanel } from '../hooks/useRecordingPanel';
 import { messages } from '../i18n';
-import { getTripStatus } from '../services/navigation/tripStatus';
 import { radius, spacing } from '../theme';
 
 /** Leaving this screen minimizes the trip. Only End and Done end it. */
 export function NavigationScreen(): ReactElement {
   const router = useRouter();
   const isFocused = useIsFocused();
+  const isLandscape = useIsLandscape();
   const trip = useAppStore('navigation', (state) => state.trip);
-  const hasGpsSignal = useHasGpsSignal();
   const camera = useCameraControls({ isDriving: true });
-  const [barSize, handleBarLayout] = useLayoutSize();
+  const recordingPanel = useRecordingPanel(false);
   const [isStepListOpen, setIsStepListOpen] = useState(false);
-  const status = trip && getTripStatus(trip, hasGpsSignal);
   const hasEnded = trip === null;
+  const hasArrived = trip?.navState.state === 'arrived';
+  const [hadArrived, setHadArrived] = useState(hasArrived);
+
+  // The step list and the recording panel would cover or displace Done.
+  if (hasArrived !== hadArrived) {
+    setHadArrived(hasArrived);
+    setIsStepListOpen(false);
+    recordingPanel.setExpanded(false);
+  }
 
   useEffect(() => {
     if (hasEnded && isFocused) router.dismissTo('/');
   }, [hasEnded, isFocused, router]);
+
+  // The side column has room for the recording panel or the trip bar, not both.
+  const isTripBarVisible = !(isLandscape && recordingPanel.isExpanded);
 
   return (
     <View style={styles.screen}>
       <MapLayout
         cameraMode={hasEnded ? 'free' : camera.mode}
         onGesture={camera.suspendFollowing}
-        sheetHeight={barSize.height}
-        topControls={trip && <GuidanceBanner trip={trip} status={status} />}
-        bottomControls={
+        isRecordingPanelExpanded={recordingPanel.isExpanded}
+        topControls={trip && <GuidanceBanner trip={trip} />}
+        notices={
           <>
-            <DrivingControls isExpandedByDefault={false} />
+            <RecordingNotices />
             <CarUpgradePrompt />
           </>
         }
+        buttons={trip && <NavigationButtons camera={camera} />}
+        bottomControls={<DrivingControls panel={recordingPanel} />}
+        footer={
+          trip &&
+          isTripBarVisible && <TripBar trip={trip} onShowSteps={() => setIsStepListOpen(true)} />
+        }
       >
-        {trip?.thenStep && status === null && (
-          <ThenChip {...trip.thenStep} drivingSide={trip.route.drivingSide} />
-        )}
-        <View style={styles.toast}>
-          <ToastHost />
-        </View>
-        {trip && <NavigationButtons camera={camera} />}
-        {!camera.isFollowing && (
+        {trip?.isPositionEstimated && <TunnelPill />}
+        {camera.mode === 'free' && (
           <Button
             label={messages.map.recenter}
             icon="navigate"
@@ -66,14 +77,7 @@ export function NavigationScreen(): ReactElement {
           />
         )}
       </MapLayout>
-      {trip && (
-        <TripBar
-          trip={trip}
-          onShowSteps={() => setIsStepListOpen(true)}
-          onLayout={handleBarLayout}
-        />
-      )}
-      {trip && isStepListOpen && (
+      {trip && isStepListOpen && !hasArrived && (
         <StepListSheet trip={trip} onClose={() => setIsStepListOpen(false)} />
       )}
     </View>
@@ -82,7 +86,5 @@ export function NavigationScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  // Under the banner, where it hides neither the car nor a control.
-  toast: { zIndex: 1, marginRight: FLOATING_BUTTON_SIZE + spacing.sm },
-  recenterButton: { position: 'absolute', left: 0, bottom: 0, borderRadius: radius.pill },
+  recenterButton: { position: 'absolute', left: 0, bottom: spacing.xl, borderRadius: radius.pill },
 });

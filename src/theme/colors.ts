@@ -6,6 +6,8 @@ export const fixedColors = {
   primary: '#6366f1',
   /** Under `onFill` text. */
   primaryFill: '#4f46e5',
+  /** The banner's lane strip. */
+  primaryDeepFill: '#3730a3',
   errorFill: '#dc2626',
   successFill: '#047857',
   onFill: '#ffffff',

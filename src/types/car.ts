@@ -1,6 +1,7 @@
-import type { DrivingSide, Place } from '@pacenote/contract';
+import type { DrivingSide, Lane, Place, RouteStep } from '@pacenote/contract';
 
 import type { Unsubscribe } from './device';
+import type { SpeedReading } from '../services/navigation/speedReading';
 import type { TripStatus } from '../services/navigation/tripStatus';
 import type { Tone } from '../theme';
 import type { Quantity, RoundedDistance } from '../utils/format';
@@ -73,7 +74,7 @@ export interface CarAlert extends CarNotice {
   stats?: CarStat[];
 }
 
-export interface CarManeuver {
+export interface CarManeuver extends Pick<RouteStep, 'exitNumber' | 'roadRefs' | 'towards'> {
   /** Differs after a reroute, because CarPlay updates only the distance of a known id. */
   id: string;
   maneuverType: string;
@@ -88,6 +89,8 @@ export type CarGuidance =
       kind: 'maneuver';
       maneuver: CarManeuver;
       thenManeuver: CarManeuver | null;
+      /** Null until the junction is near. */
+      lanes: Lane[] | null;
       distance: RoundedDistance;
       formattedDistance: Quantity;
     }
@@ -106,6 +109,11 @@ export interface CarTrip {
   remainingTimeS: number;
   /** Null unless the route is tracked. */
   percent: number | null;
+  speedReading: SpeedReading;
+  /** The road that the car is on, for the head unit's instrument cluster. */
+  roadName: string | null;
+  /** True in a tunnel without fixes. */
+  isPositionEstimated: boolean;
   etaPanel: CarPanel;
 }
 

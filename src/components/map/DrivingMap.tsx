@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DestinationPin } from './DestinationPin';
 import { POSITION_MARKER_SIZE, PositionArrow, PositionDot } from './PositionMarker';
+import { RoadNameLabel } from './RoadNameLabel';
 import { buildAlternativeRoute, buildMapArrow, buildMapRoute } from './routeShapes';
 import { useApp } from '../../contexts/AppContext';
 import type { Insets } from '../../domain/map/camera';
@@ -37,6 +38,7 @@ export interface DrivingMapProps extends Pick<
 const MIN_TURN_ARROW_ZOOM = 14.5;
 
 const ARROW_MARKER = { id: 'arrow', content: <PositionArrow /> };
+const ESTIMATED_ARROW_MARKER = { id: 'estimatedArrow', content: <PositionArrow isEstimated /> };
 const DOT_MARKER = { id: 'dot', content: <PositionDot />, rotationDeg: 0 };
 const PIN_MARKER = { id: 'destination', content: <DestinationPin />, rotationDeg: 0 };
 
@@ -104,16 +106,20 @@ export function DrivingMap({
           {vehicleMarker.content}
         </View>
       )}
+      {scene.vehicle?.roadName && vehicleAnchor && (
+        <RoadNameLabel roadName={scene.vehicle.roadName} vehicleAnchor={vehicleAnchor} />
+      )}
     </View>
   );
 }
 
 function getVehicleMarker({ vehicle }: MapScene, mapBearingDeg: number): MapMarker | null {
   if (vehicle === null) return null;
-  const { coordinate, headingDeg } = vehicle;
+  const { coordinate, headingDeg, isEstimated } = vehicle;
+  const arrowMarker = isEstimated ? ESTIMATED_ARROW_MARKER : ARROW_MARKER;
   return headingDeg === null
     ? { ...DOT_MARKER, coordinate }
-    : { ...ARROW_MARKER, coordinate, rotationDeg: headingDeg - mapBearingDeg };
+    : { ...arrowMarker, coordinate, rotationDeg: headingDeg - mapBearingDeg };
 }
 
 const styles = StyleSheet.create({

@@ -5,71 +5,152 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DrivingMap, type DrivingMapProps } from './DrivingMap';
 import { MapAttribution } from './MapAttribution';
+import { MapOpenArea } from './MapOpenArea';
 import { MapStatusBar } from './MapStatusBar';
+import { LiveSpeedBadge } from './SpeedBadge';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { CondensedControlsContext } from '../../contexts/CondensedControlsContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useSideColumn } from '../../hooks/useSideColumn';
 import { SCREEN_MARGIN, spacing } from '../../theme';
+import { FLOATING_BUTTON_SIZE } from '../ui';
 
 interface MapLayoutProps extends Omit<DrivingMapProps, 'insets' | 'isPaused'> {
-  /** The camera keeps the vehicle and the route clear of `topControls` and `bottomControls`. */
   topControls: ReactNode;
+  /** Cards that offer an action: under `topControls`, or beside the column in landscape. */
+  notices: ReactNode;
+  /** Small controls in the open area, above the toast. */
+  children: ReactNode;
+  /** Floating icon buttons on the right. */
+  buttons: ReactNode;
   bottomControls: ReactNode;
-  /** The toast and small controls, in the open area between them. */
-  children?: ReactNode;
-  /** Height of a sheet that covers the bottom of the map. */
+  /** The last control, below the credits in portrait. It pads the bottom safe area there. */
+  footer?: ReactNode;
+  isRecordingPanelExpanded: boolean;
+  /** The tab bar covers the bottom safe area, and `buttons` sit within reach of the thumb. */
+  hasTabBar?: boolean;
+  /** Height of a sheet that covers the bottom of the map in portrait. */
   sheetHeight?: number;
 }
 
-/** The frame of a screen with a full-size map: controls, credits and status bar. */
+/**
+ * The frame of a screen with a full-size map. The controls form one column: the whole width in
+ * portrait, and the left side in landscape. The camera keeps the vehicle and the route clear of it.
+ * The map and the column's controls stay mounted when the phone rotates.
+ */
 export function MapLayout({
   topControls,
-  bottomControls,
+  notices,
   children,
+  buttons,
+  bottomControls,
+  footer,
+  isRecordingPanelExpanded,
+  hasTabBar = false,
   sheetHeight = 0,
   ...mapProps
 }: MapLayoutProps): ReactElement {
   const isFocused = useIsFocused();
   const safeArea = useSafeAreaInsets();
+  const sideColumn = useSideColumn();
+  const isCondensed = useIsCompactLayout() && isRecordingPanelExpanded;
   const [topSize, handleTopLayout] = useLayoutSize();
   const [bottomSize, handleBottomLayout] = useLayoutSize();
-  const insets = {
-    top: topSize.height,
-    right: SCREEN_MARGIN,
-    bottom: bottomSize.height + sheetHeight,
-    left: SCREEN_MARGIN,
+  const [noticesSize, handleNoticesLayout] = useLayoutSize();
+  const [buttonsSize, handleButtonsLayout] = useLayoutSize();
+
+  const margins = {
+    top: safeArea.top + spacing.sm,
+    right: Math.max(safeArea.right, sideColumn ? spacing.sm : SCREEN_MARGIN),
+    bottom: sideColumn ? Math.max(hasTabBar ? 0 : safeArea.bottom, spacing.sm) : sheetHeight,
+    left: sideColumn?.marginLeft ?? Math.max(safeArea.left, SCREEN_MARGIN),
   };
+  // A followed vehicle stays centered beside one column of buttons. A fitted route avoids them all.
+  const buttonsInset = buttons
+    ? Math.max(
+        buttonsSize.width - (mapProps.cameraMode === 'overview' ? 0 : FLOATING_BUTTON_SIZE),
+        0,
+      )
+    : 0;
+  const insets = {
+    top: margins.top + (sideColumn ? noticesSize.height : topSize.height),
+    right: margins.right + buttonsInset,
+    bottom: margins.bottom + (sideColumn ? spacing.lg : bottomSize.height),
+    left: margins.left + (sideColumn?.width ?? 0),
+  };
+
+  const openArea = (
+    <MapOpenArea
+      buttons={buttons}
+      buttonsEdge={hasTabBar && !sideColumn ? 'bottom' : 'top'}
+      buttonsSize={buttonsSize}
+      onButtonsLayout={handleButtonsLayout}
+    >
+      {sideColumn && (
+        <View
+          style={[styles.stack, noticesSize.height === 0 && styles.emptyStack]}
+          onLayout={handleNoticesLayout}
+        >
+          {notices}
+        </View>
+      )}
+      {children}
+    </MapOpenArea>
+  );
 
   return (
     <View style={styles.screen}>
       <DrivingMap {...mapProps} insets={insets} isPaused={!isFocused} />
       {isFocused && <MapStatusBar />}
-      <View style={[styles.overlay, { bottom: sheetHeight }]}>
-        <View
-          style={[styles.top, { paddingTop: safeArea.top + spacing.sm }]}
-          onLayout={handleTopLayout}
-        >
-          {topControls}
+      <CondensedControlsContext value={isCondensed}>
+        <View style={[styles.overlay, margins]}>
+          <View style={[styles.column, sideColumn ? { width: sideColumn.width } : styles.fill]}>
+            <View style={[styles.stack, styles.top]} onLayout={handleTopLayout}>
+              {topControls}
+              {!sideColumn && notices}
+            </View>
+            {!sideColumn && openArea}
+            <View style={[styles.stack, styles.bottom]} onLayout={handleBottomLayout}>
+              {bottomControls}
+              {!sideColumn && (
+                <View style={styles.attribution}>
+                  <MapAttribution />
+                </View>
+              )}
+              {footer}
+            </View>
+          </View>
+          {sideColumn && (
+            <View style={[styles.fill, styles.roadSide]}>
+              {openArea}
+              <View style={styles.speed}>
+                <LiveSpeedBadge />
+              </View>
+              <MapAttribution />
+            </View>
+          )}
         </View>
-        <View style={styles.middle}>{children}</View>
-        <View style={styles.bottom} onLayout={handleBottomLayout}>
-          {bottomControls}
-          <MapAttribution />
-        </View>
-      </View>
+      </CondensedControlsContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  fill: { flex: 1 },
   overlay: {
     position: 'absolute',
-    top: 0,
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    flexDirection: 'row',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  top: { flexShrink: 1, zIndex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
-  middle: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
-  bottom: { zIndex: 1, gap: spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'box-none' },
+  column: { justifyContent: 'space-between', gap: spacing.sm, pointerEvents: 'box-none' },
+  roadSide: { gap: spacing.xs, pointerEvents: 'box-none' },
+  stack: { gap: spacing.sm, pointerEvents: 'box-none' },
+  // Cancels the gap that follows it.
+  emptyStack: { marginBottom: -spacing.sm },
+  top: { flexShrink: 1, zIndex: 2 },
+  bottom: { zIndex: 2, gap: spacing.xs },
+  attribution: { marginBottom: spacing.xs, pointerEvents: 'box-none' },
+  speed: { alignSelf: 'flex-end', marginTop: spacing.xl, pointerEvents: 'box-none' },
 });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { MapPill } from './MapPill';
 import { useAppStore } from '../../contexts/AppContext';
 import { useTileAvailability } from '../../hooks/useTileAvailability';
 import { messages } from '../../i18n';
-import { radius, spacing } from '../../theme';
-import { Card, Icon, Spinner, Text } from '../ui';
+import { Icon, Spinner } from '../ui';
 
 /** Shows that the position or the tiles have not arrived yet. */
 export function MapStatusPill(): ReactElement | null {
@@ -14,25 +13,13 @@ export function MapStatusPill(): ReactElement | null {
     (state) => state.blocker === null && state.lastFix === null,
   );
   const areTilesAvailable = useTileAvailability();
-  if (!isLocating && areTilesAvailable) return null;
 
+  if (isLocating) return <MapPill icon={<Spinner />} text={messages.map.locating} />;
+  if (areTilesAvailable) return null;
   return (
-    <Card variant="floating" aria-live="polite" style={styles.pill}>
-      {isLocating ? <Spinner /> : <Icon name="cloud-offline-outline" size={18} color="warning" />}
-      <Text variant="caption" weight="semibold">
-        {isLocating ? messages.map.locating : messages.map.tilesUnavailable}
-      </Text>
-    </Card>
+    <MapPill
+      icon={<Icon name="cloud-offline-outline" size={18} color="warning" />}
+      text={messages.map.tilesUnavailable}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
-  },
-});

@@ -1,44 +1,68 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveSpeed } from '../../hooks/useLiveSpeed';
+import { SpeedLimitSign } from './SpeedLimitSign';
+import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useSpeedReading } from '../../hooks/useSpeedReading';
 import { messages } from '../../i18n';
-import { fixedColors, radius } from '../../theme';
+import type { SpeedReading } from '../../services/navigation/speedReading';
+import { radius } from '../../theme';
 import { formatQuantity } from '../../utils/format';
 import { Card, Text } from '../ui';
 
-export function SpeedBadge(): ReactElement {
-  const speed = useLiveSpeed();
+/** How far the limit sign extends beyond the badge. */
+const SIGN_OVERHANG = { top: 22, right: 28 };
+
+export function LiveSpeedBadge(): ReactElement {
+  return <SpeedBadge {...useSpeedReading()} />;
+}
+
+/** The speed, with the road's limit at its top right. */
+export function SpeedBadge({ speed, limit, isOverLimit }: SpeedReading): ReactElement {
+  const palette = usePalette();
+  const isCompact = useIsCompactLayout();
+  const size = isCompact ? 64 : 80;
 
   return (
-    <Card
-      variant="floating"
-      accessible
-      aria-label={`${messages.map.speed}: ${formatQuantity(speed)}`}
-      style={styles.badge}
-    >
-      <View style={styles.value}>
-        <Text variant="display" allowFontScaling={false}>
-          {speed.value}
+    <View style={styles.group}>
+      <Card
+        variant="floating"
+        accessible
+        aria-label={`${messages.map.speed}: ${formatQuantity(speed)}`}
+        style={[
+          styles.badge,
+          { width: size, height: size, borderColor: isOverLimit ? palette.error : palette.primary },
+        ]}
+      >
+        <View style={styles.value}>
+          <Text
+            variant={isCompact ? 'headline' : 'display'}
+            color={isOverLimit ? 'error' : 'onSurface'}
+            allowFontScaling={false}
+          >
+            {speed.value}
+          </Text>
+        </View>
+        <Text variant="small" color="onSurfaceVariant" allowFontScaling={false}>
+          {speed.unit}
         </Text>
-      </View>
-      <Text variant="small" color="onSurfaceVariant" allowFontScaling={false}>
-        {speed.unit}
-      </Text>
-    </Card>
+      </Card>
+      {limit && <SpeedLimitSign limit={limit} isExceeded={isOverLimit} style={styles.sign} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The sign's width is always reserved, so the badge stays still when the limit ends.
+  group: { alignSelf: 'flex-start', paddingRight: SIGN_OVERHANG.right, pointerEvents: 'box-none' },
   badge: {
-    width: 80,
-    height: 80,
     alignItems: 'center',
     justifyContent: 'center',
     padding: 0,
     borderRadius: radius.pill,
     borderWidth: 2,
-    borderColor: fixedColors.primary,
   },
   value: { marginVertical: -4 },
+  sign: { position: 'absolute', top: -SIGN_OVERHANG.top, right: 0 },
 });

@@ -3,20 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { useRouteDistance } from '../../hooks/useRouteDistance';
 import { messages } from '../../i18n';
-import type { Route } from '../../types/navigation';
 import { Stat } from '../ui';
 
 interface ArrivalSummaryProps {
-  route: Route;
+  tripDistanceM: number;
 }
 
-export function ArrivalSummary({ route }: ArrivalSummaryProps): ReactElement {
-  const tripDistance = useRouteDistance(route.completedDistanceM + route.totalDistanceM);
-
+export function ArrivalSummary({ tripDistanceM }: ArrivalSummaryProps): ReactElement {
   return (
     <Stat
       label={messages.navigation.tripComplete}
-      quantity={tripDistance}
+      quantity={useRouteDistance(tripDistanceM)}
       variant="headline"
       style={styles.summary}
     />

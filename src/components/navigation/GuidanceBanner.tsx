@@ -3,26 +3,28 @@ import type { ReactElement } from 'react';
 import { ManeuverCard } from './ManeuverCard';
 import { StatusCard } from './StatusCard';
 import { useApp, useAppStore } from '../../contexts/AppContext';
+import { useHasGpsSignal } from '../../hooks/useLiveSpeed';
 import { useRouteDistance } from '../../hooks/useRouteDistance';
 import { messages } from '../../i18n';
-import type { TripStatus } from '../../services/navigation/tripStatus';
+import { getTripStatus } from '../../services/navigation/tripStatus';
 import type { Trip } from '../../stores/navigationState';
 import { LocationNotice } from '../map/LocationNotice';
 import { Notice } from '../ui';
 
 interface GuidanceBannerProps {
   trip: Trip;
-  status: TripStatus | null;
 }
 
 /** The next maneuver, or the reason why there is none to show. */
-export function GuidanceBanner({ trip, status }: GuidanceBannerProps): ReactElement {
+export function GuidanceBanner({ trip }: GuidanceBannerProps): ReactElement {
   const { navigationService } = useApp();
   const blocker = useAppStore('location', (state) => state.blocker);
+  const routeUnits = useAppStore('settings', (settings) => settings.routeUnits);
+  const status = getTripStatus(trip, useHasGpsSignal(), routeUnits);
   const distance = useRouteDistance(trip.distanceToManeuverM);
 
   if (blocker !== null) return <LocationNotice blocker={blocker} />;
-  if (status?.kind === 'rerouteRefused') {
+  if (status?.kind === 'rerouteRejected') {
     const retryAction = {
       label: messages.common.retry,
       onPress: () => navigationService.retryReroute(),
@@ -39,6 +41,12 @@ export function GuidanceBanner({ trip, status }: GuidanceBannerProps): ReactElem
   }
   if (status !== null) return <StatusCard status={status} />;
   return (
-    <ManeuverCard {...trip.nextStep} drivingSide={trip.route.drivingSide} distance={distance} />
+    <ManeuverCard
+      step={trip.nextStep}
+      thenStep={trip.thenStep}
+      lanes={trip.lanes}
+      drivingSide={trip.route.drivingSide}
+      distance={distance}
+    />
   );
 }

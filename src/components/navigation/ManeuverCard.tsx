@@ -1,47 +1,117 @@
+import type { DrivingSide, Lane, RouteStep } from '@pacenote/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BannerCard } from './BannerCard';
-import { type Maneuver, ManeuverIcon } from './ManeuverIcon';
+import { LaneStrip } from './LaneStrip';
+import { ManeuverIcon } from './ManeuverIcon';
+import { ExitBadge, RoadRefBadges } from './SignBadges';
+import { ThenPreview } from './ThenPreview';
 import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
-import type { Quantity } from '../../utils/format';
+import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
+import { spacing } from '../../theme';
+import { formatQuantity, type Quantity } from '../../utils/format';
 import { QuantityText, Text } from '../ui';
 
-interface ManeuverCardProps extends Maneuver {
-  instruction: string;
+type BannerStep = Pick<
+  RouteStep,
+  'maneuverType' | 'instruction' | 'roundaboutExit' | 'exitNumber' | 'roadRefs' | 'towards'
+>;
+
+interface ManeuverCardProps {
+  step: BannerStep;
+  thenStep: BannerStep | null;
+  lanes: Lane[] | null;
+  drivingSide: DrivingSide;
   distance: Quantity;
 }
 
-/** An instruction longer than this takes a smaller size, so the street name is not cut off. */
-const MAX_SHORT_LENGTH = 44;
-const REGULAR_SIZES = { icon: 56, distance: 'display', short: 'title', long: 'subtitle' } as const;
-const COMPACT_SIZES = { icon: 40, distance: 'headline', short: 'subtitle', long: 'body' } as const;
+/** A longer text takes a smaller size, so that its last name is not cut off. */
+const MAX_SHORT_LENGTH = 36;
+const MAX_DESTINATION_COUNT = 3;
 
+const REGULAR_SIZES = {
+  icon: 56,
+  distance: 'display',
+  short: 'title',
+  long: 'subtitle',
+  badge: 'subtitle',
+  lineCount: 3,
+} as const;
+const COMPACT_SIZES = {
+  icon: 40,
+  distance: 'headline',
+  short: 'subtitle',
+  long: 'body',
+  badge: 'body',
+  lineCount: 2,
+} as const;
+
+/** The next maneuver, with its signpost in place of the instruction when it has one. */
 export function ManeuverCard({
-  instruction,
+  step,
+  thenStep,
+  lanes,
+  drivingSide,
   distance,
-  ...maneuver
 }: ManeuverCardProps): ReactElement {
   const sizes = useIsCompactLayout() ? COMPACT_SIZES : REGULAR_SIZES;
+  const isCondensed = useAreControlsCondensed();
+  const { exitNumber, roadRefs, towards } = step;
+  const hasSign = roadRefs !== undefined || towards !== undefined;
+  const text = hasSign
+    ? (towards?.slice(0, MAX_DESTINATION_COUNT).join(', ') ?? '')
+    : step.instruction;
+
+  const footer = (lanes || thenStep) && !isCondensed && (
+    <>
+      {lanes && <LaneStrip lanes={lanes} drivingSide={drivingSide} />}
+      {thenStep && <ThenPreview {...thenStep} drivingSide={drivingSide} />}
+    </>
+  );
 
   return (
     <BannerCard
       fill="primaryFill"
-      icon={<ManeuverIcon {...maneuver} size={sizes.icon} color="onFill" />}
+      icon={<ManeuverIcon {...step} drivingSide={drivingSide} size={sizes.icon} color="onFill" />}
+      label={`${formatQuantity(distance)}, ${step.instruction}`}
+      footer={footer}
     >
-      <QuantityText
-        quantity={distance}
-        variant={sizes.distance}
-        color="onFill"
-        unitColor="onFill"
-      />
-      <Text
-        variant={instruction.length > MAX_SHORT_LENGTH ? sizes.long : sizes.short}
-        weight="semibold"
-        color="onFill"
-        numberOfLines={3}
-      >
-        {instruction}
-      </Text>
+      <View style={styles.distanceRow}>
+        <QuantityText
+          quantity={distance}
+          variant={sizes.distance}
+          color="onFill"
+          unitColor="onFill"
+        />
+        {exitNumber && (
+          <ExitBadge exitNumber={exitNumber} variant="body" fill="onFill" color="primaryDeepFill" />
+        )}
+      </View>
+      <View style={styles.signRow}>
+        {roadRefs && <RoadRefBadges roadRefs={roadRefs} variant={sizes.badge} color="onFill" />}
+        <Text
+          variant={text.length > MAX_SHORT_LENGTH ? sizes.long : sizes.short}
+          weight="semibold"
+          color="onFill"
+          numberOfLines={isCondensed ? 1 : sizes.lineCount}
+          maxFontSizeMultiplier={1.2}
+          style={styles.text}
+        >
+          {text}
+        </Text>
+      </View>
     </BannerCard>
   );
 }
+
+const styles = StyleSheet.create({
+  distanceRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  signRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  text: { flex: 1 },
+});

@@ -11,7 +11,8 @@ import type { ColorName } from '../../theme';
 
 export interface Maneuver {
   maneuverType: string;
-  drivingSide: DrivingSide;
+  /** Only a roundabout's icon depends on it. */
+  drivingSide?: DrivingSide;
   roundaboutExit?: number;
 }
 
@@ -47,7 +48,7 @@ const ICON_NAMES = new Map(
 /** An unknown `maneuverType` gets the straight arrow. */
 export function ManeuverIcon({
   maneuverType,
-  drivingSide,
+  drivingSide = 'right',
   roundaboutExit,
   size,
   color,

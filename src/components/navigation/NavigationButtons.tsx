@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useApp, useAppStore } from '../../contexts/AppContext';
 import type { CameraControls } from '../../hooks/useCameraControls';
 import { messages } from '../../i18n';
-import { spacing } from '../../theme';
+import { fixedColors } from '../../theme';
 import { CompassButton } from '../map/CompassButton';
 import { IconButton } from '../ui';
 
@@ -12,14 +12,14 @@ interface NavigationButtonsProps {
   camera: CameraControls;
 }
 
-/** Mute, overview and compass. On a short screen they wrap leftwards into further columns. */
+/** Mute, overview and compass. In the overview, its button becomes Re-centre. */
 export function NavigationButtons({ camera }: NavigationButtonsProps): ReactElement {
   const { settingsService } = useApp();
   const voiceOn = useAppStore('settings', (settings) => settings.voiceOn);
   const isOverview = camera.mode === 'overview';
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.buttons]}>
+    <>
       <IconButton
         isFloating
         icon={voiceOn ? 'volume-high' : 'volume-mute'}
@@ -29,23 +29,19 @@ export function NavigationButtons({ camera }: NavigationButtonsProps): ReactElem
       />
       <IconButton
         isFloating
-        icon="expand"
-        color={isOverview ? 'primaryLabel' : 'onSurface'}
-        label={messages.navigation.overview}
+        icon={isOverview ? 'navigate' : 'expand'}
+        color={isOverview ? 'onFill' : 'onSurface'}
+        label={isOverview ? messages.map.recenter : messages.navigation.overview}
+        style={isOverview && styles.recenterButton}
         onPress={isOverview ? camera.resumeFollowing : camera.showOverview}
       />
       {camera.isFollowing && (
         <CompassButton isNorthUp={camera.mode === 'northUp'} onPress={camera.toggleNorthUp} />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: {
-    flexWrap: 'wrap-reverse',
-    alignContent: 'flex-start',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  recenterButton: { borderWidth: 0, backgroundColor: fixedColors.primaryFill },
 });

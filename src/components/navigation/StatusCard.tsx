@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { BannerCard } from './BannerCard';
+import { ManeuverIcon } from './ManeuverIcon';
 import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import type { TripStatus } from '../../services/navigation/tripStatus';
 import type { ColorName } from '../../theme';
 import { Icon, type IconName, Spinner, Text } from '../ui';
@@ -13,36 +15,30 @@ interface StatusCardProps {
 interface StatusAppearance {
   fill: ColorName;
   content: ColorName;
-  /** Null shows a spinner. */
-  icon: IconName | null;
+  /** Without one, the card shows the status's maneuver or a spinner. */
+  icon?: IconName;
 }
 
 const WARNING_COLORS = { fill: 'warningFill', content: 'onWarningFill' } as const;
 
 const APPEARANCES: Record<TripStatus['kind'], StatusAppearance> = {
-  recalculating: { fill: 'primaryFill', content: 'onFill', icon: null },
+  recalculating: { fill: 'primaryFill', content: 'onFill' },
+  turnRound: { fill: 'primaryFill', content: 'onFill' },
   noSignal: { ...WARNING_COLORS, icon: 'cloud-offline-outline' },
   offRoute: { ...WARNING_COLORS, icon: 'trail-sign-outline' },
   gpsLost: { ...WARNING_COLORS, icon: 'locate-outline' },
-  rerouteRefused: { fill: 'errorFill', content: 'onFill', icon: 'alert-circle-outline' },
+  rerouteRejected: { fill: 'errorFill', content: 'onFill', icon: 'alert-circle-outline' },
   arrived: { fill: 'successFill', content: 'onFill', icon: 'checkmark-circle' },
+  roadEnds: { fill: 'successFill', content: 'onFill', icon: 'walk' },
 };
 
 export function StatusCard({ status }: StatusCardProps): ReactElement {
   const isCompact = useIsCompactLayout();
-  const { fill, content, icon } = APPEARANCES[status.kind];
+  const isCondensed = useAreControlsCondensed();
+  const { fill, content } = APPEARANCES[status.kind];
 
   return (
-    <BannerCard
-      fill={fill}
-      icon={
-        icon ? (
-          <Icon name={icon} size={40} color={content} />
-        ) : (
-          <Spinner size="large" color={content} />
-        )
-      }
-    >
+    <BannerCard fill={fill} icon={<StatusIcon status={status} />}>
       <Text variant={isCompact ? 'subtitle' : 'title'} weight="bold" color={content}>
         {status.title}
       </Text>
@@ -50,10 +46,20 @@ export function StatusCard({ status }: StatusCardProps): ReactElement {
         variant={isCompact ? 'caption' : 'body'}
         weight="semibold"
         color={content}
-        numberOfLines={3}
+        numberOfLines={isCondensed ? 1 : 3}
       >
         {status.body}
       </Text>
     </BannerCard>
   );
+}
+
+function StatusIcon({ status: { kind, maneuverType } }: StatusCardProps): ReactElement {
+  const maneuverSize = useIsCompactLayout() ? 40 : 56;
+  const { content, icon } = APPEARANCES[kind];
+
+  if (icon) return <Icon name={icon} size={40} color={content} />;
+  if (maneuverType)
+    return <ManeuverIcon maneuverType={maneuverType} size={maneuverSize} color={content} />;
+  return <Spinner size="large" color={content} />;
 }

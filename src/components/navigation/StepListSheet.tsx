@@ -4,6 +4,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ManeuverIcon } from './ManeuverIcon';
+import { ExitBadge, RoadRefBadges } from './SignBadges';
+import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { useLiveSpeed } from '../../hooks/useLiveSpeed';
 import { useRouteDistance } from '../../hooks/useRouteDistance';
 import { messages } from '../../i18n';
@@ -24,19 +26,24 @@ interface StepRowProps {
   distanceM: number;
 }
 
-const SNAP_POINTS = ['66%'];
+const PORTRAIT_SNAP_POINTS = ['66%'];
+const LANDSCAPE_SNAP_POINTS = ['100%'];
 
 /** The maneuvers that are still ahead. */
 export function StepListSheet({ trip, onClose }: StepListSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const speed = useLiveSpeed();
   const { nextStep, route } = trip;
   const stepsAhead = [nextStep, ...route.steps.slice(nextStep.index + 1)];
 
   return (
-    <Sheet snapPoints={SNAP_POINTS} onClose={onClose}>
+    <Sheet
+      snapPoints={isLandscape ? LANDSCAPE_SNAP_POINTS : PORTRAIT_SNAP_POINTS}
+      onClose={onClose}
+    >
       <SheetHeader title={messages.navigation.steps} subtitle={route.destLabel} onClose={onClose}>
-        <QuantityText quantity={speed} />
+        {!isLandscape && <QuantityText quantity={speed} />}
       </SheetHeader>
       <FlatList
         data={stepsAhead}
@@ -61,13 +68,32 @@ const StepRow = memo(function StepRow({
   distanceM,
 }: StepRowProps): ReactElement {
   const distance = useRouteDistance(distanceM);
+  const isCompact = useIsCompactLayout();
+  const { exitNumber, roadRefs } = step;
 
   return (
     <View accessible role="listitem" style={styles.row}>
       <ManeuverIcon {...step} drivingSide={drivingSide} size={32} color="primaryLabel" />
-      <Text variant="subtitle" weight="regular" style={styles.instruction}>
-        {step.instruction}
-      </Text>
+      <View style={styles.texts}>
+        {(exitNumber || roadRefs) && (
+          <View style={styles.sign}>
+            {exitNumber && (
+              <ExitBadge
+                exitNumber={exitNumber}
+                variant="caption"
+                fill="primaryFill"
+                color="onFill"
+              />
+            )}
+            {roadRefs && (
+              <RoadRefBadges roadRefs={roadRefs} variant="caption" color="primaryLabel" />
+            )}
+          </View>
+        )}
+        <Text variant={isCompact ? 'body' : 'subtitle'} weight="regular">
+          {step.instruction}
+        </Text>
+      </View>
       <QuantityText quantity={distance} variant="subtitle" />
     </View>
   );
@@ -75,5 +101,6 @@ const StepRow = memo(function StepRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  instruction: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xs },
+  sign: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

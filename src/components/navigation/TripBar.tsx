@@ -1,43 +1,50 @@
 import type { ReactElement } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArrivalSummary } from './ArrivalSummary';
+import { StopRecordingButton } from './StopRecordingButton';
 import { TrackingProgress } from './TrackingProgress';
 import { TripEstimates } from './TripEstimates';
 import { useApp } from '../../contexts/AppContext';
-import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
+import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useGoBack } from '../../hooks/useGoBack';
 import { messages } from '../../i18n';
 import type { Trip } from '../../stores/navigationState';
-import { radius, spacing, touchTarget } from '../../theme';
+import { radius, SCREEN_MARGIN, spacing, touchTarget } from '../../theme';
 import { Button, Card, IconButton, Label } from '../ui';
 
 interface TripBarProps {
   trip: Trip;
   onShowSteps: () => void;
-  onLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** Navigation's bottom bar, which becomes the arrival card. */
-export function TripBar({ trip, onShowSteps, onLayout }: TripBarProps): ReactElement {
+export function TripBar({ trip, onShowSteps }: TripBarProps): ReactElement {
   const { navigationService } = useApp();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const isCompact = useIsCompactLayout();
+  const isLandscape = useIsLandscape();
+  const isCondensed = useAreControlsCondensed();
   // End appears where Start was.
   const areTouchesBlocked = useDoubleTapGuard('end', 'start');
   const hasArrived = trip.navState.state === 'arrived';
+  const showsProgress = trip.route.tracking && !isCondensed;
   const text = messages.navigation;
 
   return (
     <Card
       variant="floating"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
-      onLayout={onLayout}
+      style={
+        isLandscape
+          ? styles.floatingBar
+          : [styles.dockedBar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]
+      }
     >
-      {trip.route.tracking && <TrackingProgress percent={trip.navState.percent} />}
+      {showsProgress && <TrackingProgress percent={trip.navState.percent} />}
       {hasArrived && !trip.isGuidanceFinished && (
         <Label color="success" numberOfLines={1}>
           {text.arriving(trip.route.destLabel)}
@@ -45,7 +52,7 @@ export function TripBar({ trip, onShowSteps, onLayout }: TripBarProps): ReactEle
       )}
       <View style={[styles.row, areTouchesBlocked && styles.touchesBlocked]}>
         {trip.isGuidanceFinished ? (
-          <ArrivalSummary route={trip.route} />
+          <ArrivalSummary tripDistanceM={trip.tripDistanceM} />
         ) : (
           <>
             <TripEstimates trip={trip} />
@@ -55,12 +62,14 @@ export function TripBar({ trip, onShowSteps, onLayout }: TripBarProps): ReactEle
               onPress={goBack}
               style={styles.iconButton}
             />
-            <IconButton
-              icon="list"
-              label={text.steps}
-              onPress={onShowSteps}
-              style={styles.iconButton}
-            />
+            {!hasArrived && (
+              <IconButton
+                icon="list"
+                label={text.steps}
+                onPress={onShowSteps}
+                style={styles.iconButton}
+              />
+            )}
           </>
         )}
         <Button
@@ -71,17 +80,19 @@ export function TripBar({ trip, onShowSteps, onLayout }: TripBarProps): ReactEle
           style={isCompact && styles.compactButton}
         />
       </View>
+      {hasArrived && !isCondensed && (
+        <StopRecordingButton isGuidanceFinished={trip.isGuidanceFinished} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative offsets put the side and bottom outlines off screen.
-  bar: {
-    position: 'absolute',
-    left: -1,
-    right: -1,
-    bottom: -1,
+  floatingBar: { gap: spacing.xs, padding: 6, paddingLeft: spacing.md },
+  // The negative margins span the screen, with the side and bottom outlines off it.
+  dockedBar: {
+    marginHorizontal: -SCREEN_MARGIN - 1,
+    marginBottom: -1,
     gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopLeftRadius: radius.sheet,

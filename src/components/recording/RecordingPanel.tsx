@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { RecordingStatus } from './RecordingStatus';
 import { ZeroToHundredStatus } from './ZeroToHundredStatus';
 import { useAppStore } from '../../contexts/AppContext';
-import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
-import { useLiveSpeed } from '../../hooks/useLiveSpeed';
+import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
+import { useSpeedReading } from '../../hooks/useSpeedReading';
 import { useStopRecording } from '../../hooks/useStopRecording';
 import { messages } from '../../i18n';
 import type { LiveDrive } from '../../stores/recordingState';
 import { spacing, touchTarget } from '../../theme';
 import { formatDuration, formatKilometers, formatMiles } from '../../utils/format';
+import { SpeedLimitSign } from '../map/SpeedLimitSign';
 import { Button, Card, Divider, FadeInView, Icon, QuantityText, Stat, Touchable } from '../ui';
 
 interface RecordingPanelProps {
@@ -23,7 +24,8 @@ export function RecordingPanel({
   liveDrive: { stats, zeroToHundredPhase },
   onCollapse,
 }: RecordingPanelProps): ReactElement {
-  const speed = useLiveSpeed();
+  const { speed, limit, isOverLimit } = useSpeedReading();
+  const isLandscape = useIsLandscape();
   const isCompact = useIsCompactLayout();
   const isSaving = useAppStore('recording', (state) => state.status === 'saving');
   const stopRecording = useStopRecording();
@@ -37,13 +39,19 @@ export function RecordingPanel({
 
   return (
     <FadeInView>
-      <Card variant="floating" style={styles.panel}>
+      <Card variant="floating" style={[styles.panel, isCompact && styles.compactPanel]}>
         <Touchable aria-label={text.collapse} onPress={onCollapse} style={styles.header}>
           <RecordingStatus />
           <Icon name="chevron-down" color="onSurfaceVariant" />
         </Touchable>
         <View style={[styles.headline, isCompact && styles.compactHeadline]}>
-          <QuantityText quantity={speed} variant={isCompact ? 'display' : 'speed'} />
+          <QuantityText
+            quantity={speed}
+            variant={isCompact ? 'display' : 'speed'}
+            color={isOverLimit ? 'error' : 'onSurface'}
+            style={styles.speed}
+          />
+          {limit && !isLandscape && <SpeedLimitSign limit={limit} isExceeded={isOverLimit} />}
           <View style={styles.distances}>
             <QuantityText
               quantity={formatKilometers(stats.distanceM)}
@@ -89,6 +97,7 @@ export function RecordingPanel({
 
 const styles = StyleSheet.create({
   panel: { paddingTop: 0 },
+  compactPanel: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -99,11 +108,12 @@ const styles = StyleSheet.create({
   headline: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     marginTop: -spacing.lg,
   },
   compactHeadline: { marginTop: -spacing.md, marginBottom: spacing.xs },
-  distances: { alignItems: 'flex-end', flexShrink: 1 },
+  speed: { flexShrink: 0 },
+  distances: { flex: 1, alignItems: 'flex-end' },
   row: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
   stopButton: { paddingHorizontal: 20 },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordingDot } from './RecordingStatus';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { useHasGpsSignal } from '../../hooks/useLiveSpeed';
 import { messages } from '../../i18n';
 import { radius, spacing, touchTarget } from '../../theme';
@@ -14,9 +15,13 @@ interface RecordingPillProps {
   onExpand: () => void;
 }
 
+/** The pill shares its row with the speed badge. */
+const MAX_FONT_SCALE = 1.15;
+
 /** The collapsed recording overlay. */
 export function RecordingPill({ stats, onExpand }: RecordingPillProps): ReactElement {
   const hasGpsSignal = useHasGpsSignal();
+  const isCompact = useIsCompactLayout();
   const kilometers = formatQuantity(formatKilometers(stats.distanceM));
   const details = [formatMiles(stats.distanceM), formatDuration(stats.durationS)]
     .map(formatQuantity)
@@ -29,13 +34,21 @@ export function RecordingPill({ stats, onExpand }: RecordingPillProps): ReactEle
       aria-valuetext={`${kilometers}, ${subtitle}`}
       onPress={onExpand}
     >
-      <Card variant="floating" style={styles.pill}>
+      <Card variant="floating" style={[styles.pill, isCompact && styles.compactPill]}>
         <RecordingDot />
         <View>
-          <Text variant="subtitle" weight="bold">
+          <Text
+            variant={isCompact ? 'body' : 'subtitle'}
+            weight="bold"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {kilometers}
           </Text>
-          <Text variant="small" color={hasGpsSignal ? 'onSurfaceVariant' : 'warning'}>
+          <Text
+            variant="small"
+            color={hasGpsSignal ? 'onSurfaceVariant' : 'warning'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         </View>
@@ -53,5 +66,11 @@ const styles = StyleSheet.create({
     minHeight: touchTarget.driving,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
+  },
+  compactPill: {
+    gap: spacing.sm,
+    minHeight: 48,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 0,
   },
 });

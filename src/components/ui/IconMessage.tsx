@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
+import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import { spacing, type Tone } from '../../theme';
 
 export interface IconMessageProps {
@@ -16,17 +17,21 @@ export interface IconMessageProps {
 
 export function IconMessage({ icon, tone, title, body }: IconMessageProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const isLandscape = useIsLandscape();
+  const isCondensed = useAreControlsCondensed();
 
   return (
     <View style={styles.message} aria-live="polite">
-      <IconTile icon={icon} tone={tone} />
+      {!isLandscape && !isCondensed && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant={isCompact ? 'body' : 'subtitle'} weight="semibold" role="heading">
           {title}
         </Text>
-        <Text variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant">
-          {body}
-        </Text>
+        {!isCondensed && (
+          <Text variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant">
+            {body}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { FadeInView } from './FadeInView';
 import { IconMessage, type IconMessageProps } from './IconMessage';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { spacing } from '../../theme';
 
 interface NoticeAction {
@@ -19,9 +20,11 @@ interface NoticeProps extends IconMessageProps {
 
 /** A card over the map that explains a condition and offers the next step. */
 export function Notice({ action, dismissAction, ...messageProps }: NoticeProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+
   return (
     <FadeInView>
-      <Card variant="floating" style={styles.card}>
+      <Card variant="floating" style={isCompact ? styles.compactCard : styles.card}>
         <IconMessage {...messageProps} />
         <View style={styles.actions}>
           {dismissAction && <Button variant="tonal" {...dismissAction} style={styles.action} />}
@@ -34,6 +37,7 @@ export function Notice({ action, dismissAction, ...messageProps }: NoticeProps):
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  compactCard: { gap: spacing.sm, padding: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

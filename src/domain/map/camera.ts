@@ -19,6 +19,8 @@ const MOTORWAY_SPEED_KMH = 120;
 const LOOK_AHEAD_FRACTION = 0.7;
 /** Points kept free around a marker or a fitted route. */
 const CONTENT_MARGIN = 48;
+/** Points kept free under the marker while navigating, for the road's name. */
+const ROAD_NAME_MARGIN = 68;
 
 export interface Insets {
   top: number;
@@ -62,7 +64,7 @@ export function getCenterAnchor({ width, height, insets }: Viewport): ScreenPoin
 
 export function getLookAheadAnchor(viewport: Viewport): ScreenPoint {
   const center = getCenterAnchor(viewport);
-  const lowestY = viewport.height - viewport.insets.bottom - CONTENT_MARGIN;
+  const lowestY = viewport.height - viewport.insets.bottom - ROAD_NAME_MARGIN;
   return {
     x: center.x,
     y: Math.max(center.y, Math.min(viewport.height * LOOK_AHEAD_FRACTION, lowestY)),

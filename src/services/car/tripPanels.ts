@@ -10,6 +10,7 @@ import {
   roundRouteDistance,
 } from '../../utils/format';
 import { roundToMultiple } from '../../utils/math';
+import { getSpeedReading } from '../navigation/speedReading';
 import { getTripStatus } from '../navigation/tripStatus';
 
 /** Every value is rounded as it is displayed, so a fix that changes no text sends no template. */
@@ -22,9 +23,16 @@ export function buildCarTrip(trip: Trip, snapshot: CarSnapshot): CarTrip {
     remainingDistance: roundRouteDistance(remainingDistanceM, snapshot.settings.routeUnits),
     remainingTimeS: roundToMultiple(remainingTimeS, 60),
     percent: route.tracking ? percent : null,
+    speedReading: getSpeedReading(
+      snapshot.location.speedKmh,
+      trip.speedLimitKmh,
+      snapshot.settings.speedUnit,
+    ),
+    roadName: trip.roadName,
+    isPositionEstimated: trip.isPositionEstimated,
     etaPanel: {
       stats: trip.isGuidanceFinished
-        ? [buildTripDistanceStat(route, snapshot)]
+        ? [buildTripDistanceStat(trip, snapshot)]
         : buildEstimateStats({ distanceM: remainingDistanceM, timeS: remainingTimeS }, snapshot),
       button:
         state === 'arrived'
@@ -46,22 +54,21 @@ export function buildEstimateStats(
   ];
 }
 
-function buildTripDistanceStat(route: Route, { settings }: CarSnapshot): CarStat {
-  const distanceM = route.completedDistanceM + route.totalDistanceM;
+function buildTripDistanceStat({ tripDistanceM }: Trip, { settings }: CarSnapshot): CarStat {
   return {
     label: messages.navigation.tripComplete,
-    quantity: formatRouteDistance(distanceM, settings.routeUnits),
+    quantity: formatRouteDistance(tripDistanceM, settings.routeUnits),
   };
 }
 
 function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): CarGuidance {
-  const status = getTripStatus(trip, location.hasSignal);
+  const status = getTripStatus(trip, location.hasSignal, settings.routeUnits);
   if (status !== null) {
     return {
       kind: 'status',
       status,
       retryButton:
-        status.kind === 'rerouteRefused'
+        status.kind === 'rerouteRejected'
           ? { label: messages.common.retry, action: { type: 'retryReroute' } }
           : null,
     };
@@ -70,12 +77,22 @@ function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): CarGuid
     kind: 'maneuver',
     maneuver: buildManeuver(trip.route, trip.nextStep),
     thenManeuver: trip.thenStep && buildManeuver(trip.route, trip.thenStep),
+    lanes: trip.lanes,
     distance: roundRouteDistance(trip.distanceToManeuverM, settings.routeUnits),
     formattedDistance: formatRouteDistance(trip.distanceToManeuverM, settings.routeUnits),
   };
 }
 
 function buildManeuver({ id, drivingSide }: Route, step: Step): CarManeuver {
-  const { index, maneuverType, instruction, roundaboutExit } = step;
-  return { id: `${id}:${index}`, maneuverType, drivingSide, instruction, roundaboutExit };
+  const { index, maneuverType, instruction, roundaboutExit, exitNumber, roadRefs, towards } = step;
+  return {
+    id: `${id}:${index}`,
+    maneuverType,
+    drivingSide,
+    instruction,
+    roundaboutExit,
+    exitNumber,
+    roadRefs,
+    towards,
+  };
 }

@@ -1,22 +1,46 @@
+import type { ManeuverType } from '@pacenote/contract';
+
 import { isRerouting } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import type { Trip } from '../../stores/navigationState';
+import type { RouteUnits } from '../../types/settings';
+import { formatQuantity, formatRouteDistance } from '../../utils/format';
 
 /** A condition that replaces the maneuver banner, on the phone and in the car. */
 export interface TripStatus {
-  kind: 'recalculating' | 'noSignal' | 'offRoute' | 'rerouteRefused' | 'gpsLost' | 'arrived';
+  kind:
+    | 'recalculating'
+    | 'noSignal'
+    | 'offRoute'
+    | 'rerouteRejected'
+    | 'turnRound'
+    | 'gpsLost'
+    | 'arrived'
+    | 'roadEnds';
   title: string;
   body: string;
+  /** The side of the U-turn, for `turnRound`. */
+  maneuverType?: ManeuverType;
 }
 
 /** Null while the next maneuver should be shown. */
-export function getTripStatus(trip: Trip, hasGpsSignal: boolean): TripStatus | null {
+export function getTripStatus(
+  trip: Trip,
+  hasGpsSignal: boolean,
+  routeUnits: RouteUnits,
+): TripStatus | null {
   const text = messages.navigation;
-  if (trip.isGuidanceFinished) {
-    return { kind: 'arrived', title: text.arrived, body: trip.route.destLabel };
-  }
+  if (trip.isGuidanceFinished) return getArrivalStatus(trip, routeUnits);
   if (trip.rerouteFailure !== null) {
-    return { kind: 'rerouteRefused', ...text.routeFailures[trip.rerouteFailure] };
+    return { kind: 'rerouteRejected', ...text.routeFailures[trip.rerouteFailure] };
+  }
+  if (trip.mustTurnRound) {
+    return {
+      kind: 'turnRound',
+      title: text.turnRound,
+      body: trip.navState.state === 'noSignal' ? text.noSignal : text.turnRoundBody,
+      maneuverType: trip.route.drivingSide === 'right' ? 'uturn-left' : 'uturn-right',
+    };
   }
   switch (trip.navState.state) {
     case 'noSignal':
@@ -26,7 +50,7 @@ export function getTripStatus(trip: Trip, hasGpsSignal: boolean): TripStatus | n
     case 'offRoute':
       return { kind: 'offRoute', title: text.offRoute, body: text.offRouteBody };
     default:
-      return hasGpsSignal
+      return hasGpsSignal || trip.isPositionEstimated
         ? null
         : {
             kind: 'gpsLost',
@@ -34,6 +58,15 @@ export function getTripStatus(trip: Trip, hasGpsSignal: boolean): TripStatus | n
             body: text.nextInstruction(trip.nextStep.instruction),
           };
   }
+}
+
+function getArrivalStatus({ destinationGapM, route }: Trip, routeUnits: RouteUnits): TripStatus {
+  const text = messages.navigation;
+  if (destinationGapM === null) {
+    return { kind: 'arrived', title: text.arrived, body: route.destLabel };
+  }
+  const gap = formatQuantity(formatRouteDistance(destinationGapM, routeUnits));
+  return { kind: 'roadEnds', title: text.roadEnds, body: text.roadEndsBody(gap, route.destLabel) };
 }
 
 /** True from leaving the route until the car rejoins it or a new one arrives. */

@@ -28,6 +28,8 @@ export const map = {
   locating: 'Finding your location…',
   tilesUnavailable: 'Map can’t load right now',
   speed: 'Speed',
+  speedLimit: 'Speed limit',
+  speedLimitExceeded: 'Over the speed limit',
   recenter: 'Re-centre',
   showNorthUp: 'Show north up',
   showHeadingUp: 'Show heading up',

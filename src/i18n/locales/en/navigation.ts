@@ -21,6 +21,13 @@ const routeFailures: Record<ApiFailure, { title: string; body: string }> = {
   noRoute: { title: 'No route by car', body: 'No roads connect you to this place.' },
 };
 
+const DROPPED_PIN = 'Dropped pin';
+
+/** The destination as it reads inside a sentence. */
+function describeDestination(destination: string): string {
+  return destination === DROPPED_PIN ? 'your pin' : destination;
+}
+
 export const navigation = {
   routeFailures,
   time: 'Time',
@@ -35,13 +42,24 @@ export const navigation = {
   noSignal: 'Waiting for signal, retrying',
   noSignalBody: 'Your last route stays on the map',
   gpsLost: 'Searching for GPS',
+  positionEstimated: 'In a tunnel · position estimated',
+  turnRound: 'Turn round',
+  turnRoundBody: 'When it’s safe to do so',
   arrived: 'You’ve arrived',
+  roadEnds: 'The road ends here',
+  roadEndsBody: (distance: string, destination: string): string =>
+    `It’s another ${distance} to ${describeDestination(destination)}`,
+  stopRecording: 'Stop recording',
+  exit: (exitNumber: string): string => `Exit ${exitNumber}`,
+  currentRoad: (roadName: string): string => `On ${roadName}`,
+  lanes: (laneNumbers: number[], laneCount: number): string =>
+    `Use lane ${laneNumbers.join(' or ')} of ${laneCount}, counting from the left`,
   nextInstruction: (instruction: string): string => `Next: ${instruction}`,
   estimates: (time: string, distance: string, arrivalTime: string): string =>
     `${time} and ${distance} left, arriving at ${arrivalTime}`,
-  arriving: (destination: string): string => `Arriving at ${destination}`,
+  arriving: (destination: string): string => `Arriving at ${describeDestination(destination)}`,
   tripComplete: 'Trip complete',
-  droppedPin: 'Dropped pin',
+  droppedPin: DROPPED_PIN,
   calculating: 'Calculating route…',
   noLocation: {
     title: 'Waiting for your location',
@@ -58,7 +76,8 @@ export const navigation = {
   returnToRoute: 'Return to route',
   resume: {
     title: 'Resume your route?',
-    body: (destination: string): string => `You were on your way to ${destination}.`,
+    body: (destination: string): string =>
+      `You were on your way to ${describeDestination(destination)}.`,
     action: 'Resume',
   },
   voiceFailed: 'Voice isn’t working. Follow the directions on screen.',

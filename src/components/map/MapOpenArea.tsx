@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { spacing } from '../../theme';
+import { FLOATING_BUTTON_SIZE, ToastHost } from '../ui';
+
+interface MapOpenAreaProps {
+  /** Shown above the toast. */
+  children: ReactNode;
+  buttons: ReactNode;
+  buttonsEdge: 'top' | 'bottom';
+  /** Measures the group of buttons. */
+  buttonsSize: { width: number; height: number };
+  onButtonsLayout: (event: LayoutChangeEvent) => void;
+}
+
+/**
+ * The part of the map that the main controls leave open. Its buttons form a column on the right,
+ * or a row when the area is too short for a column.
+ */
+export function MapOpenArea({
+  children,
+  buttons,
+  buttonsEdge,
+  buttonsSize,
+  onButtonsLayout,
+}: MapOpenAreaProps): ReactElement {
+  const [size, handleLayout] = useLayoutSize({ width: 0, height: Infinity });
+  const isRow = size.height < Math.max(buttonsSize.width, buttonsSize.height);
+
+  return (
+    <View style={styles.area} onLayout={handleLayout}>
+      <View style={[styles.messages, Boolean(buttons) && styles.besideButtons]}>
+        {children}
+        <ToastHost />
+      </View>
+      <View
+        style={[styles.buttons, { [buttonsEdge]: 0 }, isRow && styles.buttonRow]}
+        onLayout={onButtonsLayout}
+      >
+        {buttons}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
+  messages: { flex: 1, zIndex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  besideButtons: { marginRight: FLOATING_BUTTON_SIZE + spacing.sm },
+  buttons: { position: 'absolute', right: 0, gap: spacing.sm, pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScreenPoint } from '../../domain/map/camera';
+import { messages } from '../../i18n';
+import { radius, spacing } from '../../theme';
+import { Card, Text } from '../ui';
+
+interface RoadNameLabelProps {
+  roadName: string;
+  vehicleAnchor: ScreenPoint;
+}
+
+const MAX_LABEL_WIDTH = 176;
+/** From the middle of the position marker to the top of the label. */
+const LABEL_OFFSET_Y = 28;
+
+/** The road that the car is on, centered under the position marker. */
+export function RoadNameLabel({ roadName, vehicleAnchor }: RoadNameLabelProps): ReactElement {
+  const position = {
+    left: vehicleAnchor.x - MAX_LABEL_WIDTH / 2,
+    top: vehicleAnchor.y + LABEL_OFFSET_Y,
+  };
+
+  return (
+    <View style={[styles.frame, position]}>
+      <Card
+        variant="floating"
+        accessible
+        aria-label={messages.navigation.currentRoad(roadName)}
+        style={styles.label}
+      >
+        <Text variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {roadName}
+        </Text>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    width: MAX_LABEL_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  label: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+  },
+});
