@@ -3,19 +3,23 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildCoordinate, repeatSpeed } from '../../test/builders/fixes';
+import { buildMotorwayRoute } from '../../test/builders/routes';
 import {
   advanceTime,
   deliverFix,
   longPressMap,
   pressButton,
   openTab,
+  resizeWindow,
   simulateDriving,
 } from '../../test/screens/actions';
+import type { TestApp } from '../../test/fakes/createTestApp';
 import { getDrawnRoute, getMapProps } from '../../test/screens/fakeMapView';
 import {
   changeAccessInSystemSettings,
   leaveRoute,
   renderLocatedApp,
+  startRecording,
   startTrip,
 } from '../../test/screens/journeys';
 import { renderApp } from '../../test/screens/renderApp';
@@ -32,6 +36,11 @@ async function renderTripAfterTurn() {
   await simulateDriving(app, repeatSpeed(72, 90));
   await simulateDriving(app, repeatSpeed(36, 8), 90);
   return app;
+}
+
+async function driveToDestination(app: TestApp) {
+  await simulateDriving(app, repeatSpeed(72, 90));
+  await simulateDriving(app, repeatSpeed(36, 19), 90);
 }
 
 describe('guidance', () => {
@@ -139,6 +148,102 @@ describe('guidance', () => {
 
     expect(screen.getByText('You’ve arrived')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  });
+});
+
+describe('on a motorway', () => {
+  async function renderMotorwayTrip() {
+    const app = await renderLocatedApp();
+    app.network.calculateRoute = ({ from, to }) => buildMotorwayRoute(from, to);
+    await startTrip();
+    return app;
+  }
+
+  it('shows the exit number, road number and destinations', async () => {
+    await renderMotorwayTrip();
+
+    expect(screen.getByLabelText(/Turn right onto Station Road$/)).toHaveTextContent(
+      /Exit 31.*N230.*Ring Utrecht, Maarssen/,
+    );
+  });
+
+  it('shows the valid lanes near the junction', async () => {
+    const app = await renderMotorwayTrip();
+
+    await simulateDriving(app, repeatSpeed(72, 80));
+
+    expect(screen.getByLabelText(/^Use lane 2 or 3 of 3/)).toBeOnTheScreen();
+  });
+
+  it('names the current road', async () => {
+    const app = await renderMotorwayTrip();
+
+    await simulateDriving(app, [30]);
+
+    expect(screen.getByLabelText('On A27')).toBeOnTheScreen();
+  });
+
+  it('warns above the speed limit', async () => {
+    const app = await renderMotorwayTrip();
+
+    await simulateDriving(app, [30, 60, 90, 108, 108]);
+
+    expect(screen.getByLabelText('Over the speed limit: 100 km/h')).toBeOnTheScreen();
+  });
+});
+
+describe('arrival', () => {
+  it('closes the step list', async () => {
+    const app = await renderTrip();
+    await pressButton('Steps');
+
+    await driveToDestination(app);
+
+    expect(screen.queryByRole('heading', { name: 'Steps' })).not.toBeOnTheScreen();
+  });
+
+  it('shows live speed when the car drives on without a recording', async () => {
+    const app = await renderTrip();
+    await driveToDestination(app);
+
+    await simulateDriving(app, repeatSpeed(40, 20), 90);
+
+    expect(screen.getByLabelText('Speed: 40 km/h')).toBeOnTheScreen();
+  });
+
+  it('saves the drive and ends the trip on Stop recording', async () => {
+    const app = await renderTrip();
+    await startRecording();
+    await driveToDestination(app);
+
+    await pressButton('Stop recording');
+
+    expect(screen.getByLabelText(/^Top speed/)).toBeOnTheScreen();
+    expect(app.stores.navigation.getState().trip).toBeNull();
+  });
+});
+
+describe('rotation', () => {
+  it('keeps the map and the step list mounted', async () => {
+    await renderTrip();
+    await pressButton('Steps');
+    const mapElement = screen.getByTestId('map');
+    const sheetHeading = screen.getByRole('heading', { name: 'Steps' });
+
+    await resizeWindow(844, 390);
+
+    expect(mapElement).toBeOnTheScreen();
+    expect(sheetHeading).toBeOnTheScreen();
+  });
+
+  it('keeps the recording panel expanded', async () => {
+    await renderTrip();
+    await startRecording();
+    await pressButton('Show recording details');
+
+    await resizeWindow(844, 390);
+
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 });
 

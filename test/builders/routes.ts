@@ -33,3 +33,36 @@ export function buildCornerRoute(from: Coordinate, to: Coordinate): RouteRespons
     steps,
   };
 }
+
+/**
+ * `buildCornerRoute` as a motorway exit: the first leg is the A27 with a 100 km/h limit, and the
+ * turn has a signpost and three lanes. The second leg has no name and no limit.
+ */
+export function buildMotorwayRoute(from: Coordinate, to: Coordinate): RouteResponse {
+  const route = buildCornerRoute(from, to);
+  const [departure, turn, arrival] = route.steps;
+  const exit = {
+    ...turn,
+    exitNumber: '31',
+    roadRefs: ['N230'],
+    towards: ['Ring Utrecht', 'Maarssen'],
+    lanes: [
+      { directions: ['straight'], isValid: false },
+      { directions: ['straight', 'right'], isValid: true, validDirection: 'right' },
+      { directions: ['right'], isValid: true, validDirection: 'right' },
+    ],
+  };
+  return {
+    ...route,
+    steps: [departure, exit, arrival],
+    roadSegments: [{ fromIndex: 0, name: 'A27', speedLimitKmh: 100 }, { fromIndex: 1 }],
+  };
+}
+
+/** `buildCornerRoute` with the whole first leg in a tunnel. */
+export function buildTunnelRoute(from: Coordinate, to: Coordinate): RouteResponse {
+  return {
+    ...buildCornerRoute(from, to),
+    roadSegments: [{ fromIndex: 0, isTunnel: true }, { fromIndex: 1 }],
+  };
+}

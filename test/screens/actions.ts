@@ -43,6 +43,12 @@ export async function simulateDriving(app: TestApp, speedsKmh: number[], heading
   });
 }
 
+/** Reports a new window size, as a rotation does. */
+export async function resizeWindow(width: number, height: number) {
+  fireEvent(screen.getByTestId('window'), 'layout', { nativeEvent: { layout: { width, height } } });
+  await advanceTime(0);
+}
+
 export async function openTab(name: string) {
   await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
