@@ -73,7 +73,7 @@ export function MapLayout({
       )
     : 0;
   const insets = {
-    top: margins.top + (sideColumn ? noticesSize.height : topSize.height),
+    top: safeArea.top + (sideColumn ? noticesSize.height : topSize.height),
     right: margins.right + buttonsInset,
     bottom: margins.bottom + (sideColumn ? spacing.lg : bottomSize.height),
     left: margins.left + (sideColumn?.width ?? 0),
