@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { buildCoordinate, repeatSpeed } from '../../test/builders/fixes';
 import { buildMotorwayRoute } from '../../test/builders/routes';
+import type { TestApp } from '../../test/fakes/createTestApp';
 import {
   advanceTime,
   deliverFix,
@@ -13,7 +14,6 @@ import {
   resizeWindow,
   simulateDriving,
 } from '../../test/screens/actions';
-import type { TestApp } from '../../test/fakes/createTestApp';
 import { getDrawnRoute, getMapProps } from '../../test/screens/fakeMapView';
 import {
   changeAccessInSystemSettings,
