@@ -1,4 +1,5 @@
 import {
+  type Locality,
   type Place,
   type PlaceCategory,
   type RouteRequest,
@@ -12,10 +13,12 @@ import {
 import { fastify, type FastifyInstance } from 'fastify';
 
 import { createErrorHandler } from '../../../server/src/http/errorResponse';
+import { registerLocalitiesRoute } from '../../../server/src/http/localitiesRoute';
 import { writeLog } from '../../../server/src/log';
 import { tokenizeText } from '../../../server/src/search/tokenize';
 import { getDistanceM, toLonLat } from '../../../src/domain/geo/spherical';
 import { type Landmark, LANDMARKS } from '../sampleTown/landmarks';
+import { SETTLEMENTS } from '../sampleTown/places';
 
 const SPEED_M_PER_S = 40 / 3.6;
 
@@ -24,7 +27,7 @@ function createPlace(
   address: string,
   category: PlaceCategory,
 ): Place {
-  return { name, address, ...coordinate, category };
+  return { name, address, ...coordinate, category, matchRank: 0 };
 }
 
 const CANNED_PLACES = [
@@ -35,14 +38,23 @@ const CANNED_PLACES = [
   createPlace(LANDMARKS.longNamePlace, 'Museum Avenue, Wrenford', 'attraction'),
   createPlace(LANDMARKS.hospital, 'Infirmary Road, Wrenford', 'health'),
   createPlace(LANDMARKS.fuelStation, 'Eastgate Road, Wrenford', 'fuel'),
+  createPlace(LANDMARKS.charger, 'Station Road, Wrenford', 'charging'),
+  createPlace(LANDMARKS.carPark, 'High Street, Wrenford', 'parking'),
+  createPlace(LANDMARKS.supermarket, 'High Street, Wrenford', 'groceries'),
   createPlace(LANDMARKS.suburb, 'Wrenford', 'settlement'),
 ];
 
+const LOCALITIES: Locality[] = SETTLEMENTS.map(([{ name, coordinate }]) => ({
+  name,
+  ...coordinate,
+}));
+
+/** All matches are equally good, so the client orders them and the locality changes nothing. */
 function searchPlaces({ q, limit }: SearchRequest): Place[] {
-  const queryTokens = tokenizeText(q);
+  const queryTokens = tokenizeText(q.replace(/ near .+$/, ''));
   if (queryTokens.length === 0) return [];
-  return CANNED_PLACES.filter(({ name, address }) => {
-    const text = tokenizeText(`${name} ${address}`).join(' ');
+  return CANNED_PLACES.filter(({ name, address, category }) => {
+    const text = tokenizeText(`${name} ${address} ${category}`).join(' ');
     return queryTokens.every((token) => text.includes(token));
   }).slice(0, limit);
 }
@@ -80,6 +92,7 @@ export function buildFakeServer(): FastifyInstance {
   server.get('/search', ({ query }) =>
     searchResponseSchema.parse(searchPlaces(searchRequestSchema.parse(query))),
   );
+  registerLocalitiesRoute(server, LOCALITIES);
   server.post('/route', ({ body }) =>
     routeResponseSchema.parse(createStraightRoute(routeRequestSchema.parse(body))),
   );

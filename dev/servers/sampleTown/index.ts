@@ -5,7 +5,7 @@ import { generateLocalStreets } from './localStreets';
 import { MAIN_STREETS, ROUNDABOUT_RADIUS_M, ROUNDABOUTS } from './mainStreets';
 import { generateFields, generateParks } from './openSpaces';
 import { OsmBuilder } from './osmBuilder';
-import { PLACES, SETTLEMENTS } from './places';
+import { PLACES, SETTLEMENTS, UNNAMED_PLACES } from './places';
 import { SegmentIndex } from './segmentIndex';
 import { addStreetWays } from './streetWays';
 import { CORRIDORS, type Feature, NATURAL_AREAS, RIVER_AND_RAILWAY } from './terrain';
@@ -68,5 +68,6 @@ export function generateSampleTown(): OsmData {
   for (const [{ name, point }, tags] of PLACES) {
     builder.addNode(point, { ...tags, ...findNearestAddress(point, buildings), name });
   }
+  for (const [point, tags] of UNNAMED_PLACES) builder.addNode(point, tags);
   return builder.data;
 }

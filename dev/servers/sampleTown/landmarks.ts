@@ -42,6 +42,9 @@ export const LANDMARKS = {
   /** South of the river, about 2 km by road from `townCenter`. */
   hospital: createLandmark('Wrenford General Hospital', 770, -1235),
   fuelStation: createLandmark('Eastgate Fuel', 1700, 175),
+  charger: createLandmark('Voltway Charging', -60, 560),
+  carPark: createLandmark('Castle Car Park', -520, -90),
+  supermarket: createLandmark('Greenbasket Supermarket', -1020, 158),
 
   /** The center of the island. */
   roundabout: createLandmark('Crown Circus', 620, 120),

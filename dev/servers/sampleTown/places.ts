@@ -1,4 +1,5 @@
 import { createLandmark, type Landmark, LANDMARKS } from './landmarks';
+import type { Point } from '../planarGeometry';
 
 type TaggedLandmark = [
   landmark: Landmark,
@@ -42,7 +43,14 @@ export const PLACES: TaggedLandmark[] = [
   [createLandmark('The Boathouse', 1090, 735), { amenity: 'restaurant' }],
   [createLandmark('Ferryman’s Kitchen', 220, -390), { amenity: 'restaurant' }],
   [createLandmark('Crust & Crumb', -420, -10), { shop: 'bakery' }],
-  [createLandmark('Greenbasket Supermarket', -1020, 158), { shop: 'supermarket' }, [84, 52]],
+  [LANDMARKS.supermarket, { shop: 'supermarket', brand: 'Greenbasket' }, [84, 52]],
+  [createLandmark('Greenbasket Local', 330, 210), { shop: 'convenience', brand: 'Greenbasket' }],
+  [createLandmark('Greenbasket Local', -160, -720), { shop: 'convenience', brand: 'Greenbasket' }],
+  [createLandmark('Millbrook Stores', 1190, -60), { shop: 'supermarket' }],
+  [createLandmark('Highfield Pharmacy', -40, 900), { amenity: 'pharmacy' }],
+  [createLandmark('Westgate Garage', -1380, 60), { amenity: 'fuel', brand: 'Northstar' }],
+  [LANDMARKS.charger, { amenity: 'charging_station', operator: 'Voltway' }],
+  [LANDMARKS.carPark, { amenity: 'parking' }],
   [createLandmark('Apex Tyres', 1250, 70), { shop: 'car_repair' }],
   [createLandmark('Southfield Services', -20, -1500), { amenity: 'fuel' }],
   [createLandmark('Coach Station', 130, -640), { amenity: 'bus_station' }],
@@ -50,4 +58,19 @@ export const PLACES: TaggedLandmark[] = [
   [createLandmark('Wrenford College', 540, 950), { amenity: 'college' }, [120, 66]],
   [createLandmark('Spinney Sports Centre', -830, -900), { leisure: 'sports_centre' }, [80, 56]],
   [createLandmark('Beacon Viewpoint', -700, 1420), { tourism: 'viewpoint' }],
+];
+
+/** Stops for drivers that have no name or address, as many in OpenStreetMap do. */
+export const UNNAMED_PLACES: [point: Point, tags: Record<string, string>][] = [
+  [[540, 690], { amenity: 'fuel', brand: 'Northstar' }],
+  [[260, -690], { amenity: 'fuel' }],
+  [[-960, 110], { amenity: 'charging_station', operator: 'Voltway' }],
+  [[700, -1150], { amenity: 'charging_station', operator: 'Voltway' }],
+  [[420, 40], { amenity: 'charging_station' }],
+  [[-250, 590], { amenity: 'parking' }],
+  [[180, -60], { amenity: 'parking' }],
+  [[860, -1160], { amenity: 'parking' }],
+  [[-900, -830], { amenity: 'parking' }],
+  [[1020, 690], { amenity: 'parking' }],
+  [[-120, 100], { amenity: 'toilets' }],
 ];

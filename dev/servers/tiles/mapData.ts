@@ -10,7 +10,7 @@ import {
   type PointClass,
 } from './classification';
 import { joinWays } from './joinWays';
-import { groupBy } from '../../../server/src/import/groupBy';
+import { groupBy } from '../../../server/src/groupBy';
 import { CoordinateTable } from '../../../server/src/osm/coordinateTable';
 import {
   type OsmElement,

@@ -18,4 +18,9 @@ export class PointIndex<Point extends Coordinate> {
     const [pointIndex] = around(this.tree, lon, lat, 1, maxDistanceM / 1000);
     return pointIndex === undefined ? undefined : this.points[pointIndex];
   }
+
+  findWithin({ lon, lat }: Coordinate, maxDistanceM: number): Point[] {
+    const pointIndexes = around(this.tree, lon, lat, Infinity, maxDistanceM / 1000);
+    return pointIndexes.map((pointIndex) => this.points[pointIndex]);
+  }
 }

@@ -5,11 +5,11 @@ import { fastify, type FastifyInstance } from 'fastify';
 
 import { createErrorHandler, MAX_BODY_BYTES } from './errorResponse';
 import { LoadShedder } from './loadShedder';
+import { registerLocalitiesRoute } from './localitiesRoute';
 import { ApiError } from '../apiError';
 import { DEFAULT_MAX_PENDING_REQUESTS, DEFAULT_RATE_LIMIT_PER_MINUTE } from '../config';
 import { type LogWriter, writeLog } from '../log';
 import { openRegion, type Region } from '../region/openRegion';
-import { searchPlaces } from '../search/searchPlaces';
 
 interface ServerOptions {
   regionDirectory: string;
@@ -41,7 +41,7 @@ async function registerPlugins(server: FastifyInstance, rateLimitPerMinute: numb
 
 function registerRoutes(
   server: FastifyInstance,
-  { manifest, searchIndex, router }: Region,
+  { manifest, searchThread, localities, router }: Region,
   maxPendingRequests: number,
 ): void {
   const searchShedder = new LoadShedder(maxPendingRequests);
@@ -52,15 +52,19 @@ function registerRoutes(
     region: manifest,
   }));
   server.get('/search', (request) => {
-    const { q, limit } = searchRequestSchema.parse(request.query);
-    return searchShedder.runTask(() => searchPlaces(searchIndex, q, limit));
+    const searchRequest = searchRequestSchema.parse(request.query);
+    return searchShedder.runTask(() => searchThread.findPlaces(searchRequest));
   });
+  registerLocalitiesRoute(server, localities);
   server.post('/route', (request) => {
     const routeRequest = routeRequestSchema.parse(request.body);
     return routeShedder.runTask(() => router.findRoute(routeRequest));
   });
   server.setNotFoundHandler(() => {
-    throw new ApiError('not_found', 'the endpoints are GET /search, POST /route and GET /health');
+    throw new ApiError(
+      'not_found',
+      'the endpoints are GET /search, GET /localities, POST /route and GET /health',
+    );
   });
 }
 
@@ -91,7 +95,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     // Keeps queries and routes out of the caches of proxies and phones.
     reply.header('cache-control', 'no-store');
   });
-  server.addHook('onClose', async () => region.searchIndex.close());
+  server.addHook('onClose', () => region.searchThread.close());
   await registerPlugins(server, rateLimitPerMinute);
   registerRoutes(server, region, maxPendingRequests);
   return server;

@@ -1,62 +1,152 @@
+import { distinguishAddresses } from './distinguishAddresses';
 import type { Feature } from './feature';
 import { Gazetteer } from './gazetteer';
 import { inferSettlements } from './inferSettlements';
+import { findJunctions, type Junction } from './junctions';
 import { mergeDuplicates } from './mergeDuplicates';
 import type { Extract } from './readExtract';
 import { createStreetAddressFormatter, type StreetAddressFormatter } from './streetAddress';
+import { normalizeNumbers } from '../search/numberWords';
+import { getKindLabel } from '../search/placeKinds';
+import { getNameKey } from '../search/tokenize';
 import type { IndexedPlace } from '../search/writeSearchIndex';
 
-/** What people call a kind of place, where the OSM tag value and its plural do not say it. */
-const KIND_KEYWORDS = new Map([
-  ['fuel', 'fuel petrol gas station stations'],
-  ['charging_station', 'ev charger chargers charging station stations'],
-  ['parking', 'parking car park parks'],
-  ['aerodrome', 'airport airports'],
-  ['station', 'train railway station stations'],
-  ['halt', 'train railway station stations'],
-  ['cafe', 'cafe cafes coffee shop shops'],
-  ['pharmacy', 'pharmacy pharmacies chemist chemists'],
-  ['yes', ''],
-]);
+const JUNCTION_IMPORTANCE = 0.3;
 
 function joinDistinct(parts: (string | undefined)[], separator: string): string {
   return [...new Set(parts.filter(Boolean))].join(separator);
 }
 
 /** The address line of a settlement, such as "Village near Vaduz". */
-function describeSettlement({ kind, name, city }: Feature, townName: string | undefined): string {
+function formatSettlementAddress(
+  { kind, name, city }: Feature,
+  townName: string | undefined,
+): string {
   const label = kind[0].toUpperCase() + kind.slice(1);
   if (kind === 'village' || kind === 'hamlet') return joinDistinct([label, townName], ' near ');
   if (kind === 'city' || kind === 'town' || city === name) return label;
   return joinDistinct([label, city], ' in ');
 }
 
-function describeFeature(
-  feature: Feature,
-  gazetteer: Gazetteer,
-  formatStreetAddress: StreetAddressFormatter,
-): Pick<IndexedPlace, 'address' | 'keywords' | 'context'> {
-  const { category, kind, city, postcode, lat, lon } = feature;
-  const cityNames = city ? [city, ...gazetteer.getSettlementAliases(city)] : [];
-  const areaNames = [...cityNames, ...gazetteer.countryNames];
-  if (category === 'settlement') {
-    const townName = gazetteer.findTownName(feature);
-    const context = joinDistinct([townName, ...areaNames], ' ');
-    return { address: describeSettlement(feature, townName), keywords: '', context };
+function formatAddress({ lat, lon }: Feature | Junction, parts: (string | undefined)[]): string {
+  return joinDistinct(parts, ', ') || `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+}
+
+interface StreetForms {
+  key: string;
+  /** "5 Avenue" for "Fifth Avenue". Undefined when the name has no such number. */
+  nameInDigits: string | undefined;
+}
+
+class PlaceBuilder {
+  /** Many houses share each street, so its forms are computed once. */
+  private readonly streetForms = new Map<string, StreetForms>();
+
+  constructor(
+    private readonly gazetteer: Gazetteer,
+    private readonly formatStreetAddress: StreetAddressFormatter,
+  ) {}
+
+  buildPlace(feature: Feature): IndexedPlace {
+    const { name, aliases, category, importance, lat, lon, city, postcode } = feature;
+    const district = this.gazetteer.findDistrictName(feature);
+    const place: IndexedPlace = {
+      name,
+      address: formatAddress(feature, [district, city]),
+      lat,
+      lon,
+      category,
+      importance,
+      aliases,
+      keywords: joinDistinct([feature.operator, postcode], ' '),
+      context: this.formatContext([district], city),
+    };
+    if (category === 'settlement') return Object.assign(place, this.describeSettlement(feature));
+    if (category === 'street') return Object.assign(place, this.describeStreet(feature));
+    if (category === 'address') return Object.assign(place, this.describeHouse(feature));
+    return Object.assign(place, this.describePointOfInterest(feature, district));
   }
 
-  const isPointOfInterest = category !== 'street' && category !== 'address';
-  const streetAddress = isPointOfInterest ? formatStreetAddress(feature) : undefined;
-  const district = gazetteer.findDistrictName(feature);
-  const address = joinDistinct([streetAddress ?? district, city], ', ');
-  const kindKeywords = isPointOfInterest
-    ? (KIND_KEYWORDS.get(kind) ?? `${kind} ${kind}s`)
-    : undefined;
-  return {
-    address: address || `${lat.toFixed(4)}, ${lon.toFixed(4)}`,
-    keywords: joinDistinct([kindKeywords, postcode], ' '),
-    context: joinDistinct([streetAddress, district, ...areaNames], ' '),
-  };
+  buildJunction(junction: Junction): IndexedPlace {
+    const { streets, lat, lon } = junction;
+    const city = this.gazetteer.findSettlementName(junction);
+    const district = this.gazetteer.findDistrictName({ lat, lon, city });
+    const [first, second] = streets.map((street) => this.joinStreetForms(street));
+    return {
+      name: streets.join(' & '),
+      address: formatAddress(junction, [district, city]),
+      lat,
+      lon,
+      category: 'street',
+      kind: 'Junction',
+      importance: JUNCTION_IMPORTANCE,
+      aliases: [],
+      keywords: '',
+      context: this.formatContext([district], city),
+      junctionStreets: [first, second],
+    };
+  }
+
+  private describeSettlement(feature: Feature): Partial<IndexedPlace> {
+    const townName = this.gazetteer.findTownName(feature);
+    const context = this.formatContext([townName], feature.city);
+    return { address: formatSettlementAddress(feature, townName), keywords: '', context };
+  }
+
+  private describeStreet({ name, aliases, city }: Feature): Partial<IndexedPlace> {
+    const { key, nameInDigits } = this.getStreetForms(name);
+    return { aliases: aliases.concat(nameInDigits ?? []), streetKey: `${key} ${city}` };
+  }
+
+  private describeHouse({ street = '', houseNumber = '', city }: Feature): Partial<IndexedPlace> {
+    const { key, nameInDigits } = this.getStreetForms(street);
+    const alias = nameInDigits && this.formatStreetAddress({ street: nameInDigits, houseNumber });
+    return {
+      aliases: alias ? [alias] : [],
+      streetKey: `${key} ${city}`,
+      houseNumber: parseInt(houseNumber, 10) || undefined,
+    };
+  }
+
+  private describePointOfInterest(
+    feature: Feature,
+    district: string | undefined,
+  ): Partial<IndexedPlace> {
+    const { street = '', city, kindKey, kind, kindIds, isUnnamed } = feature;
+    const streetAddress = this.formatStreetAddress(feature);
+    const { nameInDigits } = this.getStreetForms(street);
+    return {
+      address: formatAddress(feature, [streetAddress ?? district, city]),
+      context: this.formatContext([streetAddress, nameInDigits, district], city),
+      kind: getKindLabel(kindKey, kind),
+      kindIds,
+      isUnnamed,
+    };
+  }
+
+  private formatContext(parts: (string | undefined)[], city: string | undefined): string {
+    const cityNames = city ? [city, ...this.gazetteer.getSettlementAliases(city)] : [];
+    return joinDistinct([...parts, ...cityNames, ...this.gazetteer.countryNames], ' ');
+  }
+
+  /** Returns the words of both forms of `street`, each once. */
+  private joinStreetForms(street: string): string {
+    const { nameInDigits = '' } = this.getStreetForms(street);
+    return joinDistinct(`${street} ${nameInDigits}`.split(' '), ' ');
+  }
+
+  private getStreetForms(street: string): StreetForms {
+    let forms = this.streetForms.get(street);
+    if (!forms) {
+      const nameInDigits = normalizeNumbers(street);
+      forms = {
+        key: getNameKey(nameInDigits),
+        nameInDigits: nameInDigits === street ? undefined : nameInDigits,
+      };
+      this.streetForms.set(street, forms);
+    }
+    return forms;
+  }
 }
 
 /** Turns the features of `extract` into search results. Fills their missing fields in place. */
@@ -71,9 +161,10 @@ export function buildPlaces(extract: Extract): IndexedPlace[] {
     if (feature.category === 'address') feature.name = formatStreetAddress(feature) ?? '';
   }
 
-  return mergeDuplicates(features.filter(({ name }) => name !== '')).map((feature) => {
-    const { name, aliases, category, importance, lat, lon } = feature;
-    const { address, keywords, context } = describeFeature(feature, gazetteer, formatStreetAddress);
-    return { name, address, lat, lon, category, importance, aliases, keywords, context };
-  });
+  const builder = new PlaceBuilder(gazetteer, formatStreetAddress);
+  const places = mergeDuplicates(features.filter(({ name }) => name !== ''))
+    .map((feature) => builder.buildPlace(feature))
+    .concat(findJunctions(extract.streetWays).map((junction) => builder.buildJunction(junction)));
+  distinguishAddresses(places);
+  return places;
 }

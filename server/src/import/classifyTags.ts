@@ -4,6 +4,8 @@ import type { OsmTags } from '../osm/pbfReader';
 
 export interface FeatureClass {
   category: PlaceCategory;
+  /** The key of the matching tag, such as `place` or `amenity`. */
+  kindKey: string;
   /** The value of the matching tag, such as `village` or `fast_food`. */
   kind: string;
   /** From 0 to 1. Orders results that match a query equally well. */
@@ -13,6 +15,7 @@ export interface FeatureClass {
 type Rule = [key: string, values: RegExp, category: PlaceCategory, importance: number];
 
 const ANY_VALUE = /^(?!no$)/;
+const RESTRICTED_ACCESS = /^(no|private|permit|residents|employees)$/;
 const WIKIDATA_BONUS = 0.12;
 /** More than any population gives, and less than the step from a town to a city. */
 const CAPITAL_BONUS = 0.09;
@@ -31,7 +34,8 @@ const RULES: Rule[] = [
   ['railway', /^(station|halt)$/, 'transit', 0.45],
   ['amenity', /^(bus_station|ferry_terminal)$/, 'transit', 0.4],
   ['amenity', /^(restaurant|cafe|fast_food|bar|pub|ice_cream|food_court|biergarten)$/, 'food', 0.3],
-  ['amenity', /^(fuel|charging_station)$/, 'fuel', 0.33],
+  ['amenity', /^fuel$/, 'fuel', 0.33],
+  ['amenity', /^charging_station$/, 'charging', 0.31],
   ['amenity', /^(parking|parking_entrance)$/, 'parking', 0.28],
   ['amenity', /^hospital$/, 'health', 0.45],
   ['amenity', /^(clinic|doctors|dentist|pharmacy|veterinary)$/, 'health', 0.3],
@@ -42,7 +46,9 @@ const RULES: Rule[] = [
   ['tourism', /^(hotel|motel|hostel|guest_house|apartment|chalet|camp_site)$/, 'lodging', 0.33],
   ['tourism', /^(information|artwork)$/, 'attraction', 0.2],
   ['tourism', ANY_VALUE, 'attraction', 0.4],
-  ['shop', /^(mall|department_store|supermarket)$/, 'shop', 0.35],
+  ['shop', /^supermarket$/, 'groceries', 0.35],
+  ['shop', /^(convenience|grocery|greengrocer)$/, 'groceries', 0.3],
+  ['shop', /^(mall|department_store)$/, 'shop', 0.35],
   ['shop', ANY_VALUE, 'shop', 0.3],
   ['healthcare', ANY_VALUE, 'health', 0.3],
   ['leisure', /^(park|garden|nature_reserve|playground)$/, 'park', 0.35],
@@ -82,7 +88,8 @@ export function classifyTags(tags: OsmTags): FeatureClass | undefined {
   for (const [key, values, category, importance] of RULES) {
     const kind = tags[key];
     if (kind !== undefined && values.test(kind)) {
-      return { category, kind, importance: importance + getProminenceBonus(tags, category) };
+      const bonus = getProminenceBonus(tags, category);
+      return { category, kindKey: key, kind, importance: importance + bonus };
     }
   }
   return undefined;
@@ -95,4 +102,12 @@ export function isDrivableRoad(tags: OsmTags): boolean {
       tags.highway ?? '',
     ) && !/^(no|private)$/.test(tags.motorcar ?? tags.motor_vehicle ?? tags.access ?? '')
   );
+}
+
+/** Whether any driver may stop here, unlike at a staff car park or a charger for bicycles. */
+export function isOpenToDrivers(tags: OsmTags): boolean {
+  const isForBicycles =
+    tags.amenity === 'charging_station' && /^(yes|designated)$/.test(tags.bicycle ?? '');
+  const carAccess = tags.motorcar ?? tags.car ?? (isForBicycles ? 'no' : undefined);
+  return ![tags.access, carAccess].some((access = '') => RESTRICTED_ACCESS.test(access));
 }

@@ -1,7 +1,7 @@
 import type { Coordinate } from '@pacenote/contract';
 
 import type { Feature } from './feature';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import type { NamedPoint } from './readExtract';
 import { getDistanceM } from '../geo/geometry';
 import { PointIndex } from '../geo/pointIndex';
@@ -77,7 +77,7 @@ export class Gazetteer {
     return this.townIndex.findNearest(point, MAX_SETTLEMENT_DISTANCE_M)?.name;
   }
 
-  findDistrictName(feature: Feature): string | undefined {
+  findDistrictName(feature: Coordinate & { city?: string }): string | undefined {
     const district = this.districtIndex.findNearest(feature, MAX_DISTRICT_DISTANCE_M);
     return district?.city === feature.city ? district?.name : undefined;
   }

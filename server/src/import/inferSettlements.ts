@@ -1,5 +1,5 @@
 import { createFeatures, type Feature } from './feature';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import type { Extract } from './readExtract';
 import { findCentralPoint } from '../geo/geometry';
 import { getNameKey } from '../search/tokenize';

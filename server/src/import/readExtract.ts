@@ -2,6 +2,7 @@ import type { Coordinate } from '@pacenote/contract';
 
 import { isDrivableRoad } from './classifyTags';
 import { createFeatures, type Feature, isSearchable } from './feature';
+import { createStreetWays, type StreetWay } from './junctions';
 import {
   type Bounds,
   computeBounds,
@@ -27,6 +28,7 @@ export interface Extract {
   features: Feature[];
   /** Points along named streets, for places that have no `addr:street`. */
   streetPoints: NamedPoint[];
+  streetWays: StreetWay[];
   /** One point on each drivable way. */
   roadPoints: Coordinate[];
   /** Extent of the drivable ways. */
@@ -45,6 +47,7 @@ class ExtractCollector {
   readonly extract: Extract = {
     features: [],
     streetPoints: [],
+    streetWays: [],
     roadPoints: [],
     roadBounds: computeBounds([]),
     areaTags: new Map(),
@@ -79,6 +82,7 @@ class ExtractCollector {
     this.wayCenters.add(id, center);
     if (isRoad) {
       extract.roadPoints.push(midpoint);
+      extract.streetWays.push(...createStreetWays(tags, line));
       extract.roadBounds = computeBounds(line, extract.roadBounds);
     }
 

@@ -1,6 +1,8 @@
 import type { Feature } from './feature';
 
-export type StreetAddressFormatter = (feature: Feature) => string | undefined;
+export type StreetAddressFormatter = (
+  feature: Pick<Feature, 'street' | 'houseNumber'>,
+) => string | undefined;
 
 const ENGLISH_OR_FRENCH_STREET =
   / (Street|Road|Lane|Avenue|Drive|Way|Close|Court|Place|Square)\b|^(Rue|Avenue|Boulevard|Chemin|Route|Impasse|Allée|Place) /;

@@ -1,3 +1,5 @@
+import type { Locality } from '@pacenote/contract';
+
 import {
   getRegionPaths,
   measureServedBytes,
@@ -5,12 +7,12 @@ import {
   type RegionManifest,
 } from './manifest';
 import { Router } from '../routing/router';
-import { SearchIndex } from '../search/searchIndex';
-import { searchPlaces } from '../search/searchPlaces';
+import { SearchThread } from '../search/searchThread';
 
 export interface Region {
   manifest: RegionManifest;
-  searchIndex: SearchIndex;
+  searchThread: SearchThread;
+  localities: Locality[];
   router: Router;
 }
 
@@ -25,9 +27,9 @@ export async function openRegion(regionDirectory: string): Promise<Region> {
     }
     const router = new Router(paths.routingGraph, manifest.drivingSide);
     await router.warmUp(manifest.center);
-    const searchIndex = new SearchIndex(paths.searchIndex);
-    searchPlaces(searchIndex, 'warm up', 1);
-    return { manifest, searchIndex, router };
+    const searchThread = new SearchThread(paths.searchIndex);
+    await searchThread.findPlaces({ q: 'warm up', limit: 1 });
+    return { manifest, searchThread, localities: await searchThread.listLocalities(), router };
   } catch (cause) {
     const reason = (cause as Error).message;
     throw new Error(`${regionDirectory} is damaged (${reason}). Copy or import it again`, {

@@ -2,7 +2,7 @@ import { MAX_INDEXED_PREFIX_LENGTH } from './indexSchema';
 import type { SearchIndex } from './searchIndex';
 import { generateTypoVariants, getSpellingKey } from './spelling';
 import { foldWord, isSyllable, splitWords } from './tokenize';
-import { getSynonyms, isStopWord } from './vocabulary';
+import { getSynonyms, isContraction, isStopWord } from './vocabulary';
 
 /** One interpretation of a query word. A place satisfies it by containing all of `terms`. */
 export interface Expansion {
@@ -33,6 +33,8 @@ const MAX_TOKEN_COUNT = 10;
 const MAX_EXPANSION_COUNT = 16;
 const MIN_INNER_PREFIX_LENGTH = 3;
 const MIN_SPELLING_LENGTH = 4;
+const MAX_ABBREVIATION_LENGTH = 4;
+const MIN_COMPOUND_HEAD_LENGTH = 3;
 const MIN_TYPO_LENGTH = 3;
 const MIN_TYPO_PREFIX_LENGTH = 5;
 const MAX_TYPO_LENGTH = 32;
@@ -107,9 +109,39 @@ function joinNeighbors(terms: string[], wordIndex: number): string[] {
     .map((pair) => pair.join(''));
 }
 
-function createToken(index: SearchIndex, words: string[], wordIndex: number): QueryToken {
+/** Reads "kerkpln" as "kerkplein". */
+function listSuffixSynonyms(term: string): string[] {
+  const minHeadLength = Math.max(MIN_COMPOUND_HEAD_LENGTH, term.length - MAX_ABBREVIATION_LENGTH);
+  const variants: string[] = [];
+  for (let headLength = minHeadLength; headLength < term.length - 1; headLength++) {
+    const [head, suffix] = [term.slice(0, headLength), term.slice(headLength)];
+    const words = getSynonyms(suffix).filter((word) => word.length > suffix.length);
+    variants.push(...words.map((word) => head + word));
+  }
+  return variants;
+}
+
+/** Covers the languages without a list of abbreviations, through the region's own street names. */
+function listStreetTypes(index: SearchIndex, term: string): string[] {
+  if (term.length < 2 || term.length > MAX_ABBREVIATION_LENGTH || isStopWord(term)) return [];
+  return index.streetTypes.filter((streetType) => isContraction(term, streetType));
+}
+
+/** Reads "nw" and "northwest" as "north west". */
+function expandSplitDirections(index: SearchIndex, terms: string[]): Expansion[] {
+  return terms
+    .map((term) => /^(north|south)(east|west)$/.exec(term)?.slice(1) ?? [])
+    .filter((parts) => parts.length > 0 && index.filterKnownTerms(parts).length === parts.length)
+    .map((parts) => ({ terms: parts, isPrefix: false, quality: VARIANT_QUALITY }));
+}
+
+function createToken(
+  index: SearchIndex,
+  words: string[],
+  terms: string[],
+  wordIndex: number,
+): QueryToken {
   const word = words[wordIndex];
-  const terms = words.map(foldWord);
   const term = terms[wordIndex];
   const isLast = wordIndex === words.length - 1;
   if (isSyllable(word)) {
@@ -117,10 +149,17 @@ function createToken(index: SearchIndex, words: string[], wordIndex: number): Qu
   }
 
   const allowPrefix = isLast || (term.length >= MIN_INNER_PREFIX_LENGTH && !isNumber(term));
-  const variants = [...getSynonyms(term), ...joinNeighbors(terms, wordIndex)];
+  const joinedTerms = joinNeighbors(terms, wordIndex);
+  const variants = [
+    ...joinedTerms,
+    ...[term, ...joinedTerms].flatMap(getSynonyms),
+    ...listSuffixSynonyms(term),
+    ...(words.length > 1 ? listStreetTypes(index, term) : []),
+  ];
   const expansions = [
     ...(allowPrefix ? expandPrefix(index, term, 1) : expandExact(index, [term], 1)),
     ...expandExact(index, variants, VARIANT_QUALITY),
+    ...expandSplitDirections(index, [term, ...variants]),
     ...(term.length >= MIN_SPELLING_LENGTH ? expandSpellings(index, term, allowPrefix) : []),
   ];
   if (expansions.length === 0 && !isNumber(term)) expansions.push(...expandCompound(index, term));
@@ -128,20 +167,29 @@ function createToken(index: SearchIndex, words: string[], wordIndex: number): Qu
   return { word, term, isLast, isOptional: !isLast && isStopWord(term), expansions };
 }
 
+export function createQuery(tokens: QueryToken[]): Query {
+  const text = tokens.map(({ word }) => word).join('');
+  return { text, key: tokens.map(({ term }) => term).join(''), tokens };
+}
+
 export function parseQuery(index: SearchIndex, text: string): Query {
   const words = splitWords(text).filter(foldWord);
-  const tokenWords = words.slice(0, MAX_TOKEN_COUNT);
+  const terms = words.map(foldWord);
+  const [tokenWords, tokenTerms] = [words, terms].map((items) => items.slice(0, MAX_TOKEN_COUNT));
   return {
     text: words.join(''),
-    key: words.map(foldWord).join(''),
-    tokens: tokenWords.map((_, wordIndex) => createToken(index, tokenWords, wordIndex)),
+    key: terms.join(''),
+    tokens: tokenWords.map((_, wordIndex) => createToken(index, tokenWords, tokenTerms, wordIndex)),
   };
 }
 
 function expandTypos(index: SearchIndex, token: QueryToken): Expansion[] {
   const { word, term, isLast, expansions } = token;
-  const hasTypoLength = word.length >= MIN_TYPO_LENGTH && word.length <= MAX_TYPO_LENGTH;
-  if (!hasTypoLength || isNumber(term)) return [];
+  if (isNumber(term) || term.length > MAX_TYPO_LENGTH) return [];
+  if (word.length < MIN_TYPO_LENGTH) {
+    // Too short for a typo, but it can be an abbreviation that no list has.
+    return isLast || isSyllable(word) ? [] : expandPrefix(index, term, 1);
+  }
 
   const variants = generateTypoVariants(word);
   const corrections = expandExact(index, variants, TYPO_QUALITY);

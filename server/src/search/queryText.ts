@@ -1,6 +1,6 @@
 import { getNameKey } from './tokenize';
 
-const PROXIMITY_PHRASE = /^\s*(nearest|closest)\s|\s(near\s+me|nearby)\s*$/i;
+const PROXIMITY_PHRASE = /^\s*(nearest|closest)\s|\s(near\s+(me|here)|nearby)\s*$/i;
 
 /** A long number in any other position is a house number, as in "Landstrasse 1600, Vaduz". */
 const POSTCODE_PATTERNS = [
@@ -25,6 +25,28 @@ const COUNTRY_NAME_KEYS = new Set(
 
 const SHORTENED_PART_COUNTS = [3, 2, 1];
 
+/** "4", "4b", "B" or "B12". */
+const UNIT_ID = String.raw`(?:\d{1,4}[a-z]?|[a-z]\d{0,3})(?![\p{L}\d])`;
+/** Units are recognized by their form and by following a number, so no language is listed. */
+const TRAILING_UNIT = new RegExp(
+  String.raw`(?<=\d.*)(?:${[
+    // "Apt 4", "кв. 12", "Suite #200".
+    String.raw`[\s,]+\p{L}+(?:\.\s*|\s+)#?${UNIT_ID}`,
+    // "#4", and the second number of "12-2" or "12/3".
+    String.raw`(?:\s*#|(?<=\d\p{L}?)\s*[/-])\s*${UNIT_ID}`,
+    // "3rd floor", "2. Stock", "3º Esq".
+    String.raw`[\s,]+\d{1,2}(?:[.ºª°]+|st|nd|rd|th|e|er|[eè]me)(?![\p{L}\d])(?:\s*\p{L}+)?`,
+    // A flat without a label: "12, 3B,".
+    String.raw`(?<=\d\p{L}?)[\s,]+\d{1,3}[a-z]?(?=\s*(?:,|$))`,
+  ].join('|')})`,
+  'giu',
+);
+/** Where a street address can start: at a number before a word, or at a comma-separated part. */
+const ADDRESS_START = /(?<=[\s,/#-])\d+[a-z]?,?\s+\p{L}|(?<=,\s*)\p{L}[^,]*\d/giu;
+const MAX_UNIT_COUNT = 3;
+
+const NEAR_KEYWORD = /(?<=\S)\s+near(?=\s+\S)/gi;
+
 /** The server does not know the user's position, so "petrol near me" means "petrol". */
 export function removeProximityPhrase(text: string): string {
   return text.replace(PROXIMITY_PHRASE, '');
@@ -46,4 +68,31 @@ export function listAddressPrefixes(text: string): string[] {
   const parts = text.split(',');
   const partCounts = SHORTENED_PART_COUNTS.filter((partCount) => partCount < parts.length);
   return [text, ...partCounts.map((partCount) => parts.slice(0, partCount).join(','))];
+}
+
+/** Returns `text` without its last unit, then without its last two, and so on. */
+function removeTrailingUnits(text: string): string[] {
+  const variants = [text];
+  for (const unit of [...text.matchAll(TRAILING_UNIT)].slice(-MAX_UNIT_COUNT).reverse()) {
+    const previous = variants[variants.length - 1];
+    variants.push(previous.slice(0, unit.index) + previous.slice(unit.index + unit[0].length));
+  }
+  return variants.slice(1);
+}
+
+/** Returns the readings of `text` without a flat, floor or building name, most likely first. */
+export function listVariantsWithoutUnit(text: string): string[] {
+  const tails = Array.from(text.matchAll(ADDRESS_START), ({ index }) => text.slice(index)).slice(
+    0,
+    MAX_UNIT_COUNT,
+  );
+  return [...new Set([...tails, ...[text, ...tails].flatMap(removeTrailingUnits)])];
+}
+
+/** Returns each way to read `text` as "SUBJECT near LOCATION", longest location first. */
+export function splitAtNear(text: string): { subject: string; location: string }[] {
+  return Array.from(text.matchAll(NEAR_KEYWORD), ({ 0: keyword, index }) => ({
+    subject: text.slice(0, index),
+    location: text.slice(index + keyword.length),
+  }));
 }

@@ -1,12 +1,30 @@
 import { pathToFileURL } from 'node:url';
 
+import type { Locality } from '@pacenote/contract';
 import Database from 'libsql';
 
-import type { Candidate } from './indexSchema';
+import type { Candidate, KindPhrase } from './indexSchema';
+import type { CodeRange } from '../geo/zOrder';
+
+export interface House {
+  number: number;
+  candidate: Candidate;
+}
+
+function selectJsonArray(column: string, source: string): string {
+  return `SELECT '[' || ifnull(group_concat(${column}), '') || ']' FROM ${source}`;
+}
 
 function selectCandidates(idQuery: string): string {
-  return `SELECT '[' || ifnull(group_concat(candidate_json), '') || ']'
-    FROM places WHERE id IN (${idQuery})`;
+  return selectJsonArray('candidate_json', `places WHERE id IN (${idQuery})`);
+}
+
+function selectZCodes(condition: string): string {
+  return `(SELECT rowid AS code FROM spatial_tokens WHERE spatial_tokens MATCH ?1 AND ${condition})`;
+}
+
+function selectHouses(condition: string): string {
+  return `SELECT * FROM (SELECT * FROM house_numbers WHERE street_key = ?1 AND ${condition} LIMIT ?3)`;
 }
 
 /** `{` sorts directly after `z`, the greatest character of a term. */
@@ -23,6 +41,31 @@ const QUERIES = {
     `SELECT place_id FROM json_each(?1) CROSS JOIN name_keys ON name_keys.key = value
      ORDER BY place_id LIMIT ?2`,
   ),
+  byZCodes: selectCandidates(
+    'SELECT place_id FROM json_each(?1) CROSS JOIN z_codes ON z_code = value',
+  ),
+  zCodesFrom: selectJsonArray('code', selectZCodes('rowid >= ?2 ORDER BY rowid LIMIT ?3')),
+  zCodesBefore: selectJsonArray('code', selectZCodes('rowid < ?2 ORDER BY rowid DESC LIMIT ?3')),
+  zCodesBetween: selectJsonArray('code', selectZCodes('rowid BETWEEN ?2 AND ?3')),
+  housesAround: selectJsonArray(
+    `'{"number":' || number || ',"candidate":' || candidate_json || '}'`,
+    `(${selectHouses('number < ?2 ORDER BY number DESC')}
+      UNION ALL ${selectHouses('number >= ?2 ORDER BY number')}) CROSS JOIN places ON id = place_id`,
+  ),
+  phrasesByKeys: selectJsonArray(
+    'phrase_json',
+    'kind_phrases WHERE key IN (SELECT value FROM json_each(?1))',
+  ),
+  phrasesByPrefix: selectJsonArray(
+    'phrase_json',
+    `(SELECT phrase_json FROM kind_phrases WHERE ${matchPrefix('key')})`,
+  ),
+  localityByKey: selectJsonArray('locality_json', 'localities WHERE key = ?1'),
+  localities: selectJsonArray(
+    'locality_json',
+    '(SELECT locality_json FROM localities ORDER BY key)',
+  ),
+  streetTypes: 'SELECT json_group_array(term) FROM street_types',
   completions: `SELECT json_group_array(term)
     FROM (SELECT term FROM terms WHERE ${matchPrefix('term')})`,
   spellings: `SELECT json_group_array(term)
@@ -35,6 +78,8 @@ const QUERIES = {
 
 /** Read-only lookups in the file that `writeSearchIndex` creates. */
 export class SearchIndex {
+  /** The words that most often start or end a street name in this region. */
+  readonly streetTypes: string[];
   private readonly database: Database.Database;
   private readonly statements: Record<string, Database.Statement>;
 
@@ -45,6 +90,7 @@ export class SearchIndex {
     this.statements = Object.fromEntries(
       Object.entries(QUERIES).map(([name, sql]) => [name, this.database.prepare(sql).raw()]),
     );
+    this.streetTypes = this.runQuery('streetTypes', []);
   }
 
   /** Returns the `limit` most important matches of an FTS5 expression. */
@@ -59,6 +105,49 @@ export class SearchIndex {
 
   findByKeys(keys: string[], limit: number): Candidate[] {
     return this.runQuery('byKeys', [JSON.stringify(keys), limit]);
+  }
+
+  findByZCodes(codes: number[]): Candidate[] {
+    return this.runQuery('byZCodes', [JSON.stringify(codes)]);
+  }
+
+  /** Returns the Z-order codes of the first `limit` matches on each side of `code`. */
+  findZCodesAround(
+    expression: string,
+    code: number,
+    limit: number,
+  ): Record<'before' | 'after', number[]> {
+    const parameters = [expression, BigInt(code), limit];
+    return {
+      before: this.runQuery('zCodesBefore', parameters),
+      after: this.runQuery('zCodesFrom', parameters),
+    };
+  }
+
+  findZCodesInRange(expression: string, range: CodeRange): number[] {
+    // libsql binds a number as a real, and FTS5 seeks only to an integer rowid.
+    return this.runQuery('zCodesBetween', [expression, ...range.map(BigInt)]);
+  }
+
+  /** Returns the `limit` houses of a street below `number`, and the `limit` from `number` up. */
+  findHousesAround(streetKey: string, number: number, limit: number): House[] {
+    return this.runQuery('housesAround', [streetKey, number, limit]);
+  }
+
+  findPhrasesByKeys(keys: string[]): KindPhrase[] {
+    return this.runQuery('phrasesByKeys', [JSON.stringify(keys)]);
+  }
+
+  findPhrasesByPrefix(prefix: string, limit: number): KindPhrase[] {
+    return this.runQuery('phrasesByPrefix', [prefix, limit]);
+  }
+
+  findLocality(nameKey: string): Locality | undefined {
+    return this.runQuery<Locality>('localityByKey', [nameKey])[0];
+  }
+
+  listLocalities(): Locality[] {
+    return this.runQuery('localities', []);
   }
 
   findTermsByPrefix(prefix: string, limit: number): string[] {
@@ -82,7 +171,10 @@ export class SearchIndex {
   }
 
   /** Every query returns one JSON array, which costs less than libsql's per-row conversion. */
-  private runQuery<Row>(name: keyof typeof QUERIES, parameters: (string | number)[]): Row[] {
+  private runQuery<Row>(
+    name: keyof typeof QUERIES,
+    parameters: (string | number | bigint)[],
+  ): Row[] {
     const [json] = this.statements[name].get(parameters) as [string];
     return JSON.parse(json);
   }

@@ -1,159 +1,94 @@
-import { DEFAULT_SEARCH_LIMIT, type Place } from '@pacenote/contract';
+import type { Coordinate, Place } from '@pacenote/contract';
 
-import { type Candidate, FIELD_MARKERS, type SearchField } from './indexSchema';
-import {
-  addTypoExpansions,
-  parseQuery,
-  type Query,
-  type QueryToken,
-  TYPO_QUALITY,
-} from './parseQuery';
-import {
-  listAddressPrefixes,
-  removeCountry,
-  removePostcode,
-  removeProximityPhrase,
-} from './queryText';
-import { hasKeywordMatch, matchNames, type NameMatch, scoreCandidate } from './scoreCandidate';
+import type { SearchScope } from './findCandidates';
+import { removeProximityPhrase, splitAtNear } from './queryText';
+import { rankResults } from './rankResults';
+import { isExactMatch, type Result } from './scoreCandidate';
 import type { SearchIndex } from './searchIndex';
-import { generateTypoVariants } from './spelling';
-import { isSyllable } from './tokenize';
+import { searchText } from './searchText';
+import { getNameKey, getPhraseKey, splitWords } from './tokenize';
+import { isStopWord } from './vocabulary';
 
-interface Result {
-  candidate: Candidate;
-  matches: NameMatch[];
-  score: number;
+interface LocatedText {
+  subject: string;
+  center: Coordinate;
 }
 
-const TOKEN_CANDIDATE_LIMIT = 64;
-const KEY_CANDIDATE_LIMIT = 20;
-const MIN_NAME_TYPO_LENGTH = 2;
-const MAX_NAME_TYPO_LENGTH = 48;
-const MIN_WHOLE_NAME_QUALITY = 0.9;
-const MIN_PARTIAL_MATCH_COVERAGE = 0.65;
-const HOUSE_NUMBER_PART = /\d|^(.|no|nr|bis|ter)$/;
+const MAX_LOCATION_WORD_COUNT = 3;
 
-function buildTokenExpression({ expansions }: QueryToken, fields: SearchField[]): string {
-  const alternatives = fields.flatMap((field) =>
-    expansions.map(({ terms, isPrefix }) =>
-      terms.map((term) => `"${FIELD_MARKERS[field]}${term}"${isPrefix ? '*' : ''}`).join(' AND '),
-    ),
-  );
-  return `(${[...new Set(alternatives)].join(' OR ')})`;
+/** Reads "fuel near Lombok". */
+function splitNearLocality(index: SearchIndex, text: string): LocatedText | undefined {
+  return splitAtNear(text).flatMap(({ subject, location }) => {
+    const center = index.findLocality(getNameKey(location));
+    return center ? { subject, center } : [];
+  })[0];
 }
 
-/** Returns the most important places that have every required token in one of `fields`. */
-function findByTokens(
+function findPlace(
+  scope: SearchScope,
+  text: string,
+  isAccepted: (result: Result) => boolean,
+): Place | undefined {
+  return rankResults(searchText(scope, text).filter(isAccepted), scope.center, 1)[0];
+}
+
+/** Reads "parking near Central Station". */
+function splitNearPlace(scope: SearchScope, text: string): LocatedText | undefined {
+  const [parts] = splitAtNear(text);
+  const center = parts && findPlace(scope, parts.location, hasEveryWord);
+  return center && { subject: parts.subject, center };
+}
+
+/** Reads "spar lombok", and "fuel biltstraat" where that street has no fuel station. */
+function splitTrailingLocation(scope: SearchScope, text: string): LocatedText | undefined {
+  // With a house number, the same street in another town would be wrong.
+  if (/\d/.test(text)) return undefined;
+  const words = splitWords(text);
+  for (let count = Math.min(MAX_LOCATION_WORD_COUNT, words.length - 1); count > 0; count--) {
+    const subjectWords = words.slice(0, -count).filter((word) => !isStopWord(word));
+    const location = words.slice(-count).join(' ');
+    const isKind = scope.index
+      .findPhrasesByKeys([getPhraseKey(subjectWords)])
+      .some(({ isName }) => isName);
+    const center =
+      scope.index.findLocality(getNameKey(location)) ??
+      (isKind ? findPlace(scope, location, isExactMatch) : undefined);
+    if (center) return { subject: subjectWords.join(' '), center };
+  }
+  return undefined;
+}
+
+/** Gives each place its own rank, so that a client does not reorder them by its own position. */
+function searchAtTypedLocation(
   index: SearchIndex,
-  tokens: QueryToken[],
-  fields: SearchField[],
-): Candidate[] {
-  const required = tokens.filter(({ isOptional }) => !isOptional);
-  if (required.length === 0 || required.some(({ expansions }) => expansions.length === 0)) {
-    return [];
-  }
-  const clauses = new Set(required.map((token) => buildTokenExpression(token, fields)));
-  return index.findByExpression([...clauses].join(' AND '), TOKEN_CANDIDATE_LIMIT);
+  { subject, center }: LocatedText,
+  limit: number,
+): Place[] {
+  const places = rankResults(searchText({ index, center }, subject), center, limit);
+  return places.map((place, matchRank) => ({ ...place, matchRank }));
 }
 
-/** Drops places that only lie in the queried street or town, and houses without a queried number. */
-function rankCandidates(query: Query, candidates: Candidate[]): Result[] {
-  const hasNumber = /\d/.test(query.key);
-  const distinctCandidates = new Map(candidates.map((candidate) => [candidate.id, candidate]));
-  return [...distinctCandidates.values()].flatMap((candidate) => {
-    if (candidate.place.category === 'address' && !hasNumber) return [];
-    const matches = matchNames(query, candidate);
-    const hasNameMatch = matches.some(({ nameCoverage }) => nameCoverage > 0);
-    if (!hasNameMatch && !hasKeywordMatch(query, candidate)) return [];
-    return { candidate, matches, score: scoreCandidate(query, candidate, matches) };
-  });
+function hasEveryWord({ source }: Result): boolean {
+  return source !== 'partialQuery';
 }
 
-function searchAllWords(index: SearchIndex, query: Query): Result[] {
-  const candidates = findByTokens(index, query.tokens, ['name', 'context']);
-  // The places that lie in a town or street can fill the limit before those named after it.
-  if (candidates.length === TOKEN_CANDIDATE_LIMIT) {
-    candidates.push(...findByTokens(index, query.tokens, ['name']));
-  }
-  candidates.push(...index.findByKeyPrefix(query.key, KEY_CANDIDATE_LIMIT));
-  return rankCandidates(query, candidates);
-}
+/** Returns up to `limit` places for `query` as a person typed it, best first. */
+export function searchPlaces(index: SearchIndex, query: string, limit: number): Place[] {
+  const { subject = query, center } = splitNearLocality(index, query) ?? {};
+  const text = removeProximityPhrase(subject);
+  const typedLocality = splitNearLocality(index, text);
+  if (typedLocality) return searchAtTypedLocation(index, typedLocality, limit);
 
-/** Finds whole names one typo away, including a typo at a space or one that forms a real word. */
-function searchMistypedName(index: SearchIndex, query: Query): Result[] {
-  const { length } = query.text;
-  if (length < MIN_NAME_TYPO_LENGTH || length > MAX_NAME_TYPO_LENGTH) return [];
-  const matches = [{ queryQuality: TYPO_QUALITY, nameCoverage: 1 }];
-  return index
-    .findByKeys(generateTypoVariants(query.text), KEY_CANDIDATE_LIMIT)
-    .map((candidate) => ({ candidate, matches, score: scoreCandidate(query, candidate, matches) }));
-}
+  const scope = { index, center };
+  const results = searchText(scope, text);
+  const typedLocation =
+    (results.some(isExactMatch) ? undefined : splitNearPlace(scope, text)) ??
+    (results.some(hasEveryWord) ? undefined : splitTrailingLocation(scope, text));
+  const places = typedLocation ? searchAtTypedLocation(index, typedLocation, limit) : [];
+  if (places.length > 0) return places;
 
-/** Returns each group of tokens that a query can plausibly do without. */
-function getIgnorableGroups(tokens: QueryToken[]): QueryToken[][] {
-  // An unknown word, a trailing country or a wrong CJK character.
-  const words = tokens.filter(
-    ({ word, isLast, expansions }) => expansions.length === 0 || isLast || isSyllable(word),
-  );
-  // An unmapped house number such as "24/7 b" or "12 bis", whole or in part.
-  const numberParts = tokens.filter(({ term }) => HOUSE_NUMBER_PART.test(term));
-  const singleTokens = Array.from(new Set([...words, ...numberParts]), (token) => [token]);
-  return numberParts.length > 1 ? [...singleTokens, numberParts] : singleTokens;
-}
-
-/** Ignores a part of the query if the rest accounts for most of a name. */
-function searchPartialQuery(index: SearchIndex, query: Query): Result[] {
-  const candidates = getIgnorableGroups(query.tokens).flatMap((ignoredTokens) => {
-    const tokens = query.tokens.filter((token) => !ignoredTokens.includes(token));
-    return findByTokens(index, tokens, ['name', 'context']);
-  });
-  return rankCandidates(query, candidates).filter(({ candidate, matches }) => {
-    const minCoverage = candidate.place.category === 'address' ? 1 : MIN_PARTIAL_MATCH_COVERAGE;
-    return matches.some(({ nameCoverage }) => nameCoverage >= minCoverage);
-  });
-}
-
-function isWholeNameMatch({ matches }: Result): boolean {
-  return matches.some(
-    ({ nameCoverage, queryQuality }) =>
-      nameCoverage === 1 && queryQuality >= MIN_WHOLE_NAME_QUALITY,
-  );
-}
-
-/** Each looser interpretation of the query runs only when the stricter ones found too little. */
-function searchText(index: SearchIndex, text: string): Result[] {
-  const query = parseQuery(index, text);
-  if (query.tokens.length === 0) return [];
-
-  const literalResults = searchAllWords(index, query);
-  const hasWholeName = literalResults.some(isWholeNameMatch);
-  if (hasWholeName || literalResults.length >= DEFAULT_SEARCH_LIMIT) return literalResults;
-
-  const mistypedNames = searchMistypedName(index, query);
-  if (literalResults.length > 0) return [...literalResults, ...mistypedNames];
-
-  const typoResults = [...mistypedNames, ...searchAllWords(index, addTypoExpansions(index, query))];
-  return typoResults.length > 0 ? typoResults : searchPartialQuery(index, query);
-}
-
-/** A postal address has parts that the index often lacks: a postcode, a state, a country. */
-function searchAddressVariants(index: SearchIndex, address: string): Result[] {
-  for (const text of listAddressPrefixes(removeCountry(address))) {
-    const results = searchText(index, text);
-    const textWithoutPostcode = removePostcode(text);
-    if (textWithoutPostcode !== text && !results.some(isWholeNameMatch)) {
-      results.push(...searchText(index, textWithoutPostcode));
-    }
-    if (results.length > 0) return results;
-  }
-  return [];
-}
-
-/** Returns up to `limit` places for `text` as a person typed it, best first. */
-export function searchPlaces(index: SearchIndex, text: string, limit: number): Place[] {
-  const results = searchAddressVariants(index, removeProximityPhrase(text)).sort(
-    (first, second) => second.score - first.score || first.candidate.id - second.candidate.id,
-  );
-  const placesById = new Map(results.map(({ candidate }) => [candidate.id, candidate.place]));
-  return [...placesById.values()].slice(0, limit);
+  // A client can name a locality of the region that this one replaced.
+  const [unknownLocation] = results.length === 0 ? splitAtNear(text).slice(-1) : [];
+  if (unknownLocation) results.push(...searchText(scope, unknownLocation.subject));
+  return rankResults(results, center, limit);
 }

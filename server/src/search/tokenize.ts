@@ -1,11 +1,18 @@
 import anyAscii from 'any-ascii';
 
 const POSSESSIVE_APOSTROPHE = /['’‘`´](?=s(?!\p{L}))/gu;
-const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+export const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 /** Scripts in which one character is a syllable and spaces are absent or optional. */
 const SYLLABLE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
 /** Alphabetic scripts written without spaces, which need a dictionary to be split. */
 const UNSPACED_RUN = /[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+/gu;
+
+/** Scripts whose vowel marks are optional. */
+const ABJAD_RUN = /[\p{scx=Arabic}\p{scx=Hebrew}\p{scx=Syriac}]+/gu;
+/** U+0640 is the tatweel, which only stretches an Arabic word. */
+const OPTIONAL_MARK = /[\p{Mn}\u0640]/gu;
+/** One character can transliterate to 18 letters, so a limit on the text does not bound a term. */
+const MAX_TERM_LENGTH = 64;
 
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
@@ -16,6 +23,7 @@ export function splitWords(text: string): string[] {
       .normalize('NFC')
       .toLowerCase()
       .replace(POSSESSIVE_APOSTROPHE, '')
+      .replace(ABJAD_RUN, (run) => run.normalize('NFKD').replace(OPTIONAL_MARK, ''))
       .replace(SYLLABLE, ' $& ')
       .replace(UNSPACED_RUN, (run) =>
         Array.from(wordSegmenter.segment(run), ({ segment }) => ` ${segment} `).join(''),
@@ -32,7 +40,8 @@ export function isSyllable(word: string): boolean {
 export function foldWord(word: string): string {
   return anyAscii(word)
     .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/[^a-z0-9]/g, '')
+    .slice(0, MAX_TERM_LENGTH);
 }
 
 export function tokenizeText(text: string): string[] {
@@ -42,4 +51,9 @@ export function tokenizeText(text: string): string[] {
 /** A whole name as one term, equal for "Burger King" and "burgerking". */
 export function getNameKey(name: string): string {
   return tokenizeText(name).join('');
+}
+
+/** Keeps other scripts than Latin, whose transliterations would equal unrelated Latin words. */
+export function getPhraseKey(words: string[]): string {
+  return words.map((word) => (/\p{sc=Latin}/u.test(word) ? foldWord(word) : word)).join('');
 }

@@ -1,68 +1,53 @@
-/** Each abbreviation with the words that it stands for. Prefix matching covers the rest. */
-const ABBREVIATIONS: Record<string, string[]> = {
-  // English
-  st: ['street', 'saint', 'sankt', 'strasse', 'santo'],
-  rd: ['road'],
-  av: ['avenue', 'avenida'],
-  ave: ['avenue'],
-  blvd: ['boulevard'],
-  ln: ['lane'],
-  dr: ['drive', 'doctor', 'doktor', 'doutor', 'docteur'],
-  ct: ['court'],
-  cl: ['close', 'calle'],
-  pl: ['place', 'platz', 'plaza', 'ploshchad'],
-  sq: ['square'],
-  gdns: ['gardens'],
-  gt: ['great'],
-  hwy: ['highway'],
-  pkwy: ['parkway'],
-  mt: ['mount', 'mont'],
-  ft: ['fort'],
-  stn: ['station'],
-  ctr: ['centre', 'center'],
-  center: ['centre'],
-  n: ['north'],
-  e: ['east'],
-  s: ['south', 'sao', 'san', 'santo'],
-  w: ['west'],
-  // German
-  str: ['strasse', 'street', 'straat'],
-  bhf: ['bahnhof'],
-  hbf: ['hauptbahnhof'],
-  // French, Italian, Portuguese, Spanish
-  bd: ['boulevard'],
-  ch: ['chemin'],
-  rte: ['route'],
-  ste: ['sainte'],
-  r: ['rua', 'rue'],
-  c: ['calle', 'carrer'],
-  d: ['dom', 'dona'],
-  avda: ['avenida'],
-  lg: ['largo'],
-  pc: ['praca'],
-  pca: ['praca'],
-  pza: ['plaza', 'piazza'],
-  sta: ['santa'],
-  sto: ['santo'],
-  tv: ['travessa'],
-  // Russian, transliterated
-  ul: ['ulitsa', 'ulica'],
-  pr: ['prospekt', 'proezd', 'praca'],
-  per: ['pereulok'],
-  nab: ['naberezhnaya'],
-  sh: ['shosse'],
-};
+import getTokenGroups from '@mapbox/geocoder-abbreviations';
 
-const SYNONYMS = new Map(Object.entries(ABBREVIATIONS));
-for (const [abbreviation, words] of Object.entries(ABBREVIATIONS)) {
-  // A one-letter term in a name is an initial or an elision more often than an abbreviation.
-  if (abbreviation.length === 1) continue;
-  for (const word of words) SYNONYMS.set(word, [...(SYNONYMS.get(word) ?? []), abbreviation]);
+import { getNameKey } from './tokenize';
+
+/** Common abbreviations that the package lacks. */
+const EXTRA_GROUPS = [
+  ['st', 'strasse'],
+  ['str', 'street'],
+  ['gt', 'great'],
+  ['mt', 'mont'],
+  ['d', 'dom'],
+  ['d', 'dona'],
+  ['pr', 'pca', 'praca'],
+  ['pr', 'prospekt'],
+].map((tokens) => ({ tokens, type: 'way', regex: false }));
+/** `normalizeNumbers` covers these. */
+const NUMBER_TYPES = ['number', 'ordinal'];
+
+function buildSynonyms(): Map<string, string[]> {
+  const { global: _patterns, ...groupsByLanguage } = getTokenGroups(null, false, true);
+  const synonyms = new Map<string, string[]>();
+  for (const { tokens, type = '', regex } of [
+    ...Object.values(groupsByLanguage).flat(),
+    ...EXTRA_GROUPS,
+  ]) {
+    if (regex || NUMBER_TYPES.includes(type)) continue;
+    const terms = tokens.map(getNameKey);
+    // One letter in a name is an initial or an elision, unless it is a compass direction.
+    const targets = terms.filter((term) => term.length > 1 || type === 'cardinal');
+    for (const term of terms) {
+      const otherTerms = targets.filter((target) => target !== term);
+      synonyms.set(term, [...new Set([...(synonyms.get(term) ?? []), ...otherTerms])]);
+    }
+  }
+  return synonyms;
 }
 
-/** Returns the expansions of an abbreviation, or the abbreviations of a word. */
+const SYNONYMS = buildSynonyms();
+
+/** Returns the expansions of an abbreviation, or the abbreviations of a word, in 30 languages. */
 export function getSynonyms(term: string): string[] {
   return SYNONYMS.get(term) ?? [];
+}
+
+/** Whether `term` is `word` with letters left out after the first, as "avda" is "avinguda". */
+export function isContraction(term: string, word: string): boolean {
+  if (term.length >= word.length || term[0] !== word[0]) return false;
+  let matchedLength = 0;
+  for (const letter of word) if (letter === term[matchedLength]) matchedLength++;
+  return matchedLength === term.length;
 }
 
 const STOP_WORDS = new Set(

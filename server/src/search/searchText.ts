@@ -1,0 +1,153 @@
+import { DEFAULT_SEARCH_LIMIT } from '@pacenote/contract';
+
+import { estimateHouses } from './estimateHouses';
+import type { SearchScope } from './findCandidates';
+import { normalizeNumbers } from './numberWords';
+import { addTypoExpansions, parseQuery, type Query } from './parseQuery';
+import {
+  listAddressPrefixes,
+  listVariantsWithoutUnit,
+  removeCountry,
+  removePostcode,
+} from './queryText';
+import { isExactMatch, type Result } from './scoreCandidate';
+import { searchJunctions, searchUnseparatedJunctions } from './searchJunctions';
+import { searchKinds, searchMistypedKind } from './searchKinds';
+import {
+  searchAllWords,
+  searchMistypedName,
+  searchWithoutNumber,
+  searchWithoutWord,
+} from './searchNames';
+
+type ReadingSearcher = (text: string) => Result[];
+
+// These bound the work for a text whose commas, numbers and units multiply its readings.
+const MAX_TOLERANT_READING_COUNT = 6;
+const MAX_UNIT_READING_COUNT = 12;
+const MIN_STREET_COVERAGE = 0.65;
+const MIN_WHOLE_NAME_QUALITY = 0.9;
+
+function isWholeNameMatch({ match }: Result): boolean {
+  return match.nameCoverage === 1 && match.queryQuality >= MIN_WHOLE_NAME_QUALITY;
+}
+
+function isStreetOrHouse({ candidate: { place }, match }: Result): boolean {
+  const hasCategory = place.category === 'street' || place.category === 'address';
+  return hasCategory && match.nameCoverage >= MIN_STREET_COVERAGE;
+}
+
+/** Returns the estimated houses for a number that is not mapped, and the matches without it. */
+function searchUnmappedNumber(
+  scope: SearchScope,
+  query: Query,
+  mappedResults: Result[],
+): Record<'houses' | 'partialResults', Result[]> {
+  const partialResults = searchWithoutNumber(scope, query);
+  const getLabel = ({ candidate: { place } }: Result): string =>
+    `${place.name}|${place.address}`.toLowerCase();
+  const mappedLabels = new Set([...mappedResults, ...partialResults].map(getLabel));
+  const houses = estimateHouses(scope.index, query, partialResults).filter(
+    (house) => !mappedLabels.has(getLabel(house)),
+  );
+  return { houses, partialResults };
+}
+
+function searchNamesAndKinds(scope: SearchScope, query: Query): Result[] {
+  const nameResults = searchAllWords(scope, query);
+  // The related words of a kind include brands, but "shell" does not ask for every fuel station.
+  const isChain = nameResults.filter(isExactMatch).length > 1;
+  const kindResults = searchKinds(scope, query).filter(
+    ({ source }) => !isChain || source !== 'relatedKind',
+  );
+  return [...nameResults, ...kindResults];
+}
+
+/** Each looser interpretation of `text` runs only when the stricter ones found too little. */
+function searchTolerantly(scope: SearchScope, text: string): Result[] {
+  const query = parseQuery(scope.index, text);
+  if (query.tokens.length === 0) return [];
+
+  const results = searchNamesAndKinds(scope, query);
+  if (results.some(isExactMatch)) return results;
+
+  const numberSearch = /\d/.test(query.key)
+    ? searchUnmappedNumber(scope, query, results)
+    : undefined;
+  results.push(...searchJunctions(scope, text), ...(numberSearch?.houses ?? []));
+  const nameMatchCount = results.filter(({ match }) => match.nameCoverage > 0).length;
+  if (results.some(isWholeNameMatch) || nameMatchCount >= DEFAULT_SEARCH_LIMIT) return results;
+
+  const mistypedNames = searchMistypedName(scope, query);
+  if (results.length > 0) return [...results, ...mistypedNames];
+
+  const typoResults = [
+    ...mistypedNames,
+    ...searchNamesAndKinds(scope, addTypoExpansions(scope.index, query)),
+    ...searchMistypedKind(scope, query),
+  ];
+  if (typoResults.length > 0) return typoResults;
+  return [
+    ...searchUnseparatedJunctions(scope, query),
+    ...(numberSearch?.partialResults ?? searchWithoutNumber(scope, query)),
+    ...searchWithoutWord(scope, query),
+  ];
+}
+
+/** Finds the house, or else the street, that `text` names without a typo. */
+function searchStreetAddress(scope: SearchScope, text: string): Result[] {
+  const query = parseQuery(scope.index, text);
+  const results = searchAllWords(scope, query).filter(isStreetOrHouse);
+  if (results.some(isExactMatch)) return results.filter(isExactMatch);
+  const { houses, partialResults } = searchUnmappedNumber(scope, query, results);
+  return [...results, ...(houses.length > 0 ? houses : partialResults.filter(isStreetOrHouse))];
+}
+
+function limitCalls(maxCallCount: number, searchOnce: ReadingSearcher): ReadingSearcher {
+  let callCount = 0;
+  return (text) => (++callCount > maxCallCount ? [] : searchOnce(text));
+}
+
+/** A postal address has parts that the index often lacks: a postcode, a state, a country. */
+function searchPostalAddress(searchOnce: ReadingSearcher, address: string): Result[] {
+  for (const text of listAddressPrefixes(removeCountry(address))) {
+    const results = searchOnce(text);
+    const textWithoutPostcode = removePostcode(text);
+    if (textWithoutPostcode !== text && !results.some(isWholeNameMatch)) {
+      results.push(...searchOnce(textWithoutPostcode));
+    }
+    if (results.length > 0) return results;
+  }
+  return [];
+}
+
+/** The index has each numbered street under its mapped name and under that name in digits. */
+function searchNumberForms(searchOnce: ReadingSearcher, text: string): Result[] {
+  const results = searchPostalAddress(searchOnce, text);
+  const textInDigits = normalizeNumbers(text);
+  // A lone number would match every house.
+  if (textInDigits === text || !/\p{L}/u.test(textInDigits)) return results;
+  const digitResults = searchPostalAddress(searchOnce, textInDigits).filter(
+    ({ candidate: { place }, match }) => place.category === 'street' || match.nameCoverage === 1,
+  );
+  return [...results, ...digitResults];
+}
+
+/** Returns the places that match `text`, unordered and with duplicates. */
+export function searchText(scope: SearchScope, text: string): Result[] {
+  const searchReading = limitCalls(MAX_TOLERANT_READING_COUNT, (reading) =>
+    searchTolerantly(scope, reading),
+  );
+  const results = searchNumberForms(searchReading, text);
+
+  const searchUnitReading = limitCalls(MAX_UNIT_READING_COUNT, (reading) =>
+    searchStreetAddress(scope, reading),
+  );
+  for (const variant of listVariantsWithoutUnit(text)) {
+    if (results.some(isWholeNameMatch)) break;
+    const addresses = searchNumberForms(searchUnitReading, variant);
+    if (addresses.some(isWholeNameMatch)) return addresses;
+    results.push(...addresses);
+  }
+  return results;
+}
