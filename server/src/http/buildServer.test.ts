@@ -43,6 +43,8 @@ describe('endpoints', () => {
         name: 'Café Zoë',
         address: expect.stringMatching(/^\d+ .+, Wrenford$/),
         category: 'food',
+        kind: 'Cafe',
+        matchRank: 0,
         lat: expect.closeTo(LANDMARKS.accentedPlace.coordinate.lat, 5),
         lon: expect.closeTo(LANDMARKS.accentedPlace.coordinate.lon, 5),
       },

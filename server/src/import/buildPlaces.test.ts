@@ -115,9 +115,9 @@ describe('addresses', () => {
 });
 
 describe('search text', () => {
-  it('has the kind of a place in the singular and the plural', async () => {
+  it('has the kind of a place', async () => {
     const builder = createTwoTowns().addNode([100, 20], { tourism: 'hotel', name: 'Engel' });
-    expect(await findPlaces(builder, 'Engel')).toMatchObject([{ keywords: 'hotel hotels' }]);
+    expect(await findPlaces(builder, 'Engel')).toMatchObject([{ kindIds: ['tourism/hotel'] }]);
   });
 
   it('has the country of an address', async () => {
