@@ -1,4 +1,4 @@
-import { type Coordinate, MAX_SEARCH_LIMIT } from '@pacenote/contract';
+import type { Coordinate } from '@pacenote/contract';
 
 import { findNearest } from './findNearest';
 import { type Candidate, FIELD_MARKERS, type SearchField } from './indexSchema';
@@ -9,6 +9,8 @@ export interface SearchScope {
   index: SearchIndex;
   /** Where the query asks to search near. */
   center?: Coordinate;
+  /** How many places the response can hold. */
+  limit: number;
 }
 
 export const CANDIDATE_LIMIT = 64;
@@ -40,8 +42,8 @@ export function findMostImportant(index: SearchIndex, clauses: string[]): Candid
 }
 
 /** Returns the places nearest to `scope.center` that satisfy all `clauses`, or none without it. */
-export function findNearCenter({ index, center }: SearchScope, clauses: string[]): Candidate[] {
-  return center ? findNearest(index, clauses.join(' AND '), center, MAX_SEARCH_LIMIT) : [];
+export function findNearCenter({ index, center, limit }: SearchScope, clauses: string[]): Candidate[] {
+  return center ? findNearest(index, clauses.join(' AND '), center, limit) : [];
 }
 
 /** Returns the most important places that satisfy all `clauses`, and the nearest of any others. */

@@ -6,7 +6,7 @@ import * as italian from 'n2words/it-IT';
 import * as dutch from 'n2words/nl-NL';
 import * as portuguese from 'n2words/pt-PT';
 
-import { foldWord, getNameKey, WORD } from './tokenize';
+import { foldWord, WORD } from './tokenize';
 
 const MAX_NUMBER = 199;
 /** Smaller cardinals are often articles or other words: "un", "dos", "Otto". */
@@ -27,7 +27,7 @@ function listSpellings(number: number): string[] {
 
 const NUMBERS_BY_KEY = new Map(
   Array.from({ length: MAX_NUMBER }, (_, index) => index + 1).flatMap((number) =>
-    listSpellings(number).map((spelling) => [getNameKey(spelling), number] as const),
+    listSpellings(number).map((spelling) => [foldWord(spelling), number] as const),
   ),
 );
 

@@ -64,7 +64,7 @@ function searchAtTypedLocation(
   { subject, center }: LocatedText,
   limit: number,
 ): Place[] {
-  const places = rankResults(searchText({ index, center }, subject), center, limit);
+  const places = rankResults(searchText({ index, center, limit }, subject), center, limit);
   return places.map((place, matchRank) => ({ ...place, matchRank }));
 }
 
@@ -79,7 +79,7 @@ export function searchPlaces(index: SearchIndex, query: string, limit: number): 
   const typedLocality = splitNearLocality(index, text);
   if (typedLocality) return searchAtTypedLocation(index, typedLocality, limit);
 
-  const scope = { index, center };
+  const scope = { index, center, limit };
   const results = searchText(scope, text);
   const typedLocation =
     (results.some(isExactMatch) ? undefined : splitNearPlace(scope, text)) ??

@@ -1,5 +1,3 @@
-import { DEFAULT_SEARCH_LIMIT } from '@pacenote/contract';
-
 import { estimateHouses } from './estimateHouses';
 import type { SearchScope } from './findCandidates';
 import { normalizeNumbers } from './numberWords';
@@ -25,6 +23,8 @@ type ReadingSearcher = (text: string) => Result[];
 // These bound the work for a text whose commas, numbers and units multiply its readings.
 const MAX_TOLERANT_READING_COUNT = 6;
 const MAX_UNIT_READING_COUNT = 12;
+/** A text with this many matches as typed is not searched for typos. */
+const SUFFICIENT_MATCH_COUNT = 10;
 const MIN_STREET_COVERAGE = 0.65;
 const MIN_WHOLE_NAME_QUALITY = 0.9;
 
@@ -76,7 +76,7 @@ function searchTolerantly(scope: SearchScope, text: string): Result[] {
     : undefined;
   results.push(...searchJunctions(scope, text), ...(numberSearch?.houses ?? []));
   const nameMatchCount = results.filter(({ match }) => match.nameCoverage > 0).length;
-  if (results.some(isWholeNameMatch) || nameMatchCount >= DEFAULT_SEARCH_LIMIT) return results;
+  if (results.some(isWholeNameMatch) || nameMatchCount >= SUFFICIENT_MATCH_COUNT) return results;
 
   const mistypedNames = searchMistypedName(scope, query);
   if (results.length > 0) return [...results, ...mistypedNames];

@@ -1,6 +1,6 @@
 import getTokenGroups from '@mapbox/geocoder-abbreviations';
 
-import { getNameKey } from './tokenize';
+import { foldWord } from './tokenize';
 
 /** Common abbreviations that the package lacks. */
 const EXTRA_GROUPS = [
@@ -24,7 +24,7 @@ function buildSynonyms(): Map<string, string[]> {
     ...EXTRA_GROUPS,
   ]) {
     if (regex || NUMBER_TYPES.includes(type)) continue;
-    const terms = tokens.map(getNameKey);
+    const terms = tokens.map(foldWord);
     // One letter in a name is an initial or an elision, unless it is a compass direction.
     const targets = terms.filter((term) => term.length > 1 || type === 'cardinal');
     for (const term of terms) {
