@@ -75,6 +75,9 @@ const config: ExpoConfig = {
       monochromeImage: getImagePath('adaptive-icon-monochrome'),
       backgroundColor: fixedColors.primaryFill,
     },
+    intentFilters: [
+      { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: [{ scheme: 'geo' }] },
+    ],
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
       // expo-task-manager delivers fixes through persisted jobs, which throw without this.

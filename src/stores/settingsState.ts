@@ -12,6 +12,8 @@ export const preferencesSchema = z.object({
   voiceOn: z.boolean().default(true),
   routeUnits: z.enum(['km', 'mi']).default('km'),
   speedUnit: z.enum(['kmh', 'mph']).default('kmh'),
+  /** Adds the district's name to search queries. */
+  searchNearby: z.boolean().default(true),
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
 });
 

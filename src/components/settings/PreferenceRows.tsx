@@ -12,6 +12,7 @@ export function PreferenceRows(): ReactElement {
   const routeUnits = useAppStore('settings', (settings) => settings.routeUnits);
   const speedUnit = useSpeedUnit();
   const appearance = useAppStore('settings', (settings) => settings.appearance);
+  const searchNearby = useAppStore('settings', (settings) => settings.searchNearby);
   const labels = messages.settings;
 
   return (
@@ -21,6 +22,13 @@ export function PreferenceRows(): ReactElement {
           label={labels.voice}
           isOn={voiceOn}
           onChange={(isOn) => void settingsService.updateSetting('voiceOn', isOn)}
+        />
+      </ListRow>
+      <ListRow icon="navigate-outline" {...labels.searchNearby}>
+        <Switch
+          label={labels.searchNearby.title}
+          isOn={searchNearby}
+          onChange={(isOn) => void settingsService.updateSetting('searchNearby', isOn)}
         />
       </ListRow>
       <ListRow icon="speedometer-outline" title={labels.speedUnit}>

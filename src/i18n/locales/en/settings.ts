@@ -12,6 +12,7 @@ export const settings = {
       `${lightName} in light appearance, ${darkName} in dark`,
   },
   voice: 'Voice guidance',
+  searchNearby: { title: 'Search nearby', subtitle: 'Adds your district to searches' },
   speedUnit: 'Speed',
   routeUnits: 'Route distances',
   appearance: 'Appearance',
