@@ -8,6 +8,7 @@ import { carScenarios } from './scenarios/car';
 import { logScenarios } from './scenarios/log';
 import { mapScenarios } from './scenarios/map';
 import { navigationScenarios } from './scenarios/navigation';
+import { placeScenarios } from './scenarios/places';
 import { recordingScenarios } from './scenarios/recording';
 import { searchScenarios } from './scenarios/search';
 import { settingsScenarios } from './scenarios/settings';
@@ -17,6 +18,7 @@ import { withPreviewServer } from '../browser/automation/previewServer';
 const SCENARIOS = [
   ...mapScenarios,
   ...searchScenarios,
+  ...placeScenarios,
   ...navigationScenarios,
   ...recordingScenarios,
   ...logScenarios,

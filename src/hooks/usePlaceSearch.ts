@@ -4,11 +4,14 @@ import { useApp } from '../contexts/AppContext';
 import { PlaceSearch } from '../services/search/placeSearch';
 
 /** A search that lasts as long as the calling component. */
-export function usePlaceSearch(): PlaceSearch {
-  const { apiClient } = useApp();
-  const [placeSearch] = useState(() => new PlaceSearch({ apiClient }));
+export function usePlaceSearch(initialQuery: string): PlaceSearch {
+  const { apiClient, localityService, stores } = useApp();
+  const [placeSearch] = useState(() => new PlaceSearch({ apiClient, localityService, stores }));
 
-  useEffect(() => () => placeSearch.cancelSearch(), [placeSearch]);
+  useEffect(() => {
+    void placeSearch.openSearch(initialQuery);
+    return () => placeSearch.closeSearch();
+  }, [initialQuery, placeSearch]);
 
   return placeSearch;
 }

@@ -65,6 +65,10 @@ function RootStack(): ReactElement {
           name="search"
           options={{ presentation: 'transparentModal', animation: 'fade' }}
         />
+        <Stack.Screen
+          name="pin"
+          options={{ presentation: 'transparentModal', animation: 'none' }}
+        />
         {/* Not a native modal: on iOS, Terms and Privacy would be pushed underneath it. */}
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack>

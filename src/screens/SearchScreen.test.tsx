@@ -1,7 +1,10 @@
 import { expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { pressButton } from '../../test/screens/actions';
+import { redirectSystemPath } from '../../app/+native-intent';
+import { buildCoordinate } from '../../test/builders/fixes';
+import { openTab, pressButton } from '../../test/screens/actions';
 import { renderLocatedApp, typeQuery } from '../../test/screens/journeys';
 
 async function openSearch() {
@@ -86,4 +89,73 @@ it('clears the recent destinations', async () => {
   await pressButton('Clear');
 
   expect(screen.getByText('Find your destination')).toBeOnTheScreen();
+});
+
+async function openSearchWithWork() {
+  const app = await openSearch();
+  await pressButton('Work, Set address');
+  await typeQuery('central');
+  await pressButton(/^Central Station/);
+  return app;
+}
+
+async function openLink(path: string) {
+  await act(async () => router.navigate(redirectSystemPath({ path })));
+}
+
+it('starts a trip with the label Work from its card', async () => {
+  const app = await openSearchWithWork();
+
+  await pressButton('Work, 1.8 km');
+  await pressButton('Start');
+
+  expect(app.stores.navigation.getState().trip.route.destLabel).toBe('Work');
+});
+
+it('finds Work by name while offline', async () => {
+  const app = await openSearchWithWork();
+  app.network.isOnline = false;
+
+  await typeQuery('work');
+
+  expect(screen.getByRole('button', { name: /^Work, Central Station/ })).toBeOnTheScreen();
+});
+
+it('renames a saved place', async () => {
+  await openSearchWithWork();
+  await pressButton('Edit');
+  await pressButton('Edit Work');
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Studio');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Studio, 1.8 km' })).toBeOnTheScreen();
+});
+
+it('removes the district chip when it is pressed', async () => {
+  const app = await renderLocatedApp();
+  app.network.localities = [{ name: 'Lombok', ...buildCoordinate(300, 0) }];
+  await pressButton('Where to?');
+  await pressButton('Fuel');
+
+  await pressButton('Remove “near Lombok” from the search');
+
+  expect(screen.queryByText('near Lombok')).toBeNull();
+});
+
+it('opens the destination sheet for a geo: link received on another tab', async () => {
+  await renderLocatedApp();
+  await openTab('Settings');
+
+  await openLink('geo:0,0?q=47.15,9.52(Caf%C3%A9%20Dom)');
+
+  expect(screen.getByRole('heading', { name: 'Café Dom' })).toBeOnTheScreen();
+});
+
+it('searches for the address in a geo: link', async () => {
+  await renderLocatedApp();
+
+  await openLink('geo:0,0?q=Mill+Lane+%26+High+St');
+
+  expect(screen.getByDisplayValue('Mill Lane & High St')).toBeOnTheScreen();
 });

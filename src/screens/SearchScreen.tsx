@@ -1,12 +1,17 @@
 import type { Place } from '@pacenote/contract';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ReturnToRouteBar } from '../components/navigation/ReturnToRouteBar';
+import { LocalityChip } from '../components/search/LocalityChip';
+import { PresetHeader } from '../components/search/PresetHeader';
+import { PresetSuggestions } from '../components/search/PresetSuggestions';
 import { SearchField } from '../components/search/SearchField';
 import { SearchResults } from '../components/search/SearchResults';
+import { SearchStart } from '../components/search/SearchStart';
 import { Button, Screen } from '../components/ui';
 import { useApp, useAppStore } from '../contexts/AppContext';
 import { usePalette } from '../contexts/ColorSchemeContext';
@@ -16,18 +21,40 @@ import { messages } from '../i18n';
 import { SCREEN_MARGIN, spacing } from '../theme';
 
 export function SearchScreen(): ReactElement {
-  const { destinationService } = useApp();
+  const { destinationService, savedPlacesService } = useApp();
   const insets = useSafeAreaInsets();
   const palette = usePalette();
   const hasTrip = useAppStore('navigation', (state) => state.trip !== null);
+  const router = useRouter();
   const goBack = useGoBack();
-  const placeSearch = usePlaceSearch();
-  const { query, status } = useStore(placeSearch.store);
+  const { q: initialQuery = '' } = useLocalSearchParams<{ q?: string }>();
+  const placeSearch = usePlaceSearch(String(initialQuery));
+  const search = useStore(placeSearch.store);
+  const { query, localityName, presetId, status } = search;
 
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
-    void destinationService.selectPlace(place);
-    goBack();
+    if (presetId === null) {
+      void destinationService.selectPlace(place);
+      // A link can open Search over any screen, and only the map shows the Destination sheet.
+      router.dismissTo('/');
+    } else {
+      void savedPlacesService.setPreset(presetId, place);
+      closePresetChoice();
+    }
+  }
+
+  function closePresetChoice(): void {
+    placeSearch.setPresetId(null);
+  }
+
+  function searchCategory(category: string): void {
+    Keyboard.dismiss();
+    void placeSearch.searchFor(category);
+  }
+
+  function submitQuery(): void {
+    void placeSearch.submitQuery();
   }
 
   return (
@@ -37,16 +64,42 @@ export function SearchScreen(): ReactElement {
       style={[styles.screen, { backgroundColor: palette.background }]}
     >
       <Screen footer={hasTrip && <ReturnToRouteBar />}>
+        {presetId && <PresetHeader presetId={presetId} onCancel={closePresetChoice} />}
         <View style={styles.header}>
           <SearchField
+            // A new key focuses the field when the choice of Home or Work starts.
+            key={presetId}
             query={query}
+            placeholder={presetId ? messages.savedPlaces.placeholder : messages.search.placeholder}
             isLoading={status === 'loading'}
             onChangeQuery={(text) => placeSearch.setQuery(text)}
-            onSubmit={() => placeSearch.submitQuery()}
+            onSubmit={submitQuery}
           />
-          <Button label={messages.common.cancel} variant="plain" onPress={goBack} />
+          <Button
+            label={messages.common.cancel}
+            variant="plain"
+            onPress={presetId ? closePresetChoice : goBack}
+          />
         </View>
-        <SearchResults placeSearch={placeSearch} onSelect={selectPlace} />
+        {localityName !== null && (
+          <View style={styles.chip}>
+            <LocalityChip
+              label={messages.search.nearLocality(localityName)}
+              onRemove={() => void placeSearch.removeLocality()}
+            />
+          </View>
+        )}
+        {status !== 'empty' && (
+          <SearchResults search={search} onSelect={selectPlace} onRetry={submitQuery} />
+        )}
+        {status === 'empty' && presetId && <PresetSuggestions onSelect={selectPlace} />}
+        {status === 'empty' && !presetId && (
+          <SearchStart
+            onSelect={selectPlace}
+            onShortcut={searchCategory}
+            onSetPreset={(id) => placeSearch.setPresetId(id)}
+          />
+        )}
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -60,4 +113,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: spacing.sm,
   },
+  chip: { marginTop: -spacing.xs, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -10,6 +10,7 @@ import { LocationService } from './location/locationService';
 import { DestinationService } from './navigation/destinationService';
 import { NavigationService } from './navigation/navigationService';
 import { RecordingService } from './recording/recordingService';
+import { LocalityService } from './search/localityService';
 import { RecentPlacesService } from './search/recentPlacesService';
 import { SavedPlacesService } from './search/savedPlacesService';
 import { SubscriptionService } from './subscription/subscriptionService';
@@ -21,6 +22,7 @@ export interface App extends AppDependencies, Core {
   destinationService: DestinationService;
   driveLogService: DriveLogService;
   exportService: ExportService;
+  localityService: LocalityService;
   locationService: LocationService;
   navigationService: NavigationService;
   recentPlacesService: RecentPlacesService;
@@ -46,6 +48,7 @@ export function createApp(dependencies: AppDependencies): App {
     navigationService,
     destinationService: new DestinationService({ ...baseServices, navigationService }),
     driveLogService: new DriveLogService(core),
+    localityService: new LocalityService(baseServices),
     recordingService: new RecordingService(baseServices),
     subscriptionService: new SubscriptionService(core),
   };

@@ -1,6 +1,7 @@
-import type { DrivingSide, Lane, Place, RouteStep } from '@pacenote/contract';
+import type { DrivingSide, Lane, Place, RouteStep, ShortcutCategory } from '@pacenote/contract';
 
 import type { Unsubscribe } from './device';
+import type { PresetId } from './savedPlace';
 import type { SpeedReading } from '../services/navigation/speedReading';
 import type { TripStatus } from '../services/navigation/tripStatus';
 import type { Tone } from '../theme';
@@ -19,7 +20,9 @@ export interface CarSurface {
 export type CarAction =
   | { type: 'goBack' | 'openSearch' | 'openThemes' | 'dismissAlert' }
   | { type: 'changeQuery'; query: string }
-  | { type: 'submitQuery' }
+  | { type: 'submitQuery' | 'removeLocality' }
+  | { type: 'searchCategory'; category: ShortcutCategory }
+  | { type: 'choosePreset'; presetId: PresetId }
   | { type: 'selectPlace'; place: Place }
   | { type: 'selectTheme'; themeId: string }
   | { type: 'retryRoute' | 'startTrip' | 'retryReroute' | 'endTrip' }
@@ -125,6 +128,12 @@ export interface CarPlaceRow extends Pick<Place, 'category'> {
   action: CarAction;
 }
 
+export interface CarShortcut {
+  label: string;
+  category: ShortcutCategory | PresetId;
+  action: CarAction;
+}
+
 interface CarThemeRow {
   themeId: string;
   title: string;
@@ -155,6 +164,10 @@ export interface CarSearchTemplate {
   kind: 'search';
   placeholder: string;
   query: string;
+  /** The words that are sent after `query`. Its action removes them. */
+  localityChip: { label: string; action: CarAction } | null;
+  /** Home, Work and the kinds of stop, while `query` is empty. */
+  shortcuts: CarShortcut[];
   isLoading: boolean;
   sectionTitle: string;
   rows: CarPlaceRow[];

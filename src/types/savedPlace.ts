@@ -7,8 +7,12 @@ export const MAX_LABEL_LENGTH = 60;
 export const PRESET_IDS = ['home', 'work'] as const;
 export type PresetId = (typeof PRESET_IDS)[number];
 
+export function isPresetId(id: string): id is PresetId {
+  return PRESET_IDS.some((presetId) => presetId === id);
+}
+
 export const savedPlaceSchema = placeSchema
-  .pick({ name: true, address: true, lat: true, lon: true, category: true })
+  .pick({ name: true, address: true, lat: true, lon: true })
   .extend({
     /** A `PresetId` or a UUID. */
     id: z.string().min(1),

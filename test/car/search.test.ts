@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createConnectedApp, enterQuery, pressControl, STADIUM, STATION } from './carHarness';
+import { buildCoordinate } from '../builders/fixes';
 import { installFakeTimers } from '../fakes/installFakeTimers';
 
 installFakeTimers();
@@ -109,4 +110,58 @@ it('reopens with an empty query', async () => {
   await pressControl(app, 'Search');
 
   expect(app.carSurface.getTemplate('search')).toMatchObject({ query: '', rows: [] });
+});
+
+it('sets Home from a search result', async () => {
+  const app = await createSearchingApp();
+  await pressControl(app, 'Set Home');
+  await enterQuery(app, 'station');
+
+  await pressControl(app, STATION.name);
+
+  expect(app.stores.savedPlaces.getState().places).toMatchObject([{ id: 'home', ...STATION }]);
+});
+
+it('opens Home in one press while offline', async () => {
+  const app = await createSearchingApp();
+  await app.savedPlacesService.setPreset('home', STATION);
+  app.network.isOnline = false;
+
+  await pressControl(app, 'Home');
+
+  expect(app.carSurface.getTemplate('destinations').rows).toMatchObject([{ title: 'Home' }]);
+});
+
+it('keeps two recent destinations in the list when many places are saved', async () => {
+  const app = await createSearchingApp();
+  for (const name of 'ABCDEFG') await app.savedPlacesService.togglePlace({ ...STADIUM, name });
+  for (const name of 'ZYX') await app.recentPlacesService.addPlace({ ...STATION, name });
+
+  const { rows } = app.carSurface.getTemplate('search');
+
+  expect(rows.map(({ title }) => title).join('')).toBe('ABCDXY');
+});
+
+it('sends a shortcut with the district chip, and again without it once it is pressed', async () => {
+  const app = await createConnectedApp();
+  app.network.localities = [{ name: 'Lombok', ...buildCoordinate(300, 0) }];
+  await pressControl(app, 'Search');
+
+  await pressControl(app, 'Fuel');
+  await pressControl(app, 'near Lombok');
+
+  expect(app.network.backendRequests.slice(1)).toMatchObject([
+    { query: { q: 'fuel near Lombok' } },
+    { query: { q: 'fuel' } },
+  ]);
+});
+
+it('lists typed coordinates as a pin', async () => {
+  const app = await createSearchingApp();
+
+  await enterQuery(app, '47,15 9,52');
+
+  expect(app.carSurface.getTemplate('search').rows).toMatchObject([
+    { title: 'Dropped pin', subtitle: '47.15000, 9.52000' },
+  ]);
 });

@@ -1,4 +1,4 @@
-import type { Place, RouteRequest, RouteResponse } from '@pacenote/contract';
+import type { Locality, Place, RouteRequest, RouteResponse } from '@pacenote/contract';
 import axios, { type AxiosAdapter, AxiosError } from 'axios';
 
 import { buildCornerRoute } from '../builders/routes';
@@ -23,6 +23,7 @@ export class FakeNetwork {
   /** When set, the backend answers every request with it. */
   forcedResponse: { status: number; data: unknown } | null = null;
   places: Place[] = [];
+  localities: Locality[] = [];
   calculateRoute = ({ from, to }: RouteRequest): RouteResponse => buildCornerRoute(from, to);
 
   readonly adapter: AxiosAdapter = async (config) => {
@@ -39,12 +40,12 @@ export class FakeNetwork {
         sentAtMs: Date.now(),
       };
       this.backendRequests.push(request);
-      answer = this.forcedResponse ?? { status: 200, data: this.getResponseBody(request) };
+      answer = this.forcedResponse ?? this.getResponse(request);
     }
     if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
     if (!isOnline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
-    const response = { ...answer, statusText: '', headers: {}, config };
+    const response = { statusText: '', headers: {}, ...answer, config };
     if (config.validateStatus?.(answer.status) === false) {
       throw new AxiosError(
         `HTTP ${answer.status}`,
@@ -57,8 +58,21 @@ export class FakeNetwork {
     return response;
   };
 
-  private getResponseBody({ query, body }: BackendRequest) {
-    if (body) return this.calculateRoute(body);
-    return this.places.filter((place) => place.name.toLowerCase().includes(query.q.toLowerCase()));
+  private getResponse({ path, query, headers, body }: BackendRequest) {
+    if (body) return { status: 200, data: this.calculateRoute(body) };
+    if (path === '/localities') {
+      const etag = `"${this.localities.length}-${this.localities[0]?.name}"`;
+      const isCached = headers['If-None-Match'] === etag;
+      return {
+        status: isCached ? 304 : 200,
+        data: isCached ? '' : this.localities,
+        headers: { etag },
+      };
+    }
+    const text = query.q.toLowerCase().replace(/ near .+$/, '');
+    const places = this.places.filter(
+      ({ name, category }) => name.toLowerCase().includes(text) || category === text,
+    );
+    return { status: 200, data: places };
   }
 }

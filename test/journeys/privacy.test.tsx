@@ -4,8 +4,9 @@ import { buildCoordinate, ORIGIN, repeatSpeed } from '../builders/fixes';
 import { pressButton, openTab, simulateDriving } from '../screens/actions';
 import { DESTINATION, leaveRoute, renderLocatedApp, typeQuery } from '../screens/journeys';
 
-it('sends the backend only the query text and route end points during a whole journey', async () => {
+it('sends the backend only the query text, route end points and the locality request during a whole journey', async () => {
   const app = await renderLocatedApp();
+  app.network.localities = [{ name: 'Lombok', ...buildCoordinate(300, 0) }];
   await pressButton('Where to?');
   await typeQuery('central');
   await pressButton(/^Central Station/);
@@ -29,8 +30,15 @@ it('sends the backend only the query text and route end points during a whole jo
   expect(app.network.backendRequests).toEqual([
     {
       method: 'GET',
+      path: '/localities',
+      query: {},
+      headers: accept,
+      sentAtMs: expect.any(Number),
+    },
+    {
+      method: 'GET',
       path: '/search',
-      query: { q: 'central', limit: '10' },
+      query: { q: 'central near Lombok', limit: '50' },
       headers: accept,
       sentAtMs: expect.any(Number),
     },

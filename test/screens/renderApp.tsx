@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 
 import { advanceTime } from './actions';
@@ -28,6 +28,14 @@ afterEach(() => {
   jest.clearAllTimers();
 });
 
+/** By route name. The `appDir` option of `renderRouter` rejects `+native-intent` as a route. */
+function loadRouteModules() {
+  const context = getMockContext('./app');
+  return Object.fromEntries(
+    context.keys().map((key) => [key.replace(/^\.\/|\.tsx?$/g, ''), context(key)]),
+  );
+}
+
 /** Renders the real routes on the real services. Timers are fake and start at `START_TIME_MS`. */
 export async function renderApp({
   dependencies,
@@ -40,7 +48,7 @@ export async function renderApp({
     MapView,
   });
   renderRouter(
-    { appDir: './app', overrides: routeOverrides },
+    { ...loadRouteModules(), ...routeOverrides },
     {
       initialUrl,
       wrapper: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,

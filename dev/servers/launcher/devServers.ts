@@ -88,7 +88,7 @@ export async function startDevServers(options: DevServerOptions): Promise<DevSer
   };
 
   try {
-    await apiServer.register(cors, { origin: PREVIEW_ORIGIN });
+    await apiServer.register(cors, { origin: PREVIEW_ORIGIN, exposedHeaders: ['etag'] });
     const apiUrl = await apiServer.listen({ host, port: apiPort });
     const localTileBaseUrl = await tileServer.listen({ host, port: tilePort });
     const tileBaseUrl = mapboxToken ? MAPBOX_BASE_URL : localTileBaseUrl;

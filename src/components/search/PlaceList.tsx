@@ -1,35 +1,25 @@
 import type { Place } from '@pacenote/contract';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
 
 import { PlaceRow } from './PlaceRow';
-import { SCREEN_MARGIN, spacing } from '../../theme';
-import { Divider, ICON_TILE_SIZE } from '../ui';
+import { Divider, type IconName } from '../ui';
 
 interface PlaceListProps {
   places: Place[];
+  /** Replaces the icon of each place's category. */
+  icon?: IconName;
   onSelect: (place: Place) => void;
-  header?: ReactNode;
 }
 
-export function PlaceList({ places, onSelect, header }: PlaceListProps): ReactElement {
+export function PlaceList({ places, icon, onSelect }: PlaceListProps): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.list}
-    >
-      {header}
+    <>
       {places.map((place, index) => (
         <Fragment key={index}>
-          {index > 0 && <Divider leftInset={ICON_TILE_SIZE + spacing.md} />}
-          <PlaceRow place={place} onPress={() => onSelect(place)} />
+          <PlaceRow place={place} icon={icon} onPress={() => onSelect(place)} />
+          <Divider />
         </Fragment>
       ))}
-    </ScrollView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
-});

@@ -2,31 +2,30 @@ import type { Place } from '@pacenote/contract';
 import type { ReactElement } from 'react';
 
 import { getPlaceIcon } from './placeIcons';
-import { useAppStore } from '../../contexts/AppContext';
-import { getDistanceM } from '../../domain/geo';
-import { formatQuantity, formatRouteDistance } from '../../utils/format';
-import { ListRow, Text, Touchable } from '../ui';
+import { usePlaceDistance } from '../../hooks/usePlaceDistance';
+import { formatPlaceDetails } from '../../services/search/placeText';
+import { type IconName, ListRow, Text, Touchable } from '../ui';
 
 interface PlaceRowProps {
   place: Place;
+  icon?: IconName;
   onPress: () => void;
 }
 
-export function PlaceRow({ place, onPress }: PlaceRowProps): ReactElement {
-  const routeUnits = useAppStore('settings', (settings) => settings.routeUnits);
-  // Computed on the phone, because a search request carries no position.
-  const distance = useAppStore(
-    'location',
-    ({ lastFix }) =>
-      lastFix && formatQuantity(formatRouteDistance(getDistanceM(lastFix, place), routeUnits)),
-  );
+export function PlaceRow({
+  place,
+  icon = getPlaceIcon(place),
+  onPress,
+}: PlaceRowProps): ReactElement {
+  const distance = usePlaceDistance(place);
+  const details = formatPlaceDetails(place);
 
   return (
     <Touchable
-      aria-label={[place.name, place.address, distance].filter(Boolean).join(', ')}
+      aria-label={[place.name, details, distance].filter(Boolean).join(', ')}
       onPress={onPress}
     >
-      <ListRow icon={getPlaceIcon(place)} title={place.name} subtitle={place.address}>
+      <ListRow icon={icon} title={place.name} subtitle={details}>
         {distance !== null && (
           <Text variant="caption" color="onSurfaceVariant">
             {distance}

@@ -1,4 +1,3 @@
-import { MAX_QUERY_LENGTH } from '@pacenote/contract';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -9,13 +8,18 @@ import { Card, Icon, Spinner, Touchable } from '../ui';
 
 interface SearchFieldProps {
   query: string;
+  placeholder: string;
   isLoading: boolean;
   onChangeQuery: (query: string) => void;
   onSubmit: () => void;
 }
 
+/** Far above the backend's limit, because a map link can end with its coordinates. */
+const MAX_INPUT_LENGTH = 4096;
+
 export function SearchField({
   query,
+  placeholder,
   isLoading,
   onChangeQuery,
   onSubmit,
@@ -38,7 +42,7 @@ export function SearchField({
         ref={inputRef}
         role="searchbox"
         aria-label={messages.search.inputLabel}
-        placeholder={messages.search.placeholder}
+        placeholder={placeholder}
         value={query}
         onChangeText={onChangeQuery}
         onSubmitEditing={onSubmit}
@@ -46,7 +50,8 @@ export function SearchField({
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={MAX_INPUT_LENGTH}
+        disableFullscreenUI
         maxFontSizeMultiplier={textVariants.subtitle.maxFontScale}
         keyboardAppearance={colorScheme}
         placeholderTextColor={palette.onSurfaceVariant}

@@ -1,70 +1,71 @@
 import type { Place } from '@pacenote/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { PlaceList } from './PlaceList';
 import { PlaceListSkeleton } from './PlaceListSkeleton';
-import { RecentPlaces } from './RecentPlaces';
+import { SearchScrollView } from './SearchScrollView';
+import { SectionHeader } from './SectionHeader';
+import { useAppStore } from '../../contexts/AppContext';
 import { messages } from '../../i18n';
-import { MIN_QUERY_LENGTH, type PlaceSearch } from '../../services/search/placeSearch';
-import { SCREEN_MARGIN } from '../../theme';
-import { Button, EmptyState, Text } from '../ui';
+import { listMatches } from '../../services/search/listedPlaces';
+import { MIN_QUERY_LENGTH, type PlaceSearchState } from '../../services/search/placeSearch';
+import { spacing } from '../../theme';
+import { Button, Card, EmptyState, IconMessage, type IconMessageProps, Text } from '../ui';
 
 interface SearchResultsProps {
-  placeSearch: PlaceSearch;
+  search: PlaceSearchState;
   onSelect: (place: Place) => void;
+  onRetry: () => void;
 }
 
-export function SearchResults({ placeSearch, onSelect }: SearchResultsProps): ReactElement {
-  const { status, places } = useStore(placeSearch.store);
-  const text = messages.search;
-  const retryButton = (
-    <Button
-      label={messages.common.retry}
-      icon="refresh"
-      size="large"
-      onPress={() => placeSearch.submitQuery()}
-    />
+const texts = messages.search;
+
+const STATUS_MESSAGES: Partial<Record<PlaceSearchState['status'], IconMessageProps>> = {
+  noResults: { icon: 'search-outline', ...texts.noResults },
+  offline: { icon: 'cloud-offline-outline', tone: 'warning', ...texts.offline },
+  failed: { icon: 'alert-circle-outline', tone: 'error', ...texts.failed },
+  invalidCoordinates: { icon: 'locate-outline', tone: 'warning', ...texts.invalidCoordinates },
+  linkWithoutCoordinates: {
+    icon: 'link-outline',
+    tone: 'warning',
+    ...texts.linkWithoutCoordinates,
+  },
+};
+
+export function SearchResults({ search, onSelect, onRetry }: SearchResultsProps): ReactElement {
+  const { status } = search;
+  const places = listMatches(
+    search,
+    useAppStore('savedPlaces', (state) => state.places),
+  );
+  const message = STATUS_MESSAGES[status];
+  const retryButton = (status === 'offline' || status === 'failed') && (
+    <Button label={messages.common.retry} icon="refresh" size="large" onPress={onRetry} />
   );
 
-  switch (status) {
-    case 'empty':
-    case 'tooShort':
-      return (
-        <>
-          {status === 'tooShort' && (
-            <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
-              {text.tooShort(MIN_QUERY_LENGTH)}
-            </Text>
-          )}
-          <RecentPlaces onSelect={onSelect} />
-        </>
-      );
-    case 'loading':
-    case 'results':
-      return places.length > 0 ? (
-        <PlaceList places={places} onSelect={onSelect} />
-      ) : (
-        <PlaceListSkeleton />
-      );
-    case 'noResults':
-      return <EmptyState icon="search-outline" {...text.noResults} />;
-    case 'offline':
-      return (
-        <EmptyState icon="cloud-offline-outline" tone="warning" {...text.offline}>
+  if (places.length === 0 && status === 'loading') return <PlaceListSkeleton />;
+  if (places.length === 0 && message) return <EmptyState {...message}>{retryButton}</EmptyState>;
+  return (
+    <SearchScrollView>
+      {status === 'location' && <SectionHeader title={texts.pastedLocation} />}
+      <PlaceList places={places} onSelect={onSelect} />
+      {status === 'tooShort' && (
+        <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
+          {texts.tooShort(MIN_QUERY_LENGTH)}
+        </Text>
+      )}
+      {message && retryButton && (
+        <Card style={styles.failure}>
+          <IconMessage {...message} />
           {retryButton}
-        </EmptyState>
-      );
-    case 'failed':
-      return (
-        <EmptyState icon="alert-circle-outline" tone="error" {...text.failed}>
-          {retryButton}
-        </EmptyState>
-      );
-  }
+        </Card>
+      )}
+    </SearchScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: SCREEN_MARGIN },
+  hint: { marginTop: spacing.sm },
+  failure: { gap: spacing.md, marginTop: spacing.lg },
 });

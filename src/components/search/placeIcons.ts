@@ -1,27 +1,31 @@
 import type { Place, PlaceCategory } from '@pacenote/contract';
 
+import type { PresetId } from '../../types/savedPlace';
 import type { IconName } from '../ui';
 
 const CATEGORY_ICONS = new Map(
   Object.entries({
-    settlement: 'business-outline',
-    street: 'trail-sign-outline',
-    address: 'home-outline',
-    food: 'restaurant-outline',
-    shop: 'bag-handle-outline',
-    groceries: 'cart-outline',
-    fuel: 'flash-outline',
-    charging: 'battery-charging-outline',
-    parking: 'car-outline',
-    lodging: 'bed-outline',
-    health: 'medkit-outline',
-    education: 'school-outline',
-    transit: 'train-outline',
-    park: 'leaf-outline',
-    attraction: 'star-outline',
-  } satisfies Record<Exclude<PlaceCategory, 'other'>, IconName>),
+    home: 'home',
+    work: 'briefcase',
+    saved: 'star',
+    settlement: 'business',
+    street: 'trail-sign',
+    address: 'location',
+    food: 'restaurant',
+    groceries: 'cart',
+    shop: 'bag-handle',
+    fuel: 'local-gas-station',
+    charging: 'ev-station',
+    parking: 'local-parking',
+    lodging: 'bed',
+    health: 'medkit',
+    education: 'school',
+    transit: 'train',
+    park: 'leaf',
+    attraction: 'camera',
+  } satisfies Record<Exclude<PlaceCategory, 'other'> | PresetId | 'saved', IconName>),
 );
 
 export function getPlaceIcon({ category = 'other' }: Pick<Place, 'category'>): IconName {
-  return CATEGORY_ICONS.get(category) ?? 'location-outline';
+  return CATEGORY_ICONS.get(category) ?? 'location';
 }

@@ -9,9 +9,10 @@ import { radius, spacing } from '../../theme';
 interface ChipProps {
   icon: IconName;
   label: string;
+  trailingIcon?: IconName;
 }
 
-export function Chip({ icon, label }: ChipProps): ReactElement {
+export function Chip({ icon, label, trailingIcon }: ChipProps): ReactElement {
   const palette = usePalette();
 
   return (
@@ -22,9 +23,10 @@ export function Chip({ icon, label }: ChipProps): ReactElement {
       ]}
     >
       <Icon name={icon} size={16} color="primaryLabel" />
-      <Text variant="caption" weight="semibold" color="primaryLabel">
+      <Text variant="caption" weight="semibold" color="primaryLabel" style={styles.label}>
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={18} color="primaryLabel" />}
     </View>
   );
 }
@@ -39,4 +41,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
+  label: { flexShrink: 1 },
 });

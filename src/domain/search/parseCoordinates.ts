@@ -45,7 +45,9 @@ function normalizeNotation(text: string): string {
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.toUpperCase(),
   ).trim();
-  const pointText = plainText.includes('.') ? plainText : plainText.replace(/(\d+),(\d+)/g, '$1.$2');
+  const pointText = plainText.includes('.')
+    ? plainText
+    : plainText.replace(/(\d+),(\d+)/g, '$1.$2');
   return pointText.replace(LONGITUDE_FIRST, '$2$4 $1$3');
 }
 

@@ -88,7 +88,7 @@ it.each([
   'geo:0,0?z=4&q=52.1%2C5.04',
   'https://www.google.com/maps/@52.1,5.04,15z',
   'https://www.google.com/maps/place/Dom/@50,4,9z/data=!3m1!4b1!8m2!3d52.1!4d5.04!16s%2Fg',
-  'https://www.google.com/maps/place/52%C2%B006\'00.0%22N+5%C2%B002\'24.0%22E',
+  "https://www.google.com/maps/place/52%C2%B006'00.0%22N+5%C2%B002'24.0%22E",
   'https://www.google.com/maps/search/?api=1&query=52.1%2C5.04',
   'https://www.google.com/maps/search/52.1,+5.04?entry=tts',
   'https://www.google.com/maps/dir/?api=1&origin=50,4&destination=52.1,5.04',
@@ -109,7 +109,11 @@ it.each([
 ])('reads the link %s', (input) => expectLocation(input, 52.1, 5.04));
 
 it('reads coordinates at the end of a link of 3,000 characters', () => {
-  expectLocation(`https://google.com/maps/place/${'a'.repeat(3000)}/data=!3d52.1!4d5.04`, 52.1, 5.04);
+  expectLocation(
+    `https://google.com/maps/place/${'a'.repeat(3000)}/data=!3d52.1!4d5.04`,
+    52.1,
+    5.04,
+  );
 });
 
 it.each([

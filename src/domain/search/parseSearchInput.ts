@@ -12,7 +12,8 @@ export type SearchInput =
 
 const GEO_URI_PATTERN = /^\s*geo:\/*([^;?]*)[^?]*(?:\?(?:.*&)?q=([^&]*))?/i;
 /** Any URL with a scheme, or a map service's address without one. */
-const LINK_PATTERN = /\b(?:[a-z]{2,20}:\/\/|www\.|maps\.[a-z]+\.|(?:goo\.gl|[a-z]+\.(?:com|org))\/)\S*/i;
+const LINK_PATTERN =
+  /\b(?:[a-z]{2,20}:\/\/|www\.|maps\.[a-z]+\.|(?:goo\.gl|[a-z]+\.(?:com|org))\/)\S*/i;
 /** `LAT,LON`, with an optional altitude or Android's `(LABEL)`. */
 const GEO_POINT_PATTERN = /^\s*(-?[\d.]+)\s*,\s*(-?[\d.]+)(?:,[-\d.]+)?\s*(?:\((.*)\))?\s*$/;
 

@@ -55,7 +55,7 @@ describe('searchPlaces', () => {
 
     expect(await apiClient.searchPlaces('central')).toEqual({ status: 'ok', value: [PLACE] });
     expect(requests).toEqual([
-      { method: 'GET', pathname: '/search', query: { q: 'central', limit: '10' }, body: '' },
+      { method: 'GET', pathname: '/search', query: { q: 'central', limit: '50' }, body: '' },
     ]);
   });
 
@@ -74,7 +74,7 @@ describe('searchPlaces', () => {
 
     await apiClient.searchPlaces(text);
 
-    expect(requests[0].query).toEqual({ q: expectedQuery, limit: '10' });
+    expect(requests[0].query).toEqual({ q: expectedQuery, limit: '50' });
   });
 });
 

@@ -1,6 +1,6 @@
 import {
   type Coordinate,
-  DEFAULT_SEARCH_LIMIT,
+  MAX_SEARCH_LIMIT,
   type Place,
   type RouteRequest,
   type RouteResponse,
@@ -8,8 +8,15 @@ import {
   type SearchRequest,
   searchResponseSchema,
 } from '@pacenote/contract';
-import { type AxiosInstance, type AxiosRequestConfig, create, isAxiosError } from 'axios';
-import type { z } from 'zod';
+import {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create,
+  HttpStatusCode,
+  isAxiosError,
+} from 'axios';
+import { z } from 'zod';
 
 import { normalizeQuery } from './normalizeQuery';
 import { getResponseFailure } from './responseFailure';
@@ -17,6 +24,11 @@ import type { ApiResult } from '../../types/api';
 import type { AppDependencies } from '../../types/dependencies';
 
 const REQUEST_TIMEOUT_MS = 8000;
+/** The list is up to 1 MB, and no screen waits for it. */
+const LOCALITIES_TIMEOUT_MS = 60_000;
+
+/** `items` are not validated, because the caller does so in batches. */
+type LocalityList = { items: unknown[]; etag: string | null } | 'notModified';
 
 interface Dependencies extends Pick<AppDependencies, 'httpAdapter' | 'logger'> {
   config: Pick<AppDependencies['config'], 'apiUrl'>;
@@ -38,10 +50,18 @@ export class ApiClient {
   }
 
   searchPlaces(query: string, signal?: AbortSignal): Promise<ApiResult<Place[]>> {
-    const params: SearchRequest = { q: normalizeQuery(query), limit: DEFAULT_SEARCH_LIMIT };
+    const params: SearchRequest = { q: normalizeQuery(query), limit: MAX_SEARCH_LIMIT };
+    return this.sendRequest({ method: 'GET', url: '/search', params, signal }, ({ data }) =>
+      searchResponseSchema.parse(data),
+    );
+  }
+
+  /** `etag` identifies the cached list. It is the same on every phone. */
+  fetchLocalities(etag: string | null): Promise<ApiResult<LocalityList>> {
+    const headers = etag === null ? {} : { 'If-None-Match': etag };
     return this.sendRequest(
-      { method: 'GET', url: '/search', params, signal },
-      searchResponseSchema,
+      { method: 'GET', url: '/localities', headers, timeout: LOCALITIES_TIMEOUT_MS },
+      readLocalityList,
     );
   }
 
@@ -55,18 +75,20 @@ export class ApiClient {
       from: { lat: from.lat, lon: from.lon },
       to: { lat: to.lat, lon: to.lon },
     };
-    return this.sendRequest({ method: 'POST', url: '/route', data, signal }, routeResponseSchema);
+    return this.sendRequest({ method: 'POST', url: '/route', data, signal }, (response) =>
+      routeResponseSchema.parse(response.data),
+    );
   }
 
   private async sendRequest<Value>(
     request: AxiosRequestConfig,
-    responseSchema: z.ZodType<Value>,
+    readResponse: (response: AxiosResponse<unknown>) => Value,
   ): Promise<ApiResult<Value>> {
     try {
       const response = await this.httpClient.request<unknown>(request);
       const failure = getResponseFailure(response);
       return failure === null
-        ? { status: 'ok', value: responseSchema.parse(response.data) }
+        ? { status: 'ok', value: readResponse(response) }
         : { status: 'failed', failure };
     } catch (error) {
       // An AxiosError holds the query or the coordinates, so it stays out of the log.
@@ -75,4 +97,10 @@ export class ApiClient {
       return { status: 'failed', failure: 'server' };
     }
   }
+}
+
+function readLocalityList({ status, data, headers }: AxiosResponse<unknown>): LocalityList {
+  if (status === HttpStatusCode.NotModified) return 'notModified';
+  const etag = typeof headers.etag === 'string' ? headers.etag : null;
+  return { items: z.instanceof(Array).parse(data), etag };
 }

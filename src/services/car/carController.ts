@@ -8,11 +8,14 @@ import type { Stores } from '../../stores';
 import type { CarAction, CarTemplate } from '../../types/car';
 import type { AppDependencies } from '../../types/dependencies';
 import type { Unsubscribe } from '../../types/device';
+import { isPresetId } from '../../types/savedPlace';
 import type { ApiClient } from '../api/apiClient';
 import type { DestinationService } from '../navigation/destinationService';
 import type { NavigationService } from '../navigation/navigationService';
 import type { RecordingService } from '../recording/recordingService';
+import type { LocalityService } from '../search/localityService';
 import { PlaceSearch } from '../search/placeSearch';
+import type { SavedPlacesService } from '../search/savedPlacesService';
 import type { SettingsService } from '../settingsService';
 
 /** Keeps the arrival time advancing while no fix arrives. */
@@ -24,8 +27,10 @@ export interface CarControllerDependencies extends Pick<
 > {
   apiClient: ApiClient;
   destinationService: DestinationService;
+  localityService: LocalityService;
   navigationService: NavigationService;
   recordingService: RecordingService;
+  savedPlacesService: SavedPlacesService;
   settingsService: SettingsService;
   stores: Stores;
 }
@@ -61,7 +66,7 @@ export class CarController {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     clearInterval(this.refreshTimer);
     this.viewModel.stopListening();
-    this.placeSearch.cancelSearch();
+    this.placeSearch.closeSearch();
   }
 
   async handleAction(action: CarAction): Promise<unknown> {
@@ -72,8 +77,7 @@ export class CarController {
       case 'goBack':
         return this.goBack();
       case 'openSearch':
-        this.placeSearch.setQuery('');
-        return viewStore.setState({ screen: 'search' });
+        return this.openSearch();
       case 'openThemes':
         return viewStore.setState({ screen: 'themes' });
       case 'dismissAlert':
@@ -82,6 +86,12 @@ export class CarController {
         return this.placeSearch.setQuery(action.query);
       case 'submitQuery':
         return this.placeSearch.submitQuery();
+      case 'removeLocality':
+        return this.placeSearch.removeLocality();
+      case 'searchCategory':
+        return this.placeSearch.searchFor(action.category);
+      case 'choosePreset':
+        return this.placeSearch.setPresetId(action.presetId);
       case 'selectPlace':
         return this.selectPlace(action.place);
       case 'selectTheme':
@@ -119,6 +129,7 @@ export class CarController {
       location: stores.location.getState(),
       navigation: stores.navigation.getState(),
       recording: stores.recording.getState(),
+      savedPlaces: stores.savedPlaces.getState(),
       settings: stores.settings.getState(),
       toast: stores.toast.getState(),
       search: this.placeSearch.store.getState(),
@@ -128,8 +139,19 @@ export class CarController {
     };
   }
 
+  private async openSearch(): Promise<void> {
+    // The query is reset first, so that the previous results are never shown.
+    const localityRefresh = this.placeSearch.openSearch();
+    this.viewModel.store.setState({ screen: 'search' });
+    await localityRefresh;
+  }
+
   private goBack(): void {
     const { screen, candidatePlaces } = this.viewModel.store.getState();
+    if (screen === 'search' && this.placeSearch.store.getState().presetId !== null) {
+      this.placeSearch.setPresetId(null);
+      return;
+    }
     const isOpenedFromSearch = screen === 'destinations' && candidatePlaces.length > 0;
     this.viewModel.store.setState({ screen: isOpenedFromSearch ? 'search' : 'map' });
     if (screen === 'destinations') this.dependencies.destinationService.clearPlan();
@@ -137,10 +159,17 @@ export class CarController {
 
   private async selectPlace(place: Place): Promise<void> {
     const snapshot = this.getSnapshot();
+    const { presetId } = snapshot.search;
+    if (snapshot.view.screen === 'search' && presetId !== null) {
+      this.placeSearch.setPresetId(null);
+      await this.dependencies.savedPlacesService.setPreset(presetId, place);
+      return;
+    }
     const routeRequest = this.dependencies.destinationService.selectPlace(place);
     // The list is copied, because selecting a place reorders the recent destinations.
     if (snapshot.view.screen === 'search') {
-      const candidatePlaces = getListedPlaces(snapshot);
+      const isShortcut = snapshot.search.status === 'empty' && isPresetId(place.category ?? '');
+      const candidatePlaces = isShortcut ? [place] : getListedPlaces(snapshot);
       this.viewModel.store.setState({ screen: 'destinations', candidatePlaces });
     }
     await routeRequest;

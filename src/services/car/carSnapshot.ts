@@ -31,6 +31,7 @@ export const CAR_STORE_NAMES = [
   'location',
   'navigation',
   'recording',
+  'savedPlaces',
   'settings',
   'toast',
 ] as const;

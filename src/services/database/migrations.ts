@@ -67,8 +67,7 @@ export const MIGRATIONS: string[] = [
     name TEXT NOT NULL,
     address TEXT NOT NULL,
     lat REAL NOT NULL,
-    lon REAL NOT NULL,
-    category TEXT
+    lon REAL NOT NULL
   );
 
   -- A cache of GET /localities, clustered by lat for the nearest-locality query.

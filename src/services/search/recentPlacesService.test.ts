@@ -66,3 +66,23 @@ it('starts empty when the stored list is damaged', async () => {
 
   expect((await launchApp(device)).getNames()).toBe('');
 });
+
+it('reads a list stored by release 1.0.0', async () => {
+  const device = await createFakeDevice();
+  const json = '[{"name":"A","address":"Vaduz","lat":47.14,"lon":9.52,"category":"shop"}]';
+  device.keyValueStorage.items.set('recentPlaces', json);
+
+  const { stores } = await launchApp(device);
+
+  expect(stores.destination.getState().recentPlaces).toEqual(JSON.parse(json));
+});
+
+it('does not add a saved place', async () => {
+  const { getNames, service, stores } = await launchAndAdd('A');
+  const house = { name: '4 High Street', address: '', lat: 48, lon: 9 };
+  stores.savedPlaces.setState({ places: [{ ...house, id: 'home', label: 'Home' }] });
+
+  await service.addPlace({ ...house, name: 'Home' });
+
+  expect(getNames()).toBe('A');
+});

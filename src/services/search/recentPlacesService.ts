@@ -1,6 +1,7 @@
 import { type Place, placeSchema } from '@pacenote/contract';
 import { z } from 'zod';
 
+import { findSavedPlace } from '../../domain/search/savedPlaces';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { AppDependencies } from '../../types/dependencies';
@@ -25,9 +26,10 @@ export class RecentPlacesService {
     }
   }
 
-  /** Puts `place` first. If the write fails, it stays listed until the app closes. */
+  /** Puts `place` first, unless it is saved. If the write fails, it is listed until the app closes. */
   async addPlace(place: Place): Promise<void> {
     const { keyValueStorage, logger, stores } = this.dependencies;
+    if (findSavedPlace(stores.savedPlaces.getState().places, place)) return;
     const otherPlaces = stores.destination
       .getState()
       .recentPlaces.filter((recentPlace) => !isSamePlace(recentPlace, place));

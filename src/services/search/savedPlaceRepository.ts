@@ -2,20 +2,15 @@ import type { SqlConnection, SqlValue } from '../../types/device';
 import type { SavedPlace } from '../../types/savedPlace';
 import type { Database } from '../database/database';
 
-type SavedPlaceRow = Omit<SavedPlace, 'category'> & { category: string | null };
-
-const INTO_SAVED_PLACES = `INTO savedPlaces (id, label, name, address, lat, lon, category)
-  VALUES (?, ?, ?, ?, ?, ?, ?)`;
+const INTO_SAVED_PLACES =
+  'INTO savedPlaces (id, label, name, address, lat, lon) VALUES (?, ?, ?, ?, ?, ?)';
 
 export class SavedPlaceRepository {
   constructor(private readonly database: Database) {}
 
   /** Oldest first. */
-  async listPlaces(): Promise<SavedPlace[]> {
-    const rows = await this.database.selectRows<SavedPlaceRow>(
-      'SELECT * FROM savedPlaces ORDER BY rowid',
-    );
-    return rows.map(({ category, ...row }) => (category === null ? row : { ...row, category }));
+  listPlaces(): Promise<SavedPlace[]> {
+    return this.database.selectRows<SavedPlace>('SELECT * FROM savedPlaces ORDER BY rowid');
   }
 
   /** Replaces the place with the same `id`, if there is one. */
@@ -61,6 +56,6 @@ export async function mergeSavedPlaces(
   return insertedCount;
 }
 
-function toParameters({ id, label, name, address, lat, lon, category }: SavedPlace): SqlValue[] {
-  return [id, label, name, address, lat, lon, category ?? null];
+function toParameters({ id, label, name, address, lat, lon }: SavedPlace): SqlValue[] {
+  return [id, label, name, address, lat, lon];
 }

@@ -4,7 +4,7 @@ import { mergeSavedPlaces } from './savedPlaceRepository';
 import { SavedPlacesService } from './savedPlacesService';
 import { createFakeDevice, createTestCore } from '../../../test/fakes/createTestCore';
 
-const GYM = { name: 'Boulder Hall', address: 'Mill Lane', lat: 47, lon: 9, category: 'other' };
+const GYM = { name: 'Boulder Hall', address: 'Mill Lane', lat: 47, lon: 9 };
 const HOUSE = { name: '4 High Street', address: 'Ashby', lat: 47.1, lon: 9.1 };
 
 async function launchApp(device) {
@@ -19,7 +19,7 @@ it('keeps saved places across a relaunch', async () => {
   const device = await createFakeDevice();
   const { service } = await launchApp(device);
 
-  await service.addPlace(GYM);
+  await service.togglePlace(GYM);
   await service.setPreset('home', HOUSE);
 
   expect((await launchApp(device)).getPlaces()).toEqual([
@@ -43,7 +43,7 @@ it.each([
   ['   ', 'Boulder Hall'],
 ])('stores the label %j as %j', async (text, expectedLabel) => {
   const { getPlaces, service } = await launchApp();
-  await service.addPlace(GYM);
+  await service.togglePlace(GYM);
 
   await service.renamePlace(getPlaces()[0], text);
 
@@ -52,7 +52,7 @@ it.each([
 
 it('removes only the given place', async () => {
   const { getPlaces, service } = await launchApp();
-  await service.addPlace(GYM);
+  await service.togglePlace(GYM);
   await service.setPreset('home', HOUSE);
 
   await service.removePlace(getPlaces()[0]);
@@ -62,7 +62,7 @@ it('removes only the given place', async () => {
 
 it('restores a removed place on Undo', async () => {
   const { getPlaces, service, stores } = await launchApp();
-  await service.addPlace(GYM);
+  await service.togglePlace(GYM);
   const [savedPlace] = getPlaces();
   await service.removePlace(savedPlace);
 
@@ -73,7 +73,7 @@ it('restores a removed place on Undo', async () => {
 
 it('clears every place, including Home', async () => {
   const { getPlaces, service } = await launchApp();
-  await service.addPlace(GYM);
+  await service.togglePlace(GYM);
   await service.setPreset('home', HOUSE);
 
   await service.clearPlaces();
@@ -83,7 +83,7 @@ it('clears every place, including Home', async () => {
 
 it('shows an error and keeps the list when a write fails', async () => {
   const { getPlaces, service, sqlConnection, stores } = await launchApp();
-  await service.addPlace(GYM);
+  await service.togglePlace(GYM);
   await sqlConnection.executeScript('PRAGMA query_only = ON');
 
   expect(await service.clearPlaces()).toBe(false);
@@ -105,4 +105,12 @@ it('merges only places whose id is not stored', async () => {
 
   expect(insertedCount).toBe(1);
   expect(getPlaces().map(({ name }) => name)).toEqual([HOUSE.name, GYM.name]);
+});
+
+it('saves and removes a place on two concurrent toggles', async () => {
+  const { getPlaces, service } = await launchApp();
+
+  await Promise.all([service.togglePlace(GYM), service.togglePlace(GYM)]);
+
+  expect(getPlaces()).toEqual([]);
 });

@@ -1,10 +1,12 @@
 import type { Place } from '@pacenote/contract';
+import { Mutex } from 'async-mutex';
 
 import { SavedPlaceRepository } from './savedPlaceRepository';
+import { findSavedPlace } from '../../domain/search/savedPlaces';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { AppDependencies } from '../../types/dependencies';
-import type { PresetId, SavedPlace } from '../../types/savedPlace';
+import { isPresetId, type PresetId, type SavedPlace } from '../../types/savedPlace';
 import type { Database } from '../database/database';
 import type { ToastService } from '../toastService';
 
@@ -22,6 +24,7 @@ interface Dependencies extends Pick<AppDependencies, 'createId' | 'logger'> {
  */
 export class SavedPlacesService {
   private readonly repository: SavedPlaceRepository;
+  private readonly toggleMutex = new Mutex();
 
   constructor(private readonly dependencies: Dependencies) {
     this.repository = new SavedPlaceRepository(dependencies.database);
@@ -31,9 +34,15 @@ export class SavedPlacesService {
     this.dependencies.stores.savedPlaces.setState({ places: await this.repository.listPlaces() });
   }
 
-  addPlace(place: Place): Promise<boolean> {
-    const id = this.dependencies.createId();
-    return this.applyChange(() => this.repository.putPlace({ ...place, id, label: place.name }));
+  /** Saves `place`, or removes it if it is saved. Calls run in order, so a double tap undoes itself. */
+  togglePlace(place: Place): Promise<boolean> {
+    const { createId, stores } = this.dependencies;
+    return this.toggleMutex.runExclusive(() => {
+      const savedPlace = findSavedPlace(stores.savedPlaces.getState().places, place);
+      if (savedPlace) return this.removePlace(savedPlace);
+      const newPlace = { ...place, id: createId(), label: place.name };
+      return this.applyChange(() => this.repository.putPlace(newPlace));
+    });
   }
 
   /** Sets or moves Home or Work. A label that the driver gave it is kept. */
@@ -44,10 +53,9 @@ export class SavedPlacesService {
   }
 
   /** A blank `text` restores the default label. */
-  renamePlace({ id, name }: SavedPlace, text: string): Promise<boolean> {
-    const defaultLabel = id === 'home' || id === 'work' ? texts.presets[id] : name;
-    const label = text.replace(/\s+/g, ' ').trim() || defaultLabel;
-    return this.applyChange(() => this.repository.updateLabel(id, label));
+  renamePlace(place: SavedPlace, text: string): Promise<boolean> {
+    const label = text.replace(/\s+/g, ' ').trim() || getDefaultLabel(place);
+    return this.applyChange(() => this.repository.updateLabel(place.id, label));
   }
 
   /** Offers Undo in a toast. */
@@ -79,4 +87,8 @@ export class SavedPlacesService {
       return false;
     }
   }
+}
+
+export function getDefaultLabel({ id, name }: SavedPlace): string {
+  return isPresetId(id) ? texts.presets[id] : name;
 }

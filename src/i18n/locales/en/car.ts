@@ -3,6 +3,8 @@ export const car = {
   search: {
     open: 'Search',
     results: 'Results',
+    savedAndRecent: 'Saved and recent',
+    presetPlaceholders: { home: 'Where is Home?', work: 'Where is Work?' },
     noRecentBody: 'Search for a place, street or address.',
     tooShortTitle: 'Keep typing',
   },

@@ -1,0 +1,1 @@
+export { PinLinkScreen as default } from '../src/screens/PinLinkScreen';
