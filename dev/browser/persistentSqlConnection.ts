@@ -28,7 +28,11 @@ export async function openPersistentSqlConnection(
   }
 
   return {
-    selectRows: connection.selectRows,
+    async selectRows(sql, parameters) {
+      // A phone's queries run on another thread, so the screen can update between them.
+      await new Promise((resolve) => setTimeout(resolve));
+      return connection.selectRows(sql, parameters);
+    },
     async executeScript(sql) {
       const keyword = sql.trim().split(/\W/)[0];
       if (keyword === 'PRAGMA') pragmaScript += `${sql};`;

@@ -4,6 +4,7 @@ import { parseScreenshotOptions } from './options';
 import { type RunOptions, runScenario, StateExpiredError } from './runScenario';
 import { filterScenarios, type Scenario } from './scenario';
 import { appScenarios } from './scenarios/app';
+import { backupScenarios } from './scenarios/backup';
 import { carScenarios } from './scenarios/car';
 import { logScenarios } from './scenarios/log';
 import { mapScenarios } from './scenarios/map';
@@ -23,6 +24,7 @@ const SCENARIOS = [
   ...recordingScenarios,
   ...logScenarios,
   ...settingsScenarios,
+  ...backupScenarios,
   ...carScenarios,
   ...appScenarios,
 ];

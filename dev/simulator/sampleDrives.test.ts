@@ -14,8 +14,8 @@ describe('buildSampleDrives', () => {
     );
   });
 
-  it('alternates drives with and without a 0–100 time', () => {
-    const hasTimes = drives.map((drive) => drive.zeroToHundredS !== null);
+  it('alternates the recent drives with and without a 0–100 time', () => {
+    const hasTimes = drives.slice(0, 6).map((drive) => drive.zeroToHundredS !== null);
     expect(hasTimes).toEqual([true, false, true, false, true, false]);
   });
 });

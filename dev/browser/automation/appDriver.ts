@@ -98,6 +98,22 @@ export class AppDriver {
     await this.phone.getButton(/recording details$/).waitFor();
   }
 
+  /** From Settings, restores a file that holds `text`. */
+  async restoreBackup(text: string): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.phone.pressButton('Restore from a file');
+    const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+    await (await fileChooser).setFiles(file);
+  }
+
+  /** The operation that the button starts stays pending at its first database query. */
+  async pressWithTimersPaused(buttonName: string): Promise<void> {
+    const button = this.phone.getButton(buttonName);
+    await button.click({ trial: true });
+    await this.page.evaluate('window.setTimeout = () => 0');
+    await button.click();
+  }
+
   async setTimeScale(timeScale: 1 | 5 | 20 | 50): Promise<void> {
     await this.panel.selectOption('Time scale', `${timeScale}×`);
   }

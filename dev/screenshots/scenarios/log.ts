@@ -2,7 +2,9 @@ import { messages } from '../../../src/i18n';
 import type { AppDriver } from '../../browser/automation/appDriver';
 import type { Scenario, Step } from '../scenario';
 
-const { common, log } = messages;
+const { backup, common, log, settings } = messages;
+
+const LONG_TITLE = 'Over the pass to the airport, and back by the coast road';
 
 /** `index` counts the sample drives from the newest. */
 async function openDrive({ phone }: AppDriver, index: number): Promise<void> {
@@ -54,6 +56,29 @@ const steps: Step[] = [
     expectedText: log.summary.speedChart,
   },
   {
+    name: 'summary-without-gps',
+    action: async (app) => {
+      await app.phone.pressButton(common.done);
+      await openDrive(app, 3);
+    },
+    expectedText: log.summary.noSignal.body,
+  },
+  {
+    name: 'summary-renaming',
+    action: (app) => app.phone.pressButton(new RegExp(log.summary.rename)),
+    expectedText: log.summary.rename,
+    area: 'dialog',
+  },
+  {
+    name: 'summary-long-title',
+    action: async ({ dialog }) => {
+      await dialog.root.getByLabel(log.summary.titleLabel).fill(LONG_TITLE);
+      await dialog.pressButton(common.save);
+      await dialog.root.waitFor({ state: 'hidden' });
+    },
+    expectedText: new RegExp(`^${LONG_TITLE}, ${log.summary.rename}`),
+  },
+  {
     name: 'log-clear-confirmation',
     action: async ({ phone }) => {
       await phone.pressButton(common.done);
@@ -80,6 +105,26 @@ const steps: Step[] = [
     name: 'log-undo-toast',
     action: (app) => app.phone.pressButton(log.delete),
     expectedText: log.undo,
+  },
+  {
+    name: 'log-mph',
+    action: async (app) => {
+      await app.phone.pressButton(log.undo);
+      await app.openTab('Settings');
+      await app.phone.selectOption(settings.speedUnit, common.speedUnits.mph);
+      await app.openTab('Log');
+      await app.phone.getText(log.stats.bestZeroToSixty).scrollIntoViewIfNeeded();
+    },
+    expectedText: log.stats.bestZeroToSixty,
+  },
+  { name: 'summary-mph', action: (app) => openDrive(app, 0), expectedText: log.stats.zeroToSixty },
+  {
+    name: 'log-exporting',
+    action: async (app) => {
+      await app.phone.pressButton(common.done);
+      await app.pressWithTimersPaused(backup.exportLog);
+    },
+    expectedText: backup.exporting,
   },
 ];
 

@@ -2,7 +2,7 @@ import type { CarSnapshot, RecordingResult } from './carSnapshot';
 import { messages } from '../../i18n';
 import type { CarAction, CarAlert, CarButton, CarPanel, CarStat } from '../../types/car';
 import type { SpeedUnit } from '../../types/settings';
-import { formatDuration, formatKilometers, formatMiles, formatSpeed } from '../../utils/format';
+import { formatDistances, formatDuration, formatSpeed } from '../../utils/format';
 
 const texts = messages.car.recording;
 
@@ -25,7 +25,7 @@ export function buildRecordingPanel({ location, recording, settings }: CarSnapsh
   return {
     stats: [
       { label: texts.speed, quantity: formatSpeed(location.speedKmh, settings.speedUnit) },
-      buildDistanceStat(liveDrive.stats.distanceM),
+      buildDistanceStat(liveDrive.stats.distanceM, settings.speedUnit),
     ],
     button: {
       label: status === 'saveFailed' ? texts.retrySave : messages.recordingControls.stop,
@@ -44,7 +44,7 @@ export function buildRecordingAlert(result: RecordingResult, speedUnit: SpeedUni
         tone: 'success',
         ...texts.saved,
         stats: [
-          buildDistanceStat(result.drive.distanceM),
+          buildDistanceStat(result.drive.distanceM, speedUnit),
           { label: texts.topSpeed, quantity: formatSpeed(result.drive.topSpeedKmh, speedUnit) },
           { label: texts.duration, quantity: formatDuration(result.drive.durationS) },
         ],
@@ -74,10 +74,7 @@ function buildFailureAlert(
   };
 }
 
-function buildDistanceStat(distanceM: number): CarStat {
-  return {
-    label: texts.distance,
-    quantity: formatKilometers(distanceM),
-    secondaryQuantity: formatMiles(distanceM),
-  };
+function buildDistanceStat(distanceM: number, speedUnit: SpeedUnit): CarStat {
+  const [quantity, secondaryQuantity] = formatDistances(distanceM, speedUnit);
+  return { label: texts.distance, quantity, secondaryQuantity };
 }

@@ -102,7 +102,7 @@ export class DriveLogService {
         this.dependencies.logger.logError(`Failed to update the title of drive ${drive.id}`, error);
         return null;
       }
-      await this.refreshStore();
+      await this.refreshStoreAndTruncateWal();
       return { ...drive, title };
     });
   }
@@ -123,7 +123,7 @@ export class DriveLogService {
         message: messages.log.deleted(this.deletedDrives.size),
         action: this.createUndoAction(messages.log.undo),
       });
-      await this.finishDeletion();
+      await this.refreshStoreAndTruncateWal();
     });
   }
 
@@ -139,7 +139,7 @@ export class DriveLogService {
       }
       this.deletedDrives.clear();
       toastService.showToast({ message: messages.log.cleared, tone: 'success' });
-      await this.finishDeletion();
+      await this.refreshStoreAndTruncateWal();
     });
   }
 
@@ -174,13 +174,14 @@ export class DriveLogService {
     });
   }
 
-  private async finishDeletion(): Promise<void> {
+  /** Runs after a drive or a title is removed, which must not remain in the write-ahead log. */
+  private async refreshStoreAndTruncateWal(): Promise<void> {
     const { database, logger } = this.dependencies;
     await this.refreshStore();
     try {
       await database.truncateWriteAheadLog();
     } catch (error) {
-      logger.logError('Failed to truncate the write-ahead log after deleting drives', error);
+      logger.logError('Failed to truncate the write-ahead log after changing drives', error);
     }
   }
 
