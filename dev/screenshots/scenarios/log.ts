@@ -128,8 +128,22 @@ const steps: Step[] = [
   },
 ];
 
+const recordingInMph: Step = {
+  name: 'recording-mph',
+  action: async (app) => {
+    await app.phone.selectOption(settings.speedUnit, common.speedUnits.mph);
+    await app.openTab('Map');
+    await app.waitForFix();
+    await app.startRecording();
+    await app.phone.waitForText(messages.recordingControls.zeroToHundred.ready);
+    await app.panel.pressButton('Launch 0–100');
+  },
+  expectedText: /^Best \d.* · \d/,
+};
+
 export const logScenarios: Scenario[] = [
   { steps },
+  { initialUrl: '/settings', steps: [recordingInMph] },
   {
     initialUrl: '/drive/unknown',
     steps: [{ name: 'summary-not-found', expectedText: log.summary.notFound.title }],

@@ -6,11 +6,12 @@ import { ZeroToHundredStatus } from './ZeroToHundredStatus';
 import { useAppStore } from '../../contexts/AppContext';
 import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { useSpeedReading } from '../../hooks/useSpeedReading';
+import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { useStopRecording } from '../../hooks/useStopRecording';
 import { messages } from '../../i18n';
 import type { LiveDrive } from '../../stores/recordingState';
 import { spacing, touchTarget } from '../../theme';
-import { formatDuration, formatKilometers, formatMiles } from '../../utils/format';
+import { formatDistances, formatDuration } from '../../utils/format';
 import { SpeedLimitSign } from '../map/SpeedLimitSign';
 import { Button, Card, Divider, FadeInView, Icon, QuantityText, Stat, Touchable } from '../ui';
 
@@ -30,6 +31,7 @@ export function RecordingPanel({
   const isSaving = useAppStore('recording', (state) => state.status === 'saving');
   const stopRecording = useStopRecording();
   const text = messages.recordingControls;
+  const [distance, secondaryDistance] = formatDistances(stats.distanceM, useSpeedUnit());
   const durations = [
     [text.elapsed, stats.durationS],
     [text.moving, stats.movingS],
@@ -54,12 +56,12 @@ export function RecordingPanel({
           {limit && !isLandscape && <SpeedLimitSign limit={limit} isExceeded={isOverLimit} />}
           <View style={styles.distances}>
             <QuantityText
-              quantity={formatKilometers(stats.distanceM)}
+              quantity={distance}
               variant={isCompact ? 'title' : 'headline'}
               adjustsFontSizeToFit
             />
             <QuantityText
-              quantity={formatMiles(stats.distanceM)}
+              quantity={secondaryDistance}
               variant={isCompact ? 'small' : 'subtitle'}
               color="onSurfaceVariant"
             />
@@ -79,7 +81,7 @@ export function RecordingPanel({
           ))}
         </View>
         <View style={rowStyle}>
-          <ZeroToHundredStatus phase={zeroToHundredPhase} bestTimeS={stats.zeroToHundredS} />
+          <ZeroToHundredStatus phase={zeroToHundredPhase} stats={stats} />
           <Button
             label={text.stop}
             icon={isCompact ? undefined : 'stop'}

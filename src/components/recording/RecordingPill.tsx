@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { RecordingDot } from './RecordingStatus';
 import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { useHasGpsSignal } from '../../hooks/useLiveSpeed';
+import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { radius, spacing, touchTarget } from '../../theme';
 import type { DriveStats } from '../../types/drive';
-import { formatDuration, formatKilometers, formatMiles, formatQuantity } from '../../utils/format';
+import { formatDistances, formatDuration, formatQuantity } from '../../utils/format';
 import { Card, Icon, Text, Touchable } from '../ui';
 
 interface RecordingPillProps {
@@ -22,8 +23,9 @@ const MAX_FONT_SCALE = 1.15;
 export function RecordingPill({ stats, onExpand }: RecordingPillProps): ReactElement {
   const hasGpsSignal = useHasGpsSignal();
   const isCompact = useIsCompactLayout();
-  const kilometers = formatQuantity(formatKilometers(stats.distanceM));
-  const details = [formatMiles(stats.distanceM), formatDuration(stats.durationS)]
+  const [distance, secondaryDistance] = formatDistances(stats.distanceM, useSpeedUnit());
+  const title = formatQuantity(distance);
+  const details = [secondaryDistance, formatDuration(stats.durationS)]
     .map(formatQuantity)
     .join(' · ');
   const subtitle = hasGpsSignal ? details : messages.recordingControls.waitingForGps;
@@ -31,7 +33,7 @@ export function RecordingPill({ stats, onExpand }: RecordingPillProps): ReactEle
   return (
     <Touchable
       aria-label={messages.recordingControls.expand}
-      aria-valuetext={`${kilometers}, ${subtitle}`}
+      aria-valuetext={`${title}, ${subtitle}`}
       onPress={onExpand}
     >
       <Card variant="floating" style={[styles.pill, isCompact && styles.compactPill]}>
@@ -42,7 +44,7 @@ export function RecordingPill({ stats, onExpand }: RecordingPillProps): ReactEle
             weight="bold"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {kilometers}
+            {title}
           </Text>
           <Text
             variant="small"

@@ -29,7 +29,7 @@ export const about = {
         items: [
           {
             title: 'Drives',
-            body: 'Your positions are stored only while you record. Saving a drive erases them and keeps its times, figures and speed chart.',
+            body: 'Your positions are stored only while you record. Saving a drive erases them and keeps its times, figures and speed chart. A drive that ends at your destination is titled with its name or address, and you can rename it.',
           },
           {
             title: 'Destinations',
@@ -61,7 +61,11 @@ export const about = {
             body: 'Your app store handles the subscription. Pacenote learns only whether it is active, and until when.',
           },
           {
-            title: 'Your own backups',
+            title: 'Files you export',
+            body: 'A spreadsheet or backup goes only where you send it, and anyone who has it can read it. Both hold your drives’ titles, times and figures. A backup also holds your settings and where your saved places are, including Home and Work.',
+          },
+          {
+            title: 'Your phone’s backups',
             body: 'On iPhone, your iCloud or computer backup includes your drives, and any route or recording in progress. On Android, Pacenote is left out of cloud backups.',
           },
         ],

@@ -11,6 +11,7 @@ export const recordingControls = {
   stopped: 'Stopped',
   zeroToHundred: {
     label: '0–100 km/h',
+    labelWithMph: '0–60 · 0–100',
     ready: 'Ready',
     timing: 'Timing',
     unarmed: 'No time yet',
