@@ -3,6 +3,7 @@ import { type ReactElement, useCallback } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ReturnToRouteBar } from '../components/navigation/ReturnToRouteBar';
+import { EarlierEndDialog } from '../components/summary/EarlierEndDialog';
 import { NoSignalCard } from '../components/summary/NoSignalCard';
 import { SpeedChartCard } from '../components/summary/SpeedChartCard';
 import { StatGrid } from '../components/summary/StatGrid';
@@ -39,6 +40,9 @@ export function DriveSummaryScreen(): ReactElement {
           <StatGrid drive={result.drive} />
           <TimeSplitCard drive={result.drive} />
         </ScrollView>
+      )}
+      {result?.status === 'ready' && result.earlierEnd && (
+        <EarlierEndDialog drive={result.drive} earlierEnd={result.earlierEnd} onChosen={reload} />
       )}
       {result?.status === 'notFound' && <EmptyState icon="search-outline" {...summary.notFound} />}
       {result?.status === 'failed' && (

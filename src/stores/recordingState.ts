@@ -1,7 +1,7 @@
-import type { Drive, DriveStats } from '../types/drive';
+import type { Drive, DriveStats, FinalDriveStats } from '../types/drive';
 
 export type StopResult =
-  | { outcome: 'saved'; drive: Drive }
+  | { outcome: 'saved'; drive: Drive; earlierEnd: FinalDriveStats | null }
   | { outcome: 'discarded'; cause: 'tooShort' | 'noSignal' }
   | { outcome: 'failed' };
 

@@ -7,10 +7,11 @@ import type { Stores } from '../../stores';
 import type { MonthTotals } from '../../stores/driveLogState';
 import type { Toast } from '../../stores/toastState';
 import type { Clock, Logger } from '../../types/device';
-import type { Drive } from '../../types/drive';
+import type { Drive, FinalDriveStats } from '../../types/drive';
 import { getMonthStartMs, listRecentMonthStartsMs } from '../../utils/months';
 import type { Database } from '../database/database';
 import type { Timeline } from '../location/timeline';
+import { DriveRepository } from '../recording/driveRepository';
 import type { ToastService } from '../toastService';
 
 export const PAGE_SIZE = 30;
@@ -23,7 +24,7 @@ export interface DriveSummary {
   personalBests: PersonalBests;
 }
 
-type DriveSummaryResult = ({ status: 'ready' } & DriveSummary) | { status: 'notFound' | 'failed' };
+type DriveSummaryResult = ({ status: 'ready'; earlierEnd: FinalDriveStats | null } & DriveSummary) | { status: 'notFound' | 'failed' };
 
 interface Dependencies {
   clock: Clock;
@@ -37,6 +38,7 @@ interface Dependencies {
 /** Keeps the `driveLog` store equal to the saved drives in the database. */
 export class DriveLogService {
   private readonly repository: SavedDriveRepository;
+  private readonly recordingRepository: DriveRepository;
   private readonly totalsRepository: DriveTotalsRepository;
   /** Serializes operations, so `drives` cannot change while a page is being read. */
   private readonly mutex = new Mutex();
@@ -46,6 +48,7 @@ export class DriveLogService {
 
   constructor(private readonly dependencies: Dependencies) {
     this.repository = new SavedDriveRepository(dependencies.database);
+    this.recordingRepository = new DriveRepository(dependencies.database, dependencies.logger);
     this.totalsRepository = new DriveTotalsRepository(dependencies.database);
   }
 
@@ -85,11 +88,26 @@ export class DriveLogService {
       const drive = await this.repository.findDrive(driveId);
       if (drive === null) return { status: 'notFound' };
       const personalBests = await this.repository.getPersonalBests(drive);
-      return { status: 'ready', drive, personalBests };
+      const earlierEnd = await this.recordingRepository.findEarlierEnd(driveId);
+      return { status: 'ready', drive, personalBests, earlierEnd };
     } catch (error) {
       this.dependencies.logger.logError(`Failed to read drive ${driveId}`, error);
       return { status: 'failed' };
     }
+  }
+
+  /** `stats` are the drive's own or those of its earlier end. Resolves to false on failure. */
+  chooseDriveEnd(drive: Drive, stats: FinalDriveStats): Promise<boolean> {
+    return this.mutex.runExclusive(async () => {
+      try {
+        await this.recordingRepository.chooseEnd(drive, stats);
+      } catch (error) {
+        this.dependencies.logger.logError(`Failed to update the end of drive ${drive.id}`, error);
+        return false;
+      }
+      await this.refreshStore();
+      return true;
+    });
   }
 
   /** A blank `text` restores the time-of-day title. Resolves to the stored drive, or null on failure. */

@@ -21,7 +21,7 @@ export async function finalizeDrive(
   }
   try {
     await repository.saveDrive(result);
-    return { outcome: 'saved', drive };
+    return { outcome: 'saved', ...result };
   } catch (error) {
     logger.logError(`Failed to save drive ${drive.id}`, error);
     return { outcome: 'failed' };
