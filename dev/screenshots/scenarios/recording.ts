@@ -48,13 +48,23 @@ const steps: Step[] = [
     expectedText: recordingControls.waitingForGps,
   },
   {
-    name: 'recording-save-failed',
-    action: async ({ panel, phone }) => {
-      await panel.setSwitch('GPS signal', true);
+    name: 'recording-no-signal',
+    action: (app) =>
+      app.fastForwardUntil(app.phone.root.getByText(recording.warnings.noSignal.title)),
+    expectedText: recording.warnings.noSignal.title,
+  },
+  {
+    name: 'recording-not-stored',
+    action: async ({ panel }) => {
       await panel.setSwitch('Storage works', false);
-      await phone.pressButton(recordingControls.stop);
+      await panel.setSwitch('GPS signal', true);
     },
-    expectedText: recordingControls.saveFailed.title,
+    expectedText: recording.warnings.notStored,
+  },
+  {
+    name: 'recording-save-failed',
+    action: (app) => app.phone.pressButton(recordingControls.stop),
+    expectedText: recording.warnings.saveFailed.title,
   },
   {
     name: 'recording-recovered-toast',

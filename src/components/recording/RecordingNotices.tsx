@@ -1,25 +1,31 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { LockWarning } from './LockWarning';
 import { useAppStore } from '../../contexts/AppContext';
 import { useLockWarning } from '../../contexts/LockWarningContext';
 import { useStopRecording } from '../../hooks/useStopRecording';
 import { messages } from '../../i18n';
+import { getRecordingWarning } from '../../services/recording/recordingWarning';
 import { Notice } from '../ui';
 
 /** The most urgent of the recording's notices. */
 export function RecordingNotices(): ReactElement | null {
-  const hasSaveFailed = useAppStore('recording', (state) => state.status === 'saveFailed');
+  const warning = useAppStore('recording', useShallow(getRecordingWarning));
   const lockWarning = useLockWarning();
   const retrySave = useStopRecording();
 
-  if (hasSaveFailed) {
+  if (warning) {
+    const { kind, title, body } = warning;
     return (
       <Notice
-        icon="alert-circle-outline"
-        tone="error"
-        {...messages.recordingControls.saveFailed}
-        action={{ label: messages.common.retry, onPress: retrySave }}
+        icon={kind === 'noSignal' ? 'locate-outline' : 'alert-circle-outline'}
+        tone={kind === 'noSignal' ? 'warning' : 'error'}
+        title={title}
+        body={body}
+        action={
+          kind === 'saveFailed' ? { label: messages.common.retry, onPress: retrySave } : undefined
+        }
       />
     );
   }

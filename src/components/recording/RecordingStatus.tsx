@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppStore } from '../../contexts/AppContext';
 import { useHasGpsSignal } from '../../hooks/useLiveSpeed';
 import { messages } from '../../i18n';
 import { Icon, Label } from '../ui';
@@ -12,13 +13,15 @@ export function RecordingDot(): ReactElement {
 /** The dot and its label. Takes the free width of a row. */
 export function RecordingStatus(): ReactElement {
   const hasGpsSignal = useHasGpsSignal();
-  const { recording, waitingForGps } = messages.recordingControls;
+  const isStored = useAppStore('recording', (state) => state.liveDrive?.storedDistanceM === null);
+  const { recording, notStored, waitingForGps } = messages.recordingControls;
+  const recordingLabel = isStored ? recording : notStored;
 
   return (
     <View style={styles.status}>
       <RecordingDot />
       <Label color={hasGpsSignal ? 'error' : 'warning'}>
-        {hasGpsSignal ? recording : waitingForGps}
+        {hasGpsSignal ? recordingLabel : waitingForGps}
       </Label>
     </View>
   );

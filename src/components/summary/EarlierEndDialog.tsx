@@ -22,12 +22,19 @@ interface EarlierEndDialogProps {
 const texts = messages.recording.earlierEnd;
 
 /** Offers both ends of a drive that went on after parking. Closing it postpones the choice. */
-export function EarlierEndDialog({ drive, earlierEnd, onChosen }: EarlierEndDialogProps): ReactElement {
+export function EarlierEndDialog({
+  drive,
+  earlierEnd,
+  onChosen,
+}: EarlierEndDialogProps): ReactElement {
   const { driveLogService, operatingSystem } = useApp();
   const isLandscape = useIsLandscape();
   const [isVisible, setIsVisible] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);
-  const parkedAt = formatTimeOfDay(getEndedAt(drive.startedAt, earlierEnd), operatingSystem.uses24HourClock());
+  const parkedAt = formatTimeOfDay(
+    getEndedAt(drive.startedAt, earlierEnd),
+    operatingSystem.uses24HourClock(),
+  );
 
   async function chooseEnd(stats: FinalDriveStats): Promise<void> {
     if (await driveLogService.chooseDriveEnd(drive, stats)) onChosen();
@@ -45,10 +52,21 @@ export function EarlierEndDialog({ drive, earlierEnd, onChosen }: EarlierEndDial
         </Text>
       </View>
       <View style={[styles.group, isLandscape && styles.row]}>
-        <EndOption label={texts.endAt(parkedAt)} stats={earlierEnd} variant="accent" onChoose={chooseEnd} />
+        <EndOption
+          label={texts.endAt(parkedAt)}
+          stats={earlierEnd}
+          variant="accent"
+          onChoose={chooseEnd}
+        />
         <EndOption label={texts.keepAll} stats={drive} variant="outlined" onChoose={chooseEnd} />
       </View>
-      {hasFailed && <Button label={messages.common.notNow} variant="tonal" onPress={() => setIsVisible(false)} />}
+      {hasFailed && (
+        <Button
+          label={messages.common.notNow}
+          variant="tonal"
+          onPress={() => setIsVisible(false)}
+        />
+      )}
     </DialogFrame>
   );
 }

@@ -14,7 +14,7 @@ interface NoticeAction {
 }
 
 interface NoticeProps extends IconMessageProps {
-  action: NoticeAction;
+  action?: NoticeAction;
   dismissAction?: NoticeAction;
 }
 
@@ -26,10 +26,12 @@ export function Notice({ action, dismissAction, ...messageProps }: NoticeProps):
     <FadeInView>
       <Card variant="floating" style={isCompact ? styles.compactCard : styles.card}>
         <IconMessage {...messageProps} />
-        <View style={styles.actions}>
-          {dismissAction && <Button variant="tonal" {...dismissAction} style={styles.action} />}
-          <Button {...action} style={styles.action} />
-        </View>
+        {action && (
+          <View style={styles.actions}>
+            {dismissAction && <Button variant="tonal" {...dismissAction} style={styles.action} />}
+            <Button {...action} style={styles.action} />
+          </View>
+        )}
       </Card>
     </FadeInView>
   );

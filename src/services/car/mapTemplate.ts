@@ -5,6 +5,7 @@ import { buildCarTrip } from './tripPanels';
 import { messages } from '../../i18n';
 import type { CarMapButton, CarMapTemplate, CarNotice } from '../../types/car';
 import type { Route } from '../../types/navigation';
+import { getRecordingWarning } from '../recording/recordingWarning';
 
 const LOCK_WARNING_DURATION_S = 10;
 
@@ -49,6 +50,13 @@ function buildMapNotice({ location, navigation, recording, toast }: CarSnapshot)
   if (trip && toast.toast?.tone === 'milestone') {
     const title = toast.toast.message;
     return { icon: 'milestone', tone: 'primary', title, body: trip.route.destLabel };
+  }
+  const warning = getRecordingWarning(recording);
+  if (warning) {
+    const { kind, title, body } = warning;
+    return kind === 'noSignal'
+      ? { icon: 'location', tone: 'warning', title, body }
+      : { icon: 'error', tone: 'error', title, body };
   }
   const isNewRecording =
     (recording.liveDrive?.stats.durationS ?? Infinity) < LOCK_WARNING_DURATION_S;

@@ -24,7 +24,9 @@ export interface DriveSummary {
   personalBests: PersonalBests;
 }
 
-type DriveSummaryResult = ({ status: 'ready'; earlierEnd: FinalDriveStats | null } & DriveSummary) | { status: 'notFound' | 'failed' };
+type DriveSummaryResult =
+  | ({ status: 'ready'; earlierEnd: FinalDriveStats | null } & DriveSummary)
+  | { status: 'notFound' | 'failed' };
 
 interface Dependencies {
   clock: Clock;

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
 import { buildCoordinate } from '../../../test/builders/fixes';
-import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import { createTestApp } from '../../../test/fakes/createTestApp';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import { startTestTrip } from '../../../test/navigation/serviceHarness';
 
 installFakeTimers();

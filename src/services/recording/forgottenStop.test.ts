@@ -38,7 +38,9 @@ async function stopAfter(speedsKmh: number[]) {
 }
 
 it('offers the end at the parking space, without the walk', async () => {
-  expect((await stopAfter([...COMMUTE_KMH, ...WALK_KMH])).earlierEnd).toMatchObject(EXPECTED_COMMUTE);
+  expect((await stopAfter([...COMMUTE_KMH, ...WALK_KMH])).earlierEnd).toMatchObject(
+    EXPECTED_COMMUTE,
+  );
 });
 
 it('stores the whole drive until the driver chooses', async () => {

@@ -7,6 +7,19 @@ export const recording = {
   recovered: (distance: string): string =>
     `Recording was interrupted. The first ${distance} is in your log.`,
   recoveryDiscarded: 'Recording was interrupted before enough of the drive was stored',
+  warnings: {
+    noSignal: {
+      title: 'No GPS signal for your recording',
+      body: 'Distance and speed resume when the signal returns.',
+    },
+    notStored: 'Your drive isn’t being stored',
+    storedPart: (distance: string): string =>
+      `Only the first ${distance} is stored. Keep Pacenote open and free up some storage.`,
+    saveFailed: {
+      title: 'Your drive isn’t saved yet',
+      body: 'Nothing is lost. Free up some storage, then try again.',
+    },
+  },
   earlierEnd: {
     title: 'Did this drive end earlier?',
     body: (time: string): string => `The car wasn’t driven after ${time}, but recording went on.`,

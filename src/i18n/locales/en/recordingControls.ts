@@ -2,6 +2,7 @@ export const recordingControls = {
   record: 'Record',
   stop: 'Stop',
   recording: 'Recording',
+  notStored: 'Not being stored',
   waitingForGps: 'Waiting for GPS',
   expand: 'Show recording details',
   collapse: 'Hide recording details',
@@ -22,9 +23,5 @@ export const recordingControls = {
     title: 'Keep recording with the screen locked',
     body: 'Pacenote uses your location to record your drive, even when the app is closed or not in use. Allow it all the time on the next screen.',
     action: 'Continue',
-  },
-  saveFailed: {
-    title: 'Your drive isn’t saved yet',
-    body: 'Nothing is lost. Free up some storage on your phone, then try again.',
   },
 };
