@@ -3,25 +3,28 @@ import { useEffect, useState } from 'react';
 
 import { useMapTheme } from './useMapTheme';
 import { useApp, useAppStore } from '../contexts/AppContext';
-import { getProbeTileUrl, watchTileAvailability } from '../services/tileAvailability';
+import { getTileIndex } from '../domain/map/tileIndex';
+import { watchTileAvailability } from '../services/tileAvailability';
 import { getTileUrlTemplate } from '../utils/tileUrl';
 
-/** False while the tile server does not answer. Checked on focus, and when the theme or area changes. */
+/** A tile at this zoom is about 2 km wide. */
+const AREA_ZOOM = 14;
+
+/** False while the tile server does not respond. Checked on focus, and when the theme or area changes. */
 export function useTileAvailability(): boolean {
-  const { config, httpAdapter } = useApp();
+  const { clock, config, httpAdapter } = useApp();
   const isFocused = useIsFocused();
-  const template = getTileUrlTemplate(config, useMapTheme().styleRef);
+  const urlTemplate = getTileUrlTemplate(config, useMapTheme().styleRef);
   const lastCenter = useAppStore('settings', (settings) => settings.lastCenter);
-  const tileUrl = useAppStore('location', ({ lastFix }) =>
-    isFocused ? getProbeTileUrl(template, lastFix ?? lastCenter) : null,
+  const areaKey = useAppStore('location', ({ lastFix }) =>
+    isFocused ? JSON.stringify(getTileIndex(lastFix ?? lastCenter, AREA_ZOOM)) : null,
   );
   const [isAvailable, setIsAvailable] = useState(true);
 
   useEffect(() => {
-    return tileUrl === null
-      ? undefined
-      : watchTileAvailability(httpAdapter, tileUrl, setIsAvailable);
-  }, [httpAdapter, tileUrl]);
+    if (areaKey === null) return;
+    return watchTileAvailability({ clock, httpAdapter }, urlTemplate, setIsAvailable);
+  }, [areaKey, clock, httpAdapter, urlTemplate]);
 
   return isAvailable;
 }

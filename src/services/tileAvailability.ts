@@ -1,23 +1,18 @@
-import type { Coordinate } from '@pacenote/contract';
-import axios, { type AxiosAdapter } from 'axios';
+import axios from 'axios';
 
-import { getTileIndex } from '../domain/map/tileIndex';
+import type { AppDependencies } from '../types/dependencies';
 import type { Unsubscribe } from '../types/device';
 import { getTileUrl } from '../utils/tileUrl';
 
-/** A tile at this zoom is about 2 km wide. */
-const PROBE_ZOOM = 14;
+/** Open sea at 0° N, 0° E. It is constant, so the request reveals no position. */
+const PROBE_TILE = { z: 14, x: 8192, y: 8192 };
 const PROBE_TIMEOUT_MS = 8000;
 const RETRY_DELAY_MS = 10_000;
 
-export function getProbeTileUrl(template: string, coordinate: Coordinate): string {
-  return getTileUrl(template, getTileIndex(coordinate, PROBE_ZOOM));
-}
-
-/** Requests `tileUrl` until it answers, because the native tile overlay reports no errors. */
+/** Requests a tile until the server responds, because the native tile overlay reports no errors. */
 export function watchTileAvailability(
-  httpAdapter: AxiosAdapter,
-  tileUrl: string,
+  { clock, httpAdapter }: Pick<AppDependencies, 'clock' | 'httpAdapter'>,
+  urlTemplate: string,
   onResult: (isAvailable: boolean) => void,
 ): Unsubscribe {
   const controller = new AbortController();
@@ -25,8 +20,10 @@ export function watchTileAvailability(
 
   async function probeTile(): Promise<void> {
     const [result] = await Promise.allSettled([
-      axios.head(tileUrl, {
+      axios.head(getTileUrl(urlTemplate, PROBE_TILE), {
         adapter: httpAdapter,
+        // A unique URL keeps an HTTP cache from responding while the phone is offline.
+        params: { t: clock.getTimeMs() },
         timeout: PROBE_TIMEOUT_MS,
         signal: controller.signal,
       }),

@@ -18,6 +18,7 @@ interface BackendRequest {
 /** An axios adapter that answers as the backend and the tile server do. */
 export class FakeNetwork {
   readonly backendRequests: BackendRequest[] = [];
+  readonly tileRequestPaths: string[] = [];
   isOnline = true;
   latencyMs = 0;
   /** When set, the backend answers every request with it. */
@@ -30,6 +31,7 @@ export class FakeNetwork {
     const url = new URL(axios.getUri(config));
     const { isOnline } = this;
     let answer: { status: number; data: unknown } = { status: 200, data: '' };
+    if (url.origin === TILE_BASE_URL) this.tileRequestPaths.push(url.pathname);
     if (url.origin === API_URL) {
       const request = {
         method: String(config.method).toUpperCase(),

@@ -46,3 +46,13 @@ it('sends the backend only the query text, route end points and the locality req
     { ...routeRequest, body: { from: buildCoordinate(30, 80), to: DESTINATION } },
   ]);
 });
+
+it('checks the tile server with one constant tile, wherever the phone is', async () => {
+  const app = await renderLocatedApp();
+
+  await simulateDriving(app, repeatSpeed(180, 60));
+
+  const tilePaths = app.network.tileRequestPaths.map((path) => path.split('/256/')[1]);
+  expect(tilePaths.length).toBeGreaterThan(1);
+  expect(new Set(tilePaths)).toEqual(new Set(['14/8192/8192@2x']));
+});
