@@ -30,7 +30,7 @@ export function createPhoneDependencies(config: AppConfig): AppDependencies {
     httpAdapter,
     keepAwake,
     keyValueStorage: AsyncStorage,
-    locationProvider: createExpoLocationProvider(consoleLogger),
+    locationProvider: createExpoLocationProvider(consoleLogger, appLifecycle),
     logger: consoleLogger,
     MapView: PhoneMapView,
     openSqlConnection: openExpoSqlConnection,

@@ -3,7 +3,7 @@ import { PermissionsAndroid, type PermissionStatus, Platform } from 'react-nativ
 
 import { createExpoLocationProvider } from './expoLocationProvider';
 import { buildFix } from '../../test/builders/fixes';
-import { FakeLogger } from '../../test/fakes/fakeDevices';
+import { FakeAppLifecycle, FakeLogger } from '../../test/fakes/fakeDevices';
 import {
   emitWatchLocation,
   executeTasks,
@@ -38,7 +38,7 @@ beforeEach(() => {
   resetNativeLocation();
   fixes = [];
   logger = new FakeLogger();
-  provider = createExpoLocationProvider(logger);
+  provider = createExpoLocationProvider(logger, new FakeAppLifecycle());
   provider.setFixHandler(async (batch) => void fixes.push(...batch));
 });
 
@@ -97,7 +97,7 @@ describe('update modes', () => {
     async (mode) => {
       await provider.setUpdateMode('background');
 
-      await createExpoLocationProvider(logger).setUpdateMode(mode);
+      await createExpoLocationProvider(logger, new FakeAppLifecycle()).setUpdateMode(mode);
 
       expect(nativeLocation.registeredTasks.size).toBe(0);
     },
@@ -119,6 +119,31 @@ describe('update modes', () => {
     await expect(provider.setUpdateMode('background')).rejects.toThrow();
 
     expect(nativeLocation.watchCallbacks.size).toBe(1);
+  });
+});
+
+describe('restartUpdates', () => {
+  it('replaces the watch in foreground mode', async () => {
+    await provider.setUpdateMode('foreground');
+
+    await provider.restartUpdates();
+
+    expect(nativeLocation.sourceCounts).toEqual([1, 2, 1]);
+  });
+
+  it('registers the task again without stopping it while the app is in the background', async () => {
+    await provider.setUpdateMode('background');
+    nativeLocation.isInForeground = false;
+
+    await provider.restartUpdates();
+
+    expect(nativeLocation).toMatchObject({ taskStartCount: 2, sourceCounts: [1, 1] });
+  });
+
+  it('starts no source in mode off', async () => {
+    await provider.restartUpdates();
+
+    expect(nativeLocation.sourceCounts).toEqual([]);
   });
 });
 
@@ -175,7 +200,7 @@ describe('conversion', () => {
 describeOnPlatform('android', () => {
   let resolvePrompt: (status: PermissionStatus) => void;
 
-  async function answerNotificationPrompt(status: PermissionStatus) {
+  async function resolveNotificationPrompt(status: PermissionStatus) {
     resolvePrompt(status);
     await jest.advanceTimersByTimeAsync(0);
   }
@@ -190,12 +215,12 @@ describeOnPlatform('android', () => {
     await jest.advanceTimersByTimeAsync(0);
   });
 
-  it('starts the task before the notification prompt is answered', () => {
+  it('starts the task before the notification prompt resolves', () => {
     expect(nativeLocation.registeredTasks.size).toBe(1);
   });
 
   it('restarts the task when notifications are granted', async () => {
-    await answerNotificationPrompt('granted');
+    await resolveNotificationPrompt('granted');
 
     expect(nativeLocation.taskStartCount).toBe(2);
   });
@@ -203,17 +228,17 @@ describeOnPlatform('android', () => {
   it('does not restart a task that stopped during the notification prompt', async () => {
     await provider.setUpdateMode('off');
 
-    await answerNotificationPrompt('granted');
+    await resolveNotificationPrompt('granted');
 
     expect(nativeLocation.registeredTasks.size).toBe(0);
   });
 
-  it('delays the background prompt until the notification prompt is answered', async () => {
+  it('delays the background prompt until the notification prompt resolves', async () => {
     void provider.requestBackgroundPermission();
 
     await jest.advanceTimersByTimeAsync(0);
     expect(nativeLocation.prompts).toEqual([]);
-    await answerNotificationPrompt('denied');
+    await resolveNotificationPrompt('denied');
     expect(nativeLocation.prompts).toEqual(['background']);
   });
 });

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { LocationPermissions } from './locationPermissions';
 import { messages } from '../i18n';
 import { fixedColors } from '../theme';
-import type { Logger } from '../types/device';
+import type { AppLifecycle, Logger } from '../types/device';
 import type {
   FixHandler,
   LocationAccess,
@@ -20,6 +20,7 @@ import { KMH_PER_MPS } from '../utils/units';
 const TASK_NAME = 'pacenote-location';
 /** `kCLErrorLocationUnknown`: iOS has no fix yet and keeps trying. */
 const LOCATION_UNKNOWN_ERROR_CODE = 0;
+const WATCH_RETRY_DELAY_MS = 2000;
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -67,7 +68,10 @@ class ExpoLocationProvider implements LocationProvider {
   private fixHandler: FixHandler | null = null;
   private watch: Location.LocationSubscription | null = null;
 
-  constructor(private readonly logger: Logger) {}
+  constructor(
+    private readonly logger: Logger,
+    private readonly appLifecycle: AppLifecycle,
+  ) {}
 
   setFixHandler(handler: FixHandler): void {
     this.fixHandler = handler;
@@ -96,7 +100,10 @@ class ExpoLocationProvider implements LocationProvider {
     if (mode === 'background') void this.revealServiceNotification();
   }
 
-  /** Never stops the task: Android cannot start its foreground service from the background. */
+  /**
+   * Never stops the task, because Android cannot start its foreground service from the background.
+   * The expo-location patch allows registering a running task again there.
+   */
   restartUpdates(): Promise<void> {
     return this.modeMutex.runExclusive(async () => {
       if (this.mode === 'foreground') this.replaceWatch(await this.startWatch());
@@ -127,6 +134,14 @@ class ExpoLocationProvider implements LocationProvider {
     }
   }
 
+  /** An iOS watch ends on any error, including the one that a suspended app receives. */
+  restartWatch(): void {
+    if (this.mode !== 'foreground') return;
+    this.restartUpdates().catch((error: unknown) => {
+      this.logger.logError('Failed to restart the location watch', error);
+    });
+  }
+
   private async deliverLocations(locations: Location.LocationObject[]): Promise<void> {
     try {
       await this.fixHandler?.(locations.map(convertLocation));
@@ -139,8 +154,15 @@ class ExpoLocationProvider implements LocationProvider {
     return Location.watchPositionAsync(
       WATCH_OPTIONS,
       (location) => this.deliverLocations([location]),
-      (reason) => this.logger.logError('The location watch reported an error', reason),
+      (reason) => this.handleWatchError(reason),
     );
+  }
+
+  private handleWatchError(reason: string): void {
+    this.logger.logError('The location watch reported an error', reason);
+    setTimeout(() => {
+      if (this.appLifecycle.isInForeground()) this.restartWatch();
+    }, WATCH_RETRY_DELAY_MS);
   }
 
   private replaceWatch(watch: Location.LocationSubscription | null): void {
@@ -166,8 +188,14 @@ class ExpoLocationProvider implements LocationProvider {
 }
 
 /** Call while the entry module loads: an event for an undefined task unregisters the task. */
-export function createExpoLocationProvider(logger: Logger): LocationProvider {
-  const provider = new ExpoLocationProvider(logger);
+export function createExpoLocationProvider(
+  logger: Logger,
+  appLifecycle: AppLifecycle,
+): LocationProvider {
+  const provider = new ExpoLocationProvider(logger, appLifecycle);
   TaskManager.defineTask(TASK_NAME, (event: TaskEvent) => provider.handleTaskEvent(event));
+  appLifecycle.addChangeListener((isInForeground) => {
+    if (isInForeground) provider.restartWatch();
+  });
   return provider;
 }

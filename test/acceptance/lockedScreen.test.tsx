@@ -30,7 +30,10 @@ jest.mock(
 let device: FakeDependencies;
 
 function createDependencies() {
-  return { ...device, locationProvider: createExpoLocationProvider(device.logger) };
+  return {
+    ...device,
+    locationProvider: createExpoLocationProvider(device.logger, device.appLifecycle),
+  };
 }
 
 async function unlockScreen() {

@@ -1,6 +1,12 @@
 // Replaces expo-location and expo-task-manager under Jest, with the failures of their native code.
-import type { LocationCallback, LocationObject, LocationTaskOptions } from 'expo-location';
+import type {
+  LocationCallback,
+  LocationErrorCallback,
+  LocationObject,
+  LocationTaskOptions,
+} from 'expo-location';
 import type { TaskManagerError, TaskManagerTaskExecutor } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { LocationFix } from '../../src/types/location';
 
@@ -11,8 +17,10 @@ function createNativeState() {
     foregroundPermission: GRANTED as object,
     backgroundPermission: GRANTED as object,
     isServiceEnabled: true,
+    isInForeground: true,
     prompts: [] as string[],
-    watchCallbacks: new Set<LocationCallback>(),
+    /** The callback of each running watch, with its error handler. */
+    watchCallbacks: new Map<LocationCallback, LocationErrorCallback>(),
     definedTasks: new Map<string, TaskManagerTaskExecutor>(),
     registeredTasks: new Map<string, LocationTaskOptions>(),
     taskStartCount: 0,
@@ -46,9 +54,13 @@ export const expoLocationModule = {
   requestBackgroundPermissionsAsync: async () => nativeLocation.prompts.push('background'),
   hasServicesEnabledAsync: async () => nativeLocation.isServiceEnabled,
   hasStartedLocationUpdatesAsync: async (name: string) => nativeLocation.registeredTasks.has(name),
-  async watchPositionAsync(_options: unknown, callback: LocationCallback) {
+  async watchPositionAsync(
+    _options: unknown,
+    callback: LocationCallback,
+    onError: LocationErrorCallback,
+  ) {
     assertServiceEnabled();
-    nativeLocation.watchCallbacks.add(callback);
+    nativeLocation.watchCallbacks.set(callback, onError);
     recordSourceCount();
     return {
       remove() {
@@ -59,6 +71,11 @@ export const expoLocationModule = {
   },
   async startLocationUpdatesAsync(name: string, options: LocationTaskOptions) {
     assertServiceEnabled();
+    // LocationModule.kt, as patched.
+    const needsService = Platform.OS === 'android' && !nativeLocation.registeredTasks.has(name);
+    if (needsService && !nativeLocation.isInForeground) {
+      throw new Error('A foreground service cannot be started from the background');
+    }
     nativeLocation.registeredTasks.set(name, options);
     nativeLocation.taskStartCount += 1;
     recordSourceCount();
@@ -103,5 +120,12 @@ export async function executeTasks(
 }
 
 export async function emitWatchLocation(location: LocationObject) {
-  for (const callback of nativeLocation.watchCallbacks) await callback(location);
+  for (const callback of nativeLocation.watchCallbacks.keys()) await callback(location);
+}
+
+/** LocationsStreamer.swift: an error ends the stream. A suspended app may never see the event. */
+export function endWatches({ isErrorDelivered }: { isErrorDelivered: boolean }) {
+  const errorHandlers = [...nativeLocation.watchCallbacks.values()];
+  nativeLocation.watchCallbacks.clear();
+  if (isErrorDelivered) errorHandlers.forEach((onError) => onError('Cannot obtain location'));
 }
