@@ -79,6 +79,12 @@ describe('Info.plist', () => {
     },
   );
 
+  it('declares the scene life cycle that iOS 27 requires', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   it('follows the system appearance', () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   });

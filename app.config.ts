@@ -7,6 +7,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { withAndroidDataProtection } from './plugins/withAndroidDataProtection';
+import { withAndroidTileCache } from './plugins/withAndroidTileCache';
 import { withGoogleMapsKey } from './plugins/withGoogleMapsKey';
 import { withoutBackgroundFetch } from './plugins/withoutBackgroundFetch';
 import { fixedColors, palettes } from './src/theme/colors';
@@ -80,7 +81,7 @@ const config: ExpoConfig = {
     ],
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
-      // expo-task-manager delivers fixes through persisted jobs, which throw without this.
+      // expo-task-manager's persisted jobs throw without this.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     blockedPermissions: [
@@ -92,6 +93,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // iOS 27 terminates an app without the scene life cycle at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-location', locationOptions],
     ['expo-audio', audioOptions],
     ['expo-splash-screen', splashScreenOptions],
@@ -100,4 +103,6 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withGoogleMapsKey(withAndroidDataProtection(withoutBackgroundFetch(config)));
+export default withGoogleMapsKey(
+  withAndroidTileCache(withAndroidDataProtection(withoutBackgroundFetch(config))),
+);
