@@ -6,6 +6,11 @@ import type { SourceMap } from './bundleContents';
 import { runExpoExecutable } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'];
+/** A production export fails without these. The bundles are only inspected, never run. */
+const EXAMPLE_VARIABLES = {
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.example',
+};
 
 interface ExportMetadata {
   fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
@@ -44,12 +49,16 @@ export async function exportProductionBundles(): Promise<PlatformExport[]> {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'pacenote-export-'));
   try {
     console.log(`Exporting the production bundles for ${PLATFORMS.join(' and ')}…`);
-    await runExpoExecutable('cli', [
-      'export',
-      '--source-maps',
-      `--output-dir=${outputDirectory}`,
-      ...PLATFORMS.map((platform) => `--platform=${platform}`),
-    ]);
+    await runExpoExecutable(
+      'cli',
+      [
+        'export',
+        '--source-maps',
+        `--output-dir=${outputDirectory}`,
+        ...PLATFORMS.map((platform) => `--platform=${platform}`),
+      ],
+      EXAMPLE_VARIABLES,
+    );
     return PLATFORMS.map((platform) => readPlatformExport(outputDirectory, platform));
   } finally {
     rmSync(outputDirectory, { recursive: true, force: true });
