@@ -26,6 +26,7 @@ async function startUtterance(text = 'Turn left') {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.resetAllMocks();
+  jest.mocked(setIsAudioActiveAsync).mockResolvedValue();
   logger = new FakeLogger();
   synthesizer = new ExpoSpeechSynthesizer(logger);
 });
@@ -121,6 +122,18 @@ describeOnPlatform('ios', () => {
       expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
     },
   );
+
+  it('ends in mixWithOthers even when the session fails to deactivate', async () => {
+    const { outcome, options } = await startUtterance();
+    jest.mocked(setIsAudioActiveAsync).mockRejectedValueOnce(new Error('session busy'));
+
+    options.onDone();
+    await outcome;
+
+    expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ interruptionMode: 'mixWithOthers' }),
+    );
+  });
 
   it('speaks even when the audio session fails to activate', async () => {
     jest.mocked(setIsAudioActiveAsync).mockRejectedValueOnce(new Error('session busy'));

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
 import { messages } from '../i18n';
@@ -9,6 +10,7 @@ import type { Logger, SpeechSynthesizer } from '../types/device';
 const ENGINE_START_TIMEOUT_MS = 5000;
 /** About twice the duration of a character at the default speech rate. */
 const TIMEOUT_PER_CHARACTER_MS = 150;
+const AUDIO_MODE = { playsInSilentMode: true, shouldPlayInBackground: true };
 
 function getSpeechLanguage(): string {
   const { languageTag } = messages.common;
@@ -26,11 +28,11 @@ export class ExpoSpeechSynthesizer implements SpeechSynthesizer {
   speakText(text: string): Promise<void> {
     const initialStopCount = this.stopCount;
     return this.utteranceMutex.runExclusive(async () => {
-      await this.setAudioSessionActive(true);
+      await this.setDucking(true);
       try {
         if (this.stopCount === initialStopCount) await this.playUtterance(text);
       } finally {
-        await this.setAudioSessionActive(false);
+        await this.setDucking(false);
       }
     });
   }
@@ -46,47 +48,46 @@ export class ExpoSpeechSynthesizer implements SpeechSynthesizer {
   /** The timeout covers an interruption or a stopped engine, after which no callback fires. */
   private async playUtterance(text: string): Promise<void> {
     const timeoutMs = ENGINE_START_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const utterance = new Promise<void>((resolve, reject) => {
+      this.resolveUtterance = resolve;
+      Speech.speak(text, {
+        language: getSpeechLanguage(),
+        onDone: () => resolve(),
+        onStopped: () => resolve(),
+        onError: reject,
+      });
+    });
     try {
-      await new Promise<void>((resolve, reject) => {
-        this.resolveUtterance = resolve;
-        timer = setTimeout(() => {
-          reject(new Error(`The utterance did not end within ${timeoutMs} ms`));
-        }, timeoutMs);
-        Speech.speak(text, {
-          language: getSpeechLanguage(),
-          onDone: () => resolve(),
-          onStopped: () => resolve(),
-          onError: reject,
-        });
+      await pTimeout(utterance, {
+        milliseconds: timeoutMs,
+        message: `The utterance did not end within ${timeoutMs} ms`,
       });
     } catch (error) {
       // A stalled utterance would block the engine's queue.
       await Speech.stop();
       throw error;
-    } finally {
-      clearTimeout(timer);
     }
   }
 
   /**
-   * An active iOS session plays under a locked screen and the silent switch, and ducks other audio
-   * until it is deactivated. Android speech ignores the audio mode, and setting it there turns on
-   * the speakerphone.
+   * An active iOS session plays under a locked screen and the silent switch, and ducks other audio.
+   * Android speech ignores the audio mode, and setting it there turns on the speakerphone; the
+   * expo-speech patch ducks instead.
    */
-  private async setAudioSessionActive(isActive: boolean): Promise<void> {
+  private async setDucking(isDucking: boolean): Promise<void> {
     if (Platform.OS !== 'ios') return;
     try {
-      if (isActive) {
-        await setAudioModeAsync({
-          playsInSilentMode: true,
-          shouldPlayInBackground: true,
-          interruptionMode: 'duckOthers',
-        });
+      if (isDucking) {
+        await setAudioModeAsync({ ...AUDIO_MODE, interruptionMode: 'duckOthers' });
+        await setIsAudioActiveAsync(true);
+      } else {
+        // expo-audio reactivates the session after a phone call, in the mode that was set last.
+        await setIsAudioActiveAsync(false).finally(() =>
+          setAudioModeAsync({ ...AUDIO_MODE, interruptionMode: 'mixWithOthers' }),
+        );
       }
-      await setIsAudioActiveAsync(isActive);
     } catch (error) {
-      this.logger.logError(`Failed to set the audio session's isActive to ${isActive}`, error);
+      this.logger.logError(`Failed to set the audio session's isDucking to ${isDucking}`, error);
     }
   }
 }
