@@ -63,6 +63,8 @@ export interface MapViewProps {
   /** Drawn over `route`. */
   turnArrow: MapArrow | null;
   markers: MapMarker[];
+  /** True while another screen hides the map. */
+  isHidden: boolean;
   onPress?: (coordinate: Coordinate) => void;
   onLongPress?: (coordinate: Coordinate) => void;
   /** The user is panning or zooming. Can fire repeatedly during one gesture. */

@@ -24,6 +24,7 @@ export async function renderPhoneMap(overrides: Partial<MapViewProps> = {}, isRe
     alternativeRoutes: [],
     turnArrow: null,
     markers: [],
+    isHidden: false,
     onPress: jest.fn(),
     onZoomChange: jest.fn(),
     onLongPress: jest.fn(),

@@ -11,6 +11,7 @@ import { getNativeMapOptions } from './nativeMapOptions';
 import { RouteShapes } from './RouteShapes';
 import { useMapGestures } from './useMapGestures';
 import { useMapProjection } from './useMapProjection';
+import { useNativeMapKey } from './useNativeMapKey';
 import { Z_INDEXES } from './zIndexes';
 import type { MapViewProps } from '../../types/map';
 import { consoleLogger } from '../consoleLogger';
@@ -19,6 +20,11 @@ const TILE_SIZE_PX = 512;
 
 /** The map on react-native-maps: MapKit on iOS and Google Maps on Android, under raster tiles. */
 export function PhoneMapView(props: MapViewProps): ReactElement {
+  const [mapKey, handleMapReady] = useNativeMapKey(props.isHidden);
+  return <NativeMap key={mapKey} {...props} onReady={handleMapReady} />;
+}
+
+function NativeMap({ onReady, ...props }: MapViewProps & { onReady: () => void }): ReactElement {
   const { backgroundColor, cameraTransition, colorScheme } = props;
   const { onGesture, onGestureEnd, onLongPress, onPress, onZoomChange } = props;
   const mapRef = useRef<MapView>(null);
@@ -38,6 +44,11 @@ export function PhoneMapView(props: MapViewProps): ReactElement {
     animator.runTransition(mapRef.current, cameraTransition, projection);
     return () => animator.cancelFrame();
   }, [animator, cameraTransition, projection, readyCount]);
+
+  function handleMapReady(): void {
+    setReadyCount((count) => count + 1);
+    onReady();
+  }
 
   function handleGestureEnd(center: Coordinate): void {
     onGestureEnd?.(center);
@@ -60,7 +71,7 @@ export function PhoneMapView(props: MapViewProps): ReactElement {
           ref={mapRef}
           style={StyleSheet.absoluteFill}
           initialCamera={toNativeCamera(initialCamera, projection)}
-          onMapReady={() => setReadyCount((count) => count + 1)}
+          onMapReady={handleMapReady}
           onPress={({ nativeEvent }) => onPress?.(fromLatLng(nativeEvent.coordinate))}
           onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
           {...mapHandlers}

@@ -89,6 +89,7 @@ export function DrivingMap({
         markers={markers}
         onPress={handlePress}
         onZoomChange={setZoom}
+        isHidden={isPaused}
         {...eventHandlers}
       />
       {/* A followed vehicle is drawn over the map, where it stays still while the map glides. */}
