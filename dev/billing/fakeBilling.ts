@@ -6,8 +6,12 @@ import {
   BillingError,
   type BillingErrorCode,
   type Plan,
+  type PurchaseStatus,
 } from '../../src/types/billing';
 import type { AppDependencies } from '../../src/types/dependencies';
+import type { Unsubscribe } from '../../src/types/device';
+
+export type BillingOutcome = 'success' | 'pending' | BillingErrorCode;
 
 const EXPIRY_STORAGE_KEY = 'fakeBilling.expiresAt';
 const PERIOD_MONTHS: Record<Plan['period'], number> = { month: 1, year: 12 };
@@ -20,10 +24,13 @@ const PLANS: Plan[] = [
 export class FakeBilling implements Billing {
   /**
    * `offline` and `unavailable` reject every request. `cancelled` and `failed` reject only
-   * `purchase` and `restore`, so the plans still load.
+   * `purchase` and `restore`, so the plans still load. `pending` defers a purchase until
+   * `completePendingPurchase`.
    */
-  outcome: 'success' | BillingErrorCode = 'success';
+  outcome: BillingOutcome = 'success';
   latencyMs = 0;
+  private pendingPlan: Plan | null = null;
+  private readonly transactionListeners = new Set<() => void>();
 
   constructor(private readonly dependencies: Pick<AppDependencies, 'clock' | 'keyValueStorage'>) {}
 
@@ -32,11 +39,16 @@ export class FakeBilling implements Billing {
     return PLANS;
   }
 
-  async purchase(planId: string): Promise<void> {
+  async purchase(planId: string): Promise<PurchaseStatus> {
     await this.simulateTransaction();
     const plan = PLANS.find(({ id }) => id === planId);
     if (plan === undefined) throw new BillingError('failed');
+    if (this.outcome === 'pending') {
+      this.pendingPlan = plan;
+      return 'pending';
+    }
     await this.activatePlan(plan);
+    return 'accepted';
   }
 
   async restore(): Promise<void> {
@@ -53,7 +65,19 @@ export class FakeBilling implements Billing {
     };
   }
 
-  /** Changes the store account without telling the app, as a lapse or another phone would. */
+  addTransactionListener(listener: () => void): Unsubscribe {
+    this.transactionListeners.add(listener);
+    return () => this.transactionListeners.delete(listener);
+  }
+
+  async completePendingPurchase(): Promise<void> {
+    if (this.pendingPlan === null) return;
+    await this.activatePlan(this.pendingPlan);
+    this.pendingPlan = null;
+    this.transactionListeners.forEach((listener) => listener());
+  }
+
+  /** Changes the store account without notifying the app, as a lapse or another phone would. */
   async setSubscribed(isSubscribed: boolean): Promise<void> {
     if (isSubscribed) await this.activatePlan(PLANS[0]);
     else await this.dependencies.keyValueStorage.removeItem(EXPIRY_STORAGE_KEY);
@@ -74,6 +98,8 @@ export class FakeBilling implements Billing {
 
   private async simulateTransaction(): Promise<void> {
     await this.simulateQuery();
-    if (this.outcome !== 'success') throw new BillingError(this.outcome);
+    if (this.outcome === 'cancelled' || this.outcome === 'failed') {
+      throw new BillingError(this.outcome);
+    }
   }
 }

@@ -16,6 +16,7 @@ const NETWORK_LABELS: Record<NetworkCondition, string> = {
 
 const BILLING_LABELS: Record<WorldState['billingOutcome'], string> = {
   success: 'OK',
+  pending: 'Pending',
   cancelled: 'Cancels',
   failed: 'Fails',
   offline: 'Offline',

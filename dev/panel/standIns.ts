@@ -52,6 +52,7 @@ export function applyStandIns(platform: Platform): {
   billing.latencyMs = BILLING_LATENCY_MS;
   world.subscribe(({ billingOutcome, networkCondition }) => {
     billing.outcome = networkCondition === 'offline' ? 'offline' : billingOutcome;
+    if (billing.outcome === 'success') void billing.completePendingPurchase();
     billing.latencyMs = networkCondition === 'slow' ? SLOW_LATENCY_MS : BILLING_LATENCY_MS;
   });
 

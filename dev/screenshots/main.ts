@@ -13,6 +13,7 @@ import { placeScenarios } from './scenarios/places';
 import { recordingScenarios } from './scenarios/recording';
 import { searchScenarios } from './scenarios/search';
 import { settingsScenarios } from './scenarios/settings';
+import { subscriptionScenarios } from './scenarios/subscription';
 import { getLaunchOptions } from '../browser/automation/chromium';
 import { withPreviewServer } from '../browser/automation/previewServer';
 
@@ -25,6 +26,7 @@ const SCENARIOS = [
   ...logScenarios,
   ...settingsScenarios,
   ...backupScenarios,
+  ...subscriptionScenarios,
   ...carScenarios,
   ...appScenarios,
 ];

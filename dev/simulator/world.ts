@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { BillingErrorCode } from '../../src/types/billing';
 import type { LocationAccess } from '../../src/types/location';
+import type { BillingOutcome } from '../billing/fakeBilling';
 
 export type DriveMode = 'parked' | 'route' | 'missTurn' | 'cruise' | 'trace';
 export type NetworkCondition = 'online' | 'slow' | 'offline' | 'serverError' | 'clientError';
@@ -23,7 +23,7 @@ export interface WorldState {
   hasParkedDrift: boolean;
   access: LocationAccess;
   networkCondition: NetworkCondition;
-  billingOutcome: 'success' | BillingErrorCode;
+  billingOutcome: BillingOutcome;
   isStorageWorking: boolean;
 }
 

@@ -10,4 +10,5 @@ export const unavailableBilling: Billing = {
   purchase: rejectRequest,
   restore: rejectRequest,
   getEntitlement: rejectRequest,
+  addTransactionListener: () => () => undefined,
 };

@@ -1,58 +1,99 @@
+import { useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { useAsyncResult } from './useAsyncResult';
 import { useApp, useAppStore } from '../contexts/AppContext';
-import type { PlansResult, PurchaseFailure } from '../services/subscription/subscriptionService';
+import { messages } from '../i18n';
+import type { BillingFailure, PurchaseOutcome } from '../services/subscription/subscriptionService';
 import type { SubscriptionState } from '../stores/subscriptionState';
-import type { Plan } from '../types/billing';
+import type { Toast } from '../stores/toastState';
+import type { BillingErrorCode, Plan } from '../types/billing';
+
+/** The plans, or the reason that none is offered. */
+type PaywallOffer =
+  | { status: 'ready'; plans: Plan[] }
+  | { status: 'loading' | 'subscribed' | 'checking' | 'pending' | BillingFailure };
 
 export interface Paywall {
-  isSubscribed: boolean;
-  pendingTransaction: SubscriptionState['pendingTransaction'];
-  /** Null while the plans load. */
-  plansResult: PlansResult | null;
-  havePlansFailed: boolean;
+  offer: PaywallOffer;
+  activeTransaction: SubscriptionState['activeTransaction'];
   /** The first plan until another is selected. */
   selectedPlan: Plan | null;
-  purchaseFailure: PurchaseFailure | null;
+  purchaseError: BillingErrorCode | null;
   reloadPlans: () => void;
+  /** Returns from `pending` to the plans, because no store reports a declined approval. */
+  showPlans: () => void;
   selectPlan: (planId: string) => void;
   purchaseSelectedPlan: () => void;
   restorePurchases: () => void;
 }
 
+function getPurchaseToast(outcome: PurchaseOutcome, carActive: boolean): Toast {
+  const { checking, pending, purchaseFailures, subscribed } = messages.subscription.paywall;
+  if (carActive) return { message: subscribed.title, tone: 'success' };
+  if (outcome === 'accepted') return { message: checking.title };
+  if (outcome === 'pending') return { message: pending.title };
+  const tone = outcome === 'cancelled' ? undefined : 'error';
+  return { message: purchaseFailures[outcome].title, tone };
+}
+
 export function usePaywall(): Paywall {
-  const { subscriptionService } = useApp();
-  const { carActive, pendingTransaction } = useAppStore('subscription', (state) => state);
+  const { stores, subscriptionService, toastService } = useApp();
+  const navigation = useNavigation();
+  const subscription = useAppStore('subscription', (state) => state);
   const [selectedPlanId, selectPlan] = useState<string | null>(null);
-  const [purchaseFailure, setPurchaseFailure] = useState<PurchaseFailure | null>(null);
+  const [purchaseError, setPurchaseError] = useState<BillingErrorCode | null>(null);
+  const [isPendingDismissed, setIsPendingDismissed] = useState(false);
   const { result: plansResult, reload: reloadPlans } = useAsyncResult(
-    useCallback(() => subscriptionService.loadPlans(), [subscriptionService]),
+    useCallback(async () => {
+      // The plans wait for the refresh, so none is offered to a subscriber.
+      const [result] = await Promise.all([
+        subscriptionService.loadPlans(),
+        subscriptionService.refreshEntitlement(),
+      ]);
+      return result;
+    }, [subscriptionService]),
   );
-  const plans = plansResult?.status === 'ready' ? plansResult.plans : [];
+  const offer = getOffer();
+  const plans = offer.status === 'ready' ? offer.plans : [];
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans.at(0) ?? null;
 
-  function purchaseSelectedPlan(): void {
+  function getOffer(): PaywallOffer {
+    const { carActive, unfulfilledPurchase } = subscription;
+    if (carActive) return { status: 'subscribed' };
+    if (unfulfilledPurchase === 'accepted') return { status: 'checking' };
+    if (unfulfilledPurchase === 'pending' && !isPendingDismissed) return { status: 'pending' };
+    return plansResult ?? { status: 'loading' };
+  }
+
+  async function purchaseSelectedPlan(): Promise<void> {
     if (selectedPlan === null) return;
-    setPurchaseFailure(null);
-    void subscriptionService.purchasePlan(selectedPlan.id).then(setPurchaseFailure);
+    setPurchaseError(null);
+    const outcome = await subscriptionService.purchasePlan(selectedPlan.id);
+    if (outcome === null) return;
+    if (!navigation.isFocused()) {
+      toastService.showToast(getPurchaseToast(outcome, stores.subscription.getState().carActive));
+    } else if (outcome === 'pending') {
+      setIsPendingDismissed(false);
+    } else if (outcome !== 'accepted') {
+      setPurchaseError(outcome);
+    }
   }
 
   function restorePurchases(): void {
-    setPurchaseFailure(null);
+    setPurchaseError(null);
     void subscriptionService.restorePurchases();
   }
 
   return {
-    isSubscribed: carActive,
-    pendingTransaction,
-    plansResult,
-    havePlansFailed: plansResult !== null && plansResult.status !== 'ready',
+    offer,
+    activeTransaction: subscription.activeTransaction,
     selectedPlan,
-    purchaseFailure,
+    purchaseError: offer.status === 'ready' ? purchaseError : null,
     reloadPlans,
+    showPlans: () => setIsPendingDismissed(true),
     selectPlan,
-    purchaseSelectedPlan,
+    purchaseSelectedPlan: () => void purchaseSelectedPlan(),
     restorePurchases,
   };
 }

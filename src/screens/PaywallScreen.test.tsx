@@ -1,5 +1,6 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import type { FakeBilling } from '../../dev/billing/fakeBilling';
 import { advanceTime, pressButton, pressControl } from '../../test/screens/actions';
@@ -25,6 +26,20 @@ describe('plans', () => {
     await openPaywall();
     expect(screen.getByRole('radio', { name: 'Yearly, €19.99 a year' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Monthly, €2.99 a month' })).not.toBeChecked();
+  });
+
+  it('keeps them outside the scrolling intro, with Subscribe', async () => {
+    await openPaywall();
+    const intro = within(screen.UNSAFE_getAllByType(ScrollView).at(-1));
+    expect(intro.getByText('Turn-by-turn on your themed map')).toBeOnTheScreen();
+    expect(intro.queryAllByRole('radio')).toEqual([]);
+  });
+
+  it('offers none to a subscriber whose status was out of date', async () => {
+    const app = await renderApp({ initialUrl: '/settings' });
+    await app.billing.setSubscribed(true);
+    await pressButton('Subscribe');
+    expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
   });
 
   it('states the renewal of the selected plan', async () => {
@@ -54,7 +69,7 @@ describe('purchase', () => {
     expect(purchase).toHaveBeenCalledWith('car.monthly');
   });
 
-  it('locks the plans and Restore while it is pending', async () => {
+  it('locks the plans and Restore while it is in flight', async () => {
     const app = await openPaywall();
     app.billing.latencyMs = 500;
     await pressButton('Subscribe');
@@ -71,8 +86,42 @@ describe('purchase', () => {
     expect(screen.getByText(/^Subscribed until/)).toBeOnTheScreen();
   });
 
+  it('gives no advice to connect a car that is connected', async () => {
+    const app = await openPaywall();
+    await act(async () => app.carSurface.setConnected(true));
+    await pressButton('Subscribe');
+    expect(screen.getByText('Pacenote is now open on your car’s display.')).toBeOnTheScreen();
+  });
+
+  it('offers no second plan when the network drops after the store accepts it', async () => {
+    const app = await openPaywall();
+    jest.spyOn(app.billing, 'getEntitlement').mockRejectedValueOnce(new Error('connection reset'));
+    await pressButton('Subscribe');
+    expect(screen.getByText('Checking your subscription')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+    await advanceTime(10_000);
+    expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
+  });
+
+  it('that is pending replaces the plans until they are requested again', async () => {
+    await openPaywall({ outcome: 'pending' });
+    await pressButton('Subscribe');
+    expect(screen.getByText('Your purchase is pending')).toBeOnTheScreen();
+    await pressButton('See plans');
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+
+  it('that fails after the paywall is closed shows a toast', async () => {
+    const app = await openPaywall({ outcome: 'failed' });
+    app.billing.latencyMs = 3000;
+    await pressButton('Subscribe');
+    await pressButton('Close');
+    await advanceTime(3000);
+    expect(screen.getByText('The purchase didn’t go through')).toBeOnTheScreen();
+  });
+
   it.each([
-    ['cancelled', []],
+    ['cancelled', ['Purchase cancelled']],
     ['failed', ['The purchase didn’t go through']],
     ['offline', ['Subscribing needs a connection']],
   ] as const)('with the result %s shows the messages %j', async (outcome, expectedTitles) => {

@@ -1,49 +1,55 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PaywallFooter } from '../components/subscription/PaywallFooter';
-import { PaywallBenefits, PaywallIntro } from '../components/subscription/PaywallIntro';
+import { PaywallIntro } from '../components/subscription/PaywallIntro';
+import { PaywallLinks } from '../components/subscription/PaywallLinks';
 import { PaywallOffer } from '../components/subscription/PaywallOffer';
-import { Button, Chip, IconButton, Screen } from '../components/ui';
+import { Chip, IconButton, Screen } from '../components/ui';
+import { useIsLandscape } from '../contexts/CompactLayoutContext';
 import { useGoBack } from '../hooks/useGoBack';
 import { usePaywall } from '../hooks/usePaywall';
 import { messages } from '../i18n';
 import { SCREEN_MARGIN, spacing } from '../theme';
 
+/** The offer stays in view with its button: under the intro in portrait, beside it in landscape. */
 export function PaywallScreen(): ReactElement {
   const goBack = useGoBack();
   const paywall = usePaywall();
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  // The plans or a message come last, and are out of view on a small phone.
-  function handleContentSizeChange(): void {
-    const hasMessage = paywall.isSubscribed || paywall.havePlansFailed || paywall.purchaseFailure;
-    if (hasMessage) scrollViewRef.current?.scrollToEnd();
-    else scrollViewRef.current?.flashScrollIndicators();
-  }
-
-  const footer = paywall.isSubscribed ? (
-    <Button label={messages.common.done} size="large" onPress={goBack} />
-  ) : (
-    <PaywallFooter paywall={paywall} />
-  );
+  const isLandscape = useIsLandscape();
+  const offer = <PaywallOffer paywall={paywall} />;
+  const links = <PaywallLinks paywall={paywall} />;
 
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={
+        !isLandscape && (
+          <View>
+            <View style={styles.offer}>{offer}</View>
+            {links}
+          </View>
+        )
+      }
+    >
       <View style={styles.header}>
         <Chip icon="car-sport-outline" label={messages.subscription.productName} />
         <IconButton icon="close" label={messages.common.close} onPress={goBack} />
       </View>
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={styles.content}
-        alwaysBounceVertical={false}
-        onContentSizeChange={handleContentSizeChange}
-      >
-        <PaywallIntro isSubscribed={paywall.isSubscribed} />
-        {paywall.purchaseFailure === null && <PaywallBenefits />}
-        <PaywallOffer paywall={paywall} />
-      </ScrollView>
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <PaywallIntro paywall={paywall} />
+          {isLandscape && links}
+        </View>
+        {isLandscape && (
+          <View style={styles.column}>
+            <ScrollView
+              contentContainerStyle={[styles.offer, styles.offerColumn]}
+              alwaysBounceVertical={false}
+            >
+              {offer}
+            </ScrollView>
+          </View>
+        )}
+      </View>
     </Screen>
   );
 }
@@ -56,10 +62,8 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     marginVertical: spacing.xs,
   },
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: spacing.sm,
-  },
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.lg, marginHorizontal: SCREEN_MARGIN },
+  column: { flex: 1 },
+  offer: { gap: spacing.sm },
+  offerColumn: { paddingVertical: spacing.xs },
 });

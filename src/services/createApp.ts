@@ -13,6 +13,7 @@ import { RecordingService } from './recording/recordingService';
 import { LocalityService } from './search/localityService';
 import { RecentPlacesService } from './search/recentPlacesService';
 import { SavedPlacesService } from './search/savedPlacesService';
+import { startEntitlementSync } from './subscription/entitlementSync';
 import { SubscriptionService } from './subscription/subscriptionService';
 import type { AppDependencies } from '../types/dependencies';
 
@@ -53,6 +54,7 @@ export function createApp(dependencies: AppDependencies): App {
     subscriptionService: new SubscriptionService(core),
   };
   baseServices.locationService.startListening();
+  startEntitlementSync(phoneServices);
   startKeepAwakeSync(core);
   startLastCenterSync(core);
   phoneServices.driveLogService.startListening();

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './device';
+
 export interface Plan {
   id: string;
   title: string;
@@ -12,10 +14,13 @@ export interface BillingEntitlement {
   expiresAt: string | null;
 }
 
-/** The cached answer of `Billing.getEntitlement`. */
+/** The cached response of `Billing.getEntitlement`. */
 export interface Entitlement extends BillingEntitlement {
   checkedAt: string;
 }
+
+/** `pending`: the store is waiting for an approval or a delayed payment, which can take days. */
+export type PurchaseStatus = 'accepted' | 'pending';
 
 export type BillingErrorCode = 'cancelled' | 'failed' | 'offline' | 'unavailable';
 
@@ -29,10 +34,12 @@ export class BillingError extends Error {
   }
 }
 
-/** The app store's subscription service. Every method rejects with a `BillingError`. */
+/** The app store's subscription service. Every request rejects with a `BillingError`. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
-  purchase(planId: string): Promise<void>;
+  purchase(planId: string): Promise<PurchaseStatus>;
   restore(): Promise<void>;
   getEntitlement(): Promise<BillingEntitlement>;
+  /** `listener` is called for a transaction outside a request, such as a pending purchase that completes. */
+  addTransactionListener(listener: () => void): Unsubscribe;
 }

@@ -74,6 +74,14 @@ describe('a non-subscriber’s car', () => {
     expect(app.stores.subscription.getState().isUpgradePromptVisible).toBe(false);
   });
 
+  it('hides the phone’s upgrade prompt after a purchase', async () => {
+    const app = await createLockedApp();
+
+    await app.subscriptionService.purchasePlan('car.yearly');
+
+    expect(app.stores.subscription.getState().isUpgradePromptVisible).toBe(false);
+  });
+
   it('does not reopen a dismissed upgrade prompt', async () => {
     const app = await createLockedApp();
 
@@ -112,6 +120,33 @@ describe('a non-subscriber’s car', () => {
   });
 });
 
+describe('a car whose subscription status is unknown', () => {
+  async function connectOfflineWithOldCache() {
+    const app = await createTestApp(await createSubscriberDependencies());
+    app.billing.outcome = 'offline';
+    vi.setSystemTime(START_TIME_MS + SEVEN_DAYS_MS + 1);
+    await setCarConnected(app, true);
+    return app;
+  }
+
+  it('is not asked to subscribe, on the car or the phone', async () => {
+    const app = await connectOfflineWithOldCache();
+
+    expect(app.carSurface.getTemplate('message').text).toMatch(/^Waiting for a connection/);
+    expect(app.stores.subscription.getState().isUpgradePromptVisible).toBe(false);
+  });
+
+  it('unlocks within 30 s of the connection returning', async () => {
+    const app = await connectOfflineWithOldCache();
+    await vi.advanceTimersByTimeAsync(120_000);
+
+    app.billing.outcome = 'success';
+    await vi.advanceTimersByTimeAsync(30_000);
+
+    expect(app.carSurface.template?.kind).toBe('map');
+  });
+});
+
 describe('a subscriber’s car', () => {
   it('gets the map and never the subscribe message when it is connected at launch', async () => {
     const dependencies = await createSubscriberDependencies();
@@ -123,7 +158,7 @@ describe('a subscriber’s car', () => {
     expect(dependencies.carSurface.sentTemplates.map(({ kind }) => kind)).toEqual(['map']);
   });
 
-  it('gets the map from the cached entitlement when the store does not answer', async () => {
+  it('gets the map from the cached entitlement when the store does not respond', async () => {
     const app = await createTestApp(await createSubscriberDependencies());
     app.billing.latencyMs = 60_000;
 

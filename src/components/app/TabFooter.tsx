@@ -2,10 +2,11 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CarUpgradePrompt } from './CarUpgradePrompt';
 import { TabBar } from './TabBar';
 import { useAppStore } from '../../contexts/AppContext';
 import { useSideMargin } from '../../hooks/useSideMargin';
-import { SCREEN_MARGIN } from '../../theme';
+import { SCREEN_MARGIN, spacing } from '../../theme';
 import { ReturnToRouteBar } from '../navigation/ReturnToRouteBar';
 import { RecordingBar } from '../recording/RecordingBar';
 
@@ -13,12 +14,18 @@ import { RecordingBar } from '../recording/RecordingBar';
 export function TabFooter(props: BottomTabBarProps): ReactElement | null {
   const hasPlan = useAppStore('destination', (state) => state.plan !== null);
   const isRecording = useAppStore('recording', (state) => state.status === 'recording');
+  const hasUpgradePrompt = useAppStore('subscription', (state) => state.isUpgradePromptVisible);
   const barPadding = { paddingHorizontal: useSideMargin() + SCREEN_MARGIN };
   const isMapTab = props.state.routes[props.state.index].name === 'index';
   if (hasPlan && isMapTab) return null;
 
   return (
     <View>
+      {hasUpgradePrompt && !isMapTab && (
+        <View style={[styles.prompt, barPadding]}>
+          <CarUpgradePrompt />
+        </View>
+      )}
       {isRecording && !isMapTab && <RecordingBar style={barPadding} />}
       <ReturnToRouteBar style={[styles.returnBar, barPadding]} />
       <TabBar {...props} />
@@ -27,5 +34,6 @@ export function TabFooter(props: BottomTabBarProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  prompt: { paddingVertical: spacing.sm },
   returnBar: { borderRadius: 0 },
 });

@@ -85,7 +85,7 @@ const BEZEL_WIDTH = 6;
 const styles = StyleSheet.create({
   bezel: {
     flexGrow: 1,
-    minHeight: 132,
+    minHeight: 104,
     maxHeight: 232,
     padding: BEZEL_WIDTH,
     borderRadius: radius.card + BEZEL_WIDTH,

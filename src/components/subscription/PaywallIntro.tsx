@@ -1,35 +1,63 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CarIllustration } from './CarIllustration';
+import { PaywallMessage } from './PaywallMessage';
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { Paywall } from '../../hooks/usePaywall';
 import { messages } from '../../i18n';
 import { spacing } from '../../theme';
 import { Icon, type IconName, Text } from '../ui';
 
-const { paywall } = messages.subscription;
+const texts = messages.subscription.paywall;
 const BENEFITS: { icon: IconName; text: string }[] = [
-  { icon: 'navigate-outline', text: paywall.benefits.navigation },
-  { icon: 'search-outline', text: paywall.benefits.search },
-  { icon: 'speedometer-outline', text: paywall.benefits.recording },
+  { icon: 'navigate-outline', text: texts.benefits.navigation },
+  { icon: 'search-outline', text: texts.benefits.search },
+  { icon: 'speedometer-outline', text: texts.benefits.recording },
 ];
+/** In a lower area, the illustration would push the benefits out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 280;
 
-export function PaywallIntro({ isSubscribed }: { isSubscribed: boolean }): ReactElement {
-  const { lead, accent } = isSubscribed ? paywall.subscribedHeadline : paywall.headline;
+/** Fills the space that the offer leaves. A purchase error replaces the benefits. */
+export function PaywallIntro({ paywall }: { paywall: Paywall }): ReactElement {
+  const { offer, purchaseError } = paywall;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [{ height }, handleLayout] = useLayoutSize();
+  const variant = useIsCompactLayout() ? 'headline' : 'display';
+  const { lead, accent } =
+    offer.status === 'subscribed' ? texts.subscribedHeadline : texts.headline;
+
+  function handleContentSizeChange(): void {
+    if (purchaseError) scrollViewRef.current?.scrollToEnd();
+    else scrollViewRef.current?.flashScrollIndicators();
+  }
 
   return (
-    <>
-      <Text variant="display" role="heading" maxFontSizeMultiplier={1}>
+    <ScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={styles.content}
+      alwaysBounceVertical={false}
+      onLayout={handleLayout}
+      onContentSizeChange={handleContentSizeChange}
+    >
+      <Text variant={variant} role="heading" maxFontSizeMultiplier={1}>
         {`${lead}\n`}
-        <Text variant="display" color="primaryLabel" maxFontSizeMultiplier={1}>
+        <Text variant={variant} color="primaryLabel" maxFontSizeMultiplier={1}>
           {accent}
         </Text>
       </Text>
-      <CarIllustration />
-    </>
+      {height >= MIN_ILLUSTRATED_HEIGHT && <CarIllustration />}
+      {purchaseError ? (
+        <PaywallMessage kind={purchaseError} {...texts.purchaseFailures[purchaseError]} />
+      ) : (
+        <Benefits />
+      )}
+    </ScrollView>
   );
 }
 
-export function PaywallBenefits(): ReactElement {
+function Benefits(): ReactElement {
   return (
     <View style={styles.benefits}>
       {BENEFITS.map(({ icon, text }) => (
@@ -43,6 +71,7 @@ export function PaywallBenefits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xs },
   benefits: { gap: spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flex: 1 },

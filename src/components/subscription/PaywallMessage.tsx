@@ -1,12 +1,27 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Card, FadeInView, IconMessage, type IconMessageProps } from '../ui';
+import type { Tone } from '../../theme';
+import { Card, FadeInView, IconMessage, type IconName } from '../ui';
+
+const ICONS = {
+  subscribed: { icon: 'checkmark-circle', tone: 'success' },
+  checking: { icon: 'sync-outline', tone: 'primary' },
+  pending: { icon: 'hourglass-outline', tone: 'primary' },
+  cancelled: { icon: 'information-circle-outline', tone: 'primary' },
+  failed: { icon: 'alert-circle-outline', tone: 'error' },
+  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
+  unavailable: { icon: 'storefront-outline', tone: 'warning' },
+} satisfies Record<string, { icon: IconName; tone: Tone }>;
+
+interface PaywallMessageProps {
+  kind: keyof typeof ICONS;
+  title: string;
+  body: string;
+}
 
 /** The result of a request to the store. Screen readers announce it when it appears. */
-export function PaywallMessage(messageProps: IconMessageProps): ReactElement {
-  const { title } = messageProps;
-
+export function PaywallMessage({ kind, title, body }: PaywallMessageProps): ReactElement {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
@@ -14,7 +29,7 @@ export function PaywallMessage(messageProps: IconMessageProps): ReactElement {
   return (
     <FadeInView>
       <Card>
-        <IconMessage {...messageProps} />
+        <IconMessage {...ICONS[kind]} title={title} body={body} />
       </Card>
     </FadeInView>
   );

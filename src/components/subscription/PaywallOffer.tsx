@@ -1,48 +1,114 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PaywallMessage } from './PaywallMessage';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsCarConnected } from '../../hooks/useIsCarConnected';
 import type { Paywall } from '../../hooks/usePaywall';
 import { messages } from '../../i18n';
-import type { PurchaseFailure } from '../../services/subscription/subscriptionService';
-import type { Tone } from '../../theme';
-import type { IconName } from '../ui';
+import { spacing } from '../../theme';
+import { Button, Text } from '../ui';
 
-const FAILURE_ICONS: Record<PurchaseFailure, { icon: IconName; tone: Tone }> = {
-  failed: { icon: 'alert-circle-outline', tone: 'error' },
-  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
-  unavailable: { icon: 'storefront-outline', tone: 'warning' },
-  unconfirmed: { icon: 'hourglass-outline', tone: 'warning' },
-};
+const texts = messages.subscription.paywall;
 
-/** The plans, or the reason that none is offered. */
+/** The plans, or the reason that none is offered, with the screen's main action. */
 export function PaywallOffer({ paywall }: { paywall: Paywall }): ReactElement {
-  const { plansResult, purchaseFailure } = paywall;
-  const { subscribed, planFailures, purchaseFailures } = messages.subscription.paywall;
+  const goBack = useGoBack();
+  const isCarConnected = useIsCarConnected();
+  const { offer } = paywall;
+  const doneButton = (
+    <Button label={messages.common.done} size="large" onPress={goBack} style={styles.grow} />
+  );
 
-  if (paywall.isSubscribed) {
-    return <PaywallMessage icon="checkmark-circle" tone="success" {...subscribed} />;
+  switch (offer.status) {
+    case 'loading':
+      return (
+        <>
+          <PlanPickerSkeleton />
+          <SubscribeButton paywall={paywall} />
+        </>
+      );
+    case 'ready':
+      return (
+        <>
+          <PlanPicker
+            plans={offer.plans}
+            selectedPlan={paywall.selectedPlan}
+            isDisabled={paywall.activeTransaction !== null}
+            onSelect={paywall.selectPlan}
+          />
+          <SubscribeButton paywall={paywall} />
+        </>
+      );
+    case 'subscribed':
+      return (
+        <>
+          <PaywallMessage
+            kind="subscribed"
+            title={texts.subscribed.title}
+            body={isCarConnected ? texts.subscribed.connectedBody : texts.subscribed.body}
+          />
+          <View style={styles.buttons}>{doneButton}</View>
+        </>
+      );
+    case 'checking':
+    case 'pending':
+      return (
+        <>
+          <PaywallMessage kind={offer.status} {...texts[offer.status]} />
+          <View style={styles.buttons}>
+            {offer.status === 'pending' && (
+              <Button
+                label={texts.showPlans}
+                variant="tonal"
+                size="large"
+                onPress={paywall.showPlans}
+                style={styles.grow}
+              />
+            )}
+            {doneButton}
+          </View>
+        </>
+      );
+    default:
+      return (
+        <>
+          <PaywallMessage kind={offer.status} {...texts.planFailures[offer.status]} />
+          <Button
+            label={messages.common.retry}
+            icon="refresh"
+            size="large"
+            onPress={paywall.reloadPlans}
+          />
+        </>
+      );
   }
-  if (plansResult === null) return <PlanPickerSkeleton />;
-  if (plansResult.status !== 'ready') {
-    const { status } = plansResult;
-    return <PaywallMessage {...FAILURE_ICONS[status]} {...planFailures[status]} />;
-  }
+}
+
+function SubscribeButton({ paywall }: { paywall: Paywall }): ReactElement {
+  const { activeTransaction, selectedPlan } = paywall;
+  const isPurchasing = activeTransaction === 'purchase';
 
   return (
     <>
-      <PlanPicker
-        plans={plansResult.plans}
-        selectedPlan={paywall.selectedPlan}
-        isDisabled={paywall.pendingTransaction !== null}
-        onSelect={paywall.selectPlan}
+      <Button
+        label={isPurchasing ? texts.purchasing : messages.subscription.subscribe}
+        size="large"
+        isLoading={isPurchasing}
+        isDisabled={selectedPlan === null || activeTransaction === 'restore'}
+        onPress={paywall.purchaseSelectedPlan}
       />
-      {purchaseFailure && (
-        <PaywallMessage
-          {...FAILURE_ICONS[purchaseFailure]}
-          {...purchaseFailures[purchaseFailure]}
-        />
-      )}
+      <Text variant="caption" color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.1}>
+        {selectedPlan
+          ? texts.renewal(selectedPlan.price, texts.periods[selectedPlan.period])
+          : texts.renewalWithoutPrice}
+      </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  grow: { flex: 1, paddingHorizontal: spacing.sm },
+});

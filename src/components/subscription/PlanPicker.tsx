@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { messages } from '../../i18n';
-import { fixedColors, radius, spacing } from '../../theme';
+import { fixedColors, radius, spacing, touchTarget } from '../../theme';
 import type { Plan } from '../../types/billing';
 import { Card, Icon, QuantityText, Text, Touchable } from '../ui';
 
@@ -86,10 +86,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 62,
+    minHeight: touchTarget.driving,
     paddingVertical: spacing.sm,
   },
-  // The padding gives back the extra border width, so selection moves nothing.
+  // The padding compensates for `borderWidth`, so the card's size is constant.
   selectedCard: {
     paddingHorizontal: spacing.lg - 1,
     paddingVertical: spacing.sm - 1,

@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 import { Button, Card, Icon, ListRow } from '../ui';
 
 export function SubscriptionRow(): ReactElement {
-  const { subscriptionService } = useApp();
+  const { clock, subscriptionService } = useApp();
   const subscription = useAppStore('subscription', (state) => state);
   const runExternalAction = useExternalAction();
   const labels = messages.subscription;
@@ -20,7 +20,7 @@ export function SubscriptionRow(): ReactElement {
       <ListRow
         icon="car-sport-outline"
         title={messages.settings.carDisplay}
-        subtitle={formatSubscriptionStatus(subscription)}
+        subtitle={formatSubscriptionStatus(subscription, clock.getTimeMs())}
       >
         {subscription.carActive && <Icon name="checkmark-circle" color="success" />}
       </ListRow>
@@ -28,12 +28,12 @@ export function SubscriptionRow(): ReactElement {
         <Button
           label={labels.restore}
           variant="tonal"
-          isLoading={subscription.pendingTransaction === 'restore'}
-          isDisabled={subscription.pendingTransaction === 'purchase'}
+          isLoading={subscription.activeTransaction === 'restore'}
+          isDisabled={subscription.activeTransaction === 'purchase'}
           onPress={() => void subscriptionService.restorePurchases()}
           style={styles.action}
         />
-        {subscription.carActive ? (
+        {subscription.carActive || subscription.unfulfilledPurchase === 'accepted' ? (
           <Button
             label={labels.manage}
             variant="tonal"

@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 
 import { CarController, type CarControllerDependencies } from './carController';
 import { messages } from '../../i18n';
+import { selectSubscriptionStatus, type SubscriptionStatus } from '../../stores/subscriptionState';
 import type { CarTemplate } from '../../types/car';
 import type { AppDependencies } from '../../types/dependencies';
 import type { LocationService } from '../location/locationService';
@@ -18,15 +19,13 @@ interface Connection {
   lastTemplate: CarTemplate | null;
 }
 
-/** Nothing is sent while `pending`: no car is connected, or its entitlement is being refreshed. */
-type Access = 'pending' | 'locked' | 'unlocked';
-
 /** Follows the car's connection and gates the display on the entitlement. */
 export class CarDisplayService {
   private isListening = false;
   private connection: Connection | null = null;
-  private access: Access = 'pending';
-  /** Exists only while `access` is `unlocked`, so no other car's actions reach a service. */
+  /** Null, and nothing is sent, until a car is connected and its entitlement is refreshed. */
+  private status: SubscriptionStatus | null = null;
+  /** Exists only while `status` is `subscribed`, so no other car's actions reach a service. */
   private controller: CarController | null = null;
 
   constructor(private readonly dependencies: Dependencies) {}
@@ -53,27 +52,25 @@ export class CarDisplayService {
     this.updateAccess();
   }
 
-  private getAccess(): Access {
-    if (!this.connection?.isEntitlementRefreshed) return 'pending';
-    return this.dependencies.stores.subscription.getState().carActive ? 'unlocked' : 'locked';
-  }
-
   private updateAccess(): void {
-    const { locationService, subscriptionService } = this.dependencies;
-    const access = this.getAccess();
-    if (access === this.access) return;
-    this.access = access;
+    const { locationService, stores, subscriptionService } = this.dependencies;
+    const status = this.connection?.isEntitlementRefreshed
+      ? selectSubscriptionStatus(stores.subscription.getState())
+      : null;
+    if (status === this.status) return;
+    this.status = status;
 
     this.controller?.stopListening();
-    this.controller =
-      access === 'unlocked'
-        ? new CarController(this.dependencies, (template) => this.sendTemplate(template))
-        : null;
-    if (access === 'locked') {
-      this.sendTemplate({ kind: 'message', text: messages.car.subscribeMessage });
+    this.controller = null;
+    if (status === 'subscribed') {
+      this.controller = new CarController(this.dependencies, (template) =>
+        this.sendTemplate(template),
+      );
+    } else if (status !== null) {
+      this.sendTemplate({ kind: 'message', text: messages.subscription.carMessages[status] });
     }
-    subscriptionService.setUpgradePromptVisible(access === 'locked');
-    void locationService.setConsumerActive('car', access === 'unlocked');
+    subscriptionService.setUpgradePromptVisible(status === 'notSubscribed');
+    void locationService.setConsumerActive('car', status === 'subscribed');
   }
 
   private sendTemplate(template: CarTemplate): void {

@@ -3,7 +3,7 @@ import type { Database } from '../database/database';
 
 type EntitlementRow = Omit<Entitlement, 'carActive'> & { carActive: number };
 
-/** Holds one row: the store's latest answer. */
+/** Holds one row: the store's latest response. */
 export class EntitlementRepository {
   constructor(private readonly database: Database) {}
 
@@ -19,5 +19,9 @@ export class EntitlementRepository {
       'REPLACE INTO entitlement (id, carActive, expiresAt, checkedAt) VALUES (1, ?, ?, ?)',
       [Number(carActive), expiresAt, checkedAt],
     );
+  }
+
+  async deleteEntitlement(): Promise<void> {
+    await this.database.runStatement('DELETE FROM entitlement');
   }
 }

@@ -1,11 +1,19 @@
-import { applyTimeout, getErrorCode } from './billingRequest';
+import pTimeout from 'p-timeout';
+
 import { EntitlementRepository } from './entitlementRepository';
 import { isCacheTrusted } from '../../domain/entitlement';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { SubscriptionState } from '../../stores/subscriptionState';
 import type { Toast } from '../../stores/toastState';
-import type { BillingEntitlement, BillingErrorCode, Entitlement, Plan } from '../../types/billing';
+import {
+  type BillingEntitlement,
+  BillingError,
+  type BillingErrorCode,
+  type Entitlement,
+  type Plan,
+  type PurchaseStatus,
+} from '../../types/billing';
 import type { AppDependencies } from '../../types/dependencies';
 import type { Database } from '../database/database';
 import type { ToastService } from '../toastService';
@@ -14,24 +22,22 @@ const QUERY_TIMEOUT_MS = 8000;
 /** Includes the time that the buyer spends signing in and confirming in the store's own sheet. */
 const TRANSACTION_TIMEOUT_MS = 5 * 60 * 1000;
 
-type BillingFailure = Exclude<BillingErrorCode, 'cancelled'>;
+export type BillingFailure = Exclude<BillingErrorCode, 'cancelled'>;
 export type PlansResult = { status: 'ready'; plans: Plan[] } | { status: BillingFailure };
+export type PurchaseOutcome = PurchaseStatus | BillingErrorCode;
+type RestoreOutcome = 'restored' | 'nothingToRestore' | BillingErrorCode;
 
-/** `unconfirmed`: the store accepted the purchase but has not reported an active entitlement. */
-export type PurchaseFailure = BillingFailure | 'unconfirmed';
-
-/** `unconfirmed`: the transaction succeeded and the refresh after it failed. */
-type TransactionOutcome = 'active' | 'inactive' | 'unconfirmed' | BillingErrorCode;
-
-const { restoreResults } = messages.subscription;
-const RESTORE_TOASTS: Record<Exclude<TransactionOutcome, 'cancelled'>, Toast> = {
-  active: { message: restoreResults.restored, tone: 'success' },
-  inactive: { message: restoreResults.nothingToRestore },
-  unconfirmed: { message: restoreResults.failed, tone: 'error' },
-  failed: { message: restoreResults.failed, tone: 'error' },
-  offline: { message: restoreResults.offline, tone: 'error' },
-  unavailable: { message: restoreResults.unavailable, tone: 'error' },
+const RESTORE_TONES: Partial<Record<RestoreOutcome, Toast['tone']>> = {
+  restored: 'success',
+  failed: 'error',
+  offline: 'error',
+  unavailable: 'error',
 };
+
+/** Rejects with the code `offline` when `request` has not settled within `milliseconds`. */
+function applyTimeout<Result>(request: Promise<Result>, milliseconds: number): Promise<Result> {
+  return pTimeout(request, { milliseconds, message: new BillingError('offline') });
+}
 
 interface Dependencies extends Pick<AppDependencies, 'billing' | 'clock' | 'logger'> {
   database: Database;
@@ -42,21 +48,21 @@ interface Dependencies extends Pick<AppDependencies, 'billing' | 'clock' | 'logg
 export class SubscriptionService {
   private readonly repository: EntitlementRepository;
   private refreshCount = 0;
-  /** The newest answer since launch. It is newer than the database's copy after a failed write. */
-  private latestAnswer: { refreshId: number; entitlement: Entitlement } | null = null;
+  /** The newest response since launch. It is newer than the database's copy after a failed write. */
+  private latestResponse: { refreshId: number; entitlement: Entitlement } | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     this.repository = new EntitlementRepository(dependencies.database);
   }
 
-  /** Asks the store, and uses the cache only when that fails. */
+  /** Queries the store, and uses the cache only when that fails. */
   async refreshEntitlement(): Promise<void> {
     const { billing, clock } = this.dependencies;
     const refreshId = ++this.refreshCount;
     try {
-      const answer = await applyTimeout(billing.getEntitlement(), QUERY_TIMEOUT_MS);
+      const response = await applyTimeout(billing.getEntitlement(), QUERY_TIMEOUT_MS);
       const checkedAt = new Date(clock.getTimeMs()).toISOString();
-      await this.applyAnswer(refreshId, { ...answer, checkedAt });
+      await this.applyResponse(refreshId, { ...response, checkedAt });
     } catch (error) {
       this.reportBillingError('Failed to refresh the entitlement', error);
       await this.applyCache(refreshId);
@@ -64,9 +70,7 @@ export class SubscriptionService {
   }
 
   setUpgradePromptVisible(isVisible: boolean): void {
-    this.dependencies.stores.subscription.setState(({ carActive }) => ({
-      isUpgradePromptVisible: isVisible && !carActive,
-    }));
+    this.dependencies.stores.subscription.setState({ isUpgradePromptVisible: isVisible });
   }
 
   async loadPlans(): Promise<PlansResult> {
@@ -79,45 +83,60 @@ export class SubscriptionService {
     }
   }
 
-  /** Resolves to null when the purchase succeeded or the buyer cancelled it. */
-  async purchasePlan(planId: string): Promise<PurchaseFailure | null> {
-    const { billing } = this.dependencies;
-    const outcome = await this.runTransaction('purchase', () => billing.purchase(planId));
-    if (outcome === 'active' || outcome === 'cancelled') return null;
-    return outcome === 'inactive' ? 'unconfirmed' : outcome;
+  /** Resolves to null while another transaction is in flight. */
+  purchasePlan(planId: string): Promise<PurchaseOutcome | null> {
+    const { billing, stores } = this.dependencies;
+    return this.runTransaction('purchase', async () => {
+      const status = await applyTimeout(billing.purchase(planId), TRANSACTION_TIMEOUT_MS);
+      stores.subscription.setState({ unfulfilledPurchase: status });
+      if (status === 'accepted') await this.clearCache();
+      await this.refreshEntitlement();
+      return status;
+    });
   }
 
   /** Reports the result in a toast. */
   async restorePurchases(): Promise<void> {
-    const { billing, toastService } = this.dependencies;
-    const outcome = await this.runTransaction('restore', () => billing.restore());
-    if (outcome !== 'cancelled') toastService.showToast(RESTORE_TOASTS[outcome]);
+    const { billing, stores, toastService } = this.dependencies;
+    const outcome = await this.runTransaction<RestoreOutcome>('restore', async () => {
+      await applyTimeout(billing.restore(), TRANSACTION_TIMEOUT_MS);
+      await this.refreshEntitlement();
+      const { carActive, entitlementStatus } = stores.subscription.getState();
+      if (entitlementStatus !== 'confirmed') return 'failed';
+      return carActive ? 'restored' : 'nothingToRestore';
+    });
+    if (outcome === null) return;
+    const message = messages.subscription.restoreResults[outcome];
+    toastService.showToast({ message, tone: RESTORE_TONES[outcome] });
   }
 
-  /** A call made while another transaction is pending resolves to `cancelled`. */
-  private async runTransaction(
+  private async runTransaction<Outcome>(
     transactionType: 'purchase' | 'restore',
-    sendRequest: () => Promise<void>,
-  ): Promise<TransactionOutcome> {
+    sendRequests: () => Promise<Outcome>,
+  ): Promise<Outcome | BillingErrorCode | null> {
     const store = this.dependencies.stores.subscription;
-    if (store.getState().pendingTransaction !== null) return 'cancelled';
-    store.setState({ pendingTransaction: transactionType });
+    if (store.getState().activeTransaction !== null) return null;
+    store.setState({ activeTransaction: transactionType });
     try {
-      await applyTimeout(sendRequest(), TRANSACTION_TIMEOUT_MS);
-      await this.refreshEntitlement();
-      const { carActive, entitlementStatus } = store.getState();
-      if (entitlementStatus !== 'confirmed') return 'unconfirmed';
-      return carActive ? 'active' : 'inactive';
+      return await sendRequests();
     } catch (error) {
       return this.reportBillingError(`Failed to complete a ${transactionType} request`, error);
     } finally {
-      store.setState({ pendingTransaction: null });
+      store.setState({ activeTransaction: null });
     }
   }
 
-  private async applyAnswer(refreshId: number, entitlement: Entitlement): Promise<void> {
+  /** A response from before an accepted purchase is out of date, in the next launch too. */
+  private async clearCache(): Promise<void> {
+    this.latestResponse = null;
+    await this.repository.deleteEntitlement().catch((error: unknown) => {
+      this.dependencies.logger.logError('Failed to delete the entitlement cache', error);
+    });
+  }
+
+  private async applyResponse(refreshId: number, entitlement: Entitlement): Promise<void> {
     if (this.isSuperseded(refreshId)) return;
-    this.latestAnswer = { refreshId, entitlement };
+    this.latestResponse = { refreshId, entitlement };
     this.publishEntitlement(entitlement, 'confirmed');
     try {
       await this.repository.writeEntitlement(entitlement);
@@ -133,7 +152,7 @@ export class SubscriptionService {
       return null;
     });
     if (this.isSuperseded(refreshId)) return;
-    const entitlement = this.latestAnswer?.entitlement ?? storedEntitlement;
+    const entitlement = this.latestResponse?.entitlement ?? storedEntitlement;
     if (entitlement !== null && isCacheTrusted(entitlement, clock.getTimeMs())) {
       this.publishEntitlement(entitlement, 'cached');
     } else {
@@ -141,26 +160,26 @@ export class SubscriptionService {
     }
   }
 
-  /** True when a refresh that started after `refreshId` has already been answered. */
+  /** True when a refresh that started after `refreshId` has already received a response. */
   private isSuperseded(refreshId: number): boolean {
-    return this.latestAnswer !== null && this.latestAnswer.refreshId > refreshId;
+    return this.latestResponse !== null && this.latestResponse.refreshId > refreshId;
   }
 
   private publishEntitlement(
     { carActive, expiresAt }: BillingEntitlement,
     entitlementStatus: SubscriptionState['entitlementStatus'],
   ): void {
-    this.dependencies.stores.subscription.setState(({ isUpgradePromptVisible }) => ({
+    this.dependencies.stores.subscription.setState((state) => ({
       carActive,
       expiresAt,
       entitlementStatus,
-      isUpgradePromptVisible: isUpgradePromptVisible && !carActive,
+      unfulfilledPurchase: carActive ? null : state.unfulfilledPurchase,
     }));
   }
 
   /** Returns the code of `error`. Only `failed` is logged; the other codes are expected states. */
   private reportBillingError(message: string, error: unknown): BillingErrorCode {
-    const code = getErrorCode(error);
+    const code = error instanceof BillingError ? error.code : 'failed';
     if (code === 'failed') this.dependencies.logger.logError(message, error);
     return code;
   }

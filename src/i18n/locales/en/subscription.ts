@@ -4,14 +4,22 @@ export const subscription = {
   restore: 'Restore',
   manage: 'Manage',
   status: {
-    checking: 'Checking…',
+    checking: 'Checking your subscription',
+    purchasePending: 'Purchase pending',
     restoring: 'Restoring…',
     notSubscribed: 'Not subscribed',
     subscribed: 'Subscribed',
     subscribedUntil: (date: string) => `Subscribed until ${date}`,
     unknown: 'Couldn’t check with the store',
   },
+  carMessages: {
+    notSubscribed: 'Subscribe on your phone to use the car display',
+    checking: 'Checking your subscription',
+    purchasePending: 'The car display opens when your purchase goes through',
+    unknown: 'Waiting for a connection to check your subscription',
+  },
   restoreResults: {
+    cancelled: 'Restore cancelled',
     restored: 'Pacenote Car restored',
     nothingToRestore: 'No subscription to restore on this store account',
     failed: 'Your purchases couldn’t be restored. Try again.',
@@ -40,7 +48,17 @@ export const subscription = {
     subscribed: {
       title: 'Pacenote Car is active',
       body: 'Connect your phone to the car and open Pacenote on its display.',
+      connectedBody: 'Pacenote is now open on your car’s display.',
     },
+    checking: {
+      title: 'Checking your subscription',
+      body: 'The store accepted your purchase, so there’s no need to buy again. The car display opens by itself.',
+    },
+    pending: {
+      title: 'Your purchase is pending',
+      body: 'The store is waiting for approval or payment. The car display opens by itself when it goes through.',
+    },
+    showPlans: 'See plans',
     planFailures: {
       offline: { title: 'Plans need a connection', body: 'Check your signal and try again.' },
       unavailable: {
@@ -62,10 +80,7 @@ export const subscription = {
         title: 'The purchase didn’t go through',
         body: 'Check the payment method in your store account and try again.',
       },
-      unconfirmed: {
-        title: 'The store hasn’t confirmed yet',
-        body: 'There’s no need to buy again. Tap Restore in a moment.',
-      },
+      cancelled: { title: 'Purchase cancelled', body: 'You haven’t been charged.' },
     },
   },
 };
