@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Appearance, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
 import { browserFileAccess } from './browserFileAccess';
 import { getFaultOverrides } from './faults';
@@ -15,7 +15,6 @@ import type { Platform } from '../panel/standIns';
 async function doNothing(): Promise<void> {}
 
 const operatingSystem: OperatingSystem = {
-  getColorScheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
   overrideColorScheme: (colorScheme) => {
     document.documentElement.style.colorScheme = colorScheme ?? 'light dark';
   },

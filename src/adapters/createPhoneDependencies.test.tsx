@@ -146,15 +146,6 @@ describe('operatingSystem', () => {
 
   it.each([
     ['dark', 'dark'],
-    [null, 'light'],
-  ] as const)('reads the system color scheme %s as %s', (systemScheme, expectedScheme) => {
-    jest.spyOn(Appearance, 'getColorScheme').mockReturnValueOnce(systemScheme);
-
-    expect(operatingSystem.getColorScheme()).toBe(expectedScheme);
-  });
-
-  it.each([
-    ['dark', 'dark'],
     [null, 'unspecified'],
   ] as const)('applies the color scheme override %s as %s', (colorScheme, expectedScheme) => {
     const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');

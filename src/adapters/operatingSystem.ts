@@ -9,7 +9,6 @@ const SUBSCRIPTIONS_URL =
     : 'https://apps.apple.com/account/subscriptions';
 
 export const operatingSystem: OperatingSystem = {
-  getColorScheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
   overrideColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme ?? 'unspecified'),
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
   getDecimalSeparator: () => getLocales()[0].decimalSeparator ?? '.',

@@ -45,7 +45,6 @@ export interface AppLifecycle {
 }
 
 export interface OperatingSystem {
-  getColorScheme(): ColorScheme;
   /** Applies the app's appearance to the keyboard and system dialogs; null follows the system. */
   overrideColorScheme(colorScheme: ColorScheme | null): void;
   uses24HourClock(): boolean;

@@ -82,14 +82,9 @@ export class FakeAppLifecycle implements AppLifecycle {
 }
 
 export class FakeOperatingSystem implements OperatingSystem {
-  colorScheme: ColorScheme = 'dark';
   overriddenColorScheme: ColorScheme | null = null;
   /** URLs, and the names of system pages. */
   readonly openedPages: string[] = [];
-
-  getColorScheme() {
-    return this.colorScheme;
-  }
 
   overrideColorScheme(colorScheme: ColorScheme | null) {
     this.overriddenColorScheme = colorScheme;
