@@ -8,6 +8,7 @@ import { ExtractBuilder } from '../../../test/server/extractBuilder';
 import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
 import { getDistanceM } from '../geo/geometry';
 import { getRegionPaths } from '../region/manifest';
+import { openRegion } from '../region/openRegion';
 import { createValhallaActor } from '../routing/valhallaActor';
 
 const directory = new TemporaryDirectory();
@@ -50,6 +51,24 @@ describe('importRegion', { timeout: 90_000 }, () => {
     expect(await readGraphDrivingSide(options.outputDirectory, 5000)).toBe('right');
   });
 
+  it('gives each country its own side in an extract that spans both', async () => {
+    const londonY = 500_000;
+    const options = createOptions(
+      new ExtractBuilder()
+        .addRoad([0, 500], [500, 500], {})
+        .addRoad([-160_000, londonY], [-159_500, londonY], {})
+        .addCountry('Andorra', 4000),
+    );
+    await importRegion(options);
+
+    const { router } = await openRegion(options.outputDirectory);
+    const points = [toCoordinate([50, 0]), toCoordinate([-159_900, londonY])];
+    const routes = await Promise.all(
+      points.map((from) => router.findRoute({ from, to: { ...from, lon: from.lon + 0.003 } })),
+    );
+    expect(routes.map(({ drivingSide }) => drivingSide)).toEqual(['right', 'left']);
+  });
+
   it('centers the region on a road in its most important settlement', async () => {
     const builder = new ExtractBuilder()
       .addNode([250, 30], { place: 'village', name: 'Planken' })
@@ -80,6 +99,14 @@ describe('importRegion', { timeout: 90_000 }, () => {
     const builder = new ExtractBuilder();
     builder.data.ways = [];
     await expect(importRegion(createOptions(builder))).rejects.toThrow('no drivable roads');
+  });
+
+  it('rejects an extract that keeps only tagged nodes, as add-locations-to-ways does', async () => {
+    const builder = new ExtractBuilder().addRoad([0, 500], [500, 500], {});
+    builder.data.nodes = [{ ...builder.data.nodes[0], tags: { highway: 'crossing' } }];
+    await expect(importRegion(createOptions(builder))).rejects.toThrow(
+      /lacks 75% of the nodes of its roads.*add-locations-to-ways/,
+    );
   });
 
   it('writes no region when signal aborts', async () => {

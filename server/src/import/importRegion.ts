@@ -33,9 +33,15 @@ interface ImportOptions {
   signal?: AbortSignal;
 }
 
+export interface BuildOptions extends Omit<ImportOptions, 'outputDirectory'> {
+  regionDirectory: string;
+  /** Receives intermediate files. */
+  workDirectory: string;
+}
+
 type ProgressReporter = (stage: string, fraction?: number) => void;
 
-function createProgressReporter({ onProgress, signal }: ImportOptions): ProgressReporter {
+function createProgressReporter({ onProgress, signal }: BuildOptions): ProgressReporter {
   let previousMessage = '';
   return (stage, fraction) => {
     signal?.throwIfAborted();
@@ -45,44 +51,51 @@ function createProgressReporter({ onProgress, signal }: ImportOptions): Progress
   };
 }
 
-/** Builds a region from an `.osm.pbf` file. An existing region is replaced only on success. */
-export async function importRegion(options: ImportOptions): Promise<RegionManifest> {
-  const { sourcePath, outputDirectory, signal } = options;
+/** Writes a region's files into `regionDirectory`. */
+export async function buildRegion(options: BuildOptions): Promise<RegionManifest> {
+  const { sourcePath, regionDirectory, workDirectory, signal } = options;
   const reportProgress = createProgressReporter(options);
+  const paths = getRegionPaths(regionDirectory);
+  const extract = await readExtract(sourcePath, (fraction) =>
+    reportProgress('Reading the extract', fraction),
+  );
+  await copyFile(sourcePath, paths.sourceExtract);
 
-  return replaceRegionDirectory(outputDirectory, async (regionDirectory, workDirectory) => {
-    const paths = getRegionPaths(regionDirectory);
-    const extract = await readExtract(sourcePath, (fraction) =>
-      reportProgress('Reading the extract', fraction),
-    );
-    await copyFile(sourcePath, paths.sourceExtract);
+  reportProgress('Reading country boundaries');
+  const graphBuilder = new RoutingGraphBuilder(paths.sourceExtract, workDirectory, signal);
+  const countries = await graphBuilder.findCountries();
+  const requestedSide = options.drivingSide ?? (await readSourceDrivingSide(sourcePath));
+  const drivingSide = resolveDrivingSide(countries, extract.roadPoints, requestedSide);
 
-    reportProgress('Reading country boundaries');
-    const graphBuilder = new RoutingGraphBuilder(paths.sourceExtract, workDirectory, signal);
-    const countries = await graphBuilder.findCountries();
-    const requestedSide = options.drivingSide ?? (await readSourceDrivingSide(sourcePath));
-    const drivingSide = resolveDrivingSide(countries, extract.roadPoints, requestedSide);
+  reportProgress('Building the routing graph');
+  const timeZoneAreas = findTimeZoneAreas(extract.roadPoints, extract.roadBounds);
+  const fallbackBoundaries = createFallbackBoundaries(timeZoneAreas, drivingSide);
+  await graphBuilder.writeGraph(paths.routingGraph, fallbackBoundaries);
 
-    reportProgress('Building the routing graph');
-    const timeZoneAreas = findTimeZoneAreas(extract.roadPoints, extract.roadBounds);
-    const fallbackBoundaries = createFallbackBoundaries(timeZoneAreas, drivingSide);
-    await graphBuilder.writeGraph(paths.routingGraph, fallbackBoundaries);
+  reportProgress('Resolving addresses');
+  const places = buildPlaces(extract);
+  await writeSearchIndex(paths.searchIndex, places, (fraction) =>
+    reportProgress('Building the search index', fraction),
+  );
 
-    reportProgress('Resolving addresses');
-    const places = buildPlaces(extract);
-    await writeSearchIndex(paths.searchIndex, places, (fraction) =>
-      reportProgress('Building the search index', fraction),
-    );
+  const manifest: RegionManifest = {
+    formatVersion: REGION_FORMAT_VERSION,
+    bounds: extract.roadBounds,
+    center: findRegionCenter(extract),
+    drivingSide,
+    counts: { ...extract.counts, places: places.length },
+    servedBytes: await measureServedBytes(regionDirectory),
+  };
+  await writeRegionManifest(regionDirectory, manifest);
+  return manifest;
+}
 
-    const manifest: RegionManifest = {
-      formatVersion: REGION_FORMAT_VERSION,
-      bounds: extract.roadBounds,
-      center: findRegionCenter(extract),
-      drivingSide,
-      counts: { ...extract.counts, places: places.length },
-      servedBytes: await measureServedBytes(regionDirectory),
-    };
-    await writeRegionManifest(regionDirectory, manifest);
-    return manifest;
-  });
+/** Builds a region from an `.osm.pbf` file. An existing region is replaced only on success. */
+export function importRegion({
+  outputDirectory,
+  ...options
+}: ImportOptions): Promise<RegionManifest> {
+  return replaceRegionDirectory(outputDirectory, (regionDirectory, workDirectory) =>
+    buildRegion({ ...options, regionDirectory, workDirectory }),
+  );
 }

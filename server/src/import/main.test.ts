@@ -1,4 +1,5 @@
-import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { afterAll, describe, expect, it } from 'vitest';
 
@@ -60,6 +61,27 @@ describe('import-region command', { timeout: 90_000 }, () => {
       to: toCoordinate([450, 0]),
     });
     expect(route).toMatchObject({ distanceM: expect.closeTo(400, -1), drivingSide: 'left' });
+  });
+
+  it('names the heap limit, and leaves no file, when an extract exceeds it', async () => {
+    const builder = new ExtractBuilder();
+    for (let index = 0; index < 6000; index++) {
+      builder.addNode([0, 10], { amenity: 'cafe', name: String(index).padEnd(10_000, 'a') });
+    }
+    const outputDirectory = path.join(directory.createPath(), 'region');
+    const args = [directory.writeExtract(builder.data), '--output', outputDirectory];
+
+    const { result } = spawnScript(IMPORT_SCRIPT, args, {
+      NODE_OPTIONS: '--max-old-space-size=48',
+    });
+
+    expect(await result).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(
+        /^Import failed: .* is too large for Node's heap of \d+ MB.*\n$/,
+      ),
+    });
+    expect(readdirSync(path.dirname(outputDirectory))).toEqual([]);
   });
 
   it.each([

@@ -2,8 +2,10 @@ import { parseArgs } from 'node:util';
 
 import { drivingSideSchema } from '@pacenote/contract';
 
-import { importRegion } from './importRegion';
-import { DEFAULT_REGION_DIRECTORY } from '../region/manifest';
+import { buildRegionInChildProcess } from './buildRegionInChildProcess';
+import { createInterruptSignal } from './interruptSignal';
+import { replaceRegionDirectory } from './replaceRegionDirectory';
+import { DEFAULT_REGION_DIRECTORY, readRegionManifest } from '../region/manifest';
 
 const USAGE =
   'Usage: npm run import-region -- FILE.osm.pbf [--output DIR] [--driving-side left|right]';
@@ -26,26 +28,20 @@ async function runImportCommand(signal: AbortSignal): Promise<void> {
     throw new Error(`--driving-side must be left or right, received "${values['driving-side']}"`);
   }
 
-  const manifest = await importRegion({
-    sourcePath: positionals[0],
-    outputDirectory: values.output,
-    drivingSide: drivingSide.data,
-    onProgress: console.log,
-    signal,
-  });
+  const options = { sourcePath: positionals[0], drivingSide: drivingSide.data, signal };
+  await replaceRegionDirectory(values.output, (regionDirectory, workDirectory) =>
+    buildRegionInChildProcess({ ...options, regionDirectory, workDirectory }),
+  );
+  const manifest = await readRegionManifest(values.output);
   console.log(
     `Imported ${manifest.counts.places} places with ${manifest.drivingSide}-hand traffic into ` +
       values.output,
   );
 }
 
-// The first signal lets the import remove its temporary files. A second one ends the process.
-const abortController = new AbortController();
-for (const signalName of ['SIGINT', 'SIGTERM']) {
-  process.once(signalName, () => abortController.abort(new Error(`interrupted by ${signalName}`)));
-}
+const interruptSignal = createInterruptSignal();
 
-await runImportCommand(abortController.signal).catch((error: Error) => {
-  console.error(`Import failed: ${(abortController.signal.reason ?? error).message}`);
+await runImportCommand(interruptSignal).catch((error: Error) => {
+  console.error(`Import failed: ${(interruptSignal.reason ?? error).message}`);
   process.exitCode = 1;
 });

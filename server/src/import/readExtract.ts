@@ -41,6 +41,8 @@ export interface Extract {
 }
 
 const STREET_SAMPLE_INTERVAL_M = 40;
+/** A clipped extract lacks only the nodes beyond its edge. */
+const MAX_MISSING_ROAD_NODE_SHARE = 0.5;
 const AREA_RELATION_TYPES = /^(multipolygon|site|building|boundary)$/;
 
 class ExtractCollector {
@@ -54,6 +56,8 @@ class ExtractCollector {
     countryNames: [],
     counts: { nodes: 0, ways: 0, relations: 0 },
   };
+  /** How many nodes the roads refer to, and how many of those the file holds. */
+  readonly roadNodeCounts = { referenced: 0, found: 0 };
   private readonly nodeCoordinates = new CoordinateTable();
   private readonly wayCenters = new CoordinateTable();
 
@@ -75,6 +79,10 @@ class ExtractCollector {
     // Any way can be a relation member, and two opposite vertices locate it well enough for that.
     const nodeIds = isRoad || isSearchable(tags) ? refs : [refs[0], refs[refs.length >> 1]];
     const line = this.nodeCoordinates.getCoordinates(nodeIds);
+    if (isRoad) {
+      this.roadNodeCounts.referenced += refs.length;
+      this.roadNodeCounts.found += line.length;
+    }
     if (line.length === 0) return;
 
     const center = computeBoundsCenter(line);
@@ -130,6 +138,14 @@ export async function readExtract(
     },
     onProgress,
   );
+  const missingShare = 1 - collector.roadNodeCounts.found / collector.roadNodeCounts.referenced;
+  if (missingShare > MAX_MISSING_ROAD_NODE_SHARE) {
+    throw new Error(
+      `${sourcePath} lacks ${Math.round(100 * missingShare)}% of the nodes of its roads, as a file ` +
+        'with LocationsOnWays does. Import the original extract, or pass --keep-untagged-nodes ' +
+        'to osmium add-locations-to-ways',
+    );
+  }
   if (collector.extract.roadPoints.length === 0) {
     throw new Error(`${sourcePath} contains no drivable roads; it may be truncated or filtered`);
   }

@@ -1,9 +1,13 @@
+import { PbfWriter } from 'pbf';
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { readFileBlocks } from './pbfBlocks';
 import { encodeOsmPbf } from './pbfEncoder';
 import { type OsmElement, readOsmElements } from './pbfReader';
 import { ExtractBuilder } from '../../../test/server/extractBuilder';
 import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
+
+const [RAW_FIELD, LZ4_FIELD] = [1, 6];
 
 const directory = new TemporaryDirectory();
 const validPbf = encodeOsmPbf(new ExtractBuilder().data);
@@ -16,10 +20,36 @@ async function readAllElements(sourcePath: string) {
   return elements;
 }
 
+/** Returns `validPbf` with each block's decompressed content in the `Blob` field `blobField`. */
+async function rewriteBlocks(blobField: number) {
+  const chunks: Uint8Array[] = [];
+  for await (const { type, content } of readFileBlocks(directory.writeFile(validPbf))) {
+    const [blob, header] = [new PbfWriter(), new PbfWriter()];
+    blob.writeBytesField(blobField, content);
+    const blobBytes = blob.finish();
+    header.writeStringField(1, type);
+    header.writeVarintField(3, blobBytes.length);
+    const headerBytes = header.finish();
+    chunks.push(Uint8Array.of(0, 0, 0, headerBytes.length), headerBytes, blobBytes);
+  }
+  return directory.writeFile(Buffer.concat(chunks));
+}
+
 describe('readOsmElements', () => {
   it('emits the elements in file order, without the header', async () => {
     const elements = await readAllElements(directory.writeFile(validPbf));
     expect(elements.map(({ type }) => type)).toEqual(['node', 'node', 'way']);
+  });
+
+  it('reads an uncompressed file like a compressed one', async () => {
+    const expectedElements = await readAllElements(directory.writeFile(validPbf));
+    expect(await readAllElements(await rewriteBlocks(RAW_FIELD))).toEqual(expectedElements);
+  });
+
+  it('names a compression that it cannot read', async () => {
+    await expect(readAllElements(await rewriteBlocks(LZ4_FIELD))).rejects.toThrow(
+      'has LZ4 compression',
+    );
   });
 
   it('rejects with the error that onElement throws', async () => {
