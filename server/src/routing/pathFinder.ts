@@ -25,6 +25,8 @@ export interface Path extends Leg {
 /** A coordinate with Valhalla's options for snapping it to a road. */
 type Location = Coordinate & Record<string, unknown>;
 
+type LocatedEdge = Record<'correlated_lat' | 'correlated_lon' | 'percent_along', number>;
+
 interface Endpoints {
   origin: Location;
   destination: Location;
@@ -81,6 +83,12 @@ export async function requestPaths(
   }
 }
 
+/** Returns where `location` snaps to, once for each direction of each road. */
+async function locateEdges(actor: Actor, location: Location): Promise<LocatedEdge[]> {
+  const results = await actor.locate({ locations: [location], costing: 'auto' });
+  return results[0].edges ?? [];
+}
+
 /** Ignores the first point, which rounding moves when the origin is snapped a second time. */
 function isSamePath(first: Path, second: Path): boolean {
   return isDeepStrictEqual(first.geometry.slice(1), second.geometry.slice(1));
@@ -101,9 +109,8 @@ async function findDeparturePoint(
   bearingDeg: number,
 ): Promise<Location | undefined> {
   const heading = { heading: bearingDeg, heading_tolerance: HEADING_TOLERANCE_DEG };
-  const locations = [{ ...origin, ...heading, radius: OPPOSITE_ROAD_RADIUS_M }];
-  const [{ edges }] = await actor.locate({ locations, costing: 'auto' });
-  const [nearestPoint] = ((edges ?? []) as Record<string, number>[])
+  const edges = await locateEdges(actor, { ...origin, ...heading, radius: OPPOSITE_ROAD_RADIUS_M });
+  const [nearestPoint] = edges
     .filter((edge) => edge.percent_along < 1)
     .map((edge) => ({ lat: edge.correlated_lat, lon: edge.correlated_lon }))
     .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second));
@@ -139,17 +146,12 @@ async function findOppositePaths(
   return [path, ...(await findTollFreePaths(actor, endpoints, bearingDeg, [path, ...bestPaths]))];
 }
 
-async function hasRoadNearby(actor: Actor, point: Coordinate): Promise<boolean> {
-  const [{ edges }] = await actor.locate({ locations: [point], costing: 'auto' });
-  return edges?.length > 0;
-}
-
 async function createNoRouteError(actor: Actor, { from, to }: RouteRequest): Promise<ApiError> {
   const noRoadMessage = `has no road within ${MAX_ROAD_DISTANCE_M} m`;
-  if (!(await hasRoadNearby(actor, from))) {
+  if ((await locateEdges(actor, from)).length === 0) {
     return new ApiError('no_road_near_origin', `from ${noRoadMessage}`);
   }
-  if (!(await hasRoadNearby(actor, to))) {
+  if ((await locateEdges(actor, to)).length === 0) {
     return new ApiError('no_road_near_destination', `to ${noRoadMessage}`);
   }
   return new ApiError('no_route', 'no drivable path connects from and to');
