@@ -1,11 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ActionButton, CAR_ICON_NAMES, useDispatchAction } from './CarControls';
 import { PLACE_ROW_HEIGHT, PlaceRow } from './PlaceRow';
 import { SidePanel } from './SidePanel';
-import { StatRow } from './StatRow';
-import { Divider, IconMessage, Switch, Text } from '../../src/components/ui';
+import { RoadEndNote } from '../../src/components/destination/RoadEndNote';
+import { RouteRow } from '../../src/components/destination/RouteRow';
+import { IconMessage, Switch, Text } from '../../src/components/ui';
+import { messages } from '../../src/i18n';
 import { spacing } from '../../src/theme';
 import type { CarDestinationsTemplate } from '../../src/types/car';
 
@@ -13,18 +15,20 @@ export function DestinationsView({
   title,
   rows,
   selectedIndex,
-  stats,
+  routeRows,
+  roadEndNote,
   notice,
   trackingToggle,
   button,
 }: CarDestinationsTemplate): ReactElement {
   const dispatchAction = useDispatchAction();
-  const [initialScrollIndex] = useState(Math.max(0, selectedIndex - 1));
-  const hasRoute = stats.length > 0;
+  const listRef = useRef<FlatList>(null);
+  const hasRoute = routeRows.length > 0;
 
   return (
     <SidePanel title={title}>
       <FlatList
+        ref={listRef}
         data={rows}
         renderItem={({ item, index }) => (
           <PlaceRow row={item} isSelected={index === selectedIndex} />
@@ -34,13 +38,25 @@ export function DestinationsView({
           length: PLACE_ROW_HEIGHT,
           offset: index * PLACE_ROW_HEIGHT,
         })}
-        initialScrollIndex={initialScrollIndex}
+        // The list's height depends on the number of routes.
+        onLayout={() =>
+          listRef.current?.scrollToIndex({
+            index: selectedIndex,
+            viewPosition: 0.5,
+            animated: false,
+          })
+        }
         style={styles.list}
-        contentContainerStyle={styles.listContent}
       />
-      <Divider />
       {notice && <IconMessage {...notice} icon={CAR_ICON_NAMES[notice.icon]} />}
-      {hasRoute && <StatRow stats={stats} style={styles.stats} />}
+      {roadEndNote !== null && <RoadEndNote text={roadEndNote} />}
+      {hasRoute && (
+        <View role="radiogroup" aria-label={messages.destination.routes} style={styles.routes}>
+          {routeRows.map(({ action, ...row }, index) => (
+            <RouteRow key={index} {...row} onPress={() => dispatchAction(action)} />
+          ))}
+        </View>
+      )}
       <View style={styles.actions}>
         {hasRoute && (
           <View style={styles.toggle}>
@@ -55,9 +71,8 @@ export function DestinationsView({
 }
 
 const styles = StyleSheet.create({
-  list: { marginBottom: -spacing.md },
-  listContent: { paddingBottom: spacing.md },
-  stats: { paddingHorizontal: spacing.sm },
+  list: { marginVertical: -spacing.xs },
+  routes: { gap: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.lg },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.sm },
   button: { flex: 1 },

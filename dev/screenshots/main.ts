@@ -6,6 +6,7 @@ import { filterScenarios, type Scenario } from './scenario';
 import { appScenarios } from './scenarios/app';
 import { backupScenarios } from './scenarios/backup';
 import { carScenarios } from './scenarios/car';
+import { destinationScenarios } from './scenarios/destination';
 import { logScenarios } from './scenarios/log';
 import { mapScenarios } from './scenarios/map';
 import { navigationScenarios } from './scenarios/navigation';
@@ -22,6 +23,7 @@ const SCENARIOS = [
   ...searchScenarios,
   ...placeScenarios,
   ...navigationScenarios,
+  ...destinationScenarios,
   ...recordingScenarios,
   ...logScenarios,
   ...settingsScenarios,

@@ -36,7 +36,7 @@ async function launchAppOnTrip(device = undefined) {
   const app = await launchApp({ device });
   await advanceSeconds(1);
   await app.destinationService.dropPin(DESTINATION);
-  await app.destinationService.startPlannedTrip(false);
+  await app.destinationService.startPlannedTrip();
   app.autopilot.driveRoute();
   return app;
 }

@@ -35,6 +35,10 @@ export function useWindowWidth(): number {
   return useContext(WindowSizeContext).width;
 }
 
+export function useWindowHeight(): number {
+  return useContext(WindowSizeContext).height;
+}
+
 const styles = StyleSheet.create({
   root: { flex: 1 },
 });

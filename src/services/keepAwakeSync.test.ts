@@ -30,7 +30,7 @@ it('keeps the screen on for a trip that outlasts the recording', async () => {
   const app = await createRecordingApp();
   await app.locationProvider.deliverFixes([buildFix()]);
   await app.destinationService.dropPin(buildCoordinate(1000, 500));
-  await app.destinationService.startPlannedTrip(false);
+  await app.destinationService.startPlannedTrip();
 
   await app.recordingService.stopRecording();
 

@@ -18,6 +18,7 @@ export async function startApp(app: App): Promise<void> {
     return;
   }
   app.stores.startup.setState({ status: 'ready' });
+  app.destinationService.startListening();
   app.carDisplayService.startListening();
   await app.subscriptionService.refreshEntitlement();
 }

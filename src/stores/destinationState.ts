@@ -19,8 +19,14 @@ export type RoutePlan =
 export interface DestinationState {
   /** The destination being previewed. A trip in progress continues until this one starts. */
   plan: RoutePlan | null;
+  /** Whether the plan starts as a tracked route. */
+  isTracking: boolean;
   /** Newest first. */
   recentPlaces: Place[];
 }
 
-export const INITIAL_DESTINATION_STATE: DestinationState = { plan: null, recentPlaces: [] };
+export const INITIAL_DESTINATION_STATE: DestinationState = {
+  plan: null,
+  isTracking: false,
+  recentPlaces: [],
+};

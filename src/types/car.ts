@@ -1,6 +1,7 @@
 import type { DrivingSide, Lane, Place, RouteStep, ShortcutCategory } from '@pacenote/contract';
 
 import type { Unsubscribe } from './device';
+import type { RouteSummary } from './routeSummary';
 import type { PresetId } from './savedPlace';
 import type { SpeedReading } from '../services/navigation/speedReading';
 import type { TripStatus } from '../services/navigation/tripStatus';
@@ -24,6 +25,7 @@ export type CarAction =
   | { type: 'searchCategory'; category: ShortcutCategory }
   | { type: 'choosePreset'; presetId: PresetId }
   | { type: 'selectPlace'; place: Place }
+  | { type: 'selectRoute'; routeIndex: number }
   | { type: 'selectTheme'; themeId: string }
   | { type: 'retryRoute' | 'startTrip' | 'retryReroute' | 'endTrip' }
   | { type: 'resumeTrip' | 'discardResumableRoute' }
@@ -134,6 +136,11 @@ export interface CarShortcut {
   action: CarAction;
 }
 
+interface CarRouteRow extends RouteSummary {
+  isSelected: boolean;
+  action: CarAction;
+}
+
 interface CarThemeRow {
   themeId: string;
   title: string;
@@ -181,12 +188,14 @@ export interface CarDestinationsTemplate {
   title: string;
   rows: CarPlaceRow[];
   selectedIndex: number;
-  /** Time, distance and arrival of the route. */
-  stats: CarStat[];
-  /** Replaces `stats` when no route can be calculated. */
+  /** The one to three routes to the selected destination. Empty until they are calculated. */
+  routeRows: CarRouteRow[];
+  /** Set when the selected route ends far from the destination. */
+  roadEndNote: string | null;
+  /** Replaces `routeRows` when no route can be calculated. */
   notice: CarNotice | null;
   trackingToggle: { label: string; isOn: boolean; action: CarAction };
-  /** Go, or Retry after a failure. */
+  /** Go, or Retry after a failure that another attempt can resolve. */
   button: CarButton;
 }
 

@@ -12,7 +12,6 @@ import {
   STADIUM,
   STATION,
 } from './carHarness';
-import { formatStats } from './formatStats';
 import { buildFix } from '../builders/fixes';
 import { createTestApp } from '../fakes/createTestApp';
 import { installFakeTimers } from '../fakes/installFakeTimers';
@@ -25,8 +24,9 @@ describe('the destination list', () => {
 
     await selectStation(app);
 
-    const { stats } = app.carSurface.getTemplate('destinations');
-    expect(formatStats(stats)).toMatchObject({ Time: '2 min', Distance: '1.6 km' });
+    expect(app.carSurface.getTemplate('destinations').routeRows).toMatchObject([
+      { time: { value: '2', unit: 'min' }, subtitle: expect.stringContaining('1.6 km') },
+    ]);
   });
 
   it('keeps its order when another recent destination is selected', async () => {
@@ -52,7 +52,7 @@ describe('the destination list', () => {
     await pressControl(app, STADIUM.name);
 
     expect(app.carSurface.getTemplate('destinations')).toMatchObject({
-      stats: [],
+      routeRows: [],
       button: { label: 'Calculating route…', isLoading: true },
     });
   });
@@ -156,7 +156,7 @@ describe('a destination chosen on the phone', () => {
     await pressControl(app, 'Search');
 
     await app.destinationService.selectPlace(STADIUM);
-    await app.destinationService.startPlannedTrip(false);
+    await app.destinationService.startPlannedTrip();
 
     expect(app.carSurface.getTemplate('map').trip?.guidance.kind).toBe('maneuver');
   });

@@ -39,7 +39,7 @@ describe('arrival', () => {
   it('keeps background updates for a trip that starts during the arrival prompt', async () => {
     const services = await arriveWithPromptPlaying();
     await services.destinationService.selectPlace({ ...STATION, ...buildCoordinate(2000, 2000) });
-    await services.destinationService.startPlannedTrip(false);
+    await services.destinationService.startPlannedTrip();
 
     await finishSpeech(services);
 

@@ -52,7 +52,8 @@ export async function startTestTrip(existingDevice?: FakeDependencies) {
   const services = await createNavigationServices(existingDevice);
   await services.parkAt([0, 0], 1);
   await services.destinationService.selectPlace(STATION);
-  await services.destinationService.startPlannedTrip(true);
+  services.destinationService.setTracking(true);
+  await services.destinationService.startPlannedTrip();
   await vi.advanceTimersByTimeAsync(0);
   return services;
 }

@@ -1,3 +1,4 @@
+import { READY_PLAN_TEXT } from './destination';
 import { messages } from '../../../src/i18n';
 import type { AppDriver } from '../../browser/automation/appDriver';
 import type { Scenario, Step } from '../scenario';
@@ -51,7 +52,7 @@ const steps: Step[] = [
   {
     name: 'car-destination-list',
     action: (app) => app.car.pressButton(/^mar/i),
-    expectedText: navigation.arrive,
+    expectedText: READY_PLAN_TEXT,
   },
   {
     name: 'car-navigating',

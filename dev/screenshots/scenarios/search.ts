@@ -2,7 +2,7 @@ import { messages } from '../../../src/i18n';
 import type { AppDriver } from '../../browser/automation/appDriver';
 import type { Scenario, Step } from '../scenario';
 
-const { common, navigation, search } = messages;
+const { common, search } = messages;
 
 /** The start of many names, in the sample town and in most real regions. */
 const COMMON_QUERY = 'mar';
@@ -10,14 +10,6 @@ const COMMON_QUERY = 'mar';
 async function searchOnNetwork(app: AppDriver, condition: string, query: string): Promise<void> {
   await app.panel.selectOption('Network', condition);
   await app.phone.typeQuery(query);
-}
-
-async function selectLongestResult({ phone }: AppDriver, query: string): Promise<void> {
-  const names = phone.root.getByRole('button').getByText(query);
-  await phone.typeQuery(query);
-  await names.first().waitFor();
-  const texts = await names.allInnerTexts();
-  await phone.getText(texts.sort((first, second) => second.length - first.length)[0]).click();
 }
 
 const searchSteps: Step[] = [
@@ -59,72 +51,15 @@ const searchSteps: Step[] = [
     action: (app) => app.phone.typeQuery(COMMON_QUERY),
     expectedText: /^mar.*, [\d.]+ k?m$/i,
   },
-];
-
-const destinationSteps: Step[] = [
-  {
-    name: 'destination-long-name',
-    action: (app) => selectLongestResult(app, 'muse'),
-    expectedText: navigation.arrive,
-  },
-  {
-    name: 'destination-ready',
-    action: async (app, destination) => {
-      await app.phone.pressButton(common.close);
-      await app.selectDestination(destination);
-    },
-    expectedText: navigation.arrive,
-  },
   {
     name: 'search-recents',
-    action: async ({ phone }) => {
+    action: async ({ phone }, destination) => {
+      await phone.selectPlace(destination);
       await phone.pressButton(common.close);
       await phone.pressButton(search.placeholder);
     },
     expectedText: search.recent,
   },
-  {
-    name: 'destination-routing-failed',
-    action: async (app) => {
-      await app.phone.pressButton(common.cancel);
-      await app.panel.selectOption('Network', '5xx');
-      await app.dropPin([0.75, 0.3]);
-    },
-    expectedText: navigation.routeFailures.server.body,
-  },
-  {
-    name: 'destination-calculating',
-    action: async ({ panel, phone }) => {
-      await panel.selectOption('Network', 'Slow');
-      await phone.pressButton(common.retry);
-    },
-    expectedText: navigation.calculating,
-  },
-  {
-    name: 'destination-dropped-pin',
-    action: (app) => app.panel.selectOption('Network', 'Online'),
-    expectedText: navigation.arrive,
-  },
-  {
-    name: 'destination-no-road-nearby',
-    action: async (app) => {
-      await app.phone.pressButton(common.close);
-      await app.zoomMapOut(8);
-      await app.dropPin([0.1, 0.3]);
-    },
-    expectedText: navigation.routeFailures.noRoadNearDestination.title,
-  },
-  {
-    name: 'destination-no-location',
-    action: async (app) => {
-      await app.panel.selectOption('Permission', 'Denied');
-      await app.launchApp();
-      await app.panel.setSwitch('GPS signal', false);
-      await app.panel.selectOption('Permission', 'Always');
-      await app.dropPin([0.6, 0.45]);
-    },
-    expectedText: navigation.noLocation.title,
-  },
 ];
 
-export const searchScenarios: Scenario[] = [{ steps: [...searchSteps, ...destinationSteps] }];
+export const searchScenarios: Scenario[] = [{ steps: searchSteps }];

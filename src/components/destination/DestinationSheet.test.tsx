@@ -1,10 +1,47 @@
 import { expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, deliverFix, longPressMap, pressButton } from '../../../test/screens/actions';
-import { getDrawnRoute } from '../../../test/screens/fakeMapView';
+import { buildCoordinate } from '../../../test/builders/fixes';
+import { AIRPORT, buildAirportResponse } from '../../../test/navigation/routeChoices';
+import {
+  advanceTime,
+  deliverFix,
+  longPressMap,
+  pressButton,
+  pressControl,
+} from '../../../test/screens/actions';
+import { getDrawnRoute, getMapProps } from '../../../test/screens/fakeMapView';
 import { DESTINATION, renderLocatedApp } from '../../../test/screens/journeys';
 import { renderApp } from '../../../test/screens/renderApp';
+
+async function renderRouteChoice(destination = AIRPORT) {
+  const app = await renderLocatedApp();
+  app.network.calculateRoute = buildAirportResponse;
+  await longPressMap(destination);
+}
+
+it('draws the route of the pressed row over the two others', async () => {
+  await renderRouteChoice();
+
+  await pressControl('radio', /via C3.*Ferry/);
+
+  expect(getDrawnRoute()[1][1]).toBeCloseTo(buildCoordinate(5000).lat, 5);
+  expect(getMapProps().alternativeRoutes).toHaveLength(2);
+});
+
+it('checks the row of the line that is pressed on the map', async () => {
+  await renderRouteChoice();
+
+  act(() => getMapProps().onPress?.(buildCoordinate(4000, 1000)));
+
+  expect(screen.getByRole('radio', { name: /via B2/ })).toBeChecked();
+});
+
+it('says how far from the place the road ends', async () => {
+  await renderRouteChoice({ ...AIRPORT, ...buildCoordinate(6946, 2000) });
+
+  expect(screen.getByText('The road ends 950 m from this place')).toBeOnTheScreen();
+});
 
 it('disables Start while the route is being calculated', async () => {
   const app = await renderLocatedApp();
@@ -26,7 +63,7 @@ it('calculates the route on Retry after a network failure', async () => {
   expect(screen.getByLabelText('Distance: 2.0 km')).toBeOnTheScreen();
 });
 
-it('says when no road is near the pin', async () => {
+it('says when no road is near the pin, and offers no Retry', async () => {
   const app = await renderLocatedApp();
   app.network.forcedResponse = {
     status: 422,
@@ -36,6 +73,7 @@ it('says when no road is near the pin', async () => {
   await longPressMap(DESTINATION);
 
   expect(screen.getByText('No road nearby')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 it('waits for a position before it calculates the route', async () => {

@@ -1,15 +1,18 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MissingLocation } from './MissingLocation';
+import { RouteFailure } from './RouteFailure';
 import { RouteOptions } from './RouteOptions';
 import { useApp } from '../../contexts/AppContext';
-import { messages } from '../../i18n';
+import { useIsLandscape, useWindowHeight } from '../../contexts/CompactLayoutContext';
+import { formatPlaceDetails } from '../../services/search/placeText';
 import type { RoutePlan } from '../../stores/destinationState';
-import { SCREEN_MARGIN, spacing } from '../../theme';
-import { Button, Card, IconMessage, Sheet, SheetHeader } from '../ui';
+import { spacing } from '../../theme';
+import { SavePlaceButton } from '../search/SavePlaceButton';
+import { Sheet, SHEET_HANDLE_HEIGHT, SheetHeader } from '../ui';
 
 interface DestinationSheetProps {
   plan: RoutePlan;
@@ -17,9 +20,14 @@ interface DestinationSheetProps {
   onContentLayout: (event: LayoutChangeEvent) => void;
 }
 
+/** In portrait, the sheet leaves at least this much of the map visible. */
+const MIN_MAP_HEIGHT = 120;
+
 export function DestinationSheet({ plan, onContentLayout }: DestinationSheetProps): ReactElement {
   const { destinationService } = useApp();
   const insets = useSafeAreaInsets();
+  const topMargin = Math.max(insets.top, spacing.sm) + (useIsLandscape() ? 0 : MIN_MAP_HEIGHT);
+  const maxHeight = useWindowHeight() - topMargin - SHEET_HANDLE_HEIGHT;
 
   function closeSheet(): void {
     destinationService.clearPlan();
@@ -27,38 +35,23 @@ export function DestinationSheet({ plan, onContentLayout }: DestinationSheetProp
 
   return (
     <Sheet onClose={closeSheet}>
-      <BottomSheetView onLayout={onContentLayout}>
-        <SheetHeader title={plan.place.name} subtitle={plan.place.address} onClose={closeSheet} />
-        <View style={[styles.body, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-          {plan.status === 'noLocation' && <MissingLocation />}
-          {plan.status === 'failed' && (
-            <>
-              <Card variant="inset">
-                <IconMessage
-                  icon="alert-circle-outline"
-                  tone="error"
-                  {...messages.navigation.routeFailures[plan.failure]}
-                />
-              </Card>
-              <Button
-                label={messages.common.retry}
-                icon="refresh"
-                size="large"
-                onPress={() => destinationService.retryRoute()}
-              />
-            </>
-          )}
-          {(plan.status === 'routing' || plan.status === 'ready') && (
-            <RouteOptions
-              route={plan.status === 'ready' ? plan.routes[plan.selectedIndex] : null}
-            />
-          )}
-        </View>
+      <BottomSheetView
+        onLayout={onContentLayout}
+        style={{ maxHeight, paddingBottom: Math.max(insets.bottom, spacing.md) }}
+      >
+        <SheetHeader
+          title={plan.place.name}
+          subtitle={formatPlaceDetails(plan.place)}
+          onClose={closeSheet}
+        >
+          <SavePlaceButton place={plan.place} />
+        </SheetHeader>
+        {plan.status === 'noLocation' && <MissingLocation />}
+        {plan.status === 'failed' && <RouteFailure failure={plan.failure} />}
+        {(plan.status === 'routing' || plan.status === 'ready') && (
+          <RouteOptions plan={plan.status === 'ready' ? plan : null} />
+        )}
       </BottomSheetView>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
-});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SheetBody } from './SheetBody';
 import { useAppStore } from '../../contexts/AppContext';
 import { useLocationBlockerAction } from '../../hooks/useLocationBlockerAction';
 import { messages } from '../../i18n';
@@ -13,11 +14,10 @@ export function MissingLocation(): ReactElement {
     blocker === null ? messages.navigation.noLocation : messages.map.locationBlockers[blocker];
 
   return (
-    <>
+    <SheetBody action={blocker !== null && <Button size="large" {...getBlockerAction(blocker)} />}>
       <Card variant="inset">
         <IconMessage icon="location-outline" tone="warning" title={title} body={body} />
       </Card>
-      {blocker !== null && <Button size="large" {...getBlockerAction(blocker)} />}
-    </>
+    </SheetBody>
   );
 }

@@ -96,11 +96,13 @@ export class CarController {
         return this.selectPlace(action.place);
       case 'selectTheme':
         return settingsService.updateSetting('themeId', action.themeId);
+      case 'selectRoute':
+        return destinationService.selectRoute(action.routeIndex);
       case 'retryRoute':
         return destinationService.retryRoute();
       case 'startTrip':
         viewStore.setState({ isOverview: false });
-        return destinationService.startPlannedTrip(viewStore.getState().isTracking);
+        return destinationService.startPlannedTrip();
       case 'retryReroute':
         return navigationService.retryReroute();
       case 'endTrip':
@@ -114,7 +116,7 @@ export class CarController {
       case 'toggleOverview':
         return viewStore.setState(({ isOverview }) => ({ isOverview: !isOverview }));
       case 'toggleTracking':
-        return viewStore.setState(({ isTracking }) => ({ isTracking: !isTracking }));
+        return destinationService.setTracking(!stores.destination.getState().isTracking);
       case 'startRecording':
         return this.startRecording();
       case 'stopRecording':

@@ -12,8 +12,6 @@ export interface CarViewState {
   /** The places that the destination list offers. */
   candidatePlaces: Place[];
   isOverview: boolean;
-  /** Whether Go starts a tracked route. */
-  isTracking: boolean;
   /** Shown as an alert until it is dismissed. */
   recordingResult: RecordingResult | null;
 }
@@ -22,7 +20,6 @@ export const INITIAL_CAR_VIEW_STATE: CarViewState = {
   screen: 'map',
   candidatePlaces: [],
   isOverview: false,
-  isTracking: false,
   recordingResult: null,
 };
 

@@ -3,10 +3,11 @@ import isDeepEqual from 'fast-deep-equal';
 import type { CarSnapshot } from './carSnapshot';
 import { buildLocationNotice } from './locationNotice';
 import { buildPlaceRow } from './searchTemplate';
-import { buildEstimateStats } from './tripPanels';
 import { messages } from '../../i18n';
-import type { RoutePlan } from '../../stores/destinationState';
+import type { ReadyPlan, RoutePlan } from '../../stores/destinationState';
 import type { CarButton, CarDestinationsTemplate } from '../../types/car';
+import { formatClockTime } from '../../utils/format';
+import { getRoadEndNote, isRetryable, summarizeRoute } from '../navigation/routeSummary';
 
 const texts = messages.navigation;
 
@@ -15,14 +16,22 @@ const GO_BUTTON: CarButton = {
   icon: 'follow',
   action: { type: 'startTrip' },
 };
+const RETRY_BUTTON: CarButton = { label: messages.common.retry, action: { type: 'retryRoute' } };
 
-type PlanDetails = Pick<CarDestinationsTemplate, 'stats' | 'notice' | 'button'>;
+type PlanDetails = Pick<CarDestinationsTemplate, 'routeRows' | 'roadEndNote' | 'notice' | 'button'>;
+
+const NO_ROUTE: PlanDetails = {
+  routeRows: [],
+  roadEndNote: null,
+  notice: null,
+  button: { ...GO_BUTTON, isDisabled: true },
+};
 
 export function buildDestinationsTemplate(
   plan: RoutePlan,
   snapshot: CarSnapshot,
 ): CarDestinationsTemplate {
-  const { candidatePlaces, isTracking } = snapshot.view;
+  const { candidatePlaces } = snapshot.view;
   const candidateIndex = candidatePlaces.findIndex((place) => isDeepEqual(place, plan.place));
   // A destination chosen on the phone is not among the car's search results.
   const places = candidateIndex === -1 ? [plan.place] : candidatePlaces;
@@ -33,7 +42,7 @@ export function buildDestinationsTemplate(
     selectedIndex: Math.max(0, candidateIndex),
     trackingToggle: {
       label: texts.trackRoute,
-      isOn: isTracking,
+      isOn: snapshot.destination.isTracking,
       action: { type: 'toggleTracking' },
     },
     ...buildPlanDetails(plan, snapshot),
@@ -45,33 +54,39 @@ function buildPlanDetails(plan: RoutePlan, snapshot: CarSnapshot): PlanDetails {
   switch (plan.status) {
     case 'ready':
       return {
-        stats: buildEstimateStats(plan.routes[plan.selectedIndex], snapshot),
+        routeRows: buildRouteRows(plan, snapshot),
+        roadEndNote: getRoadEndNote(plan, snapshot.settings.routeUnits),
         notice: null,
         button: GO_BUTTON,
       };
     case 'routing':
-      return {
-        stats: [],
-        notice: null,
-        button: { ...GO_BUTTON, label: texts.calculating, isLoading: true },
-      };
+      return { ...NO_ROUTE, button: { ...GO_BUTTON, label: texts.calculating, isLoading: true } };
     case 'failed':
       return {
-        stats: [],
-        notice: {
-          icon: 'error',
-          tone: 'error',
-          ...texts.routeFailures[plan.failure],
-        },
-        button: { label: messages.common.retry, action: { type: 'retryRoute' } },
+        ...NO_ROUTE,
+        notice: { icon: 'error', tone: 'error', ...texts.routeFailures[plan.failure] },
+        button: isRetryable(plan.failure) ? RETRY_BUTTON : NO_ROUTE.button,
       };
     case 'noLocation':
       return {
-        stats: [],
+        ...NO_ROUTE,
         notice: blocker
           ? buildLocationNotice(blocker)
           : { icon: 'location', tone: 'warning', ...texts.noLocation },
-        button: { ...GO_BUTTON, isDisabled: true },
       };
   }
+}
+
+function buildRouteRows(
+  { routes, selectedIndex }: ReadyPlan,
+  { settings, timeMs, is24Hour }: CarSnapshot,
+): PlanDetails['routeRows'] {
+  return routes.map((route, routeIndex) => {
+    const arrivalTime = formatClockTime(timeMs + route.timeS * 1000, is24Hour);
+    return {
+      ...summarizeRoute(route, routeIndex, settings.routeUnits, arrivalTime),
+      isSelected: routeIndex === selectedIndex,
+      action: { type: 'selectRoute', routeIndex },
+    };
+  });
 }

@@ -1,36 +1,31 @@
 import type { Coordinate, Place } from '@pacenote/contract';
 
 import type { NavigationService } from './navigationService';
-import { getDistanceM, wrapDegrees } from '../../domain/geo';
-import { messages } from '../../i18n';
+import { RoutePlanner, type RoutePlannerDependencies } from './routePlanner';
+import { wrapDegrees } from '../../domain/geo';
 import type { Stores } from '../../stores';
-import type { RoutePlan } from '../../stores/destinationState';
-import type { ApiClient } from '../api/apiClient';
-import { LatestRequest } from '../api/latestRequest';
+import type { ReadyPlan, RoutePlan } from '../../stores/destinationState';
+import { createPinPlace } from '../search/placeText';
 import type { RecentPlacesService } from '../search/recentPlacesService';
 
-/** Five decimals of a degree are about 1 m. */
-const PIN_DECIMALS = 5;
-/** A larger step between two positions means that the first was cached or coarse. */
-const MAX_ORIGIN_SHIFT_M = 200;
-
-interface Dependencies {
-  apiClient: Pick<ApiClient, 'requestRoute'>;
+interface Dependencies extends RoutePlannerDependencies {
   navigationService: Pick<NavigationService, 'startTrip'>;
   recentPlacesService: Pick<RecentPlacesService, 'addPlace'>;
   stores: Stores;
 }
 
-/** Plans the route to a destination, until the driver starts or dismisses it. */
+/** Holds the one plan of the phone and the car, until the driver starts or dismisses it. */
 export class DestinationService {
-  private readonly routeRequest = new LatestRequest();
+  private planner: RoutePlanner | null = null;
+  /** Start was pressed, and the trip begins with the next `ready` plan. */
+  private isStartPending = false;
 
-  constructor(private readonly dependencies: Dependencies) {
-    dependencies.stores.location.subscribe(({ lastFix }, { lastFix: previousFix }) => {
-      if (lastFix === null) return;
-      const isOriginOutdated =
-        previousFix === null || getDistanceM(previousFix, lastFix) > MAX_ORIGIN_SHIFT_M;
-      if (isOriginOutdated) void this.retryRoute();
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Keeps the plan current as the position changes. */
+  startListening(): void {
+    this.dependencies.stores.location.subscribe(({ lastFix }, previous) => {
+      if (lastFix !== previous.lastFix) void this.planner?.handlePositionChange();
     });
   }
 
@@ -42,67 +37,76 @@ export class DestinationService {
   }
 
   /** A long press can be accidental, so the pin joins the recent places only when started. */
-  dropPin({ lat, lon: mapLon }: Coordinate): Promise<void> {
+  dropPin({ lat, lon }: Coordinate): Promise<void> {
     // A map panned across the antimeridian reports longitudes beyond ±180.
-    const lon = wrapDegrees(mapLon);
-    const address = `${lat.toFixed(PIN_DECIMALS)}, ${lon.toFixed(PIN_DECIMALS)}`;
-    return this.planRoute({ name: messages.navigation.droppedPin, address, lat, lon });
+    return this.planRoute(createPinPlace({ lat, lon: wrapDegrees(lon) }));
   }
 
   async retryRoute(): Promise<void> {
-    const plan = this.getPlan();
-    if (plan !== null) await this.planRoute(plan.place);
+    await this.planner?.refreshPlan();
   }
 
-  selectRoute(selectedIndex: number): void {
-    const plan = this.getPlan();
-    if (plan?.status === 'ready') this.setPlan({ ...plan, selectedIndex });
+  selectRoute(routeIndex: number): void {
+    this.planner?.selectRoute(routeIndex);
+  }
+
+  setTracking(isTracking: boolean): void {
+    this.dependencies.stores.destination.setState({ isTracking });
   }
 
   clearPlan(): void {
-    this.routeRequest.abortRequest();
-    this.setPlan(null);
+    this.replacePlanner(null);
+    this.dependencies.stores.destination.setState({ plan: null, isTracking: false });
   }
 
-  /** Sets the trip synchronously. Does nothing unless the plan is `ready`. */
-  async startPlannedTrip(tracking: boolean): Promise<void> {
-    const { navigationService, recentPlacesService } = this.dependencies;
+  /**
+   * Does nothing unless the plan is `ready`. Sets the trip synchronously when the plan has a route
+   * from the car's current position, and otherwise as soon as it has one.
+   */
+  async startPlannedTrip(): Promise<void> {
     const plan = this.getPlan();
-    if (plan?.status !== 'ready') return;
-
-    const { place } = plan;
-    const route = plan.routes[plan.selectedIndex];
-    const options = { destLabel: place.name, destLat: place.lat, destLon: place.lon, tracking };
-    const tripStart = navigationService.startTrip(route, options);
-    this.clearPlan();
-    await Promise.all([tripStart, recentPlacesService.addPlace(place)]);
+    if (this.planner === null || plan?.status !== 'ready') return;
+    // The route on screen is the driver's choice, also when it was preselected.
+    this.planner.selectRoute(plan.selectedIndex);
+    const refresh = this.planner.refreshPlan();
+    const currentPlan = this.getPlan();
+    if (currentPlan?.status === 'ready') return this.startTrip(currentPlan);
+    this.isStartPending = true;
+    await refresh;
   }
 
-  private async planRoute(place: Place): Promise<void> {
-    const { apiClient, stores } = this.dependencies;
-    const { lastFix } = stores.location.getState();
-    if (lastFix === null) {
-      this.routeRequest.abortRequest();
-      this.setPlan({ status: 'noLocation', place });
-      return;
-    }
-    this.setPlan({ status: 'routing', place });
-    await this.routeRequest.sendRequest(
-      (signal) => apiClient.requestRoute(lastFix, place, signal),
-      (result) =>
-        this.setPlan(
-          result.status === 'ok'
-            ? { status: 'ready', place, routes: [result.value], selectedIndex: 0 }
-            : { status: 'failed', place, failure: result.failure },
-        ),
-    );
+  private planRoute(place: Place): Promise<void> {
+    const planner = new RoutePlanner(this.dependencies, place, (plan) => this.handlePlan(plan));
+    this.replacePlanner(planner);
+    return planner.refreshPlan();
+  }
+
+  private replacePlanner(planner: RoutePlanner | null): void {
+    this.planner?.abortRequest();
+    this.planner = planner;
+    this.isStartPending = false;
+  }
+
+  private handlePlan(plan: RoutePlan): void {
+    if (plan.status === 'failed') this.isStartPending = false;
+    if (plan.status === 'ready' && this.isStartPending) void this.startTrip(plan);
+    else this.dependencies.stores.destination.setState({ plan });
   }
 
   private getPlan(): RoutePlan | null {
     return this.dependencies.stores.destination.getState().plan;
   }
 
-  private setPlan(plan: RoutePlan | null): void {
-    this.dependencies.stores.destination.setState({ plan });
+  private async startTrip({ place, routes, selectedIndex }: ReadyPlan): Promise<void> {
+    const { navigationService, recentPlacesService, stores } = this.dependencies;
+    const tripStart = navigationService.startTrip(routes[selectedIndex], {
+      destLabel: place.name,
+      destLat: place.lat,
+      destLon: place.lon,
+      tracking: stores.destination.getState().isTracking,
+      avoidsTolls: this.planner?.getAvoidsTolls(),
+    });
+    this.clearPlan();
+    await Promise.all([tripStart, recentPlacesService.addPlace(place)]);
   }
 }

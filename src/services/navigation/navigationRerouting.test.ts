@@ -105,7 +105,7 @@ it.each(INTERRUPTIONS)('stops retrying after %s', async (_label, interrupt) => {
 async function startAnotherTrip({ destinationService, network }) {
   network.latencyMs = 0;
   await destinationService.dropPin(buildCoordinate(-500, -500));
-  await destinationService.startPlannedTrip(false);
+  await destinationService.startPlannedTrip();
 }
 
 it.each([...INTERRUPTIONS, ['another trip starts', startAnotherTrip]])(

@@ -109,7 +109,7 @@ describe('background location', () => {
     const { destinationService, locationProvider, stores } = await startTestTrip();
     await destinationService.dropPin(stores.location.getState().lastFix);
 
-    await destinationService.startPlannedTrip(false);
+    await destinationService.startPlannedTrip();
     await vi.advanceTimersByTimeAsync(0);
 
     expect(locationProvider.updateMode).toBe('foreground');

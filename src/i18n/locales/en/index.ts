@@ -3,6 +3,7 @@ import { app } from './app';
 import { backup } from './backup';
 import { car } from './car';
 import { common } from './common';
+import { destination } from './destination';
 import { log } from './log';
 import { map } from './map';
 import { navigation } from './navigation';
@@ -20,6 +21,7 @@ export const en = {
   backup,
   car,
   common,
+  destination,
   log,
   map,
   navigation,
