@@ -22,6 +22,10 @@ describe('parseConfig', () => {
     });
   });
 
+  it('trusts no proxy for TRUSTED_PROXIES=none', () => {
+    expect(parseConfig({ TRUSTED_PROXIES: 'none' }).trustedProxies).toEqual([]);
+  });
+
   it('treats a blank variable as unset', () => {
     expect(parseConfig({ PORT: '', REGION_DIR: ' ' })).toEqual(parseConfig({}));
   });

@@ -11,7 +11,7 @@ interface ServerConfig {
   port: number;
   rateLimitPerMinute: number;
   maxPendingRequests: number;
-  trustedProxies: string[];
+  trustedProxies: string[] | undefined;
 }
 
 const portSchema = z.coerce.number({ error: 'an integer from 0 to 65535' }).int().min(0).max(65535);
@@ -31,9 +31,9 @@ const environmentSchema = z.object({
   MAX_PENDING_REQUESTS: countSchema.default(DEFAULT_MAX_PENDING_REQUESTS),
   TRUSTED_PROXIES: z
     .string()
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .transform((list) => (list === 'none' ? [] : list.split(/[\s,]+/).filter(Boolean)))
     .pipe(z.array(proxySchema))
-    .default([]),
+    .optional(),
 });
 
 /** Throws one error that names every invalid variable. A blank variable counts as unset. */

@@ -2,9 +2,11 @@ import closeWithGrace from 'close-with-grace';
 
 import { parseConfig } from './config';
 import { buildServer } from './http/buildServer';
+import { REQUEST_TIMEOUT_MS } from './http/createHttpServer';
 import { redactError, writeLog } from './log';
 
-const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Connections are closed after `REQUEST_TIMEOUT_MS`, so only a fault in the server reaches this. */
+const SHUTDOWN_TIMEOUT_MS = REQUEST_TIMEOUT_MS + 2000;
 
 async function startServer(): Promise<void> {
   const { host, port, ...options } = parseConfig(process.env);

@@ -82,7 +82,7 @@ export async function startDevServers(options: DevServerOptions): Promise<DevSer
     ? await buildFakeServers()
     : await buildRegionServers(options);
   const close = async (): Promise<void> => {
-    // A browser's preconnected socket would otherwise delay `close` until its request times out.
+    // A browser's preconnected socket would otherwise delay the fake backend's `close`.
     apiServer.server.closeAllConnections();
     await Promise.all([apiServer.close(), tileServer.close()]);
   };

@@ -1,8 +1,9 @@
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import { routeRequestSchema, searchRequestSchema } from '@pacenote/contract';
-import { fastify, type FastifyInstance } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
+import { createHttpServer } from './createHttpServer';
 import { createErrorHandler, MAX_BODY_BYTES } from './errorResponse';
 import { LoadShedder } from './loadShedder';
 import { registerLocalitiesRoute } from './localitiesRoute';
@@ -20,7 +21,6 @@ interface ServerOptions {
   writeLog?: LogWriter;
 }
 
-const REQUEST_TIMEOUT_MS = 10_000;
 /** Asynchronous zlib shares the thread pool with Valhalla and would queue behind pending routes. */
 const MAX_SYNC_COMPRESSION_BYTES = 256 * 1024;
 
@@ -74,20 +74,14 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     regionDirectory,
     rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
     maxPendingRequests = DEFAULT_MAX_PENDING_REQUESTS,
-    trustedProxies = [],
   } = options;
   const region = await openRegion(regionDirectory);
   const handleError = createErrorHandler(options.writeLog ?? writeLog);
 
-  const server = fastify({
-    // Fastify and its plugins log URLs and client addresses, so their logger stays off.
-    logger: false,
+  const server = createHttpServer({
+    trustedProxies: options.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: handleError,
-    // Requests on open connections are served during shutdown, with `Connection: close`.
-    return503OnClosing: false,
   });
   server.removeContentTypeParser('text/plain');
   server.setErrorHandler(handleError);
