@@ -46,7 +46,7 @@ const phoneSteps: Step[] = [
   },
   {
     name: 'search-approximate-number',
-    action: ({ phone }) => phone.typeQuery('13 High Street'),
+    action: ({ phone }) => phone.typeQuery('85 High Street'),
     expectedText: new RegExp(`^${search.approximate}`),
   },
   {
