@@ -3,8 +3,8 @@ import { type Coordinate, localitiesResponseSchema } from '@pacenote/contract';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../../domain/geo';
 import type { Database } from '../database/database';
 
-/** Beyond this distance from every locality, the phone is outside the backend's region. */
-const MAX_DISTANCE_DEG = 50_000 / METERS_PER_DEGREE;
+/** Tried in turn. With no locality within the last, the phone is outside the backend's region. */
+const SEARCH_RADII_M = [2000, 10_000, 50_000];
 /** Validating one batch blocks the JavaScript thread for about one frame. */
 const BATCH_SIZE = 1000;
 
@@ -30,16 +30,24 @@ export class LocalityRepository {
         const batch = localitiesResponseSchema.parse(items.slice(start, start + BATCH_SIZE));
         await connection.runStatement(
           `INSERT OR IGNORE INTO localities (lat, lon, name)
-           SELECT value ->> 'lat', value ->> 'lon', value ->> 'name' FROM json_each(?)`,
-          [JSON.stringify(batch)],
+           SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+          [JSON.stringify(batch.map(({ lat, lon, name }) => [lat, lon, name]))],
         );
       }
       await connection.runStatement('REPLACE INTO localitiesVersion VALUES (1, ?)', [etag]);
     });
   }
 
+  async findNearestName(position: Coordinate): Promise<string | null> {
+    for (const radiusM of SEARCH_RADII_M) {
+      const name = await this.findNameWithin(position, radiusM);
+      if (name !== null) return name;
+    }
+    return null;
+  }
+
   /** Scans one latitude band of the primary key, with distances in degrees of latitude. */
-  async findNearestName({ lat, lon }: Coordinate): Promise<string | null> {
+  private async findNameWithin({ lat, lon }: Coordinate, radiusM: number): Promise<string | null> {
     const rows = await this.database.selectRows<{ name: string }>(
       `SELECT name, north * north + east * east AS squaredDistance
        FROM (
@@ -47,7 +55,7 @@ export class LocalityRepository {
          FROM localities WHERE lat BETWEEN ?1 - ?4 AND ?1 + ?4
        )
        WHERE squaredDistance <= ?4 * ?4 ORDER BY squaredDistance LIMIT 1`,
-      [lat, lon, Math.cos(lat * RADIANS_PER_DEGREE), MAX_DISTANCE_DEG],
+      [lat, lon, Math.cos(lat * RADIANS_PER_DEGREE), radiusM / METERS_PER_DEGREE],
     );
     return rows[0]?.name ?? null;
   }
