@@ -33,7 +33,7 @@ export const about = {
           },
           {
             title: 'Destinations',
-            body: 'The route you’re following is stored until you end it. Your last 10 destinations are listed in Search.',
+            body: 'The route you’re following is stored until you end it. Home, Work, your saved places and your last 10 destinations are listed in Search.',
           },
           {
             title: 'Settings',
@@ -46,7 +46,7 @@ export const about = {
         items: [
           {
             title: 'Searches',
-            body: 'The words you type go to the Pacenote server, without your position or any identifier.',
+            body: 'The words you type go to the Pacenote server, with the district shown under them, such as “near Lombok”. Your phone picks that name from a list that it downloads, and sends no coordinates or identifier. Tap the district to remove it, or turn off Search nearby in Settings. Pasted coordinates and links are read on this phone.',
           },
           {
             title: 'Routes',
@@ -66,7 +66,7 @@ export const about = {
           },
           {
             title: 'Your phone’s backups',
-            body: 'On iPhone, your iCloud or computer backup includes your drives, and any route or recording in progress. On Android, Pacenote is left out of cloud backups.',
+            body: 'On iPhone, your iCloud or computer backup includes your drives, your saved places, and any route or recording in progress. On Android, Pacenote is left out of cloud backups.',
           },
         ],
       },
@@ -75,7 +75,7 @@ export const about = {
         items: [
           {
             title: 'Deleting',
-            body: 'Swipe a drive or tap Clear history in Log, and clear recent destinations in Search. Removing the app erases everything it holds on this phone.',
+            body: 'Swipe a drive or tap Clear history in Log, and remove saved places and recent destinations in Search. Removing the app erases everything it holds on this phone.',
           },
           {
             title: 'Location access',
