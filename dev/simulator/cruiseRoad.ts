@@ -4,7 +4,7 @@ import { createRoad, type Road } from './road';
 import type { Pose } from './vehicle';
 import { offsetCoordinate, toLonLat } from '../../src/domain/geo';
 import { createRoutePolyline } from '../../src/domain/navigation';
-import { isOpposedToRoute } from '../../src/domain/navigation/heading';
+import { getRouteBearingDeg, isOpposed } from '../../src/domain/navigation/heading';
 import type { ApiClient } from '../../src/services/api/apiClient';
 
 const TARGET_DISTANCE_M = 1200;
@@ -24,7 +24,7 @@ async function requestRoutes(
 }
 
 function isForwardRoute({ geometry }: RouteOption, { headingDeg }: Pose): boolean {
-  return !isOpposedToRoute(createRoutePolyline(geometry), 0, headingDeg);
+  return !isOpposed(getRouteBearingDeg(createRoutePolyline(geometry), 0), headingDeg);
 }
 
 /** The routes from `pose` to `target` that do not start with a U-turn. */

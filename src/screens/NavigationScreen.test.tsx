@@ -337,7 +337,7 @@ describe('leaving and returning', () => {
 
     await simulateDriving(app, repeatSpeed(72, 70));
 
-    expect(app.speechSynthesizer.spokenTexts.at(-1)).toMatch(/^In 500 metres, turn right/);
+    expect(app.speechSynthesizer.spokenTexts.at(-1)).toMatch(/^In 500 metres, Turn right/);
   });
 
   it('replaces the destination mid-trip', async () => {

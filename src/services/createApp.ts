@@ -7,6 +7,8 @@ import { DriveLogService } from './driveLog/driveLogService';
 import { startKeepAwakeSync } from './keepAwakeSync';
 import { startLastCenterSync } from './lastCenterSync';
 import { LocationService } from './location/locationService';
+import { Announcer } from './navigation/announcer';
+import { connectNavigation } from './navigation/connectNavigation';
 import { DestinationService } from './navigation/destinationService';
 import { NavigationService } from './navigation/navigationService';
 import { RecordingService } from './recording/recordingService';
@@ -18,6 +20,7 @@ import { SubscriptionService } from './subscription/subscriptionService';
 import type { AppDependencies } from '../types/dependencies';
 
 export interface App extends AppDependencies, Core {
+  announcer: Announcer;
   apiClient: ApiClient;
   carDisplayService: CarDisplayService;
   destinationService: DestinationService;
@@ -38,6 +41,7 @@ export function createApp(dependencies: AppDependencies): App {
   const core = { ...dependencies, ...createCore(dependencies) };
   const baseServices = {
     ...core,
+    announcer: new Announcer(core),
     apiClient: new ApiClient(core),
     locationService: new LocationService(core),
     recentPlacesService: new RecentPlacesService(core),
@@ -57,6 +61,7 @@ export function createApp(dependencies: AppDependencies): App {
   startEntitlementSync(phoneServices);
   startKeepAwakeSync(core);
   startLastCenterSync(core);
+  connectNavigation(phoneServices);
   phoneServices.driveLogService.startListening();
   return {
     ...phoneServices,

@@ -2,7 +2,12 @@ import type { LonLat, RouteResponse, RouteStep } from '@pacenote/contract';
 
 import { buildGeometry, type Offset } from './geometries';
 import { getBearingDeg, toCoordinate, wrapDegrees } from '../../src/domain/geo';
-import { createRoute, createRoutePolyline, type TripOptions } from '../../src/domain/navigation';
+import {
+  createRoute,
+  createRoutePolyline,
+  type RouteMetadata,
+  type TripOptions,
+} from '../../src/domain/navigation';
 import type { Route } from '../../src/types/navigation';
 import { START_TIME_MS } from '../builders/fixes';
 
@@ -36,11 +41,21 @@ function describeManeuver(geometry: LonLat[], index: number) {
   const [before, corner, after] = geometry.slice(index - 1, index + 2).map(toCoordinate);
   const angleDeg = wrapDegrees(getBearingDeg(corner, after) - getBearingDeg(before, corner));
   const side = angleDeg < 0 ? 'left' : 'right';
-  return { instruction: `Turn ${side} onto Street ${index}`, maneuverType: `turn-${side}` };
+  const roadName = `Street ${index}`;
+  return { instruction: `Turn ${side} onto ${roadName}`, maneuverType: `turn-${side}`, roadName };
 }
 
 export function buildResponse(offsets: Offset[]): RouteResponse {
   return buildResponseForGeometry(buildGeometry(offsets));
+}
+
+export function withStep(
+  response: RouteResponse,
+  stepIndex: number,
+  overrides: Partial<RouteStep>,
+): RouteResponse {
+  const steps = response.steps.with(stepIndex, { ...response.steps[stepIndex], ...overrides });
+  return { ...response, steps };
 }
 
 /** The destination is the last point of `response`. */
@@ -49,12 +64,14 @@ function buildTripOptions({ geometry }: RouteResponse): TripOptions {
   return { destLabel: 'Central Station', destLat, destLon, tracking: false };
 }
 
+export function buildRouteMetadata(id: string): RouteMetadata {
+  return { id, createdAt: new Date(START_TIME_MS).toISOString(), arrivalInstruction: 'Arrive' };
+}
+
 export function buildRoute(response: RouteResponse, options: Partial<TripOptions> = {}): Route {
   return createRoute(response, {
     ...buildTripOptions(response),
-    id: 'route-1',
-    createdAt: new Date(START_TIME_MS).toISOString(),
-    arrivalInstruction: 'Arrive',
+    ...buildRouteMetadata('route-1'),
     ...options,
   });
 }

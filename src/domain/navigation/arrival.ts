@@ -4,7 +4,7 @@ import { setProgress } from './progress';
 import { isRerouting } from './rerouting';
 
 const ARRIVAL_PERCENT = 99;
-/** A round trip starts at its destination, and must not stay `arrived` once it is under way. */
+/** A round trip starts at its destination, and leaves `arrived` within this distance. */
 const DEPARTURE_DISTANCE_M = 100;
 
 /** `arrived` can begin with road still ahead. Guidance finishes only at the end of the route. */
@@ -17,20 +17,22 @@ export function updateArrival(state: GuidanceState): GuidanceUpdate {
   const hasDeparted = route.completedDistanceM + navState.progressM > DEPARTURE_DISTANCE_M;
   const hasReachedDestination = state.hasReachedDestination || (isInRadius && hasDeparted);
   const isArrived = isInRadius || hasReachedDestination || navState.percent >= ARRIVAL_PERCENT;
+  const status = isArrived ? 'arrived' : 'navigating';
+  if (status === navState.state && hasReachedDestination === state.hasReachedDestination) {
+    return { state, events: [] };
+  }
   return {
-    state: {
-      ...state,
-      navState: { ...navState, state: isArrived ? 'arrived' : 'navigating' },
-      hasReachedDestination,
-    },
+    state: { ...state, navState: { ...navState, state: status }, hasReachedDestination },
     events: [],
   };
 }
 
 function finishGuidance(state: GuidanceState): GuidanceUpdate {
   const endState = setProgress(state, state.routePolyline.lengthM);
+  const { step } = state.maneuvers[state.maneuvers.length - 1];
+  const prompt = { kind: 'arrival' as const, step, destinationGapM: state.destinationGapM };
   return {
     state: { ...endState, navState: { ...endState.navState, state: 'arrived' }, isFinished: true },
-    events: [{ type: 'speak', prompt: { kind: 'arrival' } }, { type: 'finished' }],
+    events: [{ type: 'speak', prompt }, { type: 'finished' }],
   };
 }

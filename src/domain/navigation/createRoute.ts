@@ -6,12 +6,12 @@ import type { Route, Step } from '../../types/navigation';
 export type TripOptions = Pick<Route, 'destLabel' | 'destLat' | 'destLon' | 'tracking'> &
   Partial<Pick<Route, 'avoidsTolls'>>;
 
-interface RouteFields extends TripOptions, Pick<Route, 'id' | 'createdAt'> {
+export interface RouteMetadata extends Pick<Route, 'id' | 'createdAt'> {
   /** Instruction of the final step when `option` has no `arrive` step. */
   arrivalInstruction: string;
 }
 
-export function createRoute(option: RouteOption, fields: RouteFields): Route {
+export function createRoute(option: RouteOption, fields: TripOptions & RouteMetadata): Route {
   const { id, createdAt, destLabel, destLat, destLon, tracking, avoidsTolls = false } = fields;
   return {
     id,

@@ -1,136 +1,161 @@
+import type { RouteResponse } from '@pacenote/contract';
+
 import { updateArrival } from './arrival';
-import { getDestination, getDestinationGapM, isAtDestination } from './destination';
-import type { GuidanceState, GuidanceUpdate } from './guidanceState';
+import { createGuidanceState, type GuidanceContext } from './createGuidanceState';
+import { createRoute, type RouteMetadata } from './createRoute';
+import { getTripDistanceM } from './detour';
+import { applyFix } from './fixMatching';
+import { applyTransitions, type GuidanceState, type GuidanceUpdate } from './guidanceState';
 import { updateManeuverPrompts } from './maneuverPrompts';
-import { createManeuvers, createTurnArrow } from './maneuvers';
-import { announceDeparture, announceUTurn } from './openingPrompts';
 import { setProgress, updateMilestones } from './progress';
-import { applyRerouteFailure, retryReroute, updateRerouting } from './rerouting';
-import { createRoadIndex } from './roads';
-import { trimRouteLine } from './routeLine';
-import { createInitialMatch, isOffRoute, matchFixToRoute } from './routeMatching';
-import { createRoutePolyline } from './routePolyline';
+import {
+  applyRerouteFailure,
+  rejectResponse,
+  requestRouteFromAhead,
+  retryIfDue,
+  retryReroute,
+  updateRerouting,
+} from './rerouting';
+import { rankRoutes } from './routeChoice';
+import { interruptSpeech, setVoice } from './speech';
+import { announceDeparture, announceMilestone, announceUTurn } from './statusPrompts';
+import { estimatePosition, getEstimateTimeMs } from './tunnels';
 import type { ApiFailure } from '../../types/api';
 import type { LocationFix } from '../../types/location';
 import type { Route } from '../../types/navigation';
 
-/** A turn prompt for a fix delivered later than this would describe a road already driven. */
+/** A prompt for a fix delivered later than this would describe a road already driven. */
 const MAX_PROMPT_DELAY_MS = 10_000;
+const VOICE_TRANSITIONS = [announceUTurn, updateManeuverPrompts, announceMilestone];
 
 export type GuidanceInput =
   /** Accepted fixes in time order. Events describe only the situation after the last one. */
-  | { type: 'fixes'; fixes: LocationFix[]; timeMs: number }
-  | { type: 'rerouteSucceeded'; route: Route }
-  | { type: 'rerouteFailed'; failure: ApiFailure; timeMs: number }
+  | { type: 'fixes'; fixes: LocationFix[] }
+  /** The time of `getDeadlineMs` has come. */
+  | { type: 'deadline' }
+  | { type: 'rerouteSucceeded'; response: RouteResponse; metadata: RouteMetadata }
+  | { type: 'rerouteFailed'; failure: ApiFailure }
   | { type: 'retryReroute' };
 
-type Transition = (state: GuidanceState) => GuidanceUpdate;
-
-export function startGuidance(route: Route, fix: LocationFix | null): GuidanceUpdate {
-  return beginRoute(createState(route, 0, fix), [announceUTurn, announceDeparture]);
+export function startGuidance(
+  route: Route,
+  fix: LocationFix | null,
+  context: GuidanceContext,
+): GuidanceUpdate {
+  const state = createGuidanceState(route, 0, fix, context);
+  return applyTransitions({ state, events: [] }, [
+    updateArrival,
+    announceDeparture,
+    ...VOICE_TRANSITIONS,
+  ]);
 }
 
 /** The car can be anywhere beyond `progressM`, so nothing is spoken before the first fix. */
-export function resumeGuidance(route: Route, progressM: number): GuidanceState {
-  return createState(route, progressM, null);
+export function resumeGuidance(
+  route: Route,
+  progressM: number,
+  context: GuidanceContext,
+): GuidanceState {
+  return createGuidanceState(route, progressM, null, context);
 }
 
-export function updateGuidance(state: GuidanceState, input: GuidanceInput): GuidanceUpdate {
-  if (state.isFinished) return { state, events: [] };
+/** Starts a new trip on a stored route. Its distance counts from the first fix. */
+export function restartGuidance(
+  route: Route,
+  { id, createdAt }: RouteMetadata,
+  context: GuidanceContext,
+): GuidanceState {
+  const newRoute = { ...route, id, createdAt, milestonesFired: [], completedDistanceM: 0 };
+  const state = createGuidanceState(newRoute, 0, null, context);
+  return { ...state, detour: { tripDistanceM: 0, anchor: null } };
+}
+
+/** `timeMs` is on the timeline of `LocationFix.ts`. */
+export function updateGuidance(
+  previous: GuidanceState,
+  input: GuidanceInput,
+  timeMs: number,
+): GuidanceUpdate {
+  if (previous.isFinished) return { state: previous, events: [] };
+  const state = { ...previous, timeMs };
   switch (input.type) {
     case 'fixes':
-      return applyFixes(state, input.fixes, input.timeMs);
+      return applyFixes(state, input.fixes);
+    case 'deadline':
+      return applyDeadline(state);
     case 'rerouteSucceeded':
-      return replaceRoute(state, input.route);
+      return applyResponse(state, input.response, input.metadata);
     case 'rerouteFailed':
-      return applyRerouteFailure(state, input.failure, input.timeMs);
+      return { state: applyRerouteFailure(state, input.failure), events: [] };
     case 'retryReroute':
       return retryReroute(state);
   }
 }
 
-function createState(route: Route, progressM: number, fix: LocationFix | null): GuidanceState {
-  const routePolyline = createRoutePolyline(route.geometry);
-  const maneuvers = createManeuvers(route, routePolyline);
-  const state: GuidanceState = {
-    route,
-    routePolyline,
-    maneuvers,
-    roadIndex: createRoadIndex(route.roadSegments, routePolyline),
-    destinationGapM: getDestinationGapM(route.geometry, getDestination(route)),
-    navState: { routeId: route.id, progressM, percent: 0, state: 'navigating', retryCount: 0 },
-    lastFix: null,
-    minFixAgeMs: Infinity,
-    match: createInitialMatch(progressM),
-    nextManeuverIndex: 0,
-    turnArrow: createTurnArrow(routePolyline, maneuvers[0]),
-    trimmedLine: trimRouteLine(routePolyline, null, progressM),
-    voice: { maneuverIndex: null, thresholdM: null, isOpeningDue: true, isUTurnPending: false },
-    offRouteFixCount: 0,
-    rerouteOrigin: null,
-    retryAtMs: null,
-    rerouteFailure: null,
-    hasReachedDestination: false,
-    isFinished: false,
-  };
-  return matchFixes(state, fix ? [fix] : []);
+/** When guidance needs a `deadline` input if no other input comes first. */
+export function getDeadlineMs(state: GuidanceState): number | null {
+  return state.isFinished ? null : (state.reroute.retryAtMs ?? getEstimateTimeMs(state));
 }
 
-function matchFixes(state: GuidanceState, fixes: LocationFix[]): GuidanceState {
-  let { lastFix, match, offRouteFixCount } = state;
-  for (const fix of fixes) {
-    lastFix = fix;
-    match = matchFixToRoute(state.routePolyline, match, fix);
-    // A car at its destination needs no new route, however far that is from the road.
-    const countsAsOffRoute = isOffRoute(match) && !isAtDestination(state.route, fix);
-    offRouteFixCount = countsAsOffRoute ? offRouteFixCount + 1 : 0;
-  }
-  return setProgress({ ...state, lastFix, match, offRouteFixCount }, match.progressM);
-}
-
-function applyFixes(state: GuidanceState, fixes: LocationFix[], timeMs: number): GuidanceUpdate {
+function applyFixes(previous: GuidanceState, fixes: LocationFix[]): GuidanceUpdate {
   const lastFix = fixes.at(-1);
-  if (lastFix === undefined) return { state, events: [] };
+  if (lastFix === undefined) return { state: previous, events: [] };
 
-  const fixAgeMs = timeMs - lastFix.ts;
-  const minFixAgeMs = Math.min(state.minFixAgeMs, fixAgeMs);
-  const isLate = fixAgeMs - minFixAgeMs > MAX_PROMPT_DELAY_MS;
-  const matchedState = matchFixes({ ...state, minFixAgeMs }, fixes);
-  return applyTransitions(updateRerouting(matchedState, lastFix, timeMs), [
+  const state = fixes.reduce(applyFix, previous);
+  const update = applyTransitions(updateRerouting(setProgress(state, state.match.progressM)), [
     updateArrival,
-    ...(isLate ? [] : [updateManeuverPrompts]),
     updateMilestones,
   ]);
+  const isLate = state.timeMs - lastFix.ts > MAX_PROMPT_DELAY_MS;
+  return isLate ? update : applyTransitions(update, VOICE_TRANSITIONS);
 }
 
-function replaceRoute(state: GuidanceState, newRoute: Route): GuidanceUpdate {
+function applyDeadline(previous: GuidanceState): GuidanceUpdate {
+  const state = estimatePosition(previous);
+  return state.position.isEstimated
+    ? applyTransitions({ state, events: [] }, VOICE_TRANSITIONS)
+    : retryIfDue(state);
+}
+
+function applyResponse(
+  state: GuidanceState,
+  response: RouteResponse,
+  metadata: RouteMetadata,
+): GuidanceUpdate {
+  const { lastFix, reroute, route } = state;
+  const [best] = rankRoutes(response, lastFix, route.avoidsTolls);
+  const isUsable = best.entry === 'ahead' || best.entry === 'uTurn';
+  if (!isUsable && lastFix !== null && !reroute.request?.isFromAhead) {
+    return requestRouteFromAhead(state, lastFix);
+  }
+  if (best.entry === 'wrongWay') return { state: rejectResponse(state), events: [] };
+  return replaceRoute(state, createRoute(best.route, { ...route, ...metadata }));
+}
+
+/** Milestones, the trip's distance and what the driver has been told carry over. */
+function replaceRoute(previous: GuidanceState, newRoute: Route): GuidanceUpdate {
+  const { lastFix, recentTopSpeedMps, reroute, timeMs, voice } = previous;
+  const context = { timeMs, getPromptDurationS: voice.getDurationS };
+  const created = createGuidanceState(newRoute, 0, lastFix, context);
+  const { progressM } = created.match;
   const route = {
     ...newRoute,
-    milestonesFired: state.route.milestonesFired,
-    completedDistanceM: state.route.completedDistanceM + state.navState.progressM,
+    milestonesFired: previous.route.milestonesFired,
+    completedDistanceM: getTripDistanceM(previous) - progressM,
   };
-  const newState = createState(route, 0, state.lastFix);
-  const voice = { ...newState.voice, isUTurnPending: state.voice.isUTurnPending };
-  return beginRoute({ ...newState, voice, rerouteOrigin: state.rerouteOrigin }, [announceUTurn]);
-}
-
-function beginRoute(state: GuidanceState, openingTransitions: Transition[]): GuidanceUpdate {
-  return applyTransitions({ state, events: [{ type: 'routeStarted' }] }, [
+  const { isUTurnSpoken, pendingMilestone, utterance } = voice;
+  const state = setVoice(
+    {
+      ...created,
+      route,
+      recentTopSpeedMps,
+      reroute: { ...created.reroute, request: reroute.request },
+    },
+    { isUTurnSpoken, pendingMilestone, utterance },
+  );
+  return applyTransitions(interruptSpeech(setProgress(state, progressM)), [
     updateArrival,
-    ...openingTransitions,
-    updateManeuverPrompts,
     updateMilestones,
+    ...VOICE_TRANSITIONS,
   ]);
-}
-
-/** Runs `transitions` in order, until one finishes guidance. */
-function applyTransitions(update: GuidanceUpdate, transitions: Transition[]): GuidanceUpdate {
-  let { state, events } = update;
-  for (const transition of transitions) {
-    if (state.isFinished) break;
-    const result = transition(state);
-    state = result.state;
-    events = events.concat(result.events);
-  }
-  return { state, events };
 }

@@ -5,9 +5,10 @@ import type { RoadIndex } from './roads';
 import type { TrimmedLine } from './routeLine';
 import type { RouteMatch } from './routeMatching';
 import type { RoutePolyline } from './routePolyline';
+import type { VoicePrompt, VoiceState } from './voiceState';
 import type { ApiFailure } from '../../types/api';
 import type { LocationFix } from '../../types/location';
-import type { Milestone, NavState, Route, Step, TurnArrow } from '../../types/navigation';
+import type { Milestone, NavState, Route, TurnArrow } from '../../types/navigation';
 
 export interface GuidanceState {
   route: Route;
@@ -16,55 +17,62 @@ export interface GuidanceState {
   roadIndex: RoadIndex;
   destinationGapM: number | null;
 
-  navState: NavState;
+  /** The time of the latest input, on the timeline of `LocationFix.ts`. */
+  timeMs: number;
   lastFix: LocationFix | null;
-  /** The smallest age of a fix on arrival, which is the offset between the clock and `ts`. */
-  minFixAgeMs: number;
   match: RouteMatch;
-  nextManeuverIndex: number;
-  turnArrow: TurnArrow | null;
-  trimmedLine: TrimmedLine;
-  voice: VoiceState;
-
+  /** Follows fixes only. Milestones, arrival and storage read it. */
+  navState: NavState;
+  position: GuidancePosition;
+  /** The highest speed of the last minute or so. It decays towards the current speed. */
+  recentTopSpeedMps: number;
+  /** Consecutive fixes off the route. */
   offRouteFixCount: number;
-  /** Where the car was at the latest reroute request of this trip. */
-  rerouteOrigin: Coordinate | null;
-  /** Set while a retry is scheduled. */
-  retryAtMs: number | null;
-  rerouteFailure: ApiFailure | null;
+  /** Consecutive fixes whose heading is opposite to the route's. A stop does not reset it. */
+  opposedFixCount: number;
+  /** Set from leaving the route until the car is on a route again. */
+  detour: Detour | null;
+  reroute: RerouteState;
+  voice: VoiceState;
 
   /** The car has driven to within the arrival radius, and stayed on the route since. */
   hasReachedDestination: boolean;
   isFinished: boolean;
 }
 
-interface VoiceState {
-  /** The maneuver that was next at the previous update on the route. */
-  maneuverIndex: number | null;
-  /** Distance at which its next prompt is due: 0 before the final prompt, and null after it. */
-  thresholdM: number | null;
-  /** Announce the next maneuver however far away it is, because nothing was said of this route. */
-  isOpeningDue: boolean;
-  /** The driver was told to make a U-turn, and has not followed a route since. */
-  isUTurnPending: boolean;
+/** What the banner, the line and the voice follow: the match, or an estimate in a tunnel. */
+export interface GuidancePosition {
+  alongTrackM: number;
+  isEstimated: boolean;
+  nextManeuverIndex: number;
+  turnArrow: TurnArrow | null;
+  trimmedLine: TrimmedLine;
 }
 
-export type VoicePrompt =
-  | { kind: 'depart'; step: Step }
-  | { kind: 'uTurn' }
-  /** `distanceM` is null at the maneuver itself. */
-  | { kind: 'maneuver'; step: Step; distanceM: number | null; thenSteps: Step[] }
-  | { kind: 'arrival' };
+export interface Detour {
+  /** The distance of the trip up to `anchor`. */
+  tripDistanceM: number;
+  /** Null before the first fix of a trip that starts wherever the car is. */
+  anchor: Coordinate | null;
+}
+
+export interface RerouteState {
+  /** The latest request of this trip. */
+  request: { from: Coordinate; sentAtMs: number; isFromAhead: boolean } | null;
+  /** Set while a retry is scheduled. */
+  retryAtMs: number | null;
+  /** Set after a client error. */
+  failure: ApiFailure | null;
+}
 
 export type GuidanceEvent =
-  | { type: 'routeStarted' }
   | { type: 'speak'; prompt: VoicePrompt }
-  | { type: 'discardWaitingPrompt' }
+  | { type: 'discardPendingPrompt' }
+  | { type: 'routeReplaced' }
   | { type: 'milestone'; milestone: Milestone }
   | { type: 'wentOffRoute' }
-  /** Replaces any request in flight or scheduled retry. */
+  /** Replaces any request in flight. */
   | { type: 'requestRoute'; from: Coordinate; to: Coordinate }
-  | { type: 'scheduleRetry'; delayMs: number }
   | { type: 'cancelReroute' }
   | { type: 'finished' };
 
@@ -72,4 +80,21 @@ export interface GuidanceUpdate {
   state: GuidanceState;
   /** Effects for the caller to carry out, in order. */
   events: GuidanceEvent[];
+}
+
+export type Transition = (state: GuidanceState) => GuidanceUpdate;
+
+/** Runs `transitions` in order after `update`, until one finishes guidance. */
+export function applyTransitions(
+  update: GuidanceUpdate,
+  transitions: Transition[],
+): GuidanceUpdate {
+  let { state, events } = update;
+  for (const transition of transitions) {
+    if (state.isFinished) break;
+    const result = transition(state);
+    state = result.state;
+    if (result.events.length > 0) events = events.concat(result.events);
+  }
+  return { state, events };
 }

@@ -26,18 +26,16 @@ export function isAligned(bearingDeg: number, headingDeg: number): boolean {
   return Math.abs(wrapDegrees(bearingDeg - headingDeg)) <= MAX_ALIGNED_ANGLE_DEG;
 }
 
-/** Whether the route at `alongTrackM` leads away in the opposite direction to `headingDeg`. */
-export function isOpposedToRoute(
-  routePolyline: RoutePolyline,
-  alongTrackM: number,
-  headingDeg: number,
-): boolean {
-  if (alongTrackM >= routePolyline.lengthM) return false;
-  const bearingDeg = getBearingDeg(
+export function isOpposed(bearingDeg: number, headingDeg: number): boolean {
+  return Math.abs(wrapDegrees(bearingDeg - headingDeg)) >= MIN_OPPOSED_ANGLE_DEG;
+}
+
+/** The direction in which the route leads away from `alongTrackM`. */
+export function getRouteBearingDeg(routePolyline: RoutePolyline, alongTrackM: number): number {
+  return getBearingDeg(
     getPositionAtDistance(routePolyline, alongTrackM),
     getPositionAtDistance(routePolyline, alongTrackM + BEARING_SAMPLE_LENGTH_M),
   );
-  return Math.abs(wrapDegrees(bearingDeg - headingDeg)) >= MIN_OPPOSED_ANGLE_DEG;
 }
 
 /**

@@ -1,7 +1,17 @@
-export { createRoute, type TripOptions } from './createRoute';
+export type { GuidanceContext } from './createGuidanceState';
+export { createRoute, type RouteMetadata, type TripOptions } from './createRoute';
 export { getDestinationGapM } from './destination';
-export { type GuidanceInput, resumeGuidance, startGuidance, updateGuidance } from './guidance';
-export type { GuidanceEvent, GuidanceState, GuidanceUpdate, VoicePrompt } from './guidanceState';
+export { getTripDistanceM } from './detour';
+export { isFollowingRoute, mustTurnRound } from './direction';
+export {
+  getDeadlineMs,
+  type GuidanceInput,
+  restartGuidance,
+  resumeGuidance,
+  startGuidance,
+  updateGuidance,
+} from './guidance';
+export type { GuidanceEvent, GuidanceState, GuidanceUpdate } from './guidanceState';
 export { getRemainingTimeS, getThenStep } from './maneuvers';
 export { MILESTONES } from './progress';
 export { isRerouting } from './rerouting';
@@ -10,3 +20,4 @@ export { fitRouteToCar, rankRoutes } from './routeChoice';
 export { createRouteLine } from './routeLine';
 export { matchFixToRoute, type RouteMatch } from './routeMatching';
 export { createRoutePolyline, getPositionAtDistance, type RoutePolyline } from './routePolyline';
+export type { ManeuverPrompt, VoicePrompt } from './voiceState';

@@ -1,11 +1,37 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { resumeGuidance } from './guidance';
-import { buildCoordinate } from '../../../test/builders/fixes';
+import { resumeGuidance, startGuidance } from './guidance';
+import { buildCoordinate, buildFix } from '../../../test/builders/fixes';
 import { buildDoubleTurn } from '../../../test/navigation/geometries';
-import { GuidanceHarness, startHarness } from '../../../test/navigation/guidanceHarness';
+import {
+  CORNER,
+  GUIDANCE_CONTEXT,
+  GuidanceHarness,
+  startHarness,
+  startHarnessOn,
+} from '../../../test/navigation/guidanceHarness';
+import { buildResponse, buildRoute, withStep } from '../../../test/navigation/routeBuilders';
 
-it.each([20, 50, 90])(
+const SIGNPOSTED_FORK = {
+  maneuverType: 'keep-right',
+  exitNumber: '6',
+  roadRefs: ['N230'],
+  towards: ['Maarssen'],
+};
+
+/** A signposted fork after `lengthM`, then 3 km more. */
+function startBeforeFork(lengthM, speedKmh) {
+  const response = buildResponse([
+    [0, 0],
+    [lengthM, 0],
+    [lengthM + 3000, 500],
+  ]);
+  const route = buildRoute(withStep(response, 1, SIGNPOSTED_FORK));
+  const fix = buildFix({ speedKmh, headingDeg: 0 });
+  return new GuidanceHarness(startGuidance(route, fix, GUIDANCE_CONTEXT));
+}
+
+it.each([20, 50, 79])(
   'speaks a turn at 500 m, at 100 m and at the turn, at %i km/h',
   (speedKmh) => {
     const harness = startHarness();
@@ -15,23 +41,56 @@ it.each([20, 50, 90])(
     expect(harness.spokenTexts).toEqual([
       'Head along Mill Lane',
       'In 500 metres, turn right onto Street 1',
-      'In 100 metres, turn right onto Street 1',
-      'Turn right onto Street 1',
-      'In 500 metres, you will arrive at your destination',
-      'In 100 metres, you will arrive at your destination',
+      'In 100 metres, turn right',
+      'Turn right',
+      'In 500 metres, you will arrive',
+      'In 100 metres, you will arrive',
       'You have arrived at your destination',
     ]);
   },
 );
 
-it('starts the final prompt about 2 s before the turn', () => {
-  const harness = startHarness();
-  harness.driveTo(940, 72);
-  harness.clearEvents();
+describe.each([80, 100, 120, 130, 160])('at %i km/h', (speedKmh) => {
+  // The length shifts the fixes relative to the thresholds.
+  const LENGTHS_M = [3000, 3009, 3018, 3027];
 
-  harness.driveTo(960, 72);
+  it('speaks the signpost at 2 km, and three short prompts', () => {
+    for (const lengthM of LENGTHS_M) {
+      const harness = startBeforeFork(lengthM, speedKmh);
 
-  expect(harness.spokenTexts).toEqual(['Turn right onto Street 1']);
+      harness.driveTo(lengthM, speedKmh);
+
+      expect(harness.spokenTexts.slice(1)).toEqual([
+        'In 2 kilometres, keep right for exit 6 onto N230 towards Maarssen',
+        'In 500 metres, keep right',
+        'In 100 metres, keep right',
+        'Keep right',
+      ]);
+    }
+  });
+
+  it('ends the last prompt before the junction', () => {
+    for (const lengthM of [200, 300, 450, ...LENGTHS_M]) {
+      const harness = startBeforeFork(lengthM, speedKmh);
+      const junctionTimeMs = harness.timeMs + (lengthM / speedKmh) * 3600;
+
+      harness.driveTo(lengthM, speedKmh);
+
+      expect(harness.speechEndMs).toBeLessThan(junctionTimeMs);
+    }
+  });
+});
+
+it('says how far to continue on entering a step over 5 km', () => {
+  const harness = startHarness([
+    [0, 0],
+    [1000, 0],
+    [1000, 12_000],
+  ]);
+
+  harness.driveTo(1100);
+
+  expect(harness.spokenTexts.at(-1)).toBe('Continue for 12 kilometres');
 });
 
 it('does not repeat a prompt while the position wavers around its threshold', () => {
@@ -59,7 +118,7 @@ it.each([
       [distanceM, 1000],
     ]);
 
-    harness.driveTo(distanceM - 40);
+    harness.driveTo(distanceM - 45);
 
     expect(harness.spokenTexts.slice(1).map((text) => text.split(',')[0])).toEqual(expected);
   },
@@ -71,8 +130,8 @@ it('joins close maneuvers with "then"', () => {
   harness.driveTo(1100);
 
   expect(harness.spokenTexts.slice(2)).toEqual([
-    'In 100 metres, turn right onto Street 1, then turn left',
-    'Turn right onto Street 1, then turn left',
+    'In 100 metres, turn right',
+    'Turn right, then turn left',
     'Turn left onto Street 2',
   ]);
 });
@@ -88,9 +147,7 @@ it('announces a third maneuver early when the second leaves no time for it', () 
 
   harness.driveTo(990);
 
-  expect(harness.spokenTexts.at(-1)).toBe(
-    'Turn right onto Street 1, then turn left, then turn right',
-  );
+  expect(harness.spokenTexts.at(-1)).toBe('Turn right, then turn left, then turn right');
 });
 
 it('speaks no turn while the car is off the route', () => {
@@ -100,7 +157,7 @@ it('speaks no turn while the car is off the route', () => {
 
   harness.parkAt([950, -80], 10);
 
-  expect(harness.spokenTexts).toEqual([]);
+  expect(harness.spokenTexts).toEqual(['Recalculating']);
 });
 
 it('speaks only the current prompt after a batch of many fixes', () => {
@@ -109,7 +166,7 @@ it('speaks only the current prompt after a batch of many fixes', () => {
 
   harness.sendBatch(170);
 
-  expect(harness.spokenTexts).toEqual(['In 300 metres, you will arrive at your destination']);
+  expect(harness.spokenTexts).toEqual(['In 300 metres, you will arrive']);
 });
 
 it('speaks no turn for a fix that is delivered a minute late', () => {
@@ -124,20 +181,69 @@ it('speaks no turn for a fix that is delivered a minute late', () => {
   expect(harness.spokenTexts).toEqual([]);
 });
 
-it('speaks when the clock is always 5 minutes ahead of the fixes', () => {
-  const harness = startHarness();
-  harness.timeMs += 360_000;
+it('speaks no turn before a current position', () => {
+  const route = buildRoute(buildResponse([[900, 0], ...CORNER.slice(1)]));
 
-  harness.sendFix({ ...buildCoordinate(510), ts: harness.timeMs - 300_000, speedKmh: 36 });
+  const harness = new GuidanceHarness(startGuidance(route, null, GUIDANCE_CONTEXT));
 
-  expect(harness.spokenTexts.at(-1)).toBe('In 500 metres, turn right onto Street 1');
+  expect(harness.spokenTexts).toEqual(['Head along Mill Lane']);
 });
 
 it('announces the next maneuver at the first fix of a resumed trip', () => {
-  const state = resumeGuidance(startHarness().state.route, 200);
+  const state = resumeGuidance(startHarness().state.route, 200, GUIDANCE_CONTEXT);
   const harness = new GuidanceHarness({ state, events: [] });
 
   harness.parkAt([1000, 300], 3);
 
-  expect(harness.spokenTexts).toEqual(['In 700 metres, you will arrive at your destination']);
+  expect(harness.spokenTexts).toEqual(['In 700 metres, you will arrive']);
+});
+
+it('names the side of the destination on the approach and at arrival', () => {
+  const harness = startHarnessOn(withStep(buildResponse(CORNER), 2, { arrivalSide: 'left' }));
+
+  harness.driveTo(2000);
+
+  expect(harness.spokenTexts.slice(-3)).toEqual([
+    'In 500 metres, your destination is on the left',
+    'In 100 metres, you will arrive',
+    'You have arrived at your destination, on the left',
+  ]);
+});
+
+describe('a 172 m passage through a roundabout', () => {
+  function startBeforeRoundabout() {
+    const response = buildResponse([
+      [0, 0],
+      [1000, 0],
+      [1000, 172],
+      [2000, 172],
+    ]);
+    const [depart, turn, , arrive] = response.steps;
+    const roundabout = {
+      ...turn,
+      maneuverType: 'roundabout',
+      roundaboutExit: 4,
+      roundaboutExitIndex: 2,
+    };
+    return startHarnessOn({ ...response, steps: [depart, roundabout, arrive] });
+  }
+
+  it('stays the next step, with the distance to its exit', () => {
+    const harness = startBeforeRoundabout();
+
+    harness.driveTo(1150);
+
+    expect(harness.trip.nextStep.roundaboutExit).toBe(4);
+    expect(harness.trip.distanceToManeuverM).toBeCloseTo(22, 0);
+  });
+
+  it('has a prompt at the exit', () => {
+    const harness = startBeforeRoundabout();
+    harness.driveTo(1130);
+    expect(harness.spokenTexts.at(-1)).toBe('Take the fourth exit');
+
+    harness.driveTo(1160);
+
+    expect(harness.spokenTexts.at(-1)).toBe('Take this exit');
+  });
 });

@@ -1,112 +1,174 @@
-import type { GuidanceEvent, GuidanceState, GuidanceUpdate, VoicePrompt } from './guidanceState';
-import { getStepLengthM, getThenStep } from './maneuvers';
-import { isDrivingAgainstRoute } from './openingPrompts';
-import type { Step } from '../../types/navigation';
+import { isFollowingRoute } from './direction';
+import { applyTransitions, type GuidanceState, type GuidanceUpdate } from './guidanceState';
+import { getStepLengthM } from './maneuvers';
+import {
+  type Approach,
+  createAdvancePrompt,
+  createFinalPrompt,
+  createSchedule,
+  FIX_INTERVAL_S,
+  getApproach,
+  getDistanceUntilDueM,
+  getThenSteps,
+  hasTimeToSpeak,
+  MIN_ADVANCE_DISTANCE_M,
+} from './promptSchedule';
+import { findRoadSegment } from './roads';
+import { discardPendingPrompt, getSpeechStartMs, setVoice, speakPrompt } from './speech';
+import { getSpeedMps } from './tunnels';
+import type { ManeuverPrompt } from './voiceState';
+import { KMH_PER_MPS } from '../../utils/units';
 
-/** A prompt names its threshold when the car has crossed it by at most `toleranceM`. */
-const ADVANCE_PROMPTS = [
-  { thresholdM: 500, toleranceM: 60 },
-  { thresholdM: 100, toleranceM: 30 },
-];
-/** Fixes are 1 s apart, so the final prompt starts 2 s before its maneuver on average. */
-const FINAL_PROMPT_LEAD_S = 2.5;
-const MIN_FINAL_PROMPT_DISTANCE_M = 15;
-const PROMPT_DURATION_S = 5;
-/** The distance driven at town speed while one prompt plays. */
-const PROMPT_LENGTH_M = 50;
-const MAX_THEN_STEPS = 3;
+const MIN_CONTINUE_STEP_LENGTH_M = 5000;
+/** A prompt names its threshold when the car has crossed it by at most this much. */
+const THRESHOLD_TOLERANCE_FRACTION = 0.12;
+const MIN_THRESHOLD_TOLERANCE_M = 30;
+const MAX_TURNING_SPEED_MPS = 60 / KMH_PER_MPS;
 
 /** Emits the prompt that is due for the next maneuver. Earlier prompts that were missed lapse. */
 export function updateManeuverPrompts(state: GuidanceState): GuidanceUpdate {
-  const { maneuvers, nextManeuverIndex, navState, voice } = state;
-  if (!isFollowingRoute(state)) return { state, events: [{ type: 'discardWaitingPrompt' }] };
+  if (!isFollowingRoute(state)) return discardPendingPrompt(state);
+  return state.voice.maneuverIndex === state.position.nextManeuverIndex
+    ? speakDuePrompt(state, false)
+    : applyTransitions(discardPendingPrompt(state), [beginManeuver]);
+}
 
-  const isNewManeuver = voice.maneuverIndex !== nextManeuverIndex;
-  const distanceM = maneuvers[nextManeuverIndex].alongTrackM - navState.progressM;
-  const isFinal = distanceM <= getFinalPromptDistanceM(state);
-  const firstThresholdM = voice.isOpeningDue ? Infinity : ADVANCE_PROMPTS[0].thresholdM;
-  let thresholdM = isNewManeuver ? firstThresholdM : voice.thresholdM;
+function beginManeuver(previousState: GuidanceState): GuidanceUpdate {
+  const { maneuvers, position, roadIndex, voice } = previousState;
+  const maneuverIndex = position.nextManeuverIndex;
+  const resetState = setVoice(previousState, {
+    maneuverIndex,
+    isDetailSpoken: false,
+    isInitialPromptPending: false,
+    isUTurnSpoken: false,
+  });
+  const state = setVoice(resetState, { schedule: createSchedule(resetState, Infinity) });
 
-  const events: GuidanceEvent[] = isNewManeuver ? [{ type: 'discardWaitingPrompt' }] : [];
-  if (thresholdM !== null && (isFinal || distanceM <= thresholdM)) {
-    const prompt = isFinal
-      ? createFinalPrompt(state, distanceM)
-      : createAdvancePrompt(state, distanceM, isNewManeuver);
-    if (prompt) events.push({ type: 'speak', prompt });
-    thresholdM = isFinal ? null : getNextThresholdM(distanceM);
+  const approach = getApproach(state);
+  const update = speakDuePrompt(state, true);
+  if (update.events.length > 0) return update;
+
+  const isLongStep =
+    maneuverIndex > 0 && getStepLengthM(maneuvers, maneuverIndex - 1) > MIN_CONTINUE_STEP_LENGTH_M;
+  if (isLongStep) {
+    // Half-way, because a long step can begin on a slip road.
+    const road = findRoadSegment(roadIndex, position.alongTrackM + approach.distanceM / 2);
+    const roadName = road?.name === maneuvers[maneuverIndex - 1].step.roadName ? road?.name : null;
+    return speakPrompt(state, {
+      kind: 'continue',
+      roadName: roadName ?? null,
+      distanceM: approach.distanceM,
+    });
   }
-  return {
-    state: {
-      ...state,
-      voice: {
-        maneuverIndex: nextManeuverIndex,
-        thresholdM,
-        isOpeningDue: false,
-        isUTurnPending: false,
-      },
-    },
-    events,
-  };
+  return voice.isInitialPromptPending && approach.distanceM >= MIN_ADVANCE_DISTANCE_M
+    ? speakAdvancePrompt(state, approach, Infinity, true)
+    : update;
 }
 
-function isFollowingRoute(state: GuidanceState): boolean {
-  const { lastFix, match, voice } = state;
-  if (lastFix === null) return true;
-  const hasJoinedRoute = voice.maneuverIndex !== null || !isDrivingAgainstRoute(state);
-  return match.isMatched && hasJoinedRoute;
-}
-
-function getPromptTravelM({ match }: GuidanceState): number {
-  return match.motion.speedMps * PROMPT_DURATION_S;
-}
-
-function getFinalPromptDistanceM({ match }: GuidanceState): number {
-  return Math.max(MIN_FINAL_PROMPT_DISTANCE_M, match.motion.speedMps * FINAL_PROMPT_LEAD_S);
-}
-
-/** Skips a threshold that the car crosses while the prompt at `distanceM` plays. */
-function getNextThresholdM(distanceM: number): number {
-  const limitM = distanceM - PROMPT_LENGTH_M;
-  return ADVANCE_PROMPTS.find(({ thresholdM }) => thresholdM <= limitM)?.thresholdM ?? 0;
-}
-
-function createAdvancePrompt(
-  state: GuidanceState,
-  distanceM: number,
-  isNewManeuver: boolean,
-): VoicePrompt | null {
-  // On a very short step this prompt would still be playing when the final one is due.
-  if (isNewManeuver && distanceM <= getPromptTravelM(state)) return null;
-
-  const crossedPrompt = ADVANCE_PROMPTS.find(
-    ({ thresholdM, toleranceM }) => distanceM <= thresholdM && distanceM >= thresholdM - toleranceM,
+function speakDuePrompt(state: GuidanceState, isNewManeuver: boolean): GuidanceUpdate {
+  const mayWaitForNextFix = getSpeechStartMs(state) - state.timeMs > FIX_INTERVAL_S * 1000;
+  if (mayWaitForNextFix && !isNewManeuver) return { state, events: [] };
+  const approach = getApproach(state);
+  const due = state.voice.schedule.findLast(
+    (prompt) => getDistanceUntilDueM(prompt, approach) <= 0,
   );
-  const thenStep = getThenStep(state.maneuvers, state.nextManeuverIndex);
-  return {
-    kind: 'maneuver',
-    step: state.maneuvers[state.nextManeuverIndex].step,
-    distanceM: crossedPrompt && !isNewManeuver ? crossedPrompt.thresholdM : distanceM,
-    thenSteps: thenStep ? [thenStep] : [],
-  };
-}
-
-function createFinalPrompt(state: GuidanceState, distanceM: number): VoicePrompt | null {
-  const { step } = state.maneuvers[state.nextManeuverIndex];
-  // `arrive` has the arrival prompt instead.
-  if (step.maneuverType === 'arrive' || distanceM < -10) return null;
-  return { kind: 'maneuver', step, distanceM: null, thenSteps: getFinalThenSteps(state) };
-}
-
-/** A step too short for a prompt of its own cannot announce its successor, so this prompt does. */
-function getFinalThenSteps(state: GuidanceState): Step[] {
-  const { maneuvers } = state;
-  const minStepLengthM = Math.max(PROMPT_LENGTH_M, getPromptTravelM(state));
-  const thenSteps: Step[] = [];
-  let thenStep = getThenStep(maneuvers, state.nextManeuverIndex);
-  while (thenStep !== null && thenSteps.length < MAX_THEN_STEPS) {
-    thenSteps.push(thenStep);
-    const hasOwnPrompt = getStepLengthM(maneuvers, thenStep.index - 1) > minStepLengthM;
-    thenStep = hasOwnPrompt ? null : getThenStep(maneuvers, thenStep.index);
+  switch (due?.kind) {
+    case undefined:
+      return { state, events: [] };
+    case 'advance':
+      return approach.distanceM < MIN_ADVANCE_DISTANCE_M
+        ? { state, events: [] }
+        : speakAdvancePrompt(state, approach, due.thresholdM, isNewManeuver);
+    case 'final':
+      return speakFinalPrompt(state, approach);
+    case 'roundaboutExit':
+      return speakExitPrompt(state);
   }
-  return thenSteps;
+}
+
+function speakAdvancePrompt(
+  state: GuidanceState,
+  approach: Approach,
+  thresholdM: number,
+  isNewManeuver: boolean,
+): GuidanceUpdate {
+  const { maneuver, distanceM, speedMps } = approach;
+  const { getDurationS, isDetailSpoken } = state.voice;
+  // An estimate can lag the car, which makes the "then" clause of the final prompt late.
+  const thenSteps = state.position.isEstimated ? getThenSteps(state) : [];
+  const prompt = { ...createAdvancePrompt(maneuver.step, distanceM, !isDetailSpoken), thenSteps };
+  const durationS = getDurationS(prompt);
+  if (
+    !hasTimeToSpeak(approach, durationS + getRequiredTimeS(state, createFinalPrompt(state, false)))
+  ) {
+    return speakFinalPrompt(state, approach);
+  }
+
+  const travelM = speedMps * durationS;
+  const toleranceM = Math.max(MIN_THRESHOLD_TOLERANCE_M, thresholdM * THRESHOLD_TOLERANCE_FRACTION);
+  // At speed a prompt starts before its threshold, and ends about there.
+  const isAtThreshold =
+    !isNewManeuver &&
+    distanceM >= thresholdM - toleranceM &&
+    distanceM - travelM <= thresholdM + speedMps;
+  // A threshold that the car crosses while this prompt plays is skipped.
+  const maxThresholdM = Math.min(thresholdM, distanceM) - Math.max(MIN_ADVANCE_DISTANCE_M, travelM);
+  return speakManeuverPrompt(
+    state,
+    isAtThreshold ? { ...prompt, distanceM: thresholdM } : prompt,
+    Math.max(MIN_ADVANCE_DISTANCE_M, maxThresholdM),
+  );
+}
+
+/** Speaks the longest form that ends before the junction. */
+function speakFinalPrompt(state: GuidanceState, approach: Approach): GuidanceUpdate {
+  const { announcedIndex, isDetailSpoken } = state.voice;
+  const { step } = approach.maneuver;
+  const shortPrompt = createFinalPrompt(state, false);
+  const forms = [
+    createFinalPrompt(state, !isDetailSpoken),
+    shortPrompt,
+    omitThenSteps(shortPrompt),
+  ];
+  const fittingForm = forms.find((form) => hasTimeToSpeak(approach, getRequiredTimeS(state, form)));
+  // A late prompt is better than none for a maneuver that the driver has not heard of.
+  const prompt = fittingForm ?? (step.index > announcedIndex ? shortPrompt : null);
+  if (prompt === null || step.maneuverType === 'arrive') {
+    return { state: setVoice(state, { schedule: createSchedule(state, 0) }), events: [] };
+  }
+  return speakManeuverPrompt(state, prompt, 0);
+}
+
+/** The time that a final prompt needs. A slow car can hear its "then" clause while it turns. */
+function getRequiredTimeS(state: GuidanceState, prompt: ManeuverPrompt): number {
+  if (prompt.step.maneuverType === 'arrive') return 0;
+  const isSlow = getSpeedMps(state) <= MAX_TURNING_SPEED_MPS;
+  return state.voice.getDurationS(isSlow ? omitThenSteps(prompt) : prompt);
+}
+
+function omitThenSteps(prompt: ManeuverPrompt): ManeuverPrompt {
+  return { ...prompt, thenSteps: [] };
+}
+
+function speakManeuverPrompt(
+  previousState: GuidanceState,
+  prompt: ManeuverPrompt,
+  maxThresholdM: number,
+): GuidanceUpdate {
+  const { step, thenSteps } = prompt;
+  const state = setVoice(previousState, {
+    isDetailSpoken: true,
+    announcedIndex: Math.max(previousState.voice.announcedIndex, step.index + thenSteps.length),
+  });
+  return speakPrompt(state, prompt, { schedule: createSchedule(state, maxThresholdM) });
+}
+
+function speakExitPrompt(state: GuidanceState): GuidanceUpdate {
+  const thenSteps = getThenSteps(state);
+  const announcedIndex = state.position.nextManeuverIndex + thenSteps.length;
+  return speakPrompt(
+    state,
+    { kind: 'roundaboutExit', thenSteps },
+    { schedule: [], announcedIndex },
+  );
 }

@@ -1,15 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import { startGuidance } from './guidance';
 import { buildDoubleTurn } from '../../../test/navigation/geometries';
-import { CORNER, GuidanceHarness, startHarness } from '../../../test/navigation/guidanceHarness';
-import { buildResponse, buildRoute } from '../../../test/navigation/routeBuilders';
+import { CORNER, startHarness, startHarnessOn } from '../../../test/navigation/guidanceHarness';
+import { buildResponse } from '../../../test/navigation/routeBuilders';
 
 const response = buildResponse(CORNER);
 const [depart, turn, arrive] = response.steps;
 
 function startWithResponse(overrides) {
-  return new GuidanceHarness(startGuidance(buildRoute({ ...response, ...overrides }), null));
+  return startHarnessOn({ ...response, ...overrides });
 }
 
 describe('the next step', () => {
@@ -81,7 +80,7 @@ describe('a sparse response', () => {
     const harness = startWithResponse({ steps: [] });
 
     expect(harness.trip.nextStep.maneuverType).toBe('arrive');
-    expect(harness.spokenTexts).toEqual(['In 2 kilometres, you will arrive at your destination']);
+    expect(harness.spokenTexts).toEqual(['In 2 kilometres, you will arrive']);
   });
 
   it('starts with its only step when that is a turn at the first point', () => {

@@ -1,14 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { startGuidance } from './guidance';
-import { CORNER, GuidanceHarness, startHarness } from '../../../test/navigation/guidanceHarness';
-import { buildResponse, buildRoute } from '../../../test/navigation/routeBuilders';
+import { CORNER, startHarness, startHarnessOn } from '../../../test/navigation/guidanceHarness';
+import { buildResponse } from '../../../test/navigation/routeBuilders';
 
 function getMilestones(harness) {
   return harness.getEvents('milestone').map(({ milestone }) => milestone);
 }
 
-/** Leaves the 2 km route after 1,210 m, for a new route of 2,790 m. */
+/** Leaves the 2 km route after 1,210 m, drives 100 m, and gets a new route of 2,790 m. */
 function startDetour() {
   const harness = startHarness(CORNER, { tracking: true });
   harness.driveTo(1210);
@@ -24,8 +23,7 @@ describe('percent', () => {
   it.each([0, 1500, 2000, 8200])(
     'is the floored share of the geometry when distanceM is %i',
     (distanceM) => {
-      const route = buildRoute({ ...buildResponse(CORNER), distanceM });
-      const harness = new GuidanceHarness(startGuidance(route, null));
+      const harness = startHarnessOn({ ...buildResponse(CORNER), distanceM });
 
       harness.driveTo(519);
 
@@ -33,13 +31,13 @@ describe('percent', () => {
     },
   );
 
-  it('includes the progress made on earlier routes', () => {
+  it('includes the distance driven on and off earlier routes', () => {
     const harness = startDetour();
 
     harness.driveTo(400);
 
-    expect(harness.state.route.completedDistanceM).toBeCloseTo(1210);
-    expect(harness.state.navState.percent).toBe(40);
+    expect(harness.state.route.completedDistanceM).toBeCloseTo(1310, 0);
+    expect(harness.state.navState.percent).toBe(41);
   });
 });
 

@@ -1,45 +1,60 @@
-import type { GuidanceState, GuidanceUpdate } from './guidanceState';
+import type { GuidancePosition, GuidanceState, GuidanceUpdate } from './guidanceState';
 import { createTurnArrow, findNextManeuverIndex } from './maneuvers';
 import { trimRouteLine } from './routeLine';
+import { setVoice } from './speech';
 import type { Milestone, Route } from '../../types/navigation';
 
 export const MILESTONES: Milestone[] = [50, 80];
 
-/** Moves everything that follows from the position on the route to `progressM`. */
+/** Sets the confirmed progress, which replaces any estimate. */
 export function setProgress(state: GuidanceState, progressM: number): GuidanceState {
-  const { maneuvers, routePolyline } = state;
-  const nextManeuverIndex = findNextManeuverIndex(maneuvers, state.nextManeuverIndex, progressM);
   return {
     ...state,
     navState: { ...state.navState, progressM, percent: getTripPercent(state.route, progressM) },
-    nextManeuverIndex,
+    position: movePosition(state, progressM, false),
+  };
+}
+
+export function movePosition(
+  { maneuvers, position, routePolyline }: GuidanceState,
+  alongTrackM: number,
+  isEstimated: boolean,
+): GuidancePosition {
+  const index = findNextManeuverIndex(maneuvers, position.nextManeuverIndex, alongTrackM);
+  return {
+    alongTrackM,
+    isEstimated,
+    nextManeuverIndex: index,
     turnArrow:
-      nextManeuverIndex === state.nextManeuverIndex
-        ? state.turnArrow
-        : createTurnArrow(routePolyline, maneuvers[nextManeuverIndex]),
-    trimmedLine: trimRouteLine(state.routePolyline, state.trimmedLine, progressM),
+      index === position.nextManeuverIndex
+        ? position.turnArrow
+        : createTurnArrow(routePolyline, maneuvers[index]),
+    trimmedLine: trimRouteLine(routePolyline, position.trimmedLine, alongTrackM),
   };
 }
 
 function getTripPercent({ completedDistanceM, totalDistanceM }: Route, progressM: number): number {
   if (progressM >= totalDistanceM) return 100;
-  return Math.floor(
-    (100 * (completedDistanceM + progressM)) / (completedDistanceM + totalDistanceM),
-  );
+  const percent = (100 * (completedDistanceM + progressM)) / (completedDistanceM + totalDistanceM);
+  return Math.max(0, Math.floor(percent));
 }
 
-/** When one update passes both milestones, only the later one is still true enough to announce. */
+/** When one update passes both milestones, only the later one is announced. */
 export function updateMilestones(state: GuidanceState): GuidanceUpdate {
   const { route, navState } = state;
+  if (!route.tracking) return { state, events: [] };
   const dueMilestones = MILESTONES.filter(
     (milestone) => navState.percent >= milestone && !route.milestonesFired.includes(milestone),
   );
   const milestone = dueMilestones.at(-1);
-  if (!route.tracking || milestone === undefined) return { state, events: [] };
+  if (milestone === undefined) return { state, events: [] };
 
   const milestonesFired = [...route.milestonesFired, ...dueMilestones];
   return {
-    state: { ...state, route: { ...route, milestonesFired } },
+    state: setVoice(
+      { ...state, route: { ...route, milestonesFired } },
+      { pendingMilestone: milestone },
+    ),
     events: [{ type: 'milestone', milestone }],
   };
 }

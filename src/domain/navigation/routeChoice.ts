@@ -1,7 +1,14 @@
 import type { RouteOption, RouteResponse } from '@pacenote/contract';
 
-import { findAlignedPositionM, getTravelHeadingDeg, isAligned, isOpposedToRoute } from './heading';
+import {
+  findAlignedPositionM,
+  getRouteBearingDeg,
+  getTravelHeadingDeg,
+  isAligned,
+  isOpposed,
+} from './heading';
 import { extendRouteStart, trimRouteStart } from './moveRouteStart';
+import { createRoadIndex, findRoadSegment } from './roads';
 import { matchFixToRoute } from './routeMatching';
 import { createRoutePolyline, getPositionAtDistance } from './routePolyline';
 import type { LocationFix } from '../../types/location';
@@ -83,14 +90,20 @@ export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): Rou
       speedMps,
     );
   }
-  if (isOpposedToRoute(routePolyline, 0, headingDeg)) {
-    return { route: option, entry: option.roadSegments?.[0]?.isOneWay ? 'wrongWay' : 'uTurn' };
+  const startBearingDeg = getRouteBearingDeg(routePolyline, 0);
+  if (isOpposed(startBearingDeg, headingDeg)) {
+    const { progressM } = matchFixToRoute(routePolyline, null, fix);
+    const road = findRoadSegment(
+      createRoadIndex(option.roadSegments ?? [], routePolyline),
+      progressM,
+    );
+    return { route: option, entry: road?.isOneWay ? 'wrongWay' : 'uTurn' };
   }
   const start = getPositionAtDistance(routePolyline, 0);
   const startsStraightAhead =
     getDistanceM(fix, start) <= speedMps * MAX_LEAD_IN_S &&
     isAligned(getBearingDeg(fix, start), headingDeg) &&
-    isAligned(start.bearingDeg, headingDeg);
+    isAligned(startBearingDeg, headingDeg);
   return startsStraightAhead
     ? createForwardCandidate(extendRouteStart(option, fix), speedMps)
     : { route: option, entry: 'missed' };

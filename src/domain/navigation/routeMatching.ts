@@ -1,4 +1,5 @@
 import { selectCandidate } from './candidateSelection';
+import { getTravelHeadingDeg, isStationary } from './heading';
 import {
   applyMeasuredPosition,
   applyReportedSpeed,
@@ -18,8 +19,6 @@ const OFF_ROUTE_DISTANCE_M = 50;
 const MAX_SPEED_MPS = MAX_SPEED_KMH / KMH_PER_MPS;
 /** How far noise moves a fix, and therefore how far `progressM` can be ahead of the car. */
 const POSITION_NOISE_M = 15;
-/** Below this speed a fix's heading is noise, and so is a small change of its position. */
-const MIN_TRAVEL_SPEED_KMH = 5;
 const MIN_CREEP_M = 12;
 /** The window narrows gradually after a gap, so a first match on the wrong leg is corrected. */
 const WINDOW_DECAY_PER_FIX = 0.8;
@@ -31,6 +30,8 @@ export interface RouteMatch {
   progressM: number;
   /** Distance from the fix to the part of the route that the car could have reached. */
   crossTrackDistanceM: number;
+  /** The direction of that part. */
+  bearingDeg: number;
   /** Whether the fix was located on the route. */
   isMatched: boolean;
   /** `ts` of the last matched fix. */
@@ -45,6 +46,7 @@ export function createInitialMatch(progressM: number): RouteMatch {
   return {
     progressM,
     crossTrackDistanceM: 0,
+    bearingDeg: 0,
     isMatched: false,
     matchedAtMs: null,
     motion: createMotionEstimate(progressM),
@@ -54,10 +56,6 @@ export function createInitialMatch(progressM: number): RouteMatch {
 
 export function isOffRoute({ crossTrackDistanceM }: { crossTrackDistanceM: number }): boolean {
   return crossTrackDistanceM > OFF_ROUTE_DISTANCE_M;
-}
-
-export function getTravelHeadingDeg(fix: LocationFix): number | null {
-  return isStationary(fix) ? null : fix.headingDeg;
 }
 
 /** Locates `fix` on the part of the route that the car could have reached since `previousMatch`. */
@@ -90,6 +88,7 @@ export function matchFixToRoute(
     return {
       ...previous,
       crossTrackDistanceM,
+      bearingDeg: candidate.bearingDeg,
       isMatched: false,
       motion: expected,
       windowDurationS,
@@ -107,6 +106,7 @@ export function matchFixToRoute(
   return {
     progressM: hasAdvanced(previous, fix, progressM, motion) ? progressM : previous.progressM,
     crossTrackDistanceM,
+    bearingDeg: candidate.bearingDeg,
     isMatched: true,
     matchedAtMs: fix.ts,
     motion: applyReportedSpeed(motion, fix.speedKmh === null ? null : fix.speedKmh / KMH_PER_MPS),
@@ -117,10 +117,6 @@ export function matchFixToRoute(
 /** `progressM` cannot decrease, so it stays behind a match that may belong to an earlier leg. */
 function getAmbiguityMarginM(alongTrackM: number, earliestPlausibleM: number): number {
   return clamp(alongTrackM - earliestPlausibleM - POSITION_NOISE_M, 0, POSITION_NOISE_M);
-}
-
-function isStationary(fix: LocationFix): boolean {
-  return fix.speedKmh !== null && fix.speedKmh < MIN_TRAVEL_SPEED_KMH;
 }
 
 /** A stationary car advances only when it has crept forward over many fixes, or jumped in one. */

@@ -1,4 +1,4 @@
-import { formatPrompt } from './formatPrompt';
+import { formatPrompt, getPromptDurationS } from './formatPrompt';
 import { getPromptPriority, SpeechQueue } from './speechQueue';
 import type { VoicePrompt } from '../../domain/navigation';
 import { messages } from '../../i18n';
@@ -7,7 +7,7 @@ import type { AppDependencies } from '../../types/dependencies';
 import type { Milestone } from '../../types/navigation';
 import type { ToastService } from '../toastService';
 
-export interface AnnouncerDependencies extends Pick<
+interface Dependencies extends Pick<
   AppDependencies,
   'appLifecycle' | 'haptics' | 'logger' | 'speechSynthesizer'
 > {
@@ -15,15 +15,12 @@ export interface AnnouncerDependencies extends Pick<
   toastService: Pick<ToastService, 'showToast'>;
 }
 
-/** Tells the driver of guidance events by voice, vibration and toast. */
+/** Tells the driver of events by voice, vibration and toast. */
 export class Announcer {
   private readonly speechQueue: SpeechQueue;
 
-  constructor(private readonly dependencies: AnnouncerDependencies) {
+  constructor(private readonly dependencies: Dependencies) {
     this.speechQueue = new SpeechQueue(dependencies);
-    dependencies.stores.settings.subscribe((settings, previousSettings) => {
-      if (previousSettings.voiceOn && !settings.voiceOn) this.stopSpeech();
-    });
   }
 
   announcePrompt(prompt: VoicePrompt): void {
@@ -32,28 +29,41 @@ export class Announcer {
     this.speechQueue.enqueueText(getPromptPriority(prompt), formatPrompt(prompt, routeUnits));
   }
 
-  announceMilestone(milestone: Milestone): void {
-    const { stores, toastService } = this.dependencies;
+  /** Speaks `text` after every pending guidance prompt. */
+  announceWarning(text: string): void {
+    if (this.dependencies.stores.settings.getState().voiceOn) {
+      this.speechQueue.enqueueText('warning', text);
+    }
+  }
+
+  getPromptDurationS(prompt: VoicePrompt): number {
+    return getPromptDurationS(prompt, this.dependencies.stores.settings.getState().routeUnits);
+  }
+
+  showMilestone(milestone: Milestone): void {
+    const { toastService } = this.dependencies;
     toastService.showToast({
       message: messages.navigation.milestoneToast(milestone),
       tone: 'milestone',
     });
     this.playFeedback('success');
-    if (stores.settings.getState().voiceOn) {
-      this.speechQueue.enqueueText('milestone', messages.voice.milestone(milestone));
-    }
   }
 
-  announceOffRoute(): void {
+  signalOffRoute(): void {
     this.playFeedback('warning');
   }
 
-  discardWaitingPrompt(): void {
-    this.speechQueue.discardWaitingText('turn');
+  discardPendingPrompt(): void {
+    this.speechQueue.discardPendingText('turn');
   }
 
   stopSpeech(): void {
     this.speechQueue.stopSpeech();
+  }
+
+  /** A fast response would otherwise cut off the word that announces the reroute. */
+  stopOldRouteSpeech(): void {
+    this.speechQueue.stopSpeechExcept('offRoute');
   }
 
   waitForSpeechEnd(): Promise<void> {

@@ -2,61 +2,67 @@ import { expect, it } from 'vitest';
 
 import { formatPrompt } from './formatPrompt';
 
-const TURN = { instruction: 'Turn left onto Mill Lane', maneuverType: 'turn-left' };
+const TURN = { instruction: 'Not spoken', maneuverType: 'turn-left', roadName: 'Mill Lane' };
+const ROUNDABOUT = { ...TURN, maneuverType: 'roundabout', roundaboutExit: 2 };
+const SIGNPOST = { exitNumber: '6', roadRefs: ['N230'], towards: ['Maarssen'] };
 
-function formatManeuver(overrides, routeUnits = 'km') {
+function formatManeuver(step, overrides = {}) {
   return formatPrompt(
-    { kind: 'maneuver', step: TURN, distanceM: 500, thenSteps: [], ...overrides },
-    routeUnits,
+    { kind: 'maneuver', step, distanceM: null, isDetailed: true, thenSteps: [], ...overrides },
+    'km',
   );
 }
 
 it.each([
-  [183, 'km', '180 metres'],
-  [1020, 'km', '1 kilometre'],
-  [2440, 'km', '2.4 kilometres'],
-  [16, 'mi', '50 feet'],
-  [183, 'mi', '600 feet'],
-  [1610, 'mi', '1 mile'],
-  [4000, 'mi', '2.5 miles'],
-])('speaks %i m in %s as "%s"', (distanceM, routeUnits, expected) => {
-  expect(formatManeuver({ distanceM }, routeUnits)).toBe(
-    `In ${expected}, turn left onto Mill Lane`,
+  [{}, 'Turn left onto Mill Lane'],
+  [{ isSameRoad: true }, 'Turn left to stay on Mill Lane'],
+  [ROUNDABOUT, 'At the roundabout, take the second exit onto Mill Lane'],
+  [{ ...ROUNDABOUT, roundaboutExit: 10 }, 'At the roundabout, take exit 10 onto Mill Lane'],
+  [{ ...SIGNPOST, maneuverType: 'keep-right' }, 'Keep right for exit 6 onto N230 towards Maarssen'],
+  [
+    { ...SIGNPOST, maneuverType: 'exit-right' },
+    'On the right, take exit 6 onto N230 towards Maarssen',
+  ],
+  [
+    { maneuverType: 'ramp-left', roadName: undefined, towards: ['Breda', 'Almere', 'Huizen'] },
+    'Take the ramp on the left towards Breda and Almere',
+  ],
+])('builds a first prompt from the fields %j', (fields, expected) => {
+  expect(formatManeuver({ ...TURN, ...fields })).toBe(expected);
+});
+
+it.each([
+  [{ ...SIGNPOST, maneuverType: 'keep-right' }, 'keep right'],
+  [{ ...SIGNPOST, maneuverType: 'exit-right' }, 'exit right'],
+  [ROUNDABOUT, 'take the second exit'],
+  [{ instruction: 'Turn left', roadName: undefined }, 'turn left'],
+])('leaves the road out of a later prompt for %j', (fields, expected) => {
+  const text = formatManeuver({ ...TURN, ...fields }, { distanceM: 100, isDetailed: false });
+
+  expect(text).toBe(`In 100 metres, ${expected}`);
+});
+
+it.each([
+  { instruction: 'Turn left at the church', maneuverType: 'turn-left' },
+  { instruction: 'Take the jughandle', maneuverType: 'jughandle', roadName: 'Mill Lane' },
+])('speaks "$instruction" as it is', (step) => {
+  expect(formatManeuver(step, { distanceM: 500 })).toBe(`In 500 metres, ${step.instruction}`);
+});
+
+it.each([
+  [TURN, 'turn left'],
+  [ROUNDABOUT, 'at the roundabout, take the second exit'],
+  [{ instruction: 'Arrive', maneuverType: 'arrive' }, 'you will arrive'],
+])('joins a following $maneuverType with "then"', (thenStep, expected) => {
+  expect(formatManeuver(TURN, { isDetailed: false, thenSteps: [thenStep] })).toBe(
+    `Turn left, then ${expected}`,
   );
 });
 
 it.each([
-  ['Turn left. ', 'turn-left', 'turn left'],
-  ['A13 ahead', 'straight', 'A13 ahead'],
-  ['You have arrived.', 'arrive', 'you will arrive at your destination'],
-])('embeds "%s" in a sentence', (instruction, maneuverType, expected) => {
-  expect(formatManeuver({ step: { instruction, maneuverType } })).toBe(
-    `In 500 metres, ${expected}`,
-  );
-});
-
-it.each([
-  ['keep-right', 'Keep right onto High Street', 'keep right'],
-  ['roundabout', 'At the roundabout, take the 2nd exit', 'at the roundabout, take the 2nd exit'],
-  ['jughandle', 'Take the jughandle', 'take the jughandle'],
-  ['arrive', 'You have arrived', 'you will arrive at your destination'],
-])('joins a following %s with "then"', (maneuverType, instruction, expected) => {
-  const text = formatManeuver({ thenSteps: [{ instruction, maneuverType }] });
-
-  expect(text).toBe(`In 500 metres, turn left onto Mill Lane, then ${expected}`);
-});
-
-it.each([
-  [2, 'take the second exit at the roundabout'],
-  [7, 'take exit 7 at the roundabout'],
-])('names exit %i of a following roundabout without its street', (roundaboutExit, expected) => {
-  const roundabout = {
-    instruction: 'Exit onto High Street',
-    maneuverType: 'roundabout',
-    roundaboutExit,
-  };
-
-  const text = formatManeuver({ distanceM: null, thenSteps: [roundabout] });
-
-  expect(text).toBe(`Turn left onto Mill Lane, then ${expected}`);
+  [{ instruction: 'Head west on A12', roadName: 'A12' }, 95, 'Head east on A12'],
+  [{ instruction: '' }, 350, 'Head north'],
+  [{ instruction: 'Drive along Mill Lane' }, 0, 'Drive along Mill Lane'],
+])('speaks the departure %j at %i° as "%s"', (step, bearingDeg, expected) => {
+  expect(formatPrompt({ kind: 'depart', step, bearingDeg }, 'km')).toBe(expected);
 });

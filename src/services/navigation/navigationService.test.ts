@@ -1,6 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
+import { CORNER } from '../../../test/navigation/guidanceHarness';
+import { buildResponse } from '../../../test/navigation/routeBuilders';
 import { startTestTrip } from '../../../test/navigation/serviceHarness';
 
 installFakeTimers();
@@ -16,11 +18,11 @@ describe('voice', () => {
     const { driveTo, settingsService, speechSynthesizer } = await startTestTrip();
     await settingsService.updateSetting('routeUnits', 'mi');
 
-    await driveTo(920);
+    await driveTo(880);
 
     expect(speechSynthesizer.spokenTexts.slice(1)).toEqual([
-      'In 0.3 miles, turn right onto Station Road',
-      'In 350 feet, turn right onto Station Road',
+      'In a quarter of a mile, Turn right onto Station Road',
+      'In 300 feet, Turn right onto Station Road',
     ]);
   });
 
@@ -33,8 +35,8 @@ describe('voice', () => {
     expect(speechSynthesizer.spokenTexts).toEqual(['Drive along Mill Lane']);
   });
 
-  /** The 500 m prompt is playing and the 100 m prompt waits behind it. */
-  async function startWithWaitingPrompt() {
+  /** The 500 m prompt is playing and the 100 m prompt is pending. */
+  async function startWithPendingPrompt() {
     const services = await startTestTrip();
     services.speechSynthesizer.isManual = true;
     await services.driveTo(920);
@@ -47,7 +49,7 @@ describe('voice', () => {
     ['End', ({ navigationService }) => navigationService.endTrip()],
     ['a new route', ({ parkAt }) => parkAt([800, 80], 3)],
   ])('stops speech on %s', async (_label, interrupt) => {
-    const services = await startWithWaitingPrompt();
+    const services = await startWithPendingPrompt();
 
     await interrupt(services);
     await vi.advanceTimersByTimeAsync(0);
@@ -56,10 +58,10 @@ describe('voice', () => {
     expect(services.speechSynthesizer.spokenTexts.join()).not.toContain('In 100 metres');
   });
 
-  it('drops a waiting turn when the car leaves the route', async () => {
-    const { parkAt, speechSynthesizer } = await startWithWaitingPrompt();
+  it('drops a pending turn when the car leaves the route', async () => {
+    const { parkAt, speechSynthesizer } = await startWithPendingPrompt();
 
-    await parkAt([920, -80], 1);
+    await parkAt([920, -80], 2);
     speechSynthesizer.finishUtterance();
     await vi.advanceTimersByTimeAsync(0);
 
@@ -72,12 +74,52 @@ it('announces a milestone by voice, toast and vibration', async () => {
 
   await driveTo(1020);
 
-  expect(speechSynthesizer.spokenTexts.at(-1)).toBe('You have completed 50 percent of the route');
+  expect(speechSynthesizer.spokenTexts.at(-1)).toBe('50 percent of the route complete');
   expect(stores.toast.getState().toast).toMatchObject({
     message: '50% of the route complete',
     tone: 'milestone',
   });
   expect(haptics.feedbackTypes).toEqual(['success']);
+});
+
+it.each([true, false])('speaks a warning when voiceOn is %s', async (voiceOn) => {
+  const { announcer, settingsService, speechSynthesizer } = await startTestTrip();
+  await settingsService.updateSetting('voiceOn', voiceOn);
+
+  announcer.announceWarning('Storage is full');
+
+  expect(speechSynthesizer.spokenTexts.includes('Storage is full')).toBe(voiceOn);
+});
+
+it('tells a listener of each milestone', async () => {
+  const { driveTo, navigationService } = await startTestTrip();
+  const listener = vi.fn();
+  navigationService.addMilestoneListener(listener);
+
+  await driveTo(2000);
+
+  expect(listener.mock.calls).toEqual([[50], [80]]);
+});
+
+it.each([60_000, -3_600_000])('speaks turns after the clock steps by %i ms', async (stepMs) => {
+  const { driveTo, speechSynthesizer } = await startTestTrip();
+  await driveTo(200);
+
+  vi.setSystemTime(Date.now() + stepMs);
+  await driveTo(980);
+
+  expect(speechSynthesizer.spokenTexts.filter((text) => text.includes('right'))).toHaveLength(3);
+});
+
+it('speaks a turn inside a tunnel on a timer', async () => {
+  const { driveTo, getTrip, navigationService, speechSynthesizer } = await startTestTrip();
+  const roadSegments = [{ fromIndex: 0, isTunnel: true }];
+  await navigationService.startTrip({ ...buildResponse(CORNER), roadSegments }, getTrip().route);
+  await driveTo(100);
+
+  await vi.advanceTimersByTimeAsync(44_000);
+
+  expect(speechSynthesizer.spokenTexts.at(-1)).toBe('Turn right');
 });
 
 describe('background location', () => {

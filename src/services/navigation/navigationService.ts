@@ -1,32 +1,46 @@
 import type { Coordinate, RouteOption } from '@pacenote/contract';
 
-import { Announcer, type AnnouncerDependencies } from './announcer';
-import { RouteStorage } from './routeStorage';
+import type { Announcer } from './announcer';
+import type { StoredRoute } from './routeRepository';
+import { RouteStorage, type RouteStorageDependencies } from './routeStorage';
 import { selectTrip } from './selectTrip';
+import { estimateHeadingDeg } from '../../domain/location';
 import {
   createRoute,
   fitRouteToCar,
+  getDeadlineMs,
+  type GuidanceContext,
   type GuidanceEvent,
   type GuidanceInput,
   type GuidanceState,
   type GuidanceUpdate,
+  restartGuidance,
   resumeGuidance,
+  type RouteMetadata,
   startGuidance,
   type TripOptions,
   updateGuidance,
 } from '../../domain/navigation';
 import { messages } from '../../i18n';
+import type { Stores } from '../../stores';
 import type { AppDependencies } from '../../types/dependencies';
-import type { Milestone, Route } from '../../types/navigation';
+import type { Unsubscribe } from '../../types/device';
+import type { TrackFix } from '../../types/location';
+import type { Milestone } from '../../types/navigation';
 import type { ApiClient } from '../api/apiClient';
 import { LatestRequest } from '../api/latestRequest';
-import type { Database } from '../database/database';
 import type { LocationService } from '../location/locationService';
+import type { Timeline } from '../location/timeline';
 
-interface Dependencies extends AnnouncerDependencies, Pick<AppDependencies, 'clock' | 'createId'> {
+/** A stored route that is older starts a new trip to its destination. */
+const MAX_RESUME_AGE_MS = 12 * 3_600_000;
+
+interface Dependencies extends RouteStorageDependencies, Pick<AppDependencies, 'createId'> {
+  announcer: Announcer;
   apiClient: Pick<ApiClient, 'requestRoute'>;
-  database: Database;
-  locationService: Pick<LocationService, 'addFixListener' | 'setConsumerActive'>;
+  locationService: Pick<LocationService, 'setConsumerActive'>;
+  stores: Stores;
+  timeline: Timeline;
 }
 
 type MilestoneListener = (milestone: Milestone) => void;
@@ -37,64 +51,86 @@ export class NavigationService {
   private readonly routeStorage: RouteStorage;
   private readonly rerouteRequest = new LatestRequest();
   private readonly milestoneListeners = new Set<MilestoneListener>();
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly tripStartListeners = new Set<() => void>();
+  private deadlineTimer: ReturnType<typeof setTimeout> | undefined;
   private guidance: GuidanceState | null = null;
-  private resumableProgressM = 0;
+  private resumable: StoredRoute | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.announcer = new Announcer(dependencies);
+    this.announcer = dependencies.announcer;
     this.routeStorage = new RouteStorage(dependencies);
-    dependencies.locationService.addFixListener((fixes) => {
-      this.dispatchInput({ type: 'fixes', fixes, timeMs: dependencies.clock.getTimeMs() });
-    });
   }
 
-  /** Returns a function that removes `listener`. */
-  addMilestoneListener(listener: MilestoneListener): () => void {
+  addMilestoneListener(listener: MilestoneListener): Unsubscribe {
     this.milestoneListeners.add(listener);
     return () => this.milestoneListeners.delete(listener);
   }
 
+  /** `listener` runs after Start and Resume, once the store has the trip. */
+  addTripStartListener(listener: () => void): Unsubscribe {
+    this.tripStartListeners.add(listener);
+    return () => this.tripStartListeners.delete(listener);
+  }
+
+  handleFixes(trackFixes: TrackFix[]): void {
+    if (this.guidance === null) return;
+    const { lastFix } = this.guidance;
+    const fixes = trackFixes.map((fix, index) => ({
+      ...fix,
+      headingDeg: estimateHeadingDeg(trackFixes[index - 1] ?? lastFix, fix),
+    }));
+    this.dispatchInput({ type: 'fixes', fixes });
+  }
+
   /** Sets the trip synchronously, replacing one that is in progress or resumable. */
   async startTrip(option: RouteOption, options: TripOptions): Promise<void> {
-    const { lastFix, speedKmh } = this.dependencies.stores.location.getState();
-    // Without a live speed, `lastFix` is too old or too coarse to match to the route.
-    const currentFix = speedKmh === null ? null : lastFix;
-    const { route } = fitRouteToCar(option, currentFix);
-    await this.beginTrip(startGuidance(this.createRoute(route, options), currentFix));
+    const { hasSignal, headingDeg, lastFix } = this.dependencies.stores.location.getState();
+    const fix = hasSignal && lastFix ? { ...lastFix, headingDeg } : null;
+    const metadata = this.createRouteMetadata();
+    const route = createRoute(fitRouteToCar(option, fix).route, { ...options, ...metadata });
+    // The replaced trip must not be offered again if the new route cannot be stored.
+    const isReplacingTrip = this.guidance !== null || this.resumable !== null;
+    await Promise.all([
+      isReplacingTrip && this.routeStorage.deleteRoute(),
+      this.beginTrip(startGuidance(route, fix, this.createContext())),
+    ]);
   }
 
   async loadResumableRoute(): Promise<void> {
     const storedRoute = await this.routeStorage.loadRoute();
-    if (storedRoute === null || this.guidance !== null) return;
-    this.resumableProgressM = storedRoute.progressM;
-    this.dependencies.stores.navigation.setState({ resumableRoute: storedRoute.route });
+    if (this.guidance === null) this.setResumable(storedRoute);
   }
 
   /** Sets the trip synchronously. */
   async resumeTrip(): Promise<void> {
-    const { resumableRoute } = this.dependencies.stores.navigation.getState();
-    if (resumableRoute === null) return;
-    await this.beginTrip({
-      state: resumeGuidance(resumableRoute, this.resumableProgressM),
-      events: [],
-    });
+    if (this.resumable === null) return;
+    const { progressM, route, savedAt } = this.resumable;
+    const ageMs = this.dependencies.clock.getTimeMs() - Date.parse(savedAt);
+    const state =
+      ageMs > MAX_RESUME_AGE_MS
+        ? restartGuidance(route, this.createRouteMetadata(), this.createContext())
+        : resumeGuidance(route, progressM, this.createContext());
+    await this.beginTrip({ state, events: [] });
   }
 
   async discardResumableRoute(): Promise<void> {
-    const { navigation } = this.dependencies.stores;
-    if (navigation.getState().resumableRoute === null) return;
-    navigation.setState({ resumableRoute: null });
+    if (this.resumable === null) return;
+    this.setResumable(null);
     await this.routeStorage.deleteRoute();
   }
 
   async endTrip(): Promise<void> {
     if (this.guidance === null) return;
+    const { locationService, stores } = this.dependencies;
     this.guidance = null;
-    this.cancelReroute();
+    clearTimeout(this.deadlineTimer);
+    this.rerouteRequest.abortRequest();
     this.announcer.stopSpeech();
-    this.dependencies.stores.navigation.setState({ trip: null });
-    await this.releaseResources();
+    stores.navigation.setState({ trip: null });
+    await Promise.all([
+      this.routeStorage.deleteRoute(),
+      locationService.setConsumerActive('navigation', false),
+    ]);
   }
 
   retryReroute(): void {
@@ -102,81 +138,75 @@ export class NavigationService {
   }
 
   private async beginTrip(update: GuidanceUpdate): Promise<void> {
-    this.cancelReroute();
+    this.rerouteRequest.abortRequest();
+    this.announcer.stopSpeech();
     this.applyUpdate(update);
+    this.setResumable(null);
+    for (const listener of this.tripStartListeners) listener();
     if (!update.state.isFinished) {
       await this.dependencies.locationService.setConsumerActive('navigation', true);
     }
   }
 
   private dispatchInput(input: GuidanceInput): void {
-    if (this.guidance === null) return;
-    const update = updateGuidance(this.guidance, input);
-    if (update.state !== this.guidance) this.applyUpdate(update);
+    if (this.guidance === null || this.guidance.isFinished) return;
+    this.applyUpdate(updateGuidance(this.guidance, input, this.dependencies.timeline.getTimeMs()));
   }
 
   private applyUpdate({ state, events }: GuidanceUpdate): void {
-    const { route, navState } = state;
     this.guidance = state;
-    if (!state.isFinished) {
-      void this.routeStorage.saveRoute(route, navState.progressM);
-    }
-    for (const event of events) this.handleEvent(event, route);
-    this.dependencies.stores.navigation.setState({ trip: selectTrip(state), resumableRoute: null });
+    if (!state.isFinished) void this.routeStorage.saveRoute(state.route, state.navState.progressM);
+    this.scheduleDeadline(state);
+    for (const event of events) this.handleEvent(event);
+    this.dependencies.stores.navigation.setState({ trip: selectTrip(state) });
   }
 
-  private handleEvent(event: GuidanceEvent, route: Route): void {
+  private scheduleDeadline(state: GuidanceState): void {
+    clearTimeout(this.deadlineTimer);
+    const deadlineMs = getDeadlineMs(state);
+    if (deadlineMs === null) return;
+    this.deadlineTimer = setTimeout(
+      () => this.dispatchInput({ type: 'deadline' }),
+      deadlineMs - state.timeMs,
+    );
+  }
+
+  private handleEvent(event: GuidanceEvent): void {
     switch (event.type) {
-      case 'routeStarted':
-        return this.announcer.stopSpeech();
+      case 'routeReplaced':
+        return this.announcer.stopOldRouteSpeech();
       case 'speak':
         return this.announcer.announcePrompt(event.prompt);
-      case 'discardWaitingPrompt':
-        return this.announcer.discardWaitingPrompt();
+      case 'discardPendingPrompt':
+        return this.announcer.discardPendingPrompt();
       case 'milestone':
         for (const listener of this.milestoneListeners) listener(event.milestone);
-        return this.announcer.announceMilestone(event.milestone);
+        return this.announcer.showMilestone(event.milestone);
       case 'wentOffRoute':
-        return this.announcer.announceOffRoute();
+        return this.announcer.signalOffRoute();
       case 'requestRoute':
-        return this.requestReroute(event.from, event.to, route);
-      case 'scheduleRetry':
-        this.retryTimer = setTimeout(() => this.retryReroute(), event.delayMs);
-        return;
+        return void this.requestReroute(event.from, event.to);
       case 'cancelReroute':
-        return this.cancelReroute();
+        return this.rerouteRequest.abortRequest();
       case 'finished':
         return void this.finishGuidance();
     }
   }
 
-  private requestReroute(from: Coordinate, to: Coordinate, options: TripOptions): void {
-    const { apiClient, clock } = this.dependencies;
-    clearTimeout(this.retryTimer);
-    void this.rerouteRequest.sendRequest(
-      (signal) => apiClient.requestRoute(from, to, signal),
+  private requestReroute(from: Coordinate, to: Coordinate): Promise<void> {
+    return this.rerouteRequest.sendRequest(
+      (signal) => this.dependencies.apiClient.requestRoute(from, to, signal),
       (result) =>
         this.dispatchInput(
           result.status === 'ok'
-            ? { type: 'rerouteSucceeded', route: this.createRoute(result.value, options) }
-            : { type: 'rerouteFailed', failure: result.failure, timeMs: clock.getTimeMs() },
+            ? {
+                type: 'rerouteSucceeded',
+                response: result.value,
+                metadata: this.createRouteMetadata(),
+              }
+            : { type: 'rerouteFailed', failure: result.failure },
         ),
     );
-  }
-
-  private cancelReroute(): void {
-    clearTimeout(this.retryTimer);
-    this.rerouteRequest.abortRequest();
-  }
-
-  private createRoute(response: RouteOption, options: TripOptions): Route {
-    const { clock, createId } = this.dependencies;
-    return createRoute(response, {
-      ...options,
-      id: createId(),
-      createdAt: new Date(clock.getTimeMs()).toISOString(),
-      arrivalInstruction: messages.voice.arrivalInstruction,
-    });
   }
 
   /** A locked phone can suspend the app when location updates stop, so they outlast the speech. */
@@ -187,10 +217,24 @@ export class NavigationService {
     }
   }
 
-  private async releaseResources(): Promise<void> {
-    await Promise.all([
-      this.routeStorage.deleteRoute(),
-      this.dependencies.locationService.setConsumerActive('navigation', false),
-    ]);
+  private setResumable(storedRoute: StoredRoute | null): void {
+    this.resumable = storedRoute;
+    this.dependencies.stores.navigation.setState({ resumableRoute: storedRoute?.route ?? null });
+  }
+
+  private createContext(): GuidanceContext {
+    return {
+      timeMs: this.dependencies.timeline.getTimeMs(),
+      getPromptDurationS: (prompt) => this.announcer.getPromptDurationS(prompt),
+    };
+  }
+
+  private createRouteMetadata(): RouteMetadata {
+    const { clock, createId } = this.dependencies;
+    return {
+      id: createId(),
+      createdAt: new Date(clock.getTimeMs()).toISOString(),
+      arrivalInstruction: messages.voice.arrivalInstruction,
+    };
   }
 }

@@ -1,7 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 
+import { buildCoordinate } from '../../../test/builders/fixes';
 import { createFakeDependencies } from '../../../test/fakes/createTestApp';
 import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
+import { CORNER } from '../../../test/navigation/guidanceHarness';
+import { buildResponse } from '../../../test/navigation/routeBuilders';
 import { createNavigationServices, startTestTrip } from '../../../test/navigation/serviceHarness';
 
 installFakeTimers();
@@ -63,6 +66,21 @@ describe('after the app is killed', () => {
     ]);
   });
 
+  it('restores the road segments and the toll preference', async () => {
+    const services = await startTestTrip();
+    const roadSegments = [{ fromIndex: 0, name: 'A2', speedLimitKmh: 100, isTunnel: true }];
+    await services.navigationService.startTrip(
+      { ...buildResponse(CORNER), roadSegments },
+      { ...services.getTrip().route, avoidsTolls: true },
+    );
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(await getRouteAfterRelaunch(services)).toMatchObject({
+      roadSegments,
+      avoidsTolls: true,
+    });
+  });
+
   it('withdraws the offer when another trip starts', async () => {
     const { device } = await startTestTrip();
 
@@ -77,6 +95,35 @@ describe('after the app is killed', () => {
 
     expect(await getRouteAfterRelaunch(services)).toBeNull();
     expect(services.logger.errors).toMatchObject([{ message: 'Failed to read the stored route' }]);
+  });
+});
+
+describe('a trip that was stored at 55%', () => {
+  async function resumeAfter(ageH) {
+    const services = await startTestTrip();
+    await services.driveTo(1120);
+    const relaunched = await relaunchApp(services);
+    vi.setSystemTime(Date.now() + ageH * 3_600_000);
+    relaunched.network.isOnline = false;
+    await relaunched.navigationService.resumeTrip();
+    return relaunched;
+  }
+
+  it('continues after 11 hours', async () => {
+    const { getTrip } = await resumeAfter(11);
+
+    expect(getTrip().route.milestonesFired).toEqual([50]);
+  });
+
+  it.each([0, 600])('is a new trip after 13 hours, with the car at %i m', async (northM) => {
+    const { getTrip, parkAt } = await resumeAfter(13);
+
+    await parkAt([northM, 0], 2);
+
+    expect(getTrip()).toMatchObject({
+      navState: { state: 'navigating', percent: 0 },
+      route: { destLabel: 'Central Station', milestonesFired: [] },
+    });
   });
 });
 
@@ -124,5 +171,43 @@ describe('a full disk', () => {
     await services.driveTo(200);
 
     expect(await getRouteAfterRelaunch(services)).toEqual(services.getTrip().route);
+  });
+});
+
+describe('when writes start to fail during a trip', () => {
+  async function changeDestination({ destinationService }) {
+    await destinationService.dropPin(buildCoordinate(-500, -500));
+    await destinationService.startPlannedTrip();
+  }
+
+  function failCalls(object, methodName) {
+    return vi.spyOn(object, methodName).mockRejectedValue(new Error('disk is full'));
+  }
+
+  it.each([
+    ['End', ({ navigationService }) => navigationService.endTrip()],
+    ['a change of destination', changeDestination],
+  ])('does not offer the old trip after %s', async (_label, leaveTrip) => {
+    const services = await startTestTrip();
+    const runStatement = failCalls(services.device.sqlConnection, 'runStatement');
+
+    await leaveTrip(services);
+    await vi.advanceTimersByTimeAsync(0);
+    runStatement.mockRestore();
+
+    expect(await getRouteAfterRelaunch(services)).toBeNull();
+  });
+
+  it('does not offer the old trip when the key-value storage recovers after End', async () => {
+    const services = await startTestTrip();
+    const runStatement = failCalls(services.device.sqlConnection, 'runStatement');
+    const setItem = failCalls(services.keyValueStorage, 'setItem');
+    await services.navigationService.endTrip();
+
+    runStatement.mockRestore();
+    setItem.mockRestore();
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(await getRouteAfterRelaunch(services)).toBeNull();
   });
 });

@@ -5,7 +5,10 @@ import {
   getPositionAtDistance,
   getRemainingTimeS,
   getThenStep,
+  getTripDistanceM,
   type GuidanceState,
+  isFollowingRoute,
+  mustTurnRound,
 } from '../../domain/navigation';
 import type { Trip } from '../../stores/navigationState';
 import type { Step } from '../../types/navigation';
@@ -17,32 +20,31 @@ const MOTORWAY_LANES_DISTANCE_M = 1000;
 const MOTORWAY_MANEUVER_TYPES = ['exit-left', 'exit-right', 'keep-left', 'keep-right'];
 
 export function selectTrip(state: GuidanceState): Trip {
-  const { route, routePolyline, maneuvers, navState, nextManeuverIndex } = state;
-  const { progressM } = navState;
+  const { route, routePolyline, maneuvers, navState, position } = state;
+  const { alongTrackM: progressM, nextManeuverIndex } = position;
   const { step, alongTrackM, exitM } = maneuvers[nextManeuverIndex];
   const distanceToEntryM = alongTrackM - progressM;
-  const mustTurnRound = state.voice.isUTurnPending;
-  const isOnLine = state.match.isMatched && !mustTurnRound && !state.isFinished;
+  const isOnLine = isFollowingRoute(state) && !state.isFinished;
   const road = isOnLine ? findRoadSegment(state.roadIndex, progressM) : null;
   return {
     route,
     navState,
-    routeLine: state.trimmedLine.parts,
+    routeLine: position.trimmedLine.parts,
     nextStep: step,
     thenStep: getThenStep(maneuvers, nextManeuverIndex),
     distanceToManeuverM: distanceToEntryM > 0 ? distanceToEntryM : Math.max(0, exitM - progressM),
     lanes: isOnLine ? selectLanes(step, distanceToEntryM) : null,
-    turnArrow: isOnLine && distanceToEntryM <= TURN_ARROW_DISTANCE_M ? state.turnArrow : null,
+    turnArrow: isOnLine && distanceToEntryM <= TURN_ARROW_DISTANCE_M ? position.turnArrow : null,
     roadName: road?.name ?? null,
     speedLimitKmh: road?.speedLimitKmh ?? null,
     remainingDistanceM: routePolyline.lengthM - progressM,
     remainingTimeS: getRemainingTimeS(route, maneuvers, nextManeuverIndex, progressM),
-    tripDistanceM: route.completedDistanceM + progressM,
+    tripDistanceM: getTripDistanceM(state),
     destinationGapM: state.destinationGapM,
     snappedPosition: isOnLine ? getPositionAtDistance(routePolyline, progressM) : null,
-    isPositionEstimated: road?.isTunnel ?? false,
-    mustTurnRound,
-    rerouteFailure: state.rerouteFailure,
+    isPositionEstimated: position.isEstimated,
+    mustTurnRound: mustTurnRound(state),
+    rerouteFailure: state.reroute.failure,
     isGuidanceFinished: state.isFinished,
   };
 }

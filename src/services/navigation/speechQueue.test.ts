@@ -37,7 +37,7 @@ it('lets the sentence in progress finish', async () => {
   expect(speechSynthesizer).toMatchObject({ spokenTexts: ['First'], stopCount: 0 });
 });
 
-it('keeps only the newest turn waiting', async () => {
+it('keeps only the newest turn pending', async () => {
   const { finishAllUtterances, queue } = createBusyQueue();
 
   queue.enqueueText('turn', 'Older');
@@ -57,7 +57,7 @@ it.each([
   expect(await finishAllUtterances()).toEqual(['First', 'turn', 'milestone']);
 });
 
-it('drops everything that waits when it is stopped', async () => {
+it('drops every pending text when it is stopped', async () => {
   const { finishAllUtterances, queue } = createBusyQueue();
   queue.enqueueText('milestone', 'Waiting');
 
@@ -71,7 +71,7 @@ it('holds new text until the engine has stopped', async () => {
   let resolveStop;
   speechSynthesizer.stopSpeech = () => new Promise((resolve) => (resolveStop = resolve));
   queue.stopSpeech();
-  queue.enqueueText('opening', 'New route');
+  queue.enqueueText('status', 'New route');
   expect(await finishAllUtterances()).toEqual(['First']);
 
   resolveStop();
@@ -99,4 +99,15 @@ it('tells the driver of repeated engine failures once', async () => {
   await finishAllUtterances();
 
   expect(toastService.showToast).toHaveBeenCalledOnce();
+});
+
+it.each([
+  { priority: 'turn', stopCount: 0 },
+  { priority: 'offRoute', stopCount: 1 },
+])('stops a turn $stopCount times when $priority is excepted', ({ priority, stopCount }) => {
+  const { queue, speechSynthesizer } = createBusyQueue();
+
+  queue.stopSpeechExcept(priority);
+
+  expect(speechSynthesizer.stopCount).toBe(stopCount);
 });

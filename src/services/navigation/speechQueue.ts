@@ -4,8 +4,8 @@ import type { AppDependencies } from '../../types/dependencies';
 import { runInForeground } from '../location/runInForeground';
 import type { ToastService } from '../toastService';
 
-/** Highest first. Only the newest text of each priority waits. */
-const PRIORITIES = ['opening', 'turn', 'milestone'] as const;
+/** Highest first. Only the newest text of each priority is pending. */
+const PRIORITIES = ['offRoute', 'status', 'turn', 'warning', 'milestone'] as const;
 type SpeechPriority = (typeof PRIORITIES)[number];
 
 interface Dependencies extends Pick<
@@ -16,30 +16,40 @@ interface Dependencies extends Pick<
 }
 
 export function getPromptPriority({ kind }: VoicePrompt): SpeechPriority {
-  return kind === 'depart' || kind === 'uTurn' ? 'opening' : 'turn';
+  if (kind === 'milestone' || kind === 'offRoute') return kind;
+  return kind === 'depart' || kind === 'uTurn' ? 'status' : 'turn';
 }
 
 /** Speaks one sentence at a time, and lets the sentence in progress finish. */
 export class SpeechQueue {
-  private readonly waitingTexts = new Map<SpeechPriority, string>();
+  private readonly pendingTexts = new Map<SpeechPriority, string>();
   private activeCall: Promise<void> | null = null;
+  /** Null unless `activeCall` is an utterance. */
+  private activePriority: SpeechPriority | null = null;
   private hasReportedFailure = false;
 
   constructor(private readonly dependencies: Dependencies) {}
 
   enqueueText(priority: SpeechPriority, text: string): void {
-    this.waitingTexts.set(priority, text);
+    this.pendingTexts.set(priority, text);
     if (this.activeCall === null) this.speakNextText();
   }
 
-  discardWaitingText(priority: SpeechPriority): void {
-    this.waitingTexts.delete(priority);
+  discardPendingText(priority: SpeechPriority): void {
+    this.pendingTexts.delete(priority);
   }
 
   /** Text enqueued afterwards waits for the engine to stop, so it is not cut off too. */
   stopSpeech(): void {
-    this.waitingTexts.clear();
+    this.pendingTexts.clear();
+    this.activePriority = null;
     void this.awaitEngineCall(this.dependencies.speechSynthesizer.stopSpeech());
+  }
+
+  /** As `stopSpeech`, but an utterance of `priority` that is in progress finishes. */
+  stopSpeechExcept(priority: SpeechPriority): void {
+    if (this.activePriority === priority) this.pendingTexts.clear();
+    else this.stopSpeech();
   }
 
   /** Resolves when no utterance is playing or pending. */
@@ -49,9 +59,10 @@ export class SpeechQueue {
 
   private speakNextText(): void {
     for (const priority of PRIORITIES) {
-      const text = this.waitingTexts.get(priority);
+      const text = this.pendingTexts.get(priority);
       if (text === undefined) continue;
-      this.waitingTexts.delete(priority);
+      this.pendingTexts.delete(priority);
+      this.activePriority = priority;
       void this.awaitEngineCall(this.dependencies.speechSynthesizer.speakText(text));
       return;
     }
@@ -67,6 +78,7 @@ export class SpeechQueue {
     }
     if (this.activeCall !== call) return;
     this.activeCall = null;
+    this.activePriority = null;
     this.speakNextText();
   }
 

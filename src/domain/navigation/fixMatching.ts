@@ -1,0 +1,64 @@
+import { isAtDestination } from './destination';
+import { endDetour, extendDetour, startDetour } from './detour';
+import { countOpposedFixes, isWrongWay } from './direction';
+import type { GuidanceState } from './guidanceState';
+import { findAlignedPositionM, getTravelHeadingDeg } from './heading';
+import { OFF_ROUTE_FIX_COUNT } from './rerouting';
+import { findNextTunnel } from './roads';
+import { createInitialMatch, isOffRoute, matchFixToRoute, type RouteMatch } from './routeMatching';
+import { getRecentTopSpeedMps } from './tunnels';
+import type { LocationFix } from '../../types/location';
+
+/** Locates `fix` relative to the route: its match, its direction and the detour. */
+export function applyFix(previous: GuidanceState, fix: LocationFix): GuidanceState {
+  const match = matchFix(previous, fix);
+  const opposedFixCount = countOpposedFixes(previous.opposedFixCount, match, fix);
+  const recentTopSpeedMps = getRecentTopSpeedMps(previous, fix, match);
+  const state = { ...previous, lastFix: fix, match, opposedFixCount, recentTopSpeedMps };
+
+  // A car at its destination needs no new route, however far that is from the road.
+  if ((isOffRoute(match) || isWrongWay(state)) && !isAtDestination(state.route, fix)) {
+    const detour = extendDetour(state.detour ?? startDetour(state), fix);
+    return { ...state, offRouteFixCount: state.offRouteFixCount + 1, detour };
+  }
+  if (state.detour === null) return state;
+
+  // Fewer fixes off the route are position error, and leave the percentage as the spec has it.
+  const isPositionError = state.offRouteFixCount < OFF_ROUTE_FIX_COUNT && state.detour.anchor;
+  const rejoinedState = isPositionError ? state : endDetour(state, state.detour);
+  return { ...rejoinedState, detour: null, offRouteFixCount: 0 };
+}
+
+function matchFix(state: GuidanceState, fix: LocationFix): RouteMatch {
+  const match = matchFixToRoute(state.routePolyline, state.match, fix);
+  return (
+    (match.isMatched ? matchBeyondTunnel(state, match, fix) : rejoinAnywhere(state, fix)) ?? match
+  );
+}
+
+/** Where the route passes above its own tunnel, the first fix after a gap is on the surface. */
+function matchBeyondTunnel(
+  { position, roadIndex, routePolyline }: GuidanceState,
+  match: RouteMatch,
+  fix: LocationFix,
+): RouteMatch | null {
+  const tunnel = position.isEstimated ? findNextTunnel(roadIndex, match.progressM) : null;
+  if (tunnel === null || tunnel.startM > match.progressM) return null;
+  const surfaceMatch = matchFixToRoute(routePolyline, createInitialMatch(tunnel.endM), fix);
+  return surfaceMatch.crossTrackDistanceM <= fix.accuracyM ? surfaceMatch : null;
+}
+
+/** A car that has no new route on its way may rejoin the old one anywhere, even further back. */
+function rejoinAnywhere(
+  { navState, routePolyline }: GuidanceState,
+  fix: LocationFix,
+): RouteMatch | null {
+  const headingDeg = getTravelHeadingDeg(fix);
+  const isWithoutRoute = navState.state === 'noSignal' || navState.state === 'offRoute';
+  if (!isWithoutRoute || headingDeg === null) return null;
+
+  const positionM = findAlignedPositionM(routePolyline, fix, headingDeg);
+  return positionM === null
+    ? null
+    : matchFixToRoute(routePolyline, createInitialMatch(positionM), fix);
+}
