@@ -6,9 +6,9 @@ import { PLACE_ROW_HEIGHT, PlaceRow } from './PlaceRow';
 import { SidePanel } from './SidePanel';
 import { RoadEndNote } from '../../src/components/destination/RoadEndNote';
 import { RouteRow } from '../../src/components/destination/RouteRow';
-import { IconMessage, Switch, Text } from '../../src/components/ui';
+import { IconButton, IconMessage, Switch, Text } from '../../src/components/ui';
 import { messages } from '../../src/i18n';
-import { spacing } from '../../src/theme';
+import { spacing, touchTarget } from '../../src/theme';
 import type { CarDestinationsTemplate } from '../../src/types/car';
 
 export function DestinationsView({
@@ -18,15 +18,25 @@ export function DestinationsView({
   routeRows,
   roadEndNote,
   notice,
+  saveToggle,
   trackingToggle,
   button,
 }: CarDestinationsTemplate): ReactElement {
   const dispatchAction = useDispatchAction();
   const listRef = useRef<FlatList>(null);
   const hasRoute = routeRows.length > 0;
+  const saveButton = saveToggle && (
+    <IconButton
+      icon={saveToggle.isOn ? 'star' : 'star-outline'}
+      color={saveToggle.isOn ? 'primaryLabel' : 'onSurface'}
+      label={saveToggle.label}
+      onPress={() => dispatchAction(saveToggle.action)}
+      style={styles.saveButton}
+    />
+  );
 
   return (
-    <SidePanel title={title}>
+    <SidePanel title={title} headerButton={saveButton}>
       <FlatList
         ref={listRef}
         data={rows}
@@ -76,4 +86,5 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.lg },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.sm },
   button: { flex: 1 },
+  saveButton: { width: touchTarget.driving, height: touchTarget.driving },
 });

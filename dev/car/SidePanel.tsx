@@ -8,18 +8,21 @@ import { spacing } from '../../src/theme';
 
 interface SidePanelProps {
   title: string;
+  /** Shown at the end of the header. */
+  headerButton?: ReactNode;
   children: ReactNode;
 }
 
 /** A titled list beside the map. */
-export function SidePanel({ title, children }: SidePanelProps): ReactElement {
+export function SidePanel({ title, headerButton, children }: SidePanelProps): ReactElement {
   return (
     <Card variant="floating" style={styles.panel}>
       <View style={styles.header}>
         <BackButton />
-        <Text variant="headline" role="heading">
+        <Text variant="headline" role="heading" style={styles.title}>
           {title}
         </Text>
+        {headerButton}
       </View>
       {children}
     </Card>
@@ -36,5 +39,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
+  title: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

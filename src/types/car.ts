@@ -24,7 +24,7 @@ export type CarAction =
   | { type: 'submitQuery' | 'removeLocality' }
   | { type: 'searchCategory'; category: ShortcutCategory }
   | { type: 'choosePreset'; presetId: PresetId }
-  | { type: 'selectPlace'; place: Place }
+  | { type: 'selectPlace' | 'toggleSavedPlace'; place: Place }
   | { type: 'selectRoute'; routeIndex: number }
   | { type: 'selectTheme'; themeId: string }
   | { type: 'retryRoute' | 'startTrip' | 'retryReroute' | 'endTrip' }
@@ -194,6 +194,8 @@ export interface CarDestinationsTemplate {
   roadEndNote: string | null;
   /** Replaces `routeRows` when no route can be calculated. */
   notice: CarNotice | null;
+  /** The star. Null for Home and Work, because the car offers no Undo. */
+  saveToggle: { label: string; isOn: boolean; action: CarAction } | null;
   trackingToggle: { label: string; isOn: boolean; action: CarAction };
   /** Go, or Retry after a failure that another attempt can resolve. */
   button: CarButton;

@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { createConnectedApp, enterQuery, pressControl, STADIUM, STATION } from './carHarness';
+import {
+  createConnectedApp,
+  enterQuery,
+  pressControl,
+  selectStation,
+  STADIUM,
+  STATION,
+} from './carHarness';
 import { buildCoordinate } from '../builders/fixes';
 import { installFakeTimers } from '../fakes/installFakeTimers';
 
@@ -164,4 +171,13 @@ it('lists typed coordinates as a pin', async () => {
   expect(app.carSurface.getTemplate('search').rows).toMatchObject([
     { title: 'Dropped pin', subtitle: '47.15000, 9.52000' },
   ]);
+});
+
+it('saves the selected destination with the star', async () => {
+  const app = await createConnectedApp();
+  await selectStation(app);
+
+  await pressControl(app, 'Save place');
+
+  expect(app.carSurface.getTemplate('destinations').saveToggle.isOn).toBe(true);
 });

@@ -65,7 +65,7 @@ const phoneSteps: Step[] = [
     expectedText: search.linkWithoutCoordinates.title,
   },
   {
-    name: 'search-saved-from-sheet',
+    name: 'destination-saved-place',
     action: async ({ phone }) => {
       await phone.selectPlace('Sports Centre');
       await phone.pressButton(savedPlaces.save);
@@ -128,6 +128,14 @@ const carSteps: Step[] = [
       await app.car.pressButton(search.shortcuts.fuel);
     },
     expectedText: car.search.results,
+  },
+  {
+    name: 'car-saved-place',
+    action: async (app) => {
+      await app.car.pressButton(/Fuel station/);
+      await app.car.pressButton(savedPlaces.save);
+    },
+    expectedText: savedPlaces.unsave,
   },
 ];
 

@@ -1,5 +1,6 @@
 import type { Place } from '@pacenote/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PlaceList } from './PlaceList';
 import { SearchScrollView } from './SearchScrollView';
@@ -7,7 +8,8 @@ import { SectionHeader } from './SectionHeader';
 import { useApp, useAppStore } from '../../contexts/AppContext';
 import { messages } from '../../i18n';
 import { createPinPlace, disambiguatePlaces } from '../../services/search/placeText';
-import { Divider, ListRow, Touchable } from '../ui';
+import { spacing } from '../../theme';
+import { Divider, ListRow, Text, Touchable } from '../ui';
 
 /** The places that can become Home or Work without a search. */
 export function PresetSuggestions({
@@ -41,6 +43,13 @@ export function PresetSuggestions({
         icon="time-outline"
         onSelect={onSelect}
       />
+      <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
+        {messages.savedPlaces.presetHint}
+      </Text>
     </SearchScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginTop: spacing.md },
+});

@@ -94,6 +94,8 @@ export class CarController {
         return this.placeSearch.setPresetId(action.presetId);
       case 'selectPlace':
         return this.selectPlace(action.place);
+      case 'toggleSavedPlace':
+        return this.dependencies.savedPlacesService.togglePlace(action.place);
       case 'selectTheme':
         return settingsService.updateSetting('themeId', action.themeId);
       case 'selectRoute':

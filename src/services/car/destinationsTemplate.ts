@@ -3,9 +3,11 @@ import isDeepEqual from 'fast-deep-equal';
 import type { CarSnapshot } from './carSnapshot';
 import { buildLocationNotice } from './locationNotice';
 import { buildPlaceRow } from './searchTemplate';
+import { findSavedPlace } from '../../domain/search/savedPlaces';
 import { messages } from '../../i18n';
 import type { ReadyPlan, RoutePlan } from '../../stores/destinationState';
 import type { CarButton, CarDestinationsTemplate } from '../../types/car';
+import { isPresetId } from '../../types/savedPlace';
 import { formatClockTime } from '../../utils/format';
 import { getRoadEndNote, isRetryable, summarizeRoute } from '../navigation/routeSummary';
 
@@ -40,12 +42,26 @@ export function buildDestinationsTemplate(
     title: messages.car.destinations,
     rows: places.map((place) => buildPlaceRow(place, snapshot)),
     selectedIndex: Math.max(0, candidateIndex),
+    saveToggle: buildSaveToggle(plan, snapshot),
     trackingToggle: {
       label: texts.trackRoute,
       isOn: snapshot.destination.isTracking,
       action: { type: 'toggleTracking' },
     },
     ...buildPlanDetails(plan, snapshot),
+  };
+}
+
+function buildSaveToggle(
+  { place }: RoutePlan,
+  { savedPlaces }: CarSnapshot,
+): CarDestinationsTemplate['saveToggle'] {
+  const savedPlace = findSavedPlace(savedPlaces.places, place);
+  if (savedPlace && isPresetId(savedPlace.id)) return null;
+  return {
+    label: savedPlace ? messages.savedPlaces.unsave : messages.savedPlaces.save,
+    isOn: savedPlace !== undefined,
+    action: { type: 'toggleSavedPlace', place },
   };
 }
 

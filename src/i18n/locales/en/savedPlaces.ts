@@ -6,6 +6,7 @@ export const savedPlaces = {
   setAddress: 'Set address',
   changeAddress: 'Change address',
   placeholder: 'Address or place',
+  presetHint: 'Search for the address, or paste its coordinates. It’s saved on this phone.',
   useCurrentLocation: 'Use current location',
   save: 'Save place',
   unsave: 'Remove from saved places',
