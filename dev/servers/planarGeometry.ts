@@ -1,3 +1,6 @@
+// Coordinates are meters or pixels. Turf's distance, bearing and interpolation need degrees.
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
 export type Point = [x: number, y: number];
 export type Segment = [start: Point, end: Point];
 
@@ -67,6 +70,7 @@ function getCrossingFraction(segment: Segment, other: Segment): number {
   return startArea / (startArea - getCrossProduct(other, segment[1]));
 }
 
+/** Unlike Turf's `lineIntersect`, it applies `INTERSECTION_TOLERANCE`, which T-junctions need. */
 export function findIntersection(first: Segment, second: Segment): Point | null {
   const isOnSegment = (value: number): boolean =>
     Math.abs(value - 0.5) <= 0.5 + INTERSECTION_TOLERANCE;
@@ -76,17 +80,9 @@ export function findIntersection(first: Segment, second: Segment): Point | null 
     : null;
 }
 
+/** `ring` can be open or closed. */
 export function containsPoint(ring: Point[], point: Point): boolean {
-  let isInside = false;
-  let start = ring[ring.length - 1];
-  for (const end of ring) {
-    const isUpward = end[1] > point[1];
-    if (start[1] > point[1] !== isUpward && getCrossProduct([start, end], point) > 0 === isUpward) {
-      isInside = !isInside;
-    }
-    start = end;
-  }
-  return isInside;
+  return booleanPointInPolygon(point, { type: 'Polygon', coordinates: [[...ring, ring[0]]] });
 }
 
 /** A line that is addressed by the distance from its start. */
