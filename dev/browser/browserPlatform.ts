@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as indexedDbStorage from 'idb-keyval';
 import { Linking } from 'react-native';
 
 import { browserFileAccess } from './browserFileAccess';
 import { getFaultOverrides } from './faults';
 import { BrowserMapView } from './map/BrowserMapView';
 import { openPersistentSqlConnection } from './persistentSqlConnection';
+import { createDatabaseFiles } from './storedDatabaseFiles';
 import { appLifecycle } from '../../src/adapters/appLifecycle';
 import { consoleLogger } from '../../src/adapters/consoleLogger';
 import { httpAdapter } from '../../src/adapters/httpAdapter';
@@ -33,6 +35,7 @@ export function createBrowserPlatform(config: AppConfig): Platform {
     config,
     appLifecycle,
     createId: () => crypto.randomUUID(),
+    databaseFiles: createDatabaseFiles(indexedDbStorage),
     fileAccess: browserFileAccess,
     haptics: { playFeedback: doNothing },
     httpAdapter,
@@ -40,7 +43,7 @@ export function createBrowserPlatform(config: AppConfig): Platform {
     keyValueStorage: AsyncStorage,
     logger: consoleLogger,
     MapView: BrowserMapView,
-    openSqlConnection: openPersistentSqlConnection,
+    openSqlConnection: (fileName) => openPersistentSqlConnection(indexedDbStorage, fileName),
     operatingSystem,
     ...getFaultOverrides(new URLSearchParams(location.search).get('fault')),
   };

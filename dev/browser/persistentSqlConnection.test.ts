@@ -2,17 +2,17 @@ import { describe, expect, it } from 'vitest';
 
 import { openPersistentSqlConnection } from './persistentSqlConnection';
 import { Database } from '../../src/services/database/database';
+import { FakeFileStorage } from '../../test/fakes/fakeFileStorage';
 
 const INSERT_NOTE = "INSERT INTO notes VALUES ('first')";
 
 function createDatabaseOpener() {
-  const files = new Map();
-  const storage = {
-    get: async (key) => files.get(key),
-    set: async (key, bytes) => void files.set(key, bytes),
-  };
+  const storage = new FakeFileStorage();
   return () =>
-    new Database(() => openPersistentSqlConnection(storage), ['CREATE TABLE notes (text);']);
+    new Database(
+      (fileName) => openPersistentSqlConnection(storage, fileName),
+      ['CREATE TABLE notes (text);'],
+    );
 }
 
 describe('openPersistentSqlConnection', () => {

@@ -1,20 +1,13 @@
-import * as indexedDbStorage from 'idb-keyval';
-
+import type { FileStorage } from './storedDatabaseFiles';
 import type { SqlConnection } from '../../src/types/device';
 import { createSqlJsConnection, openSqlJsDatabase } from '../sql/sqlJsConnection';
 
-const STORAGE_KEY = 'pacenote.db';
-
-interface FileStorage {
-  get(key: string): Promise<Uint8Array | undefined>;
-  set(key: string, fileBytes: Uint8Array): Promise<void>;
-}
-
 /** An in-memory database whose writes resolve only after its file is in `storage`. */
 export async function openPersistentSqlConnection(
-  storage: FileStorage = indexedDbStorage,
+  storage: FileStorage,
+  fileName: string,
 ): Promise<SqlConnection> {
-  const database = await openSqlJsDatabase(await storage.get(STORAGE_KEY));
+  const database = await openSqlJsDatabase(await storage.get(fileName));
   const connection = createSqlJsConnection(database);
   let pragmaScript = '';
   let isInTransaction = false;
@@ -24,10 +17,11 @@ export async function openPersistentSqlConnection(
     if (isInTransaction) return;
     const fileBytes = database.export();
     database.exec(pragmaScript);
-    await storage.set(STORAGE_KEY, fileBytes);
+    await storage.set(fileName, fileBytes);
   }
 
   return {
+    close: async () => database.close(),
     async selectRows(sql, parameters) {
       // A phone's queries run on another thread, so the screen can update between them.
       await new Promise((resolve) => setTimeout(resolve));

@@ -66,8 +66,8 @@ export function applyStandIns(platform: Platform): {
       clock: simulator.clock,
       httpAdapter: createSimulatedHttpAdapter(world, httpAdapter, config.apiUrl),
       locationProvider: simulator.locationProvider,
-      openSqlConnection: async () =>
-        createSimulatedSqlConnection(world, await platform.openSqlConnection()),
+      openSqlConnection: async (fileName) =>
+        createSimulatedSqlConnection(world, await platform.openSqlConnection(fileName)),
     },
   };
 }

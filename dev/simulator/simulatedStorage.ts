@@ -11,7 +11,7 @@ export function createSimulatedSqlConnection(
   }
 
   return {
-    executeScript: (sql) => connection.executeScript(sql),
+    ...connection,
     async runStatement(sql, parameters) {
       assertStorageWorks();
       await connection.runStatement(sql, parameters);

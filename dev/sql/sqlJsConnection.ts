@@ -27,5 +27,7 @@ export function createSqlJsConnection(database: SqlJsDatabase): SqlConnection {
       );
       return rows;
     },
+    // `database` is the file, which outlives each connection to it.
+    async close() {},
   };
 }

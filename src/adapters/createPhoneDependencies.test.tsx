@@ -29,7 +29,10 @@ jest.mock(
   'expo-location',
   () => jest.requireActual('../../test/fakes/fakeExpoLocation').expoLocationModule,
 );
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: '/SQLite',
+  openDatabaseAsync: jest.fn(),
+}));
 jest.mock(
   'expo-task-manager',
   () => jest.requireActual('../../test/fakes/fakeExpoLocation').expoTaskManagerModule,
@@ -78,7 +81,7 @@ it('reads back a stored item', async () => {
 });
 
 it('binds SQL parameters', async () => {
-  const connection = await dependencies.openSqlConnection();
+  const connection = await dependencies.openSqlConnection('test.db');
   await connection.executeScript('CREATE TABLE places (name TEXT)');
 
   await connection.runStatement('INSERT INTO places VALUES (?)', ["King's Cross"]);

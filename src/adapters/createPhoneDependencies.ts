@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { appLifecycle } from './appLifecycle';
 import { consoleLogger } from './consoleLogger';
 import { disconnectedCarSurface } from './disconnectedCarSurface';
+import { expoDatabaseFiles } from './expoDatabaseFiles';
 import { createExpoFileAccess } from './expoFileAccess';
 import { createExpoLocationProvider } from './expoLocationProvider';
 import { ExpoSpeechSynthesizer } from './expoSpeechSynthesizer';
@@ -25,6 +26,7 @@ export function createPhoneDependencies(config: AppConfig): AppDependencies {
     carSurface: disconnectedCarSurface,
     clock: { getTimeMs: () => Date.now(), getMonotonicTimeMs: () => performance.now() },
     createId: randomUUID,
+    databaseFiles: expoDatabaseFiles,
     fileAccess: createExpoFileAccess(consoleLogger),
     haptics,
     httpAdapter,

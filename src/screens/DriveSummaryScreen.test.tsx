@@ -4,7 +4,8 @@ import { router } from 'expo-router';
 import { Path } from 'react-native-svg';
 
 import { buildDrive } from '../../test/builders/drives';
-import { pressButton, simulateDriving } from '../../test/screens/actions';
+import { repeatSpeed } from '../../test/builders/fixes';
+import { advanceTime, pressButton, simulateDriving } from '../../test/screens/actions';
 import { renderLocatedApp, startTrip } from '../../test/screens/journeys';
 import { listRowDistances, renderAppWithDrives } from '../../test/screens/logActions';
 import type { Drive } from '../types/drive';
@@ -158,4 +159,18 @@ describe('Done', () => {
     expect(listRowDistances()).toHaveLength(1);
     expect(router.canDismiss()).toBe(false);
   });
+});
+
+it('asks for the end of a drive with a forgotten Stop, and shows the chosen result', async () => {
+  const app = await renderLocatedApp();
+  await pressButton('Record');
+  await simulateDriving(app, repeatSpeed(60, 30));
+  jest.clearAllTimers();
+  await advanceTime(900_000);
+  await pressButton('Stop');
+  await advanceTime(1000);
+
+  await pressButton(/^End at 9:08/);
+
+  expect(screen.getByLabelText('Duration: 0:30')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Screen } from '../components/app/Screen';
 import { ReturnToRouteBar } from '../components/navigation/ReturnToRouteBar';
 import { EarlierEndDialog } from '../components/summary/EarlierEndDialog';
 import { NoSignalCard } from '../components/summary/NoSignalCard';
@@ -9,7 +10,7 @@ import { SpeedChartCard } from '../components/summary/SpeedChartCard';
 import { StatGrid } from '../components/summary/StatGrid';
 import { SummaryHeader } from '../components/summary/SummaryHeader';
 import { TimeSplitCard } from '../components/summary/TimeSplitCard';
-import { Button, EmptyState, Screen } from '../components/ui';
+import { Button, EmptyState } from '../components/ui';
 import { useApp } from '../contexts/AppContext';
 import { useAsyncResult } from '../hooks/useAsyncResult';
 import { messages } from '../i18n';

@@ -6,7 +6,8 @@ import { BackHeader } from '../components/about/BackHeader';
 import { LicenseRow } from '../components/about/LicenseRow';
 import licenses from '../components/about/licenses.json';
 import { TextSection } from '../components/about/TextSection';
-import { Label, Screen } from '../components/ui';
+import { Screen } from '../components/app/Screen';
+import { Label } from '../components/ui';
 import { messages } from '../i18n';
 import { SCREEN_MARGIN, spacing } from '../theme';
 

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Screen } from '../components/app/Screen';
 import { DriveList } from '../components/log/DriveList';
 import { LogHeader } from '../components/log/LogHeader';
-import { Button, EmptyState, Screen, Spinner } from '../components/ui';
+import { Button, EmptyState, Spinner } from '../components/ui';
 import { useApp, useAppStore } from '../contexts/AppContext';
 import { useTodayMs } from '../hooks/useTodayMs';
 import { messages } from '../i18n';

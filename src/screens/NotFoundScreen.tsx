@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, Screen } from '../components/ui';
+import { Screen } from '../components/app/Screen';
+import { Button, EmptyState } from '../components/ui';
 import { messages } from '../i18n';
 
 export function NotFoundScreen(): ReactElement {

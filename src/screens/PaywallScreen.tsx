@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Screen } from '../components/app/Screen';
 import { PaywallIntro } from '../components/subscription/PaywallIntro';
 import { PaywallLinks } from '../components/subscription/PaywallLinks';
 import { PaywallOffer } from '../components/subscription/PaywallOffer';
-import { Chip, IconButton, Screen } from '../components/ui';
+import { Chip, IconButton } from '../components/ui';
 import { useIsLandscape } from '../contexts/CompactLayoutContext';
 import { useGoBack } from '../hooks/useGoBack';
 import { usePaywall } from '../hooks/usePaywall';

@@ -1,9 +1,29 @@
 import { expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
+import { createSqlJsConnection, openSqlJsDatabase } from '../../dev/sql/sqlJsConnection';
+import { buildDrives, insertDrives } from '../../test/builders/drives';
+import { createFileBackedDependencies } from '../../test/fakes/createFileBackedDependencies';
 import { createFakeDependencies } from '../../test/fakes/createTestApp';
-import { pressButton } from '../../test/screens/actions';
+import { advanceTime, pressButton } from '../../test/screens/actions';
 import { renderApp } from '../../test/screens/renderApp';
+
+it('recovers a damaged database after asking, and states the number of drives', async () => {
+  // Each query of the file-backed database waits for a timer.
+  jest.useFakeTimers({ advanceTimers: true });
+  const sqlDatabase = await openSqlJsDatabase();
+  await insertDrives(
+    { openSqlConnection: async () => createSqlJsConnection(sqlDatabase) },
+    buildDrives(3),
+  );
+  const damagedFile = sqlDatabase.export().fill(0, 0, 100);
+  await renderApp({ dependencies: await createFileBackedDependencies(damagedFile) });
+
+  await pressButton('Recover drives');
+  await advanceTime(1000);
+
+  expect(screen.getByText('3 drives recovered')).toBeOnTheScreen();
+});
 
 it('opens the app on Retry after the database failed to open', async () => {
   const dependencies = await createFakeDependencies();

@@ -3,19 +3,17 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 
-import { FailurePage } from '../components/app/FailurePage';
+import { RepairResultDialog } from '../components/app/RepairResultDialog';
 import { SplashView } from '../components/app/SplashView';
-import { useApp, useAppStore } from '../contexts/AppContext';
+import { StartupFailure } from '../components/app/StartupFailure';
+import { useAppStore } from '../contexts/AppContext';
 import { useAppColorScheme, usePalette } from '../contexts/ColorSchemeContext';
 import { CompactLayoutProvider } from '../contexts/CompactLayoutContext';
 import { LockWarningProvider } from '../contexts/LockWarningContext';
 import { useAppFonts } from '../hooks/useAppFonts';
-import { messages } from '../i18n';
-import { startApp } from '../services/startApp';
 import { motionDurationMs } from '../theme';
 
 export function RootLayout(): ReactElement {
-  const app = useApp();
   const colorScheme = useAppColorScheme();
   const startupStatus = useAppStore('startup', (state) => state.status);
   const isLoading = !useAppFonts() || startupStatus === 'starting';
@@ -28,17 +26,14 @@ export function RootLayout(): ReactElement {
   return (
     <>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {startupStatus === 'failed' ? (
-        <FailurePage
-          icon="server-outline"
-          {...messages.app.startupFailed}
-          onRetry={() => startApp(app)}
-        />
+      {startupStatus !== 'ready' ? (
+        <StartupFailure status={startupStatus} />
       ) : (
         <CompactLayoutProvider>
           <LockWarningProvider>
             <RootStack />
           </LockWarningProvider>
+          <RepairResultDialog />
         </CompactLayoutProvider>
       )}
     </>

@@ -5,6 +5,7 @@ import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { Screen } from '../components/app/Screen';
 import { ReturnToRouteBar } from '../components/navigation/ReturnToRouteBar';
 import { LocalityChip } from '../components/search/LocalityChip';
 import { PresetHeader } from '../components/search/PresetHeader';
@@ -12,7 +13,7 @@ import { PresetSuggestions } from '../components/search/PresetSuggestions';
 import { SearchField } from '../components/search/SearchField';
 import { SearchResults } from '../components/search/SearchResults';
 import { SearchStart } from '../components/search/SearchStart';
-import { Button, Screen } from '../components/ui';
+import { Button } from '../components/ui';
 import { useApp, useAppStore } from '../contexts/AppContext';
 import { usePalette } from '../contexts/ColorSchemeContext';
 import { useGoBack } from '../hooks/useGoBack';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Screen } from '../components/app/Screen';
 import { BackupRows } from '../components/settings/BackupRows';
 import { LinkRow } from '../components/settings/LinkRow';
 import { PreferenceRows } from '../components/settings/PreferenceRows';
@@ -9,7 +10,7 @@ import { Section } from '../components/settings/Section';
 import { SectionScrollView } from '../components/settings/SectionScrollView';
 import { ThemeGrid } from '../components/settings/ThemeGrid';
 import { SubscriptionRow } from '../components/subscription/SubscriptionRow';
-import { Screen, ScreenTitle } from '../components/ui';
+import { ScreenTitle } from '../components/ui';
 import { messages } from '../i18n';
 
 export function SettingsScreen(): ReactElement {

@@ -1,4 +1,5 @@
 import { Database } from './database/database';
+import { DatabaseRepair } from './database/databaseRepair';
 import { Timeline } from './location/timeline';
 import { getDefaultSettings, SettingsService } from './settingsService';
 import { ToastService } from './toastService';
@@ -7,13 +8,20 @@ import type { AppDependencies } from '../types/dependencies';
 
 type Dependencies = Pick<
   AppDependencies,
-  'appLifecycle' | 'clock' | 'config' | 'keyValueStorage' | 'logger' | 'openSqlConnection'
+  | 'appLifecycle'
+  | 'clock'
+  | 'config'
+  | 'databaseFiles'
+  | 'keyValueStorage'
+  | 'logger'
+  | 'openSqlConnection'
 >;
 
 /** What nearly every service depends on. */
 export interface Core {
   stores: Stores;
   database: Database;
+  databaseRepair: DatabaseRepair;
   timeline: Timeline;
   toastService: ToastService;
   settingsService: SettingsService;
@@ -22,9 +30,11 @@ export interface Core {
 export function createCore(dependencies: Dependencies): Core {
   const stores = createStores(getDefaultSettings(dependencies));
   const toastService = new ToastService({ stores });
+  const database = new Database(dependencies.openSqlConnection);
   return {
     stores,
-    database: new Database(dependencies.openSqlConnection),
+    database,
+    databaseRepair: new DatabaseRepair({ ...dependencies, database }),
     timeline: new Timeline(dependencies),
     toastService,
     settingsService: new SettingsService({ ...dependencies, stores, toastService }),

@@ -7,12 +7,9 @@ import { INITIAL_NAVIGATION_STATE, type NavigationState } from './navigationStat
 import { INITIAL_RECORDING_STATE, type RecordingState } from './recordingState';
 import { INITIAL_SAVED_PLACES_STATE, type SavedPlacesState } from './savedPlacesState';
 import type { Settings } from './settingsState';
+import { INITIAL_STARTUP_STATE, type StartupState } from './startupState';
 import { INITIAL_SUBSCRIPTION_STATE, type SubscriptionState } from './subscriptionState';
 import type { ToastState } from './toastState';
-
-interface StartupState {
-  status: 'starting' | 'ready' | 'failed';
-}
 
 export interface StoreStates {
   destination: DestinationState;
@@ -39,7 +36,7 @@ export function createStores(defaultSettings: Settings): Stores {
     recording: createStore(() => INITIAL_RECORDING_STATE),
     savedPlaces: createStore(() => INITIAL_SAVED_PLACES_STATE),
     settings: createStore(() => defaultSettings),
-    startup: createStore<StartupState>(() => ({ status: 'starting' })),
+    startup: createStore(() => INITIAL_STARTUP_STATE),
     subscription: createStore(() => INITIAL_SUBSCRIPTION_STATE),
     toast: createStore<ToastState>(() => ({ toast: null })),
   };

@@ -30,7 +30,8 @@ export type CarAction =
   | { type: 'retryRoute' | 'startTrip' | 'retryReroute' | 'endTrip' }
   | { type: 'resumeTrip' | 'discardResumableRoute' }
   | { type: 'toggleVoice' | 'toggleOverview' | 'toggleTracking' }
-  | { type: 'startRecording' | 'stopRecording' };
+  | { type: 'startRecording' | 'stopRecording' }
+  | { type: 'chooseDriveEnd'; endsEarlier: boolean };
 
 export type CarIcon =
   | 'error'

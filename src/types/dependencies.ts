@@ -7,6 +7,7 @@ import type { CarSurface } from './car';
 import type {
   AppLifecycle,
   Clock,
+  DatabaseFiles,
   Haptics,
   KeepAwake,
   KeyValueStorage,
@@ -37,6 +38,7 @@ export interface AppDependencies {
   carSurface: CarSurface;
   clock: Clock;
   createId: () => string;
+  databaseFiles: DatabaseFiles;
   fileAccess: FileAccess;
   haptics: Haptics;
   httpAdapter: AxiosAdapter;
@@ -45,7 +47,7 @@ export interface AppDependencies {
   locationProvider: LocationProvider;
   logger: Logger;
   MapView: ComponentType<MapViewProps>;
-  openSqlConnection: () => Promise<SqlConnection>;
+  openSqlConnection: (fileName: string) => Promise<SqlConnection>;
   operatingSystem: OperatingSystem;
   speechSynthesizer: SpeechSynthesizer;
 }

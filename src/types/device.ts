@@ -17,6 +17,14 @@ export interface SqlConnection {
   executeScript(sql: string): Promise<void>;
   runStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+/** The files in the database's directory, by name. */
+export interface DatabaseFiles {
+  hasFile(name: string): Promise<boolean>;
+  readFile(name: string): Promise<Uint8Array>;
+  renameFile(name: string, newName: string): Promise<void>;
 }
 
 export interface KeyValueStorage {

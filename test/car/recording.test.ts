@@ -194,3 +194,39 @@ describe('the summary card', () => {
     expect(getAlert(app)?.title).toBe('Drive saved');
   });
 });
+
+it('shows a notice while fixes cannot be stored', async () => {
+  const app = await createRecordingApp();
+  await setDatabaseReadOnly(app, true);
+
+  await driveDistance(app, 100);
+
+  expect(app.carSurface.getTemplate('map').notice).toMatchObject({
+    title: 'Your drive isn’t being stored',
+    body: expect.stringContaining('1.00 km'),
+  });
+});
+
+describe('Stop after 15 minutes parked', () => {
+  async function stopLate() {
+    const app = await createRecordingApp();
+    await vi.advanceTimersByTimeAsync(900_000);
+    await pressControl(app, 'Stop');
+    return app;
+  }
+
+  it('shows both results', async () => {
+    expect(formatStats(getAlert(await stopLate()).stats)).toEqual({
+      'End at 9:08': '1.00 km / 1 min',
+      'Keep everything': '1.00 km / 16 min',
+    });
+  });
+
+  it('shows the summary of the chosen end', async () => {
+    const app = await stopLate();
+
+    await pressControl(app, 'End at 9:08');
+
+    expect(formatStats(getAlert(app).stats).Duration).toBe('0:51');
+  });
+});

@@ -8,8 +8,10 @@ import {
   FakeSpeechSynthesizer,
 } from './fakeDevices';
 import { FakeFileAccess } from './fakeFileAccess';
+import { FakeFileStorage } from './fakeFileStorage';
 import { FakeLocationProvider } from './fakeLocationProvider';
 import { API_URL, FakeNetwork, TILE_BASE_URL } from './fakeNetwork';
+import { createDatabaseFiles } from '../../dev/browser/storedDatabaseFiles';
 import { createSqlJsConnection, openSqlJsDatabase } from '../../dev/sql/sqlJsConnection';
 import { createCore } from '../../src/services/createCore';
 import { ORIGIN } from '../builders/fixes';
@@ -33,6 +35,7 @@ export async function createFakeDevice() {
     appLifecycle: new FakeAppLifecycle(),
     clock: { getTimeMs: () => Date.now(), getMonotonicTimeMs: () => performance.now() },
     createId: () => `id-${++idCount}`,
+    databaseFiles: createDatabaseFiles(new FakeFileStorage()),
     fileAccess: new FakeFileAccess(),
     haptics: new FakeHaptics(),
     httpAdapter: network.adapter,

@@ -46,6 +46,7 @@ function addInterceptor(connection: SqlConnection, interceptSql: SqlInterceptor)
     return operation();
   }
   return {
+    ...connection,
     executeScript: (sql) => runIntercepted(sql, () => connection.executeScript(sql)),
     runStatement: (sql, values) => runIntercepted(sql, () => connection.runStatement(sql, values)),
     selectRows: (sql, values) => runIntercepted(sql, () => connection.selectRows(sql, values)),

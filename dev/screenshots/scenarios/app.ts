@@ -22,6 +22,31 @@ export const appScenarios: Scenario[] = [
     steps: [{ name: 'app-database-failed', expectedText: app.startupFailed.title }],
   },
   {
+    steps: [
+      {
+        name: 'app-database-damaged',
+        action: async (driver) => {
+          await driver.panel.pressButton('Add sample drives');
+          await driver.openTab('Log');
+          await driver.phone.waitForText(messages.log.stats.topSpeed);
+          await driver.launchApp('/?fault=database-damaged');
+        },
+        expectedText: app.databaseDamaged.title,
+      },
+      {
+        name: 'app-database-repaired',
+        action: ({ phone }) => phone.pressButton(app.databaseDamaged.action),
+        expectedText: /^\d+ drives recovered$/,
+        area: 'dialog',
+      },
+      {
+        name: 'app-database-too-new',
+        action: (driver) => driver.launchApp('/?fault=database-too-new'),
+        expectedText: app.databaseTooNew.title,
+      },
+    ],
+  },
+  {
     initialUrl: '/?fault=map-error',
     steps: [{ name: 'app-error-boundary', expectedText: app.crash.title }],
   },

@@ -49,8 +49,7 @@ const steps: Step[] = [
   },
   {
     name: 'recording-no-signal',
-    action: (app) =>
-      app.fastForwardUntil(app.phone.root.getByText(recording.warnings.noSignal.title)),
+    action: (app) => app.fastForwardUntil(app.phone.getText(recording.warnings.noSignal.title)),
     expectedText: recording.warnings.noSignal.title,
   },
   {
@@ -69,7 +68,7 @@ const steps: Step[] = [
   {
     name: 'recording-recovered-toast',
     action: (app) => app.launchApp(),
-    expectedText: 'Recording was interrupted',
+    expectedText: /^Recording was interrupted/,
   },
 ];
 

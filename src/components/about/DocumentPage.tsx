@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { BackHeader } from './BackHeader';
+import { Screen } from '../app/Screen';
 import { SectionScrollView } from '../settings/SectionScrollView';
-import { Screen } from '../ui';
 
 interface DocumentPageProps {
   title: string;

@@ -10,17 +10,23 @@ interface FailurePageProps {
   icon: IconName;
   title: string;
   body: string;
+  /** Defaults to Retry. */
+  action?: string;
   onRetry: () => void;
 }
 
 /** Replaces the whole app, so it uses no navigator. */
-export function FailurePage({ onRetry, ...messageProps }: FailurePageProps): ReactElement {
+export function FailurePage({
+  action = messages.common.retry,
+  onRetry,
+  ...messageProps
+}: FailurePageProps): ReactElement {
   const palette = usePalette();
 
   return (
     <SafeAreaView style={[styles.page, { backgroundColor: palette.background }]}>
       <EmptyState tone="error" {...messageProps}>
-        <Button label={messages.common.retry} icon="refresh" size="large" onPress={onRetry} />
+        <Button label={action} icon="refresh" size="large" onPress={onRetry} />
       </EmptyState>
     </SafeAreaView>
   );

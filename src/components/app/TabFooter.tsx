@@ -8,12 +8,10 @@ import { useAppStore } from '../../contexts/AppContext';
 import { useSideMargin } from '../../hooks/useSideMargin';
 import { SCREEN_MARGIN, spacing } from '../../theme';
 import { ReturnToRouteBar } from '../navigation/ReturnToRouteBar';
-import { RecordingBar } from '../recording/RecordingBar';
 
 /** The bars under every tab. The Destination sheet takes their space on Map. */
 export function TabFooter(props: BottomTabBarProps): ReactElement | null {
   const hasPlan = useAppStore('destination', (state) => state.plan !== null);
-  const isRecording = useAppStore('recording', (state) => state.status === 'recording');
   const hasUpgradePrompt = useAppStore('subscription', (state) => state.isUpgradePromptVisible);
   const barPadding = { paddingHorizontal: useSideMargin() + SCREEN_MARGIN };
   const isMapTab = props.state.routes[props.state.index].name === 'index';
@@ -26,7 +24,6 @@ export function TabFooter(props: BottomTabBarProps): ReactElement | null {
           <CarUpgradePrompt />
         </View>
       )}
-      {isRecording && !isMapTab && <RecordingBar style={barPadding} />}
       <ReturnToRouteBar style={[styles.returnBar, barPadding]} />
       <TabBar {...props} />
     </View>

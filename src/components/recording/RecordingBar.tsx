@@ -1,20 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RecordingStatus } from './RecordingStatus';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useLiveSpeed } from '../../hooks/useLiveSpeed';
 import { messages } from '../../i18n';
-import { spacing, touchTarget } from '../../theme';
+import { radius, spacing, touchTarget } from '../../theme';
 import { Icon, QuantityText, Touchable } from '../ui';
 
-interface RecordingBarProps {
-  style: StyleProp<ViewStyle>;
-}
-
-/** Keeps a recording and its live speed on screen in the tabs that have no map. */
-export function RecordingBar({ style }: RecordingBarProps): ReactElement {
+/** Keeps a recording and its live speed on the screens that have no map. */
+export function RecordingBar(): ReactElement {
   const palette = usePalette();
   const router = useRouter();
   const speed = useLiveSpeed();
@@ -22,12 +18,8 @@ export function RecordingBar({ style }: RecordingBarProps): ReactElement {
   return (
     <Touchable
       accessibilityHint={messages.recordingControls.openMapHint}
-      onPress={() => router.navigate('/')}
-      style={[
-        styles.bar,
-        { backgroundColor: palette.surface, borderColor: palette.outline },
-        style,
-      ]}
+      onPress={() => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/'))}
+      style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.outline }]}
     >
       <RecordingStatus />
       <QuantityText quantity={speed} variant="subtitle" weight="bold" />
@@ -42,6 +34,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: touchTarget.minimum,
-    borderTopWidth: 1,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radius.button,
   },
 });

@@ -15,7 +15,6 @@ export * from './ListRow';
 export * from './Notice';
 export * from './ProgressBar';
 export * from './QuantityText';
-export * from './Screen';
 export * from './ScreenTitle';
 export * from './SegmentedControl';
 export * from './Sheet';

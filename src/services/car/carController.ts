@@ -10,6 +10,7 @@ import type { AppDependencies } from '../../types/dependencies';
 import type { Unsubscribe } from '../../types/device';
 import { isPresetId } from '../../types/savedPlace';
 import type { ApiClient } from '../api/apiClient';
+import type { DriveLogService } from '../driveLog/driveLogService';
 import type { DestinationService } from '../navigation/destinationService';
 import type { NavigationService } from '../navigation/navigationService';
 import type { RecordingService } from '../recording/recordingService';
@@ -28,6 +29,7 @@ export interface CarControllerDependencies extends Pick<
   apiClient: ApiClient;
   destinationService: DestinationService;
   localityService: LocalityService;
+  driveLogService: DriveLogService;
   navigationService: NavigationService;
   recordingService: RecordingService;
   savedPlacesService: SavedPlacesService;
@@ -121,6 +123,8 @@ export class CarController {
         return destinationService.setTracking(!stores.destination.getState().isTracking);
       case 'startRecording':
         return this.startRecording();
+      case 'chooseDriveEnd':
+        return this.chooseDriveEnd(action.endsEarlier);
       case 'stopRecording':
         return recordingService.stopRecording();
     }
@@ -148,6 +152,16 @@ export class CarController {
     const localityRefresh = this.placeSearch.openSearch();
     this.viewModel.store.setState({ screen: 'search' });
     await localityRefresh;
+  }
+
+  /** After a failed write the whole drive stays saved, and Drive Summary asks again. */
+  private async chooseDriveEnd(endsEarlier: boolean): Promise<void> {
+    const result = this.viewModel.store.getState().recordingResult;
+    if (result?.outcome !== 'saved' || result.earlierEnd === null) return;
+    const stats = endsEarlier ? result.earlierEnd : result.drive;
+    const isStored = await this.dependencies.driveLogService.chooseDriveEnd(result.drive, stats);
+    const drive = isStored ? { ...result.drive, ...stats } : result.drive;
+    this.viewModel.showAlert({ outcome: 'saved', drive, earlierEnd: null });
   }
 
   private goBack(): void {

@@ -24,7 +24,7 @@ export function buildMapTemplate(snapshot: CarSnapshot): CarMapTemplate {
     trip: trip && buildCarTrip(trip, snapshot),
     recordingPanel: buildRecordingPanel(snapshot),
     notice: buildMapNotice(snapshot),
-    alert: recordingResult && buildRecordingAlert(recordingResult, snapshot.settings.speedUnit),
+    alert: recordingResult && buildRecordingAlert(recordingResult, snapshot),
   };
 }
 

@@ -1,8 +1,12 @@
 import type { CarSnapshot, RecordingResult } from './carSnapshot';
 import { messages } from '../../i18n';
 import type { CarAction, CarAlert, CarButton, CarPanel, CarStat } from '../../types/car';
+import type { Drive, FinalDriveStats } from '../../types/drive';
 import type { SpeedUnit } from '../../types/settings';
-import { formatDistances, formatDuration, formatSpeed } from '../../utils/format';
+import { formatDistances, formatDuration, formatSpeed, formatTravelTime } from '../../utils/format';
+import { formatTimeOfDay } from '../../utils/formatDate';
+import { getEndedAt } from '../recording/driveResult';
+import { getRecordingWarning } from '../recording/recordingWarning';
 
 const texts = messages.car.recording;
 
@@ -36,9 +40,11 @@ export function buildRecordingPanel({ location, recording, settings }: CarSnapsh
   };
 }
 
-export function buildRecordingAlert(result: RecordingResult, speedUnit: SpeedUnit): CarAlert {
+export function buildRecordingAlert(result: RecordingResult, snapshot: CarSnapshot): CarAlert {
+  const { speedUnit } = snapshot.settings;
   switch (result.outcome) {
     case 'saved':
+      if (result.earlierEnd) return buildEarlierEndAlert(result.drive, result.earlierEnd, snapshot);
       return {
         icon: 'success',
         tone: 'success',
@@ -51,12 +57,48 @@ export function buildRecordingAlert(result: RecordingResult, speedUnit: SpeedUni
         buttons: [DONE_BUTTON],
       };
     case 'discarded':
-      return { icon: 'information', tone: 'primary', ...texts.discarded, buttons: [DONE_BUTTON] };
-    case 'failed':
-      return buildFailureAlert(texts.saveFailed, { type: 'stopRecording' });
+      return {
+        icon: 'information',
+        tone: 'primary',
+        ...texts.discarded[result.cause],
+        buttons: [DONE_BUTTON],
+      };
+    case 'failed': {
+      const body = getRecordingWarning(snapshot.recording)?.body ?? '';
+      return buildFailureAlert({ title: texts.saveFailed, body }, { type: 'stopRecording' });
+    }
     case 'startFailed':
       return buildFailureAlert(texts.startFailed, { type: 'startRecording' });
   }
+}
+
+function buildEarlierEndAlert(
+  drive: Drive,
+  earlierEnd: FinalDriveStats,
+  { is24Hour, settings }: CarSnapshot,
+): CarAlert {
+  const { title, body, endAt, keepAll } = messages.recording.earlierEnd;
+  const parkedAt = formatTimeOfDay(getEndedAt(drive.startedAt, earlierEnd), is24Hour);
+  const options = [
+    { label: endAt(parkedAt), stats: earlierEnd, endsEarlier: true },
+    { label: keepAll, stats: drive, endsEarlier: false },
+  ];
+  return {
+    icon: 'information',
+    tone: 'primary',
+    title,
+    body: body(parkedAt),
+    stats: options.map(({ label, stats }) => ({
+      label,
+      quantity: formatDistances(stats.distanceM, settings.speedUnit)[0],
+      secondaryQuantity: formatTravelTime(stats.durationS),
+    })),
+    buttons: options.map(({ label, endsEarlier }) => ({
+      label,
+      variant: endsEarlier ? 'filled' : 'tonal',
+      action: { type: 'chooseDriveEnd', endsEarlier },
+    })),
+  };
 }
 
 function buildFailureAlert(

@@ -1,7 +1,13 @@
 import { Mutex } from 'async-mutex';
 
+import { classifyOpenError, DatabaseDamagedError, DatabaseTooNewError } from './databaseErrors';
 import { MIGRATIONS } from './migrations';
 import type { SqlConnection, SqlValue } from '../../types/device';
+
+/** Holds every user's drives: a different name would open an empty database. */
+export const DATABASE_FILE_NAME = 'pacenote.db';
+/** A higher `user_version` comes from a damaged header, not from a newer release. */
+const MAX_PLAUSIBLE_VERSION = 200;
 
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
@@ -20,7 +26,7 @@ export class Database {
   private connection: SqlConnection | null = null;
 
   constructor(
-    private readonly openConnection: () => Promise<SqlConnection>,
+    private readonly openConnection: (fileName: string) => Promise<SqlConnection>,
     private readonly migrations: string[] = MIGRATIONS,
   ) {}
 
@@ -52,13 +58,21 @@ export class Database {
   }
 
   private async openAndMigrate(): Promise<SqlConnection> {
-    const connection = await this.openConnection();
-    await connection.executeScript(CONNECTION_PRAGMAS);
-    const [{ user_version: storedVersion }] = await connection.selectRows<{ user_version: number }>(
-      'PRAGMA user_version',
-    );
+    const connection = await this.openConnection(DATABASE_FILE_NAME);
+    try {
+      await connection.executeScript(CONNECTION_PRAGMAS);
+      await this.migrateSchema(connection, await readVerifiedVersion(connection));
+      return connection;
+    } catch (error) {
+      // A repair renames the file, which must not be open then.
+      await Promise.allSettled([connection.close()]);
+      throw classifyOpenError(error);
+    }
+  }
+
+  private async migrateSchema(connection: SqlConnection, storedVersion: number): Promise<void> {
     if (storedVersion > this.migrations.length) {
-      throw new Error(
+      throw new DatabaseTooNewError(
         `Database user_version must be at most ${this.migrations.length}, received ${storedVersion}`,
       );
     }
@@ -69,8 +83,17 @@ export class Database {
         ),
       );
     }
-    return connection;
   }
+}
+
+/** Rejects with `DatabaseDamagedError` unless every page and the version are valid. */
+async function readVerifiedVersion(connection: SqlConnection): Promise<number> {
+  const [{ result, version }] = await connection.selectRows<{ result: string; version: number }>(
+    `SELECT quick_check AS result, user_version AS version
+     FROM pragma_quick_check, pragma_user_version LIMIT 1`,
+  );
+  if (result === 'ok' && version >= 0 && version <= MAX_PLAUSIBLE_VERSION) return version;
+  throw new DatabaseDamagedError(`quick_check returned "${result}" at user_version ${version}`);
 }
 
 async function runInTransaction(

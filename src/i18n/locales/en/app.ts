@@ -12,7 +12,23 @@ export const app = {
   },
   startupFailed: {
     title: 'Your drives couldn’t be opened',
-    body: 'Nothing has been deleted. Check that your phone has free storage and that Pacenote is up to date, then try again.',
+    body: 'Nothing has been deleted. Check that your phone has free storage, then try again.',
+  },
+  databaseTooNew: {
+    title: 'Update Pacenote to open your drives',
+    body: 'They were saved by a newer version. Nothing has been changed or deleted.',
+  },
+  databaseDamaged: {
+    title: 'Your drive log is damaged',
+    body: 'Pacenote can start a new log with every drive that it can still read. The damaged file stays on your phone.',
+    action: 'Recover drives',
+  },
+  databaseRepaired: {
+    title: (driveCount: number): string =>
+      driveCount === 0
+        ? 'No drives could be recovered'
+        : `${driveCount} ${driveCount === 1 ? 'drive' : 'drives'} recovered`,
+    body: 'If a drive is missing and you have a backup, restore it in Settings.',
   },
   crash: {
     title: 'Something went wrong',

@@ -28,7 +28,10 @@ export const car = {
     whileUsing: 'Location is set to “While using”',
     startFailed: { title: 'Couldn’t start recording', body: 'Nothing is being recorded.' },
     saved: { title: 'Drive saved', body: 'It’s in your log.' },
-    discarded: { title: 'Drive too short to save', body: 'Drives need at least 10 s and 20 m.' },
-    saveFailed: { title: 'Couldn’t save this drive', body: 'Nothing has been lost.' },
+    discarded: {
+      tooShort: { title: 'Drive too short to save', body: 'Drives need at least 10 s and 20 m.' },
+      noSignal: { title: 'Drive not saved', body: 'There was no GPS signal.' },
+    },
+    saveFailed: 'Couldn’t save this drive',
   },
 };

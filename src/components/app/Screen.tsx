@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastHost } from './ToastHost';
+import { useAppStore } from '../../contexts/AppContext';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useSideMargin } from '../../hooks/useSideMargin';
 import { SCREEN_MARGIN, spacing } from '../../theme';
+import { RecordingBar } from '../recording/RecordingBar';
+import { ToastHost } from '../ui/ToastHost';
 
 interface ScreenProps {
   children: ReactNode;
@@ -15,12 +17,15 @@ interface ScreenProps {
   isTab?: boolean;
 }
 
-/** The frame of every screen without a map: background, safe areas, toast and footer. */
+/** The frame of every screen without a map: background, safe areas, toast, live speed and footer. */
 export function Screen({ children, footer, isTab = false }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sideMargin = useSideMargin();
-  const bottomInset = isTab ? 0 : Math.max(insets.bottom, footer ? spacing.lg : 0);
+  const isRecording = useAppStore('recording', (state) => state.status === 'recording');
+  const hasFooter = isRecording || Boolean(footer);
+  const footerInset = isTab ? spacing.sm : Math.max(insets.bottom, spacing.lg);
+  const contentInset = isTab ? 0 : insets.bottom;
 
   return (
     <View
@@ -29,7 +34,7 @@ export function Screen({ children, footer, isTab = false }: ScreenProps): ReactE
         {
           backgroundColor: palette.background,
           paddingTop: insets.top,
-          paddingBottom: bottomInset,
+          paddingBottom: hasFooter ? footerInset : contentInset,
           paddingHorizontal: sideMargin,
         },
       ]}
@@ -40,7 +45,12 @@ export function Screen({ children, footer, isTab = false }: ScreenProps): ReactE
           <ToastHost />
         </View>
       </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {hasFooter && (
+        <View style={styles.footer}>
+          {isRecording && <RecordingBar />}
+          {footer}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,0 +1,15 @@
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory } from 'expo-sqlite';
+
+import type { DatabaseFiles } from '../types/device';
+
+function getFile(name: string): File {
+  // expo-sqlite gives a path, and expo-file-system takes a URI.
+  return new File(`file://${defaultDatabaseDirectory}`, name);
+}
+
+export const expoDatabaseFiles: DatabaseFiles = {
+  hasFile: async (name) => getFile(name).exists,
+  readFile: (name) => getFile(name).bytes(),
+  renameFile: async (name, newName) => getFile(name).rename(newName),
+};
