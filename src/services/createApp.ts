@@ -12,6 +12,7 @@ import { connectNavigation } from './navigation/connectNavigation';
 import { DestinationService } from './navigation/destinationService';
 import { NavigationService } from './navigation/navigationService';
 import { RecordingService } from './recording/recordingService';
+import { announceRecordingWarnings } from './recording/recordingWarning';
 import { LocalityService } from './search/localityService';
 import { RecentPlacesService } from './search/recentPlacesService';
 import { SavedPlacesService } from './search/savedPlacesService';
@@ -62,6 +63,7 @@ export function createApp(dependencies: AppDependencies): App {
   startKeepAwakeSync(core);
   startLastCenterSync(core);
   connectNavigation(phoneServices);
+  announceRecordingWarnings(core.stores, (text) => baseServices.announcer.announceWarning(text));
   phoneServices.driveLogService.startListening();
   return {
     ...phoneServices,
