@@ -14,7 +14,7 @@ interface RouteRowProps extends RouteSummary {
   onPress: () => void;
 }
 
-/** One option of a route choice. */
+/** One option of a route choice. A compact row has its tags under the time, to widen the texts. */
 export function RouteRow({
   time,
   title,
@@ -37,14 +37,16 @@ export function RouteRow({
       onPress={onPress}
       style={[styles.row, isCompact && styles.compactRow, colors]}
     >
-      <QuantityText
-        quantity={time}
-        variant={isCompact ? 'subtitle' : 'title'}
-        weight="bold"
-        color={isSelected ? 'primaryLabel' : 'onSurface'}
-        unitColor={isSelected ? 'primaryLabel' : 'onSurfaceVariant'}
-        style={isCompact ? styles.compactTime : styles.time}
-      />
+      <View style={isCompact ? styles.compactTime : styles.time}>
+        <QuantityText
+          quantity={time}
+          variant={isCompact ? 'subtitle' : 'title'}
+          weight="bold"
+          color={isSelected ? 'primaryLabel' : 'onSurface'}
+          unitColor={isSelected ? 'primaryLabel' : 'onSurfaceVariant'}
+        />
+        {isCompact && <RouteTags tags={tags} />}
+      </View>
       <View style={styles.texts}>
         <Text weight="semibold" numberOfLines={1}>
           {title}
@@ -53,7 +55,7 @@ export function RouteRow({
           {subtitle}
         </Text>
       </View>
-      <RouteTags tags={tags} />
+      {!isCompact && <RouteTags tags={tags} />}
     </Touchable>
   );
 }
@@ -68,8 +70,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1.5,
   },
-  compactRow: { paddingVertical: 2 },
+  compactRow: { paddingVertical: 3 },
   time: { minWidth: 72 },
-  compactTime: { minWidth: 54 },
+  compactTime: { minWidth: 54, alignItems: 'flex-start' },
   texts: { flex: 1 },
 });

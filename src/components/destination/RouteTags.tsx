@@ -13,7 +13,10 @@ export function RouteTags({ tags }: { tags: string[] }): ReactElement | null {
   return (
     <View style={styles.tags}>
       {tags.map((tag) => (
-        <View key={tag} style={[styles.tag, { backgroundColor: palette.warningContainer }]}>
+        <View
+          key={tag}
+          style={[styles.tag, { backgroundColor: palette.surface, borderColor: palette.warning }]}
+        >
           <Text variant="small" color="warning" align="center">
             {tag}
           </Text>
@@ -25,5 +28,5 @@ export function RouteTags({ tags }: { tags: string[] }): ReactElement | null {
 
 const styles = StyleSheet.create({
   tags: { gap: 2 },
-  tag: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.pill },
+  tag: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: radius.pill, borderWidth: 1 },
 });

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createSelection, offerRoutes } from './routeOffer';
 import { buildCoordinate, buildFix, ORIGIN } from '../../../test/builders/fixes';
 import { buildAirportRoute } from '../../../test/navigation/routeChoices';
+import { toLonLat } from '../geo';
 
 const PARKED_FIX = buildFix({ ...ORIGIN, speedKmh: 0 });
 
@@ -37,6 +38,13 @@ describe('offerRoutes', () => {
 
   it('omits a route that nearly duplicates a faster one', () => {
     expect(getNames(offer([A, buildRoute('copy', 1010), B]))).toEqual(['A', 'B']);
+  });
+
+  it('omits a route that only loops round a block before it joins a faster one', () => {
+    const block = [buildCoordinate(0, -500), buildCoordinate(500, -500), buildCoordinate(500)];
+    const loop = { ...B, geometry: [ORIGIN, ...block].map(toLonLat).concat(A.geometry.slice(1)) };
+
+    expect(getNames(offer([A, loop]))).toEqual(['A']);
   });
 
   it('omits a route that takes twice as long', () => {

@@ -16,8 +16,11 @@ const MAX_TIME_MARGIN_S = 120;
 
 const OVERLAP_SAMPLE_COUNT = 50;
 const OVERLAP_TOLERANCE_M = 20;
-/** Two routes with at least this overlap count as one. */
+/** A route with this overlap with a better one is not offered. */
+const MIN_DUPLICATE_OVERLAP = 0.75;
+/** A new route with this overlap with the selected one is the same route. */
 const MIN_SAME_ROUTE_OVERLAP = 0.9;
+/** The overlap from which a route is preferred as a replacement for the selected one. */
 const MIN_SIMILAR_ROUTE_OVERLAP = 0.5;
 
 /** A response with the origin of its request. */
@@ -76,9 +79,13 @@ function limitRoutes(rankedRoutes: RouteOption[]): RouteOption[] {
   const routes: RouteOption[] = [];
   for (const route of rankedRoutes) {
     const maxTimeS = rankedRoutes[0].timeS * MAX_TIME_RATIO + MAX_TIME_MARGIN_S;
-    if (route.timeS <= maxTimeS && !routes.some((other) => isSameRoute(route, other))) {
-      routes.push(route);
-    }
+    // The second test finds a route that adds a loop to a short one.
+    const isDuplicate = routes.some(
+      (other) =>
+        isMatch(route, other, MIN_DUPLICATE_OVERLAP) ||
+        isMatch(other, route, MIN_DUPLICATE_OVERLAP),
+    );
+    if (route.timeS <= maxTimeS && !isDuplicate) routes.push(route);
   }
   const bestRoutes = routes.slice(0, MAX_ROUTE_COUNT);
   const tollFreeRoute = rankedRoutes.find(({ hasToll }) => !hasToll);
@@ -92,7 +99,9 @@ function applySelection(
   selection: RouteSelection,
   fix: LocationFix,
 ): RouteOffer {
-  const sameIndex = routes.findIndex((route) => isSameRoute(route, selection.route));
+  const sameIndex = routes.findIndex((route) =>
+    isMatch(route, selection.route, MIN_SAME_ROUTE_OVERLAP),
+  );
   if (sameIndex !== -1) return { routes, selectedIndex: sameIndex };
 
   // The backend's alternatives differ between origins, so it can omit a route that the car is on.
@@ -114,8 +123,8 @@ function appendRoute(routes: RouteOption[], route: RouteOption): RouteOption[] {
   return [...routes.slice(0, MAX_ROUTE_COUNT - 1), route];
 }
 
-function isSameRoute(route: RouteOption, other: RouteOption): boolean {
-  return !route.hasToll === !other.hasToll && getOverlap(route, other) >= MIN_SAME_ROUTE_OVERLAP;
+function isMatch(route: RouteOption, other: RouteOption, minOverlap: number): boolean {
+  return !route.hasToll === !other.hasToll && getOverlap(route, other) >= minOverlap;
 }
 
 /** The fraction of `route` that runs along `other`. */
