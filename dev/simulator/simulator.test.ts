@@ -191,6 +191,15 @@ describe('launch', () => {
     const { drive } = await recordingService.stopRecording();
     expect(drive.zeroToHundredS).toBeCloseTo(7.1, 0);
   });
+
+  it('gives a top speed of at least 100 km/h', async () => {
+    const { autopilot, recordingService } = await launchApp();
+    await recordingService.startRecording();
+    autopilot.startLaunch();
+    await advanceSeconds(20);
+    const { drive } = await recordingService.stopRecording();
+    expect(drive.topSpeedKmh).toBeGreaterThanOrEqual(100);
+  });
 });
 
 describe('trace replay', () => {

@@ -7,7 +7,7 @@ test('a long press plans a route to the pin, and Start shows its first maneuver'
 }) => {
   await app.dropPin([0.8, 0.25]);
   await expect(app.phone.getText(/^\d+ min$/)).toBeVisible();
-  await expect(app.phone.getText(/^[\d.]+ k?m$/)).toBeVisible();
+  await expect(app.phone.getText(/^[\d.]+ k?m\b/)).toBeVisible();
 
   await app.phone.pressButton('Start');
 
@@ -24,6 +24,22 @@ test('a car that leaves the route offline is guided again once the network retur
   await expect(app.phone.getText('Waiting for signal, retrying')).toBeVisible();
 
   await app.panel.selectOption('Network', 'Online');
+  await app.setTimeScale(20);
+
+  await expect(app.phone.getText('You’ve arrived')).toBeVisible();
+});
+
+test('a car that misses a turn of the chosen toll-free route is guided to the destination', async ({
+  app,
+  page,
+}) => {
+  await app.selectDestination('General Hospital');
+  await app.phone.root.getByRole('radio', { name: /via Infirmary Road/ }).click();
+  await app.phone.pressButton('Start');
+
+  await app.panel.pressButton('Miss the next turn');
+  await app.setTimeScale(5);
+  await expect(page.getByTestId('speech-event')).toContainText([/recalculating/i]);
   await app.setTimeScale(20);
 
   await expect(app.phone.getText('You’ve arrived')).toBeVisible();
