@@ -19,7 +19,7 @@ function createProject(platform) {
       '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@exodus|@gorhom|@shopify|p-timeout))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@gorhom|@shopify|p-timeout))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

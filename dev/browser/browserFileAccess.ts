@@ -13,7 +13,7 @@ export const browserFileAccess: FileAccess = {
     if (file === undefined) return null;
     return {
       sizeBytes: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      readText: () => file.text(),
     };
   },
 

@@ -23,7 +23,7 @@ export function DataSection(): ReactElement {
   async function replayTrace(): Promise<string | null> {
     const file = await platform.fileAccess.pickFile();
     if (file === null) return null;
-    const fixes = parseTrace(new TextDecoder().decode(await file.readBytes()));
+    const fixes = parseTrace(await file.readText());
     simulator.replayTrace(fixes);
     return `Loaded ${fixes.length} fixes. The time scale sets the pace.`;
   }

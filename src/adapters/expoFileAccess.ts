@@ -25,7 +25,7 @@ export function createExpoFileAccess(logger: Logger): FileAccess {
     async pickFile() {
       // No MIME type filter: Android's file providers disagree on the type of a .json file.
       const { result: file } = await File.pickFileAsync();
-      return file && { sizeBytes: file.size, readBytes: () => file.bytes() };
+      return file && { sizeBytes: file.size, readText: () => file.text() };
     },
 
     async shareFile({ name, mimeType, text }) {

@@ -1,6 +1,7 @@
 export interface PickedFile {
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
+  /** Decodes as UTF-8. A byte-order mark may remain. */
+  readText(): Promise<string>;
 }
 
 export interface SharedFile {

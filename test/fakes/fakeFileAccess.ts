@@ -8,8 +8,8 @@ export class FakeFileAccess implements FileAccess {
   async pickFile() {
     const content = this.pickedContent;
     if (content === null) return null;
-    const bytes = typeof content === 'string' ? Buffer.from(content) : content;
-    return { sizeBytes: bytes.length, readBytes: async () => bytes };
+    const bytes = Buffer.from(content);
+    return { sizeBytes: bytes.length, readText: async () => bytes.toString() };
   }
 
   async shareFile(file: SharedFile) {

@@ -36,5 +36,5 @@ it('names the cause when a backup is truncated', async () => {
   const app = await renderAppWithDrives([], '/settings');
   app.fileAccess.pickedContent = BACKUP_TEXT.slice(0, 200);
   await pressButton('Restore from a file');
-  expect(screen.getByText('That backup is incomplete')).toBeOnTheScreen();
+  expect(screen.getByText('That backup is cut short or damaged')).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ const steps: Step[] = [
   {
     name: 'backup-rejected',
     action: (app) => restoreNextBackup(app, common.done, BACKUP_TEXT.slice(0, 500)),
-    expectedText: backup.failures.truncated.title,
+    expectedText: backup.failures.malformed.title,
     area: 'dialog',
   },
   {

@@ -1,4 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
 import { type Preferences, preferencesSchema } from '../../stores/settingsState';
@@ -19,17 +18,24 @@ export interface Backup {
 }
 
 export type BackupRejection =
-  | { cause: 'notBackup' | 'empty' | 'truncated' | 'newerVersion' | 'tooLarge' }
+  | { cause: 'notBackup' | 'empty' | 'malformed' | 'newerVersion' | 'tooLarge' }
   /** `path` locates the first invalid value, such as `drives[3].distanceM`. */
   | { cause: 'invalidValue'; path: string };
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.unknown() });
 
+/** Any RFC 3339 timestamp, converted to the one form that sorts correctly as text. */
+const timestampSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text).toISOString());
+
 const backupSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   settings: z.record(z.string(), z.unknown()).transform(pickValidPreferences),
   savedPlaces: z.array(savedPlaceSchema),
-  drives: z.array(driveSchema),
+  drives: z.array(driveSchema.extend({ startedAt: timestampSchema, endedAt: timestampSchema })),
 });
 
 /**
@@ -49,12 +55,11 @@ export function serializeBackup(backup: Backup, createdAt: string): string {
   );
 }
 
-export function parseBackup(
-  bytes: Uint8Array,
-): { backup: Backup } | { rejection: BackupRejection } {
+export function parseBackup(fileText: string): { backup: Backup } | { rejection: BackupRejection } {
   // Some of Android's file providers report no size before the file is read.
-  if (bytes.length > MAX_BACKUP_SIZE_BYTES) return { rejection: { cause: 'tooLarge' } };
-  const text = legacyHookDecode(bytes, 'utf-8').trim();
+  if (fileText.length > MAX_BACKUP_SIZE_BYTES) return { rejection: { cause: 'tooLarge' } };
+  // trim() also removes a byte-order mark.
+  const text = fileText.trim();
   if (text === '') return { rejection: { cause: 'empty' } };
 
   let json: unknown;
@@ -63,7 +68,7 @@ export function parseBackup(
   } catch {
     const hasFormatName = text.includes(`"${FORMAT_NAME}"`);
     const isHeaderPrefix = `{"format":"${FORMAT_NAME}"`.startsWith(text);
-    return { rejection: { cause: hasFormatName || isHeaderPrefix ? 'truncated' : 'notBackup' } };
+    return { rejection: { cause: hasFormatName || isHeaderPrefix ? 'malformed' : 'notBackup' } };
   }
 
   const header = headerSchema.safeParse(json);

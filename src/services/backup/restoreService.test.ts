@@ -81,12 +81,18 @@ describe('restoring on a new install', () => {
       'indentation and CRLF',
       (text: string) => JSON.stringify(JSON.parse(text), null, '\t').replaceAll('\n', '\r\n'),
     ],
-    ['UTF-16', (text: string) => Buffer.from(`\uFEFF${text}`, 'utf16le')],
     ['Latin-1', (text: string) => Buffer.from(text, 'latin1')],
   ])('reads a backup that an editor saved with %s', async (_, convertText) => {
     await restoreContent(convertText(backupText));
     expect(await listDrives()).toEqual(DRIVES);
   });
+});
+
+it('converts a startedAt with a UTC offset to UTC', async () => {
+  await restoreContent(
+    editBackup({ drives: [{ ...DRIVES[0], startedAt: '2025-02-01T13:30:00.123+05:30' }] }),
+  );
+  expect(await listDrives()).toEqual([DRIVES[0]]);
 });
 
 describe('merging', () => {
@@ -140,8 +146,8 @@ describe('failures', () => {
     ['notBackup', 'other JSON', () => '{"version": 1, "drives": []}'],
     ['notBackup', 'an image', () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0, 0xff)],
     ['empty', '0 bytes', () => ''],
-    ['truncated', 'a backup without its last byte', () => backupText.slice(0, -1)],
-    ['truncated', 'the first 12 bytes of a backup', () => backupText.slice(0, 12)],
+    ['malformed', 'a backup without its last byte', () => backupText.slice(0, -1)],
+    ['malformed', 'the first 12 bytes of a backup', () => backupText.slice(0, 12)],
     ['newerVersion', 'version 2', () => editBackup({ version: 2, drives: {} })],
     ['tooLarge', 'one byte over 50 MB', () => new Uint8Array(MAX_BACKUP_SIZE_BYTES + 1)],
   ])('reports %s for %s', async (cause, _, createContent) => {

@@ -40,18 +40,18 @@ export class RestoreService {
   /** Resolves to null when the user cancels the picker. After a failure, nothing has changed. */
   async restoreFromFile(onProgress: ProgressListener): Promise<RestoreResult | null> {
     const { fileAccess, logger } = this.dependencies;
-    let bytes: Uint8Array;
+    let text: string;
     try {
       const file = await fileAccess.pickFile();
       if (file === null) return null;
       if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return { outcome: 'failed', cause: 'tooLarge' };
       onProgress(0);
-      bytes = await file.readBytes();
+      text = await file.readText();
     } catch (error) {
       logger.logError('Failed to read the picked file', error);
       return { outcome: 'failed', cause: 'readFailed' };
     }
-    const result = parseBackup(bytes);
+    const result = parseBackup(text);
     if ('rejection' in result) return { outcome: 'failed', ...result.rejection };
     return this.mergeBackup(result.backup, onProgress);
   }

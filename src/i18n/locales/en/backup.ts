@@ -40,15 +40,15 @@ export const backup = {
   failures: {
     notBackup: {
       title: 'That isn’t a Pacenote backup',
-      body: `Choose the .json file that “Back up to a file” made. ${NOTHING_CHANGED}`,
+      body: `Choose the .json file that “Back up to a file” made. If you edited it, save it as UTF-8. ${NOTHING_CHANGED}`,
     },
     empty: {
       title: 'That file is empty',
       body: `It may not have finished copying or downloading. ${NOTHING_CHANGED}`,
     },
-    truncated: {
-      title: 'That backup is incomplete',
-      body: `The file is cut short or damaged. Copy it to this phone again, or make a new backup. ${NOTHING_CHANGED}`,
+    malformed: {
+      title: 'That backup is cut short or damaged',
+      body: `Copy the file to this phone again, or make a new backup. ${NOTHING_CHANGED}`,
     },
     newerVersion: {
       title: 'That backup is from a newer Pacenote',
@@ -68,7 +68,7 @@ export const backup = {
     },
   },
   invalidValue: {
-    title: 'That backup is damaged',
+    title: 'That backup has an error',
     body: (path: string): string =>
       `The entry “${path}” is missing or isn’t valid. ${NOTHING_CHANGED}`,
   },
