@@ -4,6 +4,7 @@ import type { Coordinate, RouteRequest } from '@pacenote/contract';
 import type { Actor } from '@valhallajs/valhallajs';
 
 import type { ValhallaManeuver } from './maneuver';
+import { promoteFastestPath } from './promoteFastestPath';
 import { decodeShape, type Geometry } from './shape';
 import { MAX_ALTERNATE_COUNT, MAX_ROAD_DISTANCE_M } from './valhallaActor';
 import { ApiError } from '../apiError';
@@ -14,7 +15,8 @@ interface Leg {
   /** Polyline with 6 decimals, latitude first. */
   shape: string;
   maneuvers: ValhallaManeuver[];
-  summary: { has_toll: boolean; has_ferry: boolean };
+  /** `time` is in seconds. */
+  summary: { time: number; has_toll: boolean; has_ferry: boolean };
 }
 
 export interface Path extends Leg {
@@ -117,33 +119,34 @@ async function findDeparturePoint(
   return nearestPoint && { ...origin, ...nearestPoint, ...heading, radius: 0 };
 }
 
-/** Returns a toll-free path along `bearingDeg` when each of `paths` that departs so has a toll. */
+function isTollFree(path: Path): boolean {
+  return !path.summary.has_toll;
+}
+
+/** Searches for a toll-free path along `bearingDeg`, unless `knownPaths` has one. */
 async function findTollFreePaths(
   actor: Actor,
   { origin, destination }: Endpoints,
   bearingDeg: number,
-  paths: Path[],
+  knownPaths: Path[],
 ): Promise<Path[]> {
-  const isTollFreeOption = (path: Path): boolean =>
-    !path.summary.has_toll && departsTowards(path, bearingDeg);
-  if (paths.some(isTollFreeOption)) return [];
+  if (knownPaths.some((path) => isTollFree(path) && departsTowards(path, bearingDeg))) return [];
   const endpoints = { origin: { ...origin, heading: bearingDeg }, destination };
-  return (await requestPaths(actor, endpoints, TOLL_FREE_OPTIONS)).filter(isTollFreeOption);
+  return (await requestPaths(actor, endpoints, TOLL_FREE_OPTIONS)).filter(isTollFree);
 }
 
-async function findOppositePaths(
+/** Returns the best path along `bearingDeg`, with the endpoints that it was found for. */
+async function findDirectedPath(
   actor: Actor,
   { origin, destination }: Endpoints,
-  bestPaths: Path[],
-): Promise<Path[]> {
-  const bearingDeg = (getDepartureBearingDeg(bestPaths[0]) + 180) % 360;
+  bearingDeg: number,
+): Promise<{ endpoints: Endpoints; path: Path } | undefined> {
   const departurePoint = await findDeparturePoint(actor, origin, bearingDeg);
-  if (!departurePoint) return [];
+  if (!departurePoint) return undefined;
   const endpoints = { origin: departurePoint, destination };
-  // Valhalla drops `heading` when no path satisfies it.
   const [path] = await requestPaths(actor, endpoints);
-  if (!path || !departsTowards(path, bearingDeg)) return [];
-  return [path, ...(await findTollFreePaths(actor, endpoints, bearingDeg, [path, ...bestPaths]))];
+  // Valhalla drops `heading` when no path satisfies it.
+  return path && departsTowards(path, bearingDeg) ? { endpoints, path } : undefined;
 }
 
 async function createNoRouteError(actor: Actor, { from, to }: RouteRequest): Promise<ApiError> {
@@ -168,8 +171,8 @@ export async function findBestPaths(
       origin: { ...request.from, ...snap, node_snap_tolerance: 0 },
       destination: { ...request.to, ...snap, search_filter: destinationFilter },
     };
-    const bestPaths = await requestPaths(actor, endpoints, { alternates: MAX_ALTERNATE_COUNT });
-    if (bestPaths.length > 0) return { endpoints, bestPaths };
+    const paths = await requestPaths(actor, endpoints, { alternates: MAX_ALTERNATE_COUNT });
+    if (paths.length > 0) return { endpoints, bestPaths: promoteFastestPath(paths) };
   }
   throw await createNoRouteError(actor, request);
 }
@@ -183,9 +186,21 @@ export async function findAdditionalPaths(
   endpoints: Endpoints,
   bestPaths: Path[],
 ): Promise<Path[]> {
-  const paths = await Promise.all([
-    findTollFreePaths(actor, endpoints, getDepartureBearingDeg(bestPaths[0]), bestPaths),
-    findOppositePaths(actor, endpoints, bestPaths),
+  const bearingDeg = getDepartureBearingDeg(bestPaths[0]);
+  const oppositeDeg = (bearingDeg + 180) % 360;
+  const [tollFreePaths, opposite] = await Promise.all([
+    findTollFreePaths(actor, endpoints, bearingDeg, bestPaths),
+    findDirectedPath(actor, endpoints, oppositeDeg),
   ]);
-  return paths.flat().filter((path) => !bestPaths.some((best) => isSamePath(best, path)));
+
+  const paths = [...bestPaths, ...tollFreePaths];
+  if (opposite) paths.push(opposite.path);
+  // A search that fails is the slowest kind, so it is not repeated when the toll is unavoidable.
+  if (opposite && paths.some(isTollFree)) {
+    paths.push(...(await findTollFreePaths(actor, opposite.endpoints, oppositeDeg, paths)));
+  }
+  return paths.filter(
+    (path, index) =>
+      index >= bestPaths.length && paths.findIndex((other) => isSamePath(other, path)) === index,
+  );
 }

@@ -1,0 +1,16 @@
+const MIN_SAVING_S = 60;
+const MIN_SAVING_SHARE = 0.1;
+
+/**
+ * Valhalla ranks by a cost that also penalizes turns and small streets. Drivers compare times, so a
+ * clearly faster alternate moves to the front.
+ */
+export function promoteFastestPath<Path extends { summary: { time: number } }>(
+  paths: Path[],
+): Path[] {
+  const [fastest] = [...paths].sort((first, second) => first.summary.time - second.summary.time);
+  const firstTimeS = paths[0].summary.time;
+  const savingS = firstTimeS - fastest.summary.time;
+  if (savingS < Math.max(MIN_SAVING_S, MIN_SAVING_SHARE * firstTimeS)) return paths;
+  return [fastest, ...paths.filter((path) => path !== fastest)];
+}
