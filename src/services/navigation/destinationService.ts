@@ -5,10 +5,12 @@ import { RoutePlanner, type RoutePlannerDependencies } from './routePlanner';
 import { wrapDegrees } from '../../domain/geo';
 import type { Stores } from '../../stores';
 import type { ReadyPlan, RoutePlan } from '../../stores/destinationState';
+import type { AppDependencies } from '../../types/dependencies';
 import { createPinPlace } from '../search/placeText';
 import type { RecentPlacesService } from '../search/recentPlacesService';
 
-interface Dependencies extends RoutePlannerDependencies {
+interface Dependencies
+  extends RoutePlannerDependencies, Pick<AppDependencies, 'appLifecycle' | 'carSurface'> {
   navigationService: Pick<NavigationService, 'startTrip'>;
   recentPlacesService: Pick<RecentPlacesService, 'addPlace'>;
   stores: Stores;
@@ -22,10 +24,14 @@ export class DestinationService {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** Keeps the plan current as the position changes. */
+  /** An update can send the position to the backend, so a plan on no screen is not updated. */
   startListening(): void {
-    this.dependencies.stores.location.subscribe(({ lastFix }, previous) => {
-      if (lastFix !== previous.lastFix) void this.planner?.handlePositionChange();
+    const { appLifecycle, carSurface, stores } = this.dependencies;
+    stores.location.subscribe(({ lastFix }, previous) => {
+      if (this.planner === null || lastFix === previous.lastFix) return;
+      if (this.isStartPending || appLifecycle.isInForeground() || carSurface.isConnected()) {
+        void this.planner.handlePositionChange();
+      }
     });
   }
 

@@ -150,6 +150,16 @@ describe('while the car drives 2.1 km with the plan open', () => {
     expect(network.backendRequests.length).toBeLessThanOrEqual(5);
   });
 
+  it('sends no request while the app is in the background', async () => {
+    const { appLifecycle, driveDistance, locationService, network } = await createPlannedApp();
+    await locationService.setConsumerActive('recording', true);
+    appLifecycle.setInForeground(false);
+
+    await driveDistance(2100, 270);
+
+    expect(network.backendRequests).toHaveLength(1);
+  });
+
   it('reports the failure when it leaves the routes while offline', async () => {
     const { driveDistance, getPlan, network } = await createPlannedApp();
     network.isOnline = false;
