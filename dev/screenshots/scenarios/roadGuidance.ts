@@ -1,0 +1,141 @@
+import { messages } from '../../../src/i18n';
+import type { AppDriver } from '../../browser/automation/appDriver';
+import type { Scenario, Step } from '../scenario';
+
+const { car, common, map, navigation, recordingControls } = messages;
+
+const LANES_LABEL = /^Use lane/;
+const EXIT_BADGE = /^Exit \d/;
+
+/** Parking holds the state for as long as the capture takes. */
+async function driveUntil(app: AppDriver, area: 'phone' | 'car', text: RegExp): Promise<void> {
+  await app.panel.pressButton('Drive the route');
+  await app.fastForwardUntil(app[area].getText(text));
+  await app.panel.pressButton('Park the car');
+}
+
+// These states follow the sample town's first trip: lanes, a roundabout, an exit and a tunnel.
+const phoneSteps: Step[] = [
+  {
+    name: 'navigation-lanes',
+    action: async (app, destination) => {
+      await app.selectDestination(destination);
+      await app.phone.setSwitch(navigation.trackRoute, true);
+      await app.phone.pressButton(navigation.start);
+    },
+    expectedText: LANES_LABEL,
+  },
+  {
+    name: 'navigation-speed-limit',
+    action: async (app) => {
+      await app.startRecording();
+      await app.panel.pressButton('Drive the route');
+      await app.fastForwardUntil(app.phone.getText('Bridge Street'));
+    },
+    expectedText: `${map.speedLimit}: 50`,
+  },
+  {
+    name: 'navigation-limit-exceeded',
+    action: (app) => app.panel.selectOption('Speed, km/h', '80'),
+    expectedText: map.speedLimitExceeded,
+  },
+  {
+    name: 'navigation-roundabout',
+    action: async (app) => {
+      await app.panel.selectOption('Speed, km/h', '50');
+      await driveUntil(app, 'phone', /^Ferry Cross$/);
+    },
+    expectedText: /3rd exit/,
+  },
+  {
+    name: 'navigation-signpost-with-toast',
+    action: async (app) => {
+      await app.panel.selectOption('Speed, km/h', '30');
+      await app.panel.pressButton('Drive the route');
+    },
+    expectedText: navigation.milestoneToast(50),
+  },
+  {
+    name: 'navigation-signpost',
+    action: async (app) => {
+      await app.panel.selectOption('Speed, km/h', '50');
+      await app.phone.getText(navigation.milestoneToast(50)).waitFor({ state: 'hidden' });
+      await app.panel.pressButton('Park the car');
+    },
+    expectedText: EXIT_BADGE,
+  },
+  {
+    name: 'navigation-step-list-with-signpost',
+    action: (app) => app.phone.pressButton(navigation.steps),
+    expectedText: common.close,
+  },
+  {
+    name: 'navigation-tunnel',
+    action: async (app) => {
+      await app.phone.pressButton(common.close);
+      await app.panel.pressButton('Drive the route');
+      await app.fastForwardUntil(app.phone.getText(navigation.positionEstimated));
+    },
+    expectedText: navigation.positionEstimated,
+  },
+  {
+    name: 'navigation-arrived-while-recording',
+    action: (app) => app.fastForwardUntil(app.phone.getText(navigation.arrived)),
+    expectedText: navigation.stopRecording,
+  },
+];
+
+const turnRoundStep: Step = {
+  name: 'navigation-turn-round',
+  action: async (app) => {
+    // The route leaves westwards and the car cruises east. Offline, no reroute replaces the route.
+    await app.startTrip('Beacon Viewpoint');
+    await app.panel.selectOption('Network', 'Offline');
+    await app.panel.pressButton('Cruise the roads');
+  },
+  expectedText: navigation.turnRound,
+};
+
+const roadEndsStep: Step = {
+  name: 'navigation-road-ends-short',
+  action: async (app) => {
+    await app.waitForFix();
+    await app.zoomMapOut(3);
+    await app.dropPin([0.85, 0.3]);
+    await app.phone.pressButton(navigation.start);
+    await app.panel.pressButton('Drive the route');
+    await app.setTimeScale(20);
+  },
+  expectedText: navigation.roadEnds,
+};
+
+const carSteps: Step[] = [
+  {
+    name: 'car-signpost',
+    action: async (app, destination) => {
+      await app.panel.setSwitch('Has subscription', true);
+      await app.panel.setSwitch('Connect car', true);
+      await app.car.pressButton(car.search.open);
+      await app.car.selectPlace(destination);
+      await app.car.pressButton(car.go);
+      await app.car.pressButton(recordingControls.record);
+      await driveUntil(app, 'car', EXIT_BADGE);
+    },
+    expectedText: EXIT_BADGE,
+  },
+  {
+    name: 'car-tunnel',
+    action: async (app) => {
+      await app.panel.pressButton('Drive the route');
+      await app.fastForwardUntil(app.car.getText(navigation.positionEstimated));
+    },
+    expectedText: navigation.positionEstimated,
+  },
+];
+
+export const roadGuidanceScenarios: Scenario[] = [
+  { steps: phoneSteps },
+  { steps: [turnRoundStep] },
+  { steps: [roadEndsStep] },
+  { initialUrl: '/log', steps: carSteps.map((step) => ({ ...step, area: 'car' })) },
+];
