@@ -12,6 +12,7 @@ import { mapScenarios } from './scenarios/map';
 import { navigationScenarios } from './scenarios/navigation';
 import { placeScenarios } from './scenarios/places';
 import { recordingScenarios } from './scenarios/recording';
+import { roadGuidanceScenarios } from './scenarios/roadGuidance';
 import { searchScenarios } from './scenarios/search';
 import { settingsScenarios } from './scenarios/settings';
 import { subscriptionScenarios } from './scenarios/subscription';
@@ -23,6 +24,7 @@ const SCENARIOS = [
   ...searchScenarios,
   ...placeScenarios,
   ...navigationScenarios,
+  ...roadGuidanceScenarios,
   ...destinationScenarios,
   ...recordingScenarios,
   ...logScenarios,

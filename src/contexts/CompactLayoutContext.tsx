@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 
 const MIN_REGULAR_HEIGHT = 720;
+const MIN_COMPACT_HEIGHT = 600;
 /** A narrower window, as in split screen, has no room for two columns. */
 const MIN_LANDSCAPE_WIDTH = 540;
 
@@ -24,6 +25,11 @@ export function CompactLayoutProvider({ children }: PropsWithChildren): ReactEle
 /** True on a short screen, where the controls over the map shrink to leave room for it. */
 export function useIsCompactLayout(): boolean {
   return useContext(WindowSizeContext).height < MIN_REGULAR_HEIGHT;
+}
+
+/** True in landscape and on the shortest phones, where two large cards leave no room for the map. */
+export function useIsShortLayout(): boolean {
+  return useContext(WindowSizeContext).height < MIN_COMPACT_HEIGHT;
 }
 
 export function useIsLandscape(): boolean {

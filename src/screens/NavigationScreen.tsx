@@ -13,7 +13,7 @@ import { DrivingControls } from '../components/recording/DrivingControls';
 import { RecordingNotices } from '../components/recording/RecordingNotices';
 import { Button } from '../components/ui';
 import { useAppStore } from '../contexts/AppContext';
-import { useIsLandscape } from '../contexts/CompactLayoutContext';
+import { useIsShortLayout } from '../contexts/CompactLayoutContext';
 import { useCameraControls } from '../hooks/useCameraControls';
 import { useRecordingPanel } from '../hooks/useRecordingPanel';
 import { messages } from '../i18n';
@@ -23,7 +23,7 @@ import { radius, spacing } from '../theme';
 export function NavigationScreen(): ReactElement {
   const router = useRouter();
   const isFocused = useIsFocused();
-  const isLandscape = useIsLandscape();
+  const isShort = useIsShortLayout();
   const trip = useAppStore('navigation', (state) => state.trip);
   const camera = useCameraControls({ isDriving: true });
   const recordingPanel = useRecordingPanel(false);
@@ -43,8 +43,8 @@ export function NavigationScreen(): ReactElement {
     if (hasEnded && isFocused) router.dismissTo('/');
   }, [hasEnded, isFocused, router]);
 
-  // The side column has room for the recording panel or the trip bar, not both.
-  const isTripBarVisible = !(isLandscape && recordingPanel.isExpanded);
+  // A short screen has room for the recording panel or the trip bar, not both.
+  const isTripBarVisible = !(isShort && recordingPanel.isExpanded);
 
   return (
     <View style={styles.screen}>

@@ -13,6 +13,7 @@ import type { TestApp } from '../fakes/createTestApp';
 import { installFakeTimers } from '../fakes/installFakeTimers';
 
 const EAST_DEG = 90;
+const SOUTH_DEG = 180;
 
 installFakeTimers();
 
@@ -75,6 +76,16 @@ it('keeps the maneuver and marks the position as estimated in a tunnel', async (
   expect(getCarTrip(app)).toMatchObject({
     isPositionEstimated: true,
     guidance: { kind: 'maneuver' },
+  });
+});
+
+it('shows a U-turn while the car faces against the route', async () => {
+  const app = await startTrip(buildCornerRoute);
+
+  await driveDistance(app, 200, SOUTH_DEG);
+
+  expect(getCarTrip(app)?.guidance).toMatchObject({
+    status: { title: 'Turn round', maneuverType: 'uturn-left' },
   });
 });
 

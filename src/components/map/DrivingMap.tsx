@@ -55,7 +55,8 @@ export function DrivingMap({
   const mapTheme = useMapTheme();
   const [size, handleLayout] = useLayoutSize(useWindowDimensions());
   const scene = useMapScene(plan, isPaused);
-  const { transition, vehicleAnchor } = useMapCamera(cameraMode, scene, { ...size, insets });
+  const viewport = { ...size, insets };
+  const { transition, vehicleAnchor } = useMapCamera(cameraMode, scene, viewport);
   const vehicleMarker = getVehicleMarker(scene, transition.camera.bearingDeg);
   const [zoom, setZoom] = useMapZoom(transition);
   const { route, turn } = scene;
@@ -108,7 +109,11 @@ export function DrivingMap({
         </View>
       )}
       {scene.vehicle?.roadName && vehicleAnchor && (
-        <RoadNameLabel roadName={scene.vehicle.roadName} vehicleAnchor={vehicleAnchor} />
+        <RoadNameLabel
+          roadName={scene.vehicle.roadName}
+          vehicleAnchor={vehicleAnchor}
+          viewport={viewport}
+        />
       )}
     </View>
   );

@@ -63,13 +63,14 @@ export function MapAttribution(): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
   links: {
     flexShrink: 1,
+    marginLeft: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

@@ -57,12 +57,16 @@ export function MapLayout({
   const [topSize, handleTopLayout] = useLayoutSize();
   const [bottomSize, handleBottomLayout] = useLayoutSize();
   const [noticesSize, handleNoticesLayout] = useLayoutSize();
+  const [speedSize, handleSpeedLayout] = useLayoutSize();
+  const [creditsSize, handleCreditsLayout] = useLayoutSize();
   const [buttonsSize, handleButtonsLayout] = useLayoutSize();
 
+  const bottomSafeArea = hasTabBar ? 0 : safeArea.bottom;
+  const portraitBottom = footer ? 0 : Math.max(bottomSafeArea, sheetHeight);
   const margins = {
     top: safeArea.top + spacing.sm,
     right: Math.max(safeArea.right, sideColumn ? spacing.sm : SCREEN_MARGIN),
-    bottom: sideColumn ? Math.max(hasTabBar ? 0 : safeArea.bottom, spacing.sm) : sheetHeight,
+    bottom: sideColumn ? Math.max(bottomSafeArea, spacing.sm) : portraitBottom,
     left: sideColumn?.marginLeft ?? Math.max(safeArea.left, SCREEN_MARGIN),
   };
   // A followed vehicle stays centered beside one column of buttons. A fitted route avoids them all.
@@ -72,12 +76,19 @@ export function MapLayout({
         0,
       )
     : 0;
-  const insets = {
-    top: safeArea.top + (sideColumn ? noticesSize.height : topSize.height),
-    right: margins.right + buttonsInset,
-    bottom: margins.bottom + (sideColumn ? spacing.lg : bottomSize.height),
-    left: margins.left + (sideColumn?.width ?? 0),
-  };
+  const insets = sideColumn
+    ? {
+        top: safeArea.top + noticesSize.height,
+        right: margins.right + speedSize.width,
+        bottom: margins.bottom + creditsSize.height,
+        left: margins.left + sideColumn.width,
+      }
+    : {
+        top: safeArea.top + topSize.height,
+        right: margins.right + buttonsInset,
+        bottom: margins.bottom + bottomSize.height,
+        left: margins.left,
+      };
 
   const openArea = (
     <MapOpenArea
@@ -123,10 +134,12 @@ export function MapLayout({
           {sideColumn && (
             <View style={[styles.fill, styles.roadSide]}>
               {openArea}
-              <View style={styles.speed}>
+              <View style={styles.stack} onLayout={handleCreditsLayout}>
+                <MapAttribution />
+              </View>
+              <View style={styles.speed} onLayout={handleSpeedLayout}>
                 <LiveSpeedBadge />
               </View>
-              <MapAttribution />
             </View>
           )}
         </View>
@@ -149,8 +162,13 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
   // Cancels the gap that follows it.
   emptyStack: { marginBottom: -spacing.sm },
-  top: { flexShrink: 1, zIndex: 2 },
+  top: { flexShrink: 1, zIndex: 3 },
   bottom: { zIndex: 2, gap: spacing.xs },
-  attribution: { marginBottom: spacing.xs, pointerEvents: 'box-none' },
-  speed: { alignSelf: 'flex-end', marginTop: spacing.xl, pointerEvents: 'box-none' },
+  attribution: { marginBottom: 2, pointerEvents: 'box-none' },
+  speed: {
+    position: 'absolute',
+    right: 0,
+    bottom: spacing.xl + spacing.xs,
+    pointerEvents: 'box-none',
+  },
 });

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
   area: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   messages: { flex: 1, zIndex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   besideButtons: { marginRight: FLOATING_BUTTON_SIZE + spacing.sm },
-  buttons: { position: 'absolute', right: 0, gap: spacing.sm, pointerEvents: 'box-none' },
+  buttons: { position: 'absolute', right: 0, gap: 6, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row-reverse' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ScreenPoint } from '../../domain/map/camera';
+import type { ScreenPoint, Viewport } from '../../domain/map/camera';
 import { messages } from '../../i18n';
 import { radius, spacing } from '../../theme';
 import { Card, Text } from '../ui';
@@ -9,18 +9,28 @@ import { Card, Text } from '../ui';
 interface RoadNameLabelProps {
   roadName: string;
   vehicleAnchor: ScreenPoint;
+  viewport: Viewport;
 }
 
-const MAX_LABEL_WIDTH = 176;
+const MAX_LABEL_WIDTH = 220;
+const LABEL_HEIGHT = 28;
 /** From the middle of the position marker to the top of the label. */
 const LABEL_OFFSET_Y = 28;
 
-/** The road that the car is on, centered under the position marker. */
-export function RoadNameLabel({ roadName, vehicleAnchor }: RoadNameLabelProps): ReactElement {
+/** The road that the car is on, centered under the position marker when it fits above the controls. */
+export function RoadNameLabel({
+  roadName,
+  vehicleAnchor,
+  viewport,
+}: RoadNameLabelProps): ReactElement | null {
+  const { left, right, bottom } = viewport.insets;
+  const width = Math.min(viewport.width - left - right - spacing.lg, MAX_LABEL_WIDTH);
   const position = {
-    left: vehicleAnchor.x - MAX_LABEL_WIDTH / 2,
+    left: vehicleAnchor.x - width / 2,
     top: vehicleAnchor.y + LABEL_OFFSET_Y,
+    width,
   };
+  if (position.top + LABEL_HEIGHT > viewport.height - bottom) return null;
 
   return (
     <View style={[styles.frame, position]}>
@@ -41,7 +51,6 @@ export function RoadNameLabel({ roadName, vehicleAnchor }: RoadNameLabelProps): 
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    width: MAX_LABEL_WIDTH,
     alignItems: 'center',
     pointerEvents: 'none',
   },

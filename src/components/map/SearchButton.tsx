@@ -2,13 +2,21 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAppStore } from '../../contexts/AppContext';
+import { useIsLandscape } from '../../contexts/CompactLayoutContext';
+import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import { messages } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Icon, Text, Touchable } from '../ui';
 
 /** Looks like the search field, and opens it. */
-export function SearchButton(): ReactElement {
+export function SearchButton(): ReactElement | null {
   const router = useRouter();
+  const isLandscape = useIsLandscape();
+  const isCondensed = useAreControlsCondensed();
+  const hasTrip = useAppStore('navigation', (state) => state.trip !== null);
+  // Above the Return to route bar, the recording panel fills the side column.
+  if (isLandscape && isCondensed && hasTrip) return null;
 
   return (
     <Touchable aria-label={messages.search.placeholder} onPress={() => router.navigate('/search')}>

@@ -12,7 +12,7 @@ import { formatQuantity } from '../../utils/format';
 import { Card, Text } from '../ui';
 
 /** How far the limit sign extends beyond the badge. */
-const SIGN_OVERHANG = { top: 22, right: 28 };
+const SIGN_OVERHANG = { top: 14, right: 34 };
 
 export function LiveSpeedBadge(): ReactElement {
   return <SpeedBadge {...useSpeedReading()} />;

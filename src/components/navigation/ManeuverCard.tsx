@@ -26,16 +26,16 @@ interface ManeuverCardProps {
   distance: Quantity;
 }
 
-/** A longer text takes a smaller size, so that its last name is not cut off. */
-const MAX_SHORT_LENGTH = 36;
 const MAX_DESTINATION_COUNT = 3;
 
+// A text over `maxShortLength` takes the `long` variant, so that its last name is not cut off.
 const REGULAR_SIZES = {
   icon: 56,
   distance: 'display',
   short: 'title',
   long: 'subtitle',
   badge: 'subtitle',
+  maxShortLength: 36,
   lineCount: 3,
 } as const;
 const COMPACT_SIZES = {
@@ -44,6 +44,7 @@ const COMPACT_SIZES = {
   short: 'subtitle',
   long: 'body',
   badge: 'body',
+  maxShortLength: 16,
   lineCount: 2,
 } as const;
 
@@ -91,7 +92,7 @@ export function ManeuverCard({
       <View style={styles.signRow}>
         {roadRefs && <RoadRefBadges roadRefs={roadRefs} variant={sizes.badge} color="onFill" />}
         <Text
-          variant={text.length > MAX_SHORT_LENGTH ? sizes.long : sizes.short}
+          variant={text.length > sizes.maxShortLength ? sizes.long : sizes.short}
           weight="semibold"
           color="onFill"
           numberOfLines={isCondensed ? 1 : sizes.lineCount}

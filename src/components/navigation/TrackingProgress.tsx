@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useIsShortLayout } from '../../contexts/CompactLayoutContext';
 import { MILESTONES } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import { fixedColors, radius, spacing } from '../../theme';
@@ -15,6 +16,7 @@ const MARK_SIZE = 12;
 
 export function TrackingProgress({ percent }: TrackingProgressProps): ReactElement {
   const palette = usePalette();
+  const isShort = useIsShortLayout();
   const reachedColors = { backgroundColor: palette.onFill, borderColor: palette.primary };
   const pendingColors = { backgroundColor: palette.surface, borderColor: palette.onSurfaceVariant };
 
@@ -41,7 +43,13 @@ export function TrackingProgress({ percent }: TrackingProgressProps): ReactEleme
           />
         ))}
       </View>
-      <Text weight="bold" color="primaryLabel" align="right" style={styles.percent}>
+      <Text
+        variant={isShort ? 'small' : 'body'}
+        weight="bold"
+        color="primaryLabel"
+        align="right"
+        style={styles.percent}
+      >
         {messages.navigation.percent(percent)}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortLayout } from '../../contexts/CompactLayoutContext';
 import { useExternalAction } from '../../hooks/useExternalAction';
 import { messages } from '../../i18n';
 import { fixedColors, spacing } from '../../theme';
@@ -13,6 +14,7 @@ interface LockWarningProps {
 /** For a recording that has only "while using" location permission. */
 export function LockWarning({ onDismiss }: LockWarningProps): ReactElement {
   const runExternalAction = useExternalAction();
+  const isShort = useIsShortLayout();
 
   return (
     <Card variant="floating" role="alert" style={styles.warning}>
@@ -20,9 +22,9 @@ export function LockWarning({ onDismiss }: LockWarningProps): ReactElement {
         onPress={() => runExternalAction((operatingSystem) => operatingSystem.openAppSettings())}
         style={styles.content}
       >
-        <Icon name="warning" size={20} color="warning" />
+        {!isShort && <Icon name="warning" size={20} color="warning" />}
         <View style={styles.texts}>
-          <Text variant="caption" weight="semibold">
+          <Text variant="caption" weight="semibold" color={isShort ? 'warning' : 'onSurface'}>
             {messages.recordingControls.lockWarning}
           </Text>
           <Text variant="caption" weight="bold" color="primaryLabel">
@@ -42,14 +44,14 @@ export function LockWarning({ onDismiss }: LockWarningProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  warning: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.xs },
+  warning: { flexDirection: 'row', alignItems: 'center', padding: 0 },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
   },
   texts: { flex: 1 },
   dismissButton: { borderWidth: 0, backgroundColor: fixedColors.transparent },

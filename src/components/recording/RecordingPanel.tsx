@@ -25,7 +25,6 @@ export function RecordingPanel({
   liveDrive: { stats, zeroToHundredPhase },
   onCollapse,
 }: RecordingPanelProps): ReactElement {
-  const { speed, limit, isOverLimit } = useSpeedReading();
   const isLandscape = useIsLandscape();
   const isCompact = useIsCompactLayout();
   const isSaving = useAppStore('recording', (state) => state.status === 'saving');
@@ -37,7 +36,7 @@ export function RecordingPanel({
     [text.moving, stats.movingS],
     [text.stopped, stats.stoppedS],
   ] as const;
-  const rowStyle = [styles.row, { marginTop: isCompact ? spacing.sm : spacing.md }];
+  const rowStyle = [styles.row, { marginTop: isCompact ? spacing.xs : spacing.md }];
 
   return (
     <FadeInView>
@@ -47,14 +46,8 @@ export function RecordingPanel({
           <Icon name="chevron-down" color="onSurfaceVariant" />
         </Touchable>
         <View style={[styles.headline, isCompact && styles.compactHeadline]}>
-          <QuantityText
-            quantity={speed}
-            variant={isCompact ? 'display' : 'speed'}
-            color={isOverLimit ? 'error' : 'onSurface'}
-            style={styles.speed}
-          />
-          {limit && !isLandscape && <SpeedLimitSign limit={limit} isExceeded={isOverLimit} />}
-          <View style={styles.distances}>
+          {!isLandscape && <LiveSpeed />}
+          <View style={isLandscape ? styles.distanceRow : styles.distances}>
             <QuantityText
               quantity={distance}
               variant={isCompact ? 'title' : 'headline'}
@@ -97,6 +90,24 @@ export function RecordingPanel({
   );
 }
 
+/** In landscape the speed badge stays on screen instead. */
+function LiveSpeed(): ReactElement {
+  const { speed, limit, isOverLimit } = useSpeedReading();
+  const isCompact = useIsCompactLayout();
+
+  return (
+    <>
+      <QuantityText
+        quantity={speed}
+        variant={isCompact ? 'display' : 'speed'}
+        color={isOverLimit ? 'error' : 'onSurface'}
+        style={styles.speed}
+      />
+      {limit && <SpeedLimitSign limit={limit} isExceeded={isOverLimit} />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   panel: { paddingTop: 0 },
   compactPanel: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
@@ -116,6 +127,7 @@ const styles = StyleSheet.create({
   compactHeadline: { marginTop: -spacing.md, marginBottom: spacing.xs },
   speed: { flexShrink: 0 },
   distances: { flex: 1, alignItems: 'flex-end' },
+  distanceRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
   stopButton: { paddingHorizontal: 20 },

@@ -23,9 +23,9 @@ export function SpeedRow({ children }: SpeedRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  control: { flexShrink: 1, marginBottom: 4 },
+  control: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ export interface IconMessageProps {
   icon: IconName;
   tone?: Tone;
   title: string;
-  body: string;
+  body?: string;
 }
 
 export function IconMessage({ icon, tone, title, body }: IconMessageProps): ReactElement {
@@ -27,7 +27,7 @@ export function IconMessage({ icon, tone, title, body }: IconMessageProps): Reac
         <Text variant={isCompact ? 'body' : 'subtitle'} weight="semibold" role="heading">
           {title}
         </Text>
-        {!isCondensed && (
+        {body !== undefined && (
           <Text variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant">
             {body}
           </Text>

@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { FadeInView } from './FadeInView';
 import { IconMessage, type IconMessageProps } from './IconMessage';
 import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import { spacing } from '../../theme';
 
 interface NoticeAction {
@@ -19,13 +20,19 @@ interface NoticeProps extends IconMessageProps {
 }
 
 /** A card over the map that explains a condition and offers the next step. */
-export function Notice({ action, dismissAction, ...messageProps }: NoticeProps): ReactElement {
+export function Notice({
+  action,
+  dismissAction,
+  body,
+  ...messageProps
+}: NoticeProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const isBodyHidden = useAreControlsCondensed() && action !== undefined;
 
   return (
     <FadeInView>
       <Card variant="floating" style={isCompact ? styles.compactCard : styles.card}>
-        <IconMessage {...messageProps} />
+        <IconMessage {...messageProps} body={isBodyHidden ? undefined : body} />
         {action && (
           <View style={styles.actions}>
             {dismissAction && <Button variant="tonal" {...dismissAction} style={styles.action} />}
@@ -39,7 +46,7 @@ export function Notice({ action, dismissAction, ...messageProps }: NoticeProps):
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  compactCard: { gap: spacing.sm, padding: spacing.md },
+  compactCard: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 10 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from './Card';
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useSideColumn } from '../../hooks/useSideColumn';
 import { motionDurationMs, radius, spacing } from '../../theme';
@@ -53,10 +54,12 @@ export function Sheet({ children, snapPoints, onClose }: SheetProps): ReactEleme
 
 /** Unlike the default background, it is not an element for screen readers. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <Card variant="floating" style={[style, styles.background]} />;
+  // In landscape the corners match those of the banner that the sheet covers.
+  const borderRadius = useIsLandscape() ? radius.card : radius.sheet;
+  return <Card variant="floating" style={[style, styles.background, { borderRadius }]} />;
 }
 
 const styles = StyleSheet.create({
   // The negative margins put the side outlines and the bottom corners off screen.
-  background: { marginHorizontal: -1, marginBottom: -radius.sheet, borderRadius: radius.sheet },
+  background: { marginHorizontal: -1, marginBottom: -radius.sheet },
 });

@@ -20,7 +20,7 @@ const LOOK_AHEAD_FRACTION = 0.7;
 /** Points kept free around a marker or a fitted route. */
 const CONTENT_MARGIN = 48;
 /** Points kept free under the marker while navigating, for the road's name. */
-const ROAD_NAME_MARGIN = 68;
+const ROAD_NAME_MARGIN = 74;
 
 export interface Insets {
   top: number;
