@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import type { LocationFix } from '../../src/types/location';
 
-/** Enough agreeing fixes for the app to accept the trace's start as its new position. */
+/** The number of consistent fixes needed for the app to accept the trace's start as its new position. */
 const LEAD_IN_FIX_COUNT = 5;
 
 type Column = keyof LocationFix;

@@ -14,7 +14,7 @@ const MAX_ON_ROUTE_DISTANCE_M = 50;
 const MAX_TIME_RATIO = 1.5;
 const MAX_TIME_MARGIN_S = 120;
 
-const OVERLAP_SAMPLE_COUNT = 50;
+const OVERLAP_SAMPLE_COUNT = 20;
 const OVERLAP_TOLERANCE_M = 20;
 /** A route with this overlap with a better one is not offered. */
 const MIN_DUPLICATE_OVERLAP = 0.75;
@@ -78,20 +78,20 @@ function isCarOnRoute({ route, entry }: RouteCandidate, fix: LocationFix): boole
 function limitRoutes(rankedRoutes: RouteOption[]): RouteOption[] {
   const routes: RouteOption[] = [];
   for (const route of rankedRoutes) {
-    const maxTimeS = rankedRoutes[0].timeS * MAX_TIME_RATIO + MAX_TIME_MARGIN_S;
-    // The second test finds a route that adds a loop to a short one.
-    const isDuplicate = routes.some(
-      (other) =>
-        isMatch(route, other, MIN_DUPLICATE_OVERLAP) ||
-        isMatch(other, route, MIN_DUPLICATE_OVERLAP),
-    );
-    if (route.timeS <= maxTimeS && !isDuplicate) routes.push(route);
+    if (routes.length === MAX_ROUTE_COUNT) break;
+    const isSlow = route.timeS > rankedRoutes[0].timeS * MAX_TIME_RATIO + MAX_TIME_MARGIN_S;
+    if (!isSlow && !routes.some((other) => isDuplicate(route, other))) routes.push(route);
   }
-  const bestRoutes = routes.slice(0, MAX_ROUTE_COUNT);
   const tollFreeRoute = rankedRoutes.find(({ hasToll }) => !hasToll);
-  return tollFreeRoute && bestRoutes.every(({ hasToll }) => hasToll)
-    ? appendRoute(bestRoutes, tollFreeRoute)
-    : bestRoutes;
+  return tollFreeRoute && routes.every(({ hasToll }) => hasToll)
+    ? appendRoute(routes, tollFreeRoute)
+    : routes;
+}
+
+/** Measures the shorter route, so one that only adds a loop to the other is a duplicate too. */
+function isDuplicate(first: RouteOption, second: RouteOption): boolean {
+  const [shorter, longer] = first.distanceM < second.distanceM ? [first, second] : [second, first];
+  return isMatch(shorter, longer, MIN_DUPLICATE_OVERLAP);
 }
 
 function applySelection(

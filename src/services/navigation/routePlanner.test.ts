@@ -72,6 +72,20 @@ describe('route choice', () => {
     expect(getTrip().route.avoidsTolls).toBe(expected);
   });
 
+  it('reroutes by the toll-free B2 after a toll-free route was selected', async () => {
+    const { destinationService, driveDistance, getTrip } = await createPlannedApp();
+    destinationService.selectRoute(1);
+    await destinationService.startPlannedTrip();
+    const firstRouteId = getTrip().route.id;
+
+    await driveDistance(100, 270);
+    await driveDistance(200);
+
+    const { id, geometry } = getTrip().route;
+    expect(id).not.toBe(firstRouteId);
+    expect(geometry.at(-2)[1]).toBeCloseTo(buildCoordinate(4000).lat, 5);
+  });
+
   it('ignores an index that the plan no longer has', async () => {
     const { destinationService, getPlan } = await createPlannedApp();
 
