@@ -1,16 +1,11 @@
-import { POSITION_VARIANCE } from './motionFilter';
 import type { SegmentProjection, SegmentSearchResult } from './segmentSearch';
-import { clamp } from '../../utils/math';
 import { RADIANS_PER_DEGREE } from '../geo';
 
-const OUTLIER_SCALE_M = 4;
+const POSITION_SCALE_M = 10;
 const ALONG_TRACK_SCALE_M = 25;
-const MAX_ALONG_TRACK_WEIGHT = 3;
-const MIN_ALONG_TRACK_WEIGHT = 0.6;
-/** Dead reckoning over a longer time counts for less. */
-const RELIABLE_PREDICTION_S = 5;
-/** Allows for an earlier match having been wrong by any distance. */
-const MAX_ALONG_TRACK_COST = 12;
+const ALONG_TRACK_WEIGHT = 1.5;
+/** After a gap in fixes, the car may have queued or sped up. */
+const ALONG_TRACK_WEIGHT_AFTER_GAP = 0.6;
 const HEADING_WEIGHT = 3.5;
 /** A candidate stays plausible up to this much above the lowest cost. An opposite heading is not. */
 const MAX_PLAUSIBLE_EXTRA_COST = 5;
@@ -20,11 +15,8 @@ interface MotionPrediction {
   /** The car is known to have passed this point. */
   minimumM: number;
   expectedM: number;
-  /** The time over which `expectedM` is extrapolated. */
-  elapsedS: number;
+  isAfterGap: boolean;
   headingDeg: number | null;
-  /** The position cost rises steeply beyond this distance. */
-  errorRadiusM: number;
 }
 
 interface CandidateSelection {
@@ -33,7 +25,7 @@ interface CandidateSelection {
   earliestPlausibleM: number;
 }
 
-/** Picks the most likely candidate, which matters where a route passes a spot more than once. */
+/** Picks the candidate that best fits the fix, its heading and the expected distance. */
 export function selectCandidate(
   { candidates, nearestDistanceM }: SegmentSearchResult,
   prediction: MotionPrediction,
@@ -50,30 +42,22 @@ export function selectCandidate(
   return { candidate, earliestPlausibleM };
 }
 
-/**
- * Negative log-likelihood. Only the position term is unbounded, so a wrong speed or heading cannot
- * outweigh a clear position.
- */
+/** A negative log-likelihood. The position term grows fastest, so a clear position decides. */
 function computeCost(
-  candidate: SegmentProjection,
+  { alongTrackM, bearingDeg, crossTrackDistanceM }: SegmentProjection,
   nearestDistanceM: number,
-  { minimumM, expectedM, elapsedS, headingDeg, errorRadiusM }: MotionPrediction,
+  { expectedM, headingDeg, isAfterGap, minimumM }: MotionPrediction,
 ): number {
-  const excessDistanceM = candidate.crossTrackDistanceM - nearestDistanceM;
-  const backwardM = Math.max(0, minimumM - candidate.alongTrackM);
-  const positionCost =
-    (excessDistanceM ** 2 + backwardM ** 2) / (2 * POSITION_VARIANCE) +
-    (Math.max(0, excessDistanceM - errorRadiusM) / OUTLIER_SCALE_M) ** 2;
-
-  const alongTrackError = (candidate.unclampedAlongTrackM - expectedM) / ALONG_TRACK_SCALE_M;
-  const alongTrackCost = getAlongTrackWeight(elapsedS) * Math.log1p(alongTrackError ** 2);
-
-  const headingErrorDeg = headingDeg === null ? 0 : candidate.bearingDeg - headingDeg;
-  const headingCost = HEADING_WEIGHT * (1 - Math.cos(headingErrorDeg * RADIANS_PER_DEGREE));
-  return positionCost + Math.min(alongTrackCost, MAX_ALONG_TRACK_COST) + headingCost;
-}
-
-function getAlongTrackWeight(elapsedS: number): number {
-  const weight = (MAX_ALONG_TRACK_WEIGHT * RELIABLE_PREDICTION_S) / elapsedS;
-  return clamp(weight, MIN_ALONG_TRACK_WEIGHT, MAX_ALONG_TRACK_WEIGHT);
+  const positionErrorM = Math.hypot(
+    crossTrackDistanceM - nearestDistanceM,
+    Math.max(0, minimumM - alongTrackM),
+  );
+  const alongTrackWeight = isAfterGap ? ALONG_TRACK_WEIGHT_AFTER_GAP : ALONG_TRACK_WEIGHT;
+  const alongTrackError = (alongTrackM - expectedM) / ALONG_TRACK_SCALE_M;
+  const headingErrorDeg = headingDeg === null ? 0 : bearingDeg - headingDeg;
+  return (
+    (positionErrorM / POSITION_SCALE_M) ** 2 / 2 +
+    alongTrackWeight * Math.log1p(alongTrackError ** 2) +
+    HEADING_WEIGHT * (1 - Math.cos(headingErrorDeg * RADIANS_PER_DEGREE))
+  );
 }

@@ -4,6 +4,7 @@ import { getSpeechStartMs } from './speech';
 import { getSpeedMps } from './tunnels';
 import type { ManeuverPrompt, ScheduledPrompt } from './voiceState';
 import type { Step } from '../../types/navigation';
+import { clamp } from '../../utils/math';
 import { KMH_PER_MPS } from '../../utils/units';
 
 const EARLY_THRESHOLD_M = 2000;
@@ -19,7 +20,7 @@ const MIN_EXIT_PROMPT_LENGTH_M = 50;
 const MAX_THEN_STEPS = 3;
 
 export const FIX_INTERVAL_S = 1;
-/** A prompt is due this much earlier, because position error can make one fix advance more. */
+/** The typical error of a fix. */
 const POSITION_MARGIN_M = 10;
 /** A prompt ends at least this long before its junction. */
 const END_MARGIN_S = 0.5;
@@ -39,8 +40,19 @@ export function getApproach(state: GuidanceState): Approach {
   const speedMps = getSpeedMps(state);
   const positionTimeMs = position.isEstimated || lastFix === null ? timeMs : lastFix.ts;
   const delayS = Math.max(0, getSpeechStartMs(state) - positionTimeMs) / 1000;
-  const distanceM = maneuver.alongTrackM - position.alongTrackM - speedMps * delayS;
+  const distanceM = maneuver.alongTrackM - getSmoothedPositionM(state) - speedMps * delayS;
   return { maneuver, distanceM, speedMps };
+}
+
+/** One noisy fix can advance the match past the whole range in which a prompt fits. */
+function getSmoothedPositionM({ match, position }: GuidanceState): number {
+  const { alongTrackM, isEstimated } = position;
+  if (isEstimated) return alongTrackM;
+  return clamp(
+    match.motion.alongTrackM,
+    alongTrackM - POSITION_MARGIN_M,
+    alongTrackM + POSITION_MARGIN_M,
+  );
 }
 
 /** Whether speech of `durationS` ends before the junction. */
@@ -57,7 +69,10 @@ export function getDistanceUntilDueM(prompt: ScheduledPrompt, approach: Approach
   if (isEarlyPromptSkipped) return Infinity;
   const passageM = prompt.kind === 'roundaboutExit' ? maneuver.exitM - maneuver.alongTrackM : 0;
   const leadM = (speedMps + SPEED_MARGIN_MPS) * prompt.leadS + POSITION_MARGIN_M;
-  return distanceM + passageM - Math.max(prompt.thresholdM, leadM);
+  // An advance prompt is due at the last fix before its threshold.
+  const thresholdM =
+    prompt.thresholdM + (prompt.kind === 'advance' ? speedMps * FIX_INTERVAL_S : 0);
+  return distanceM + passageM - Math.max(thresholdM, leadM);
 }
 
 /**

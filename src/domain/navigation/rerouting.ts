@@ -9,12 +9,11 @@ import {
   type RerouteState,
 } from './guidanceState';
 import { getTravelHeadingDeg } from './heading';
-import { REACTION_TIME_S } from './routeChoice';
+import { getTravelM, REACTION_TIME_S } from './routeEntry';
 import { announceOffRoute } from './statusPrompts';
 import type { ApiFailure } from '../../types/api';
 import type { LocationFix } from '../../types/location';
 import type { NavState } from '../../types/navigation';
-import { KMH_PER_MPS } from '../../utils/units';
 import { getDistanceM, offsetCoordinate } from '../geo';
 
 export const OFF_ROUTE_FIX_COUNT = 3;
@@ -76,8 +75,7 @@ export function rejectResponse(state: GuidanceState): GuidanceState {
  */
 export function requestRouteFromAhead(state: GuidanceState, fix: LocationFix): GuidanceUpdate {
   const latencyS = (state.timeMs - (state.reroute.request?.sentAtMs ?? state.timeMs)) / 1000;
-  const lookaheadS = latencyS + REACTION_TIME_S + LOOKAHEAD_MARGIN_S;
-  const lookaheadM = ((fix.speedKmh ?? 0) / KMH_PER_MPS) * lookaheadS;
+  const lookaheadM = getTravelM(fix, latencyS + REACTION_TIME_S + LOOKAHEAD_MARGIN_S);
   const from = offsetCoordinate(fix, getTravelHeadingDeg(fix) ?? 0, lookaheadM);
   return sendRequest(setRerouteStatus(state, 'recalculating'), from, true);
 }

@@ -1,8 +1,17 @@
+// Route matching, in four steps for each fix:
+//
+// 1. Window. Only the part of the route that the car could have reached is searched: from 30 m
+//    behind the last match to as far as 300 km/h allows. After a gap it narrows again gradually,
+//    so that a match on the wrong leg can be corrected.
+// 2. Candidates (`segmentSearch`). The segments of the window that are near the fix.
+// 3. Selection (`candidateSelection`). Where the route passes a spot twice, the candidate wins that
+//    best fits the position, the heading and the distance that `motionFilter` expects.
+// 4. Progress. It never decreases, so it advances only when that is safe: not off the route, not
+//    on the noise of a stationary car, and not fully while an earlier leg is plausible too.
 import { selectCandidate } from './candidateSelection';
 import { getTravelHeadingDeg, isStationary } from './heading';
 import {
-  applyMeasuredPosition,
-  applyReportedSpeed,
+  correctMotion,
   createMotionEstimate,
   type MotionEstimate,
   predictMotion,
@@ -13,14 +22,13 @@ import type { LocationFix } from '../../types/location';
 import { clamp } from '../../utils/math';
 import { KMH_PER_MPS } from '../../utils/units';
 import { getDistanceM } from '../geo';
-import { MAX_ACCURACY_M, MAX_SPEED_KMH } from '../location/fixValidation';
+import { MAX_ACCURACY_M, MAX_FIX_INTERVAL_MS, MAX_SPEED_KMH } from '../location/fixValidation';
 
 const OFF_ROUTE_DISTANCE_M = 50;
 const MAX_SPEED_MPS = MAX_SPEED_KMH / KMH_PER_MPS;
 /** How far noise moves a fix, and therefore how far `progressM` can be ahead of the car. */
 const POSITION_NOISE_M = 15;
-const MIN_CREEP_M = 12;
-/** The window narrows gradually after a gap, so a first match on the wrong leg is corrected. */
+const MIN_STATIONARY_ADVANCE_M = 12;
 const WINDOW_DECAY_PER_FIX = 0.8;
 /** Assumed when the time of the last match is unknown. Long enough to reach any point of a route. */
 const UNKNOWN_GAP_S = 86_400;
@@ -76,13 +84,11 @@ export function matchFixToRoute(
 
   // Distance driven away from the route does not move the expected position.
   const expected = previous.isMatched ? predictMotion(previous.motion, elapsedS) : previous.motion;
-  const minimumM = previous.progressM - POSITION_NOISE_M;
   const { candidate, earliestPlausibleM } = selectCandidate(searchResult, {
-    minimumM,
-    expectedM: Math.max(minimumM, expected.alongTrackM),
-    elapsedS,
+    minimumM: previous.progressM - POSITION_NOISE_M,
+    expectedM: expected.alongTrackM,
+    isAfterGap: windowDurationS * 1000 > MAX_FIX_INTERVAL_MS,
     headingDeg: getTravelHeadingDeg(fix),
-    errorRadiusM: Math.max(POSITION_NOISE_M, fix.accuracyM),
   });
   if (isOffRoute(candidate)) {
     return {
@@ -97,7 +103,7 @@ export function matchFixToRoute(
 
   const { alongTrackM } = candidate;
   const motion = previous.isMatched
-    ? applyMeasuredPosition(expected, alongTrackM)
+    ? correctMotion(expected, alongTrackM, elapsedS)
     : createMotionEstimate(alongTrackM);
   // Without a reported speed, the prediction overshoots a car that brakes for a turn.
   const mayOvershoot = previous.isMatched && fix.speedKmh === null;
@@ -109,7 +115,7 @@ export function matchFixToRoute(
     bearingDeg: candidate.bearingDeg,
     isMatched: true,
     matchedAtMs: fix.ts,
-    motion: applyReportedSpeed(motion, fix.speedKmh === null ? null : fix.speedKmh / KMH_PER_MPS),
+    motion: fix.speedKmh === null ? motion : { ...motion, speedMps: fix.speedKmh / KMH_PER_MPS },
     windowDurationS,
   };
 }
@@ -119,7 +125,7 @@ function getAmbiguityMarginM(alongTrackM: number, earliestPlausibleM: number): n
   return clamp(alongTrackM - earliestPlausibleM - POSITION_NOISE_M, 0, POSITION_NOISE_M);
 }
 
-/** A stationary car advances only when it has crept forward over many fixes, or jumped in one. */
+/** A stationary car advances only when its filtered position has, or one fix is far ahead. */
 function hasAdvanced(
   previous: RouteMatch,
   fix: LocationFix,
@@ -128,8 +134,10 @@ function hasAdvanced(
 ): boolean {
   const advanceM = alongTrackM - previous.progressM;
   if (advanceM <= 0) return false;
-  if (!previous.isMatched || !isStationary(fix)) return true;
-  return motion.alongTrackM - previous.progressM > MIN_CREEP_M || advanceM > MAX_ACCURACY_M;
+  if (!isStationary(fix)) return true;
+  return (
+    motion.alongTrackM - previous.progressM > MIN_STATIONARY_ADVANCE_M || advanceM > MAX_ACCURACY_M
+  );
 }
 
 function getTimeSinceMatchS(

@@ -1,7 +1,8 @@
 import type { Coordinate, RouteOption, RouteResponse } from '@pacenote/contract';
 
 import { getDistanceToRouteM } from './nearestPoint';
-import { fitRouteToCar, rankRoutes, type RouteCandidate } from './routeChoice';
+import { rankRoutes } from './routeChoice';
+import { fitRouteToCar, type RouteCandidate } from './routeEntry';
 import { createRoutePolyline, getPositionAtDistance } from './routePolyline';
 import type { LocationFix } from '../../types/location';
 import { getDistanceM, toCoordinate } from '../geo';

@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest';
+
+import { fitRouteToCar } from './routeEntry';
+import { buildCoordinate, buildFix } from '../../../test/builders/fixes';
+import { CORNER } from '../../../test/navigation/guidanceHarness';
+import { buildResponse } from '../../../test/navigation/routeBuilders';
+import { getDistanceM, toCoordinate } from '../geo';
+
+const NORTHBOUND = buildFix({ speedKmh: 50, headingDeg: 0 });
+const ONE_WAY = { roadSegments: [{ fromIndex: 0, isOneWay: true }] };
+
+describe('fitRouteToCar, for a car 300 m after the first turn', () => {
+  const fix = buildFix({ ...buildCoordinate(1000, 300), speedKmh: 50, headingDeg: 90 });
+  const roadSegments = [
+    { fromIndex: 0, name: 'Mill Lane' },
+    { fromIndex: 1, name: 'Street 1' },
+    { fromIndex: 2, name: 'Street 2' },
+  ];
+  const { route } = fitRouteToCar(
+    { ...buildResponse([...CORNER, [2000, 1000]]), roadSegments },
+    fix,
+  );
+
+  it('starts the geometry at the car', () => {
+    expect(getDistanceM(toCoordinate(route.geometry[0]), fix)).toBeLessThan(1);
+  });
+
+  it('gives the remaining distance and time', () => {
+    expect(route.distanceM).toBeCloseTo(1700, 0);
+    expect(route.timeS).toBeCloseTo(170, 0);
+  });
+
+  it('makes the step in progress the departure', () => {
+    expect(route.steps).toMatchObject([
+      { maneuverType: 'depart', fromIndex: 0, roadName: 'Street 1' },
+      { maneuverType: 'turn-left', fromIndex: 1 },
+      { maneuverType: 'arrive', fromIndex: 2 },
+    ]);
+  });
+
+  it('renumbers the road segments', () => {
+    expect(route.roadSegments).toEqual([
+      { fromIndex: 0, name: 'Street 1' },
+      { fromIndex: 1, name: 'Street 2' },
+    ]);
+  });
+});
+
+it('skips the start of a route that leaves on the other carriageway and returns', () => {
+  const option = buildResponse([
+    [0, -15],
+    [-2000, -15],
+    [-2000, 0],
+    [3000, 0],
+  ]);
+
+  const { entry, route } = fitRouteToCar({ ...option, ...ONE_WAY }, NORTHBOUND);
+
+  expect(entry).toBe('ahead');
+  expect(route.distanceM).toBeCloseTo(3000, 0);
+});
+
+it('extends a route that leads back from 80 m behind the car to the car', () => {
+  const option = buildResponse([
+    [-80, 0],
+    [-1000, 0],
+  ]);
+
+  const { entry, route } = fitRouteToCar(option, NORTHBOUND);
+
+  expect(entry).toBe('uTurn');
+  expect(route.distanceM).toBeCloseTo(1000, 0);
+});
+
+it('keeps a turn 2 m from the start when the fix of a parked car is 10 m beyond it', () => {
+  const option = buildResponse([
+    [0, 0],
+    [2, 0],
+    [2, 1000],
+  ]);
+
+  expect(fitRouteToCar(option, buildFix(buildCoordinate(2, 8))).route).toBe(option);
+});

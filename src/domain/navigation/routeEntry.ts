@@ -1,0 +1,88 @@
+import type { RouteOption } from '@pacenote/contract';
+
+import {
+  findAlignedPositionM,
+  getRouteBearingDeg,
+  getTravelHeadingDeg,
+  isAligned,
+  isOpposed,
+} from './heading';
+import { extendRouteStart, trimRouteStart } from './moveRouteStart';
+import { createRoadIndex, findRoadSegment } from './roads';
+import { matchFixToRoute } from './routeMatching';
+import { createRoutePolyline, type RoutePolyline } from './routePolyline';
+import type { LocationFix } from '../../types/location';
+import { KMH_PER_MPS } from '../../utils/units';
+import { getBearingDeg, getDistanceM, toCoordinate } from '../geo';
+
+/** The time that a driver needs to hear of a maneuver and brake for it. */
+export const REACTION_TIME_S = 3;
+/** A route that starts in line with the car, within this driving time, is extended to it. */
+const MAX_LEAD_IN_S = 15;
+
+export interface RouteCandidate {
+  /** Starts where the car is, when the car is on it or in line with it. */
+  route: RouteOption;
+  /**
+   * - `ahead`: the car drives on.
+   * - `uTurn`: the route starts in the opposite direction, on a two-way road.
+   * - `missed`: the route is on another road, or its first maneuver is too near to be made.
+   * - `wrongWay`: the route starts in the opposite direction, on a one-way or divided road.
+   */
+  entry: 'ahead' | 'uTurn' | 'missed' | 'wrongWay';
+}
+
+/** Moves the start of `option` to the car, and tells how the car enters it. */
+export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): RouteCandidate {
+  if (fix === null) return { route: option, entry: 'ahead' };
+  const routePolyline = createRoutePolyline(option.geometry);
+  const headingDeg = getTravelHeadingDeg(fix);
+  if (headingDeg === null || routePolyline.lengthM === 0) {
+    const { progressM } = matchFixToRoute(routePolyline, null, fix);
+    return { route: trimRouteStart(option, routePolyline, progressM), entry: 'ahead' };
+  }
+
+  const positionM = findAlignedPositionM(routePolyline, fix, headingDeg);
+  if (positionM !== null) {
+    return createForwardCandidate(trimRouteStart(option, routePolyline, positionM), fix);
+  }
+
+  const start = toCoordinate(option.geometry[0]);
+  const startBearingDeg = getRouteBearingDeg(routePolyline, 0);
+  const isInLine =
+    getDistanceM(fix, start) <= getTravelM(fix, MAX_LEAD_IN_S) &&
+    isAligned(getBearingDeg(fix, start), startBearingDeg);
+  const route = isInLine ? extendRouteStart(option, fix) : option;
+  if (isOpposed(startBearingDeg, headingDeg)) {
+    return isOneWayAt(fix, option, routePolyline)
+      ? { route: option, entry: 'wrongWay' }
+      : { route, entry: 'uTurn' };
+  }
+  return isInLine && isAligned(startBearingDeg, headingDeg)
+    ? createForwardCandidate(route, fix)
+    : { route: option, entry: 'missed' };
+}
+
+function createForwardCandidate(route: RouteOption, fix: LocationFix): RouteCandidate {
+  const firstTurn = route.steps.find(
+    ({ fromIndex, maneuverType }) => fromIndex > 0 && maneuverType !== 'arrive',
+  );
+  if (firstTurn === undefined) return { route, entry: 'ahead' };
+  const { lengthM } = createRoutePolyline(route.geometry.slice(0, firstTurn.fromIndex + 1));
+  return { route, entry: lengthM >= getTravelM(fix, REACTION_TIME_S) ? 'ahead' : 'missed' };
+}
+
+function isOneWayAt(
+  fix: LocationFix,
+  { roadSegments = [] }: RouteOption,
+  routePolyline: RoutePolyline,
+): boolean {
+  const { progressM } = matchFixToRoute(routePolyline, null, fix);
+  const roadIndex = createRoadIndex(roadSegments, routePolyline);
+  return findRoadSegment(roadIndex, progressM)?.isOneWay ?? false;
+}
+
+/** The distance that the car covers in `durationS` at the speed of `fix`. */
+export function getTravelM({ speedKmh }: LocationFix, durationS: number): number {
+  return ((speedKmh ?? 0) / KMH_PER_MPS) * durationS;
+}
