@@ -49,7 +49,7 @@ const steps: Step[] = [
   },
   {
     name: 'recording-no-signal',
-    action: (app) => app.fastForwardUntil(app.phone.getText(recording.warnings.noSignal.title)),
+    action: (app) => app.setTimeScale(20),
     expectedText: recording.warnings.noSignal.title,
   },
   {
@@ -72,4 +72,31 @@ const steps: Step[] = [
   },
 ];
 
-export const recordingScenarios: Scenario[] = [{ steps }];
+const forgottenStopSteps: Step[] = [
+  {
+    name: 'recording-on-search',
+    action: async (app) => {
+      await app.waitForFix();
+      await app.startRecording();
+      await app.panel.pressButton('Cruise the roads');
+      await app.fastForwardUntil(app.phone.getRecordedDistance());
+      await app.phone.pressButton('Where to?');
+    },
+    expectedText: recordingControls.recording,
+  },
+  {
+    name: 'recording-forgotten-stop',
+    action: async (app) => {
+      await app.phone.pressButton(common.cancel);
+      await app.panel.pressButton('Park the car');
+      await app.setTimeScale(50);
+      await app.phone.root.getByLabel(/^Stopped: (1[6-9]|[2-5]\d):/).waitFor();
+      await app.setTimeScale(1);
+      await app.phone.pressButton(recordingControls.stop);
+    },
+    expectedText: recording.earlierEnd.title,
+    area: 'dialog',
+  },
+];
+
+export const recordingScenarios: Scenario[] = [{ steps }, { steps: forgottenStopSteps }];

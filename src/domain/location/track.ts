@@ -1,8 +1,13 @@
 import { isAccurateFix, MAX_FIX_INTERVAL_MS, MAX_SPEED_KMH, normalizeFixes } from './fixValidation';
-import { getDisplacementSpeedKmh, getPositionErrorM, getTravelDistanceM } from './motion';
+import {
+  getDisplacementSpeedKmh,
+  getPositionErrorM,
+  getSpeedKmh,
+  getTravelDistanceM,
+} from './motion';
 import { deriveSpeedKmh } from './speedEstimate';
 import type { LocationFix, TrackFix } from '../../types/location';
-import { getDistanceM } from '../geo';
+import { getDistanceM, RADIANS_PER_DEGREE } from '../geo';
 
 /** This many consecutive pending fixes are confirmed wherever they lie. */
 const MAX_PENDING_FIX_COUNT = 3;
@@ -28,35 +33,45 @@ interface TrackUpdate {
 
 export const EMPTY_TRACK: Track = { recentFixes: [], pendingFixes: [] };
 
-/** `fix` must be normalized, accurate, and later than every fix passed before. */
-export function advanceTrack(track: Track, fix: LocationFix): TrackUpdate {
-  const { recentFixes } = track;
-  const referenceFix = recentFixes.at(-1);
-  if (referenceFix === undefined) return confirmFixes([], [fix]);
+/** `fixes` must be normalized, accurate, and each later than every fix before it. */
+export function advanceTrack(initialTrack: Track, fixes: LocationFix[]): TrackUpdate {
+  // The helpers below mutate this copy.
+  const track = { ...initialTrack, recentFixes: initialTrack.recentFixes.slice() };
+  const confirmedFixes: TrackFix[] = [];
+  for (const fix of fixes) {
+    for (const confirmedFix of selectConfirmedFixes(track, fix)) {
+      const trackFix = createTrackFix(track.recentFixes, confirmedFix);
+      appendRecentFix(track.recentFixes, trackFix);
+      confirmedFixes.push(trackFix);
+    }
+  }
+  return { track, confirmedFixes };
+}
 
+/** Returns the fixes that `fix` confirms, itself included, and leaves the others pending. */
+function selectConfirmedFixes(track: Track, fix: LocationFix): LocationFix[] {
+  const referenceFix = track.recentFixes.at(-1);
   const lastPendingFix = track.pendingFixes.at(-1);
   const followsPendingFix = lastPendingFix !== undefined && isExpected(lastPendingFix, fix, track);
-  if (!followsPendingFix && continuesTrack(track, fix)) return confirmFixes(recentFixes, [fix]);
-
-  const pendingFixes = appendPendingFix(track, fix, followsPendingFix);
-  const isJump = !isReachable(referenceFix, pendingFixes[0]);
-  if (pendingFixes.length === MAX_PENDING_FIX_COUNT || (followsPendingFix && !isJump)) {
-    return confirmFixes(isJump ? [] : recentFixes, pendingFixes);
+  if (referenceFix === undefined || (!followsPendingFix && continuesTrack(track, fix))) {
+    track.pendingFixes = [];
+    return [fix];
   }
-  return { track: { recentFixes, pendingFixes }, confirmedFixes: [] };
+
+  const fixes = appendPendingFix(track, fix, followsPendingFix);
+  const isJump = !isReachable(referenceFix, fixes[0]);
+  const isConfirmed = fixes.length === MAX_PENDING_FIX_COUNT || (followsPendingFix && !isJump);
+  track.pendingFixes = isConfirmed ? [] : fixes;
+  if (isConfirmed && isJump) track.recentFixes = [];
+  return isConfirmed ? fixes : [];
 }
 
 /** Runs the filter over raw fixes whose timestamps all come from one clock. */
 export function filterFixes(rawFixes: LocationFix[]): TrackFix[] {
-  let track = EMPTY_TRACK;
-  return normalizeFixes(rawFixes)
+  const orderedFixes = normalizeFixes(rawFixes)
     .filter(isAccurateFix)
-    .filter((fix, index, fixes) => index === 0 || fix.ts > fixes[index - 1].ts)
-    .flatMap((fix) => {
-      const update = advanceTrack(track, fix);
-      track = update.track;
-      return update.confirmedFixes;
-    });
+    .filter((fix, index, fixes) => index === 0 || fix.ts > fixes[index - 1].ts);
+  return advanceTrack(EMPTY_TRACK, orderedFixes).confirmedFixes;
 }
 
 export function isReachable(from: LocationFix, to: LocationFix): boolean {
@@ -64,27 +79,38 @@ export function isReachable(from: LocationFix, to: LocationFix): boolean {
 }
 
 /** True when the highest known speed and the position error explain the distance between fixes. */
-function isExpected(from: LocationFix, to: LocationFix, { recentFixes }: Track): boolean {
+function isExpected(
+  from: LocationFix,
+  to: LocationFix,
+  { recentFixes }: Track,
+  distanceM = getDistanceM(from, to),
+): boolean {
   const intervalMs = to.ts - from.ts;
   const trackSpeedKmh = recentFixes[recentFixes.length - 1].speedKmh;
   const speedKmh = Math.max(from.speedKmh ?? 0, to.speedKmh ?? 0, trackSpeedKmh ?? 0);
-  const maxDistanceM = Math.min(
-    getTravelDistanceM(speedKmh, intervalMs) + getPositionErrorM(from, to),
-    getTravelDistanceM(MAX_SPEED_KMH, intervalMs),
+  return (
+    distanceM <= getTravelDistanceM(speedKmh, intervalMs) + getPositionErrorM(from, to) &&
+    getSpeedKmh(distanceM, intervalMs) <= MAX_SPEED_KMH
   );
-  return getDistanceM(from, to) <= maxDistanceM;
 }
 
 /** True when `fix` needs no confirmation: it is where the car stood, or the expected distance on. */
 function continuesTrack(track: Track, fix: LocationFix): boolean {
   const { recentFixes } = track;
   const referenceFix = recentFixes[recentFixes.length - 1];
-  const errorM = getPositionErrorM(referenceFix, fix);
-  if (fix.ts - referenceFix.ts > MAX_FIX_INTERVAL_MS)
-    return getDistanceM(referenceFix, fix) <= errorM;
-  const earlierFix = recentFixes.at(-2) ?? referenceFix;
-  const reversalM = getDistanceM(earlierFix, referenceFix) - getDistanceM(earlierFix, fix);
-  return isExpected(referenceFix, fix, track) && reversalM <= errorM;
+  const distanceM = getDistanceM(referenceFix, fix);
+  if (!isExpected(referenceFix, fix, track, distanceM)) return false;
+  if (distanceM <= getPositionErrorM(referenceFix, fix)) return true;
+  const isGap = fix.ts - referenceFix.ts > MAX_FIX_INTERVAL_MS;
+  return !isGap && !isReversal(recentFixes.at(-2) ?? referenceFix, referenceFix, fix);
+}
+
+/** True when the path through three nearby fixes turns by more than 90°. */
+function isReversal(first: LocationFix, second: LocationFix, third: LocationFix): boolean {
+  const lonScale = Math.cos(second.lat * RADIANS_PER_DEGREE);
+  const northProduct = (second.lat - first.lat) * (third.lat - second.lat);
+  const eastProduct = (second.lon - first.lon) * (third.lon - second.lon) * lonScale ** 2;
+  return northProduct + eastProduct < 0;
 }
 
 function appendPendingFix(
@@ -102,16 +128,6 @@ function appendPendingFix(
   return isFirstFixOutlier ? [lastPendingFix, fix] : [...pendingFixes, fix];
 }
 
-function confirmFixes(earlierFixes: TrackFix[], fixes: LocationFix[]): TrackUpdate {
-  let recentFixes = earlierFixes;
-  const confirmedFixes = fixes.map((fix) => {
-    const trackFix = createTrackFix(recentFixes, fix);
-    recentFixes = appendRecentFix(recentFixes, trackFix);
-    return trackFix;
-  });
-  return { track: { recentFixes, pendingFixes: [] }, confirmedFixes };
-}
-
 function createTrackFix(recentFixes: TrackFix[], fix: LocationFix): TrackFix {
   const previousFix = recentFixes.at(-1);
   const derivedSpeedKmh = previousFix ? deriveSpeedKmh(recentFixes, fix) : null;
@@ -127,11 +143,12 @@ function createTrackFix(recentFixes: TrackFix[], fix: LocationFix): TrackFix {
   };
 }
 
-function appendRecentFix(recentFixes: TrackFix[], fix: TrackFix): TrackFix[] {
+function appendRecentFix(recentFixes: TrackFix[], fix: TrackFix): void {
   const lastIndex = recentFixes.length - 1;
   const isLastFixRedundant =
     lastIndex > 0 &&
     recentFixes[lastIndex].ts - recentFixes[lastIndex - 1].ts < MIN_RECENT_FIX_SPACING_MS;
-  const keptFixes = isLastFixRedundant ? recentFixes.slice(0, lastIndex) : recentFixes;
-  return [...keptFixes, fix].slice(-RECENT_FIX_COUNT);
+  if (isLastFixRedundant) recentFixes.pop();
+  if (recentFixes.length === RECENT_FIX_COUNT) recentFixes.shift();
+  recentFixes.push(fix);
 }

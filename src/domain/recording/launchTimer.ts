@@ -103,11 +103,8 @@ function trackStandstill(timer: IdleTimer, sample: SpeedSample): IdleTimer {
 
 function continueRun(timer: RunningTimer, sample: SpeedSample): LaunchTimer {
   const { launchSamples, latestSamples, peakSpeedKmh } = timer;
-  const { zeroToHundredS, zeroToSixtyMphS } = timer.bestTimes;
-  const bestTimes = {
-    zeroToHundredS: updateBestTimeS(zeroToHundredS, FINISH_SPEED_KMH, timer, sample),
-    zeroToSixtyMphS: updateBestTimeS(zeroToSixtyMphS, SIXTY_MPH_KMH, timer, sample),
-  };
+  const bestTimes =
+    sample.speedKmh < SIXTY_MPH_KMH ? timer.bestTimes : updateBestTimes(timer, sample);
   const hasEnded =
     sample.speedKmh >= FINISH_SPEED_KMH ||
     sample.speedKmh <= START_SPEED_KMH ||
@@ -116,12 +113,21 @@ function continueRun(timer: RunningTimer, sample: SpeedSample): LaunchTimer {
   if (hasEnded) return trackStandstill(disarmTimer({ ...timer, bestTimes }), sample);
 
   return {
-    ...timer,
+    phase: 'timing',
+    standstillSample: timer.standstillSample,
     bestTimes,
     lastSample: sample,
     launchSamples: [...launchSamples, sample].slice(0, CROSSING_SAMPLE_COUNT),
     latestSamples: [sample, ...latestSamples].slice(0, CROSSING_SAMPLE_COUNT),
     peakSpeedKmh: Math.max(peakSpeedKmh, sample.speedKmh),
+  };
+}
+
+function updateBestTimes(timer: RunningTimer, sample: SpeedSample): BestTimes {
+  const { zeroToHundredS, zeroToSixtyMphS } = timer.bestTimes;
+  return {
+    zeroToHundredS: updateBestTimeS(zeroToHundredS, FINISH_SPEED_KMH, timer, sample),
+    zeroToSixtyMphS: updateBestTimeS(zeroToSixtyMphS, SIXTY_MPH_KMH, timer, sample),
   };
 }
 

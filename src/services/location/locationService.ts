@@ -100,11 +100,8 @@ export class LocationService {
     const fixes = normalizeFixes(rawFixes);
     const previousFix = this.track.recentFixes.at(-1) ?? null;
     const mappedFixes = this.dependencies.timeline.mapFixes(fixes.filter(isAccurateFix));
-    const confirmedFixes = mappedFixes.flatMap((fix) => {
-      const update = advanceTrack(this.track, fix);
-      this.track = update.track;
-      return update.confirmedFixes;
-    });
+    const { track, confirmedFixes } = advanceTrack(this.track, mappedFixes);
+    this.track = track;
 
     if (confirmedFixes.length > 0) {
       this.publishFixes(previousFix, confirmedFixes);

@@ -17,9 +17,11 @@ export class SignalMonitor {
   ) {}
 
   recordFix(nowMs: number): void {
+    const hadSignal = this.signalExpiresAtMs !== Infinity;
     this.signalExpiresAtMs = nowMs + MAX_FIX_INTERVAL_MS;
     this.restartAtMs = nowMs + RESTART_INTERVAL_MS;
-    this.scheduleCheck(nowMs);
+    // The check scheduled for an earlier expiry schedules the next one.
+    if (!hadSignal) this.scheduleCheck(nowMs);
   }
 
   /** Call after updates have been requested or stopped. */

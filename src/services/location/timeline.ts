@@ -70,7 +70,9 @@ export class Timeline {
   mapFixes(fixes: LocationFix[]): LocationFix[] {
     const latestFix = fixes.at(-1);
     if (latestFix === undefined) return [];
-    const nowMs = this.resolveClockStep(fixes[0], latestFix);
+    let nowMs = this.getTimeMs();
+    if (this.clockStepMs !== 0) nowMs = this.resolveClockStep(fixes[0], latestFix, nowMs);
+    this.lastBatchAtMs = nowMs;
     const lagMs = nowMs - (latestFix.ts + this.fixOffsetMs);
     const isStale = latestFix.ts + this.fixOffsetMs <= (this.lastFix?.ts ?? -Infinity);
     const isLagging =
@@ -94,8 +96,7 @@ export class Timeline {
   }
 
   /** Applies `clockStepMs` to whichever clock the batch shows it belongs to, and returns the time. */
-  private resolveClockStep(firstFix: LocationFix, latestFix: LocationFix): number {
-    const nowMs = this.getTimeMs();
+  private resolveClockStep(firstFix: LocationFix, latestFix: LocationFix, nowMs: number): number {
     const leadMs = latestFix.ts + this.fixOffsetMs - nowMs;
     if (Math.abs(leadMs - this.clockStepMs) < Math.abs(leadMs)) {
       const ts = firstFix.ts + this.fixOffsetMs - this.clockStepMs;
@@ -105,8 +106,7 @@ export class Timeline {
     }
     this.clockStepMs = 0;
     this.possibleSleepMs = 0;
-    this.lastBatchAtMs = this.getTimeMs();
-    return this.lastBatchAtMs;
+    return this.getTimeMs();
   }
 
   private addSleep(): void {

@@ -44,7 +44,7 @@ describe('track points', () => {
 
   it('are written with the next batch after a failed write', async () => {
     const recorder = await startTestDrive();
-    failStatements(recorder, 'INSERT INTO trackPoints');
+    failStatements(recorder, 'INTO trackPoints');
     await replaySpeeds(recorder, repeatSpeed(36, 250));
     recorder.interceptSql.mockReset();
 
@@ -59,7 +59,7 @@ describe('the saved totals', () => {
 
   it('include fixes that could not be written', async () => {
     const recorder = await startTestDrive();
-    failStatements(recorder, 'INSERT INTO trackPoints');
+    failStatements(recorder, 'INTO trackPoints');
 
     await replaySpeeds(recorder, repeatSpeed(36, 20));
 

@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 import type { DriveRepository } from './driveRepository';
 import { buildDriveResult, type DriveResult } from './driveResult';
 import { getDriveTitle } from './driveTitle';
@@ -30,8 +28,9 @@ type Dependencies = Pick<AppDependencies, 'clock' | 'createId' | 'logger'> &
 export class ActiveDrive {
   readonly id: string;
   readonly startedAt: string;
-  private readonly writeMutex = new Mutex();
+  private readonly startDateMs: number;
   private readonly unwrittenFixes: TrackFix[] = [];
+  private lastWrite = Promise.resolve();
   private accumulator: DriveAccumulator;
   private endedAtMs: number | null = null;
   /** The route of the latest trip during this drive. */
@@ -47,7 +46,8 @@ export class ActiveDrive {
     const { clock, createId, stores, timeline } = dependencies;
     const isMoving = (stores.location.getState().speedKmh ?? 0) >= MIN_MOVING_SPEED_KMH;
     this.id = createId();
-    this.startedAt = new Date(clock.getTimeMs()).toISOString();
+    this.startDateMs = Math.round(clock.getTimeMs());
+    this.startedAt = new Date(this.startDateMs).toISOString();
     this.accumulator = createDriveAccumulator(timeline.getTimeMs(), isMoving);
   }
 
@@ -63,16 +63,8 @@ export class ActiveDrive {
 
   /** Stores what recovery needs. After a failure, the next call writes the same fixes again. */
   writeProgress(): Promise<void> {
-    return this.writeMutex.runExclusive(async () => {
-      try {
-        await this.writeTrackPoints();
-        await this.writeTitle();
-        this.hasWriteFailed = false;
-      } catch (error) {
-        this.hasWriteFailed = true;
-        this.dependencies.logger.logError(`Failed to store progress of drive ${this.id}`, error);
-      }
-    });
+    this.lastWrite = this.lastWrite.then(() => this.writeChanges());
+    return this.lastWrite;
   }
 
   getElapsedMs(): number {
@@ -101,25 +93,26 @@ export class ActiveDrive {
     return buildDriveResult({ id, startedAt, title }, accumulator, this.getTimeMs());
   }
 
-  private async writeTrackPoints(): Promise<void> {
+  private async writeChanges(): Promise<void> {
+    const { id, repository, unwrittenFixes } = this;
     // Stored timestamps count from `startedAt`, because the timeline ends with the process.
-    const offsetMs = Date.parse(this.startedAt) - this.accumulator.startedAtMs;
-    while (this.unwrittenFixes.length > 0) {
-      const distanceM = getDriveDistanceM(this.accumulator);
-      const fixes = this.unwrittenFixes
-        .slice(0, MAX_FIXES_PER_WRITE)
-        .map((fix) => ({ ...fix, ts: fix.ts + offsetMs }));
-      await this.repository.insertTrackPoints(this.id, fixes);
-      this.unwrittenFixes.splice(0, fixes.length);
-      if (this.unwrittenFixes.length === 0) this.storedDistanceM = distanceM;
+    const offsetMs = this.startDateMs - this.accumulator.startedAtMs;
+    try {
+      while (unwrittenFixes.length > 0) {
+        const distanceM = getDriveDistanceM(this.accumulator);
+        const fixes = unwrittenFixes.slice(0, MAX_FIXES_PER_WRITE);
+        await repository.insertTrackPoints(id, fixes, offsetMs);
+        unwrittenFixes.splice(0, fixes.length);
+        if (unwrittenFixes.length === 0) this.storedDistanceM = distanceM;
+      }
+      const title = getDriveTitle(this.accumulator, this.route);
+      if (title !== this.storedTitle) await repository.updateTitle(id, title);
+      this.storedTitle = title;
+      this.hasWriteFailed = false;
+    } catch (error) {
+      this.hasWriteFailed = true;
+      this.dependencies.logger.logError(`Failed to store progress of drive ${id}`, error);
     }
-  }
-
-  private async writeTitle(): Promise<void> {
-    const title = getDriveTitle(this.accumulator, this.route);
-    if (title === this.storedTitle) return;
-    await this.repository.updateTitle(this.id, title);
-    this.storedTitle = title;
   }
 
   private getTimeMs(): number {

@@ -46,15 +46,15 @@ export class DriveRepository {
     return this.database.runStatement('UPDATE drives SET title = ? WHERE id = ?', [title, driveId]);
   }
 
-  insertTrackPoints(driveId: string, fixes: TrackFix[]): Promise<void> {
+  /** Adds `offsetMs` to each `ts`. */
+  insertTrackPoints(driveId: string, fixes: TrackFix[], offsetMs: number): Promise<void> {
     return this.database.runStatement(
-      `INSERT INTO trackPoints
+      `INSERT OR IGNORE INTO trackPoints
          (driveId, ts, lat, lon, speedKmh, accuracyM, isSpeedDerived, isSegmentStart)
-       VALUES ${fixes.map(() => '(?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}
-       ON CONFLICT (driveId, ts) DO NOTHING`,
+       VALUES ${fixes.map(() => '(?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
       fixes.flatMap((fix) => [
         driveId,
-        fix.ts,
+        fix.ts + offsetMs,
         fix.lat,
         fix.lon,
         fix.speedKmh,

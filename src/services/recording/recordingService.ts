@@ -106,11 +106,11 @@ export class RecordingService {
     return { drive, removeFixListener };
   }
 
-  private async addFixes(drive: ActiveDrive, fixes: TrackFix[]): Promise<void> {
+  private addFixes(drive: ActiveDrive, fixes: TrackFix[]): Promise<void> {
     drive.addFixes(fixes);
     // A write that fails or recovers is published with the next fix or tick.
     this.publishLiveDrive(drive);
-    await drive.writeProgress();
+    return drive.writeProgress();
   }
 
   /** Ticks on each whole second of elapsed time. */
