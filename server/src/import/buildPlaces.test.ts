@@ -46,6 +46,12 @@ describe('place selection', () => {
     expect(await findPlaces(builder, 'Avia')).toMatchObject([{ category: 'fuel' }]);
   });
 
+  it('classifies a shop with a cash machine as the shop', async () => {
+    const tags = { shop: 'supermarket', amenity: 'atm', name: 'Coop' };
+    const builder = createTwoTowns().addNode([100, 20], tags);
+    expect(await findPlaces(builder, 'Coop')).toMatchObject([{ category: 'groceries' }]);
+  });
+
   it('skips a named element that is no destination', async () => {
     const builder = createTwoTowns().addNode([100, 20], { power: 'pole', name: 'Pole 7' });
     expect(await findPlaces(builder, 'Pole 7')).toEqual([]);
@@ -114,6 +120,50 @@ describe('addresses', () => {
   });
 });
 
+describe('stops without a name', () => {
+  const carPark = { amenity: 'parking' };
+
+  it('names one after its kind', async () => {
+    const builder = createTwoTowns().addSquare([100, 40], 30, carPark);
+    expect(await findAddresses(builder, 'Car park')).toEqual(['Landstrasse, Schaan']);
+  });
+
+  it('skips a private one', async () => {
+    const builder = createTwoTowns().addNode([100, 20], { ...carPark, access: 'private' });
+    expect(await findPlaces(builder, 'Car park')).toEqual([]);
+  });
+
+  it('skips the outline of one that is also mapped with a name', async () => {
+    const builder = createTwoTowns()
+      .addSquare([100, 40], 30, carPark)
+      .addNode([105, 40], { ...carPark, name: 'Rathaus' });
+    expect(await findPlaces(builder, 'Car park')).toEqual([]);
+  });
+
+  it('tells two in one street apart by their neighbors', async () => {
+    const builder = createTwoTowns()
+      .addNode([100, 20], carPark)
+      .addNode([110, 20], addressTags)
+      .addNode([400, 20], carPark)
+      .addNode([410, 20], cafe);
+    expect(await findAddresses(builder, 'Car park')).toEqual([
+      'Near Landstrasse 12, Schaan',
+      'Near Central, Schaan',
+    ]);
+  });
+
+  it('tells two with one neighbor apart by their direction', async () => {
+    const builder = createTwoTowns()
+      .addNode([200, 20], carPark)
+      .addNode([260, 20], cafe)
+      .addNode([340, 20], carPark);
+    expect(await findAddresses(builder, 'Car park')).toEqual([
+      '60 m west of Central, Schaan',
+      '80 m east of Central, Schaan',
+    ]);
+  });
+});
+
 describe('search text', () => {
   it('has the kind of a place', async () => {
     const builder = createTwoTowns().addNode([100, 20], { tourism: 'hotel', name: 'Engel' });
@@ -144,6 +194,16 @@ describe('duplicates', () => {
       .addSquare([105, 20], 20, { building: 'yes', name: 'Central', ...addressTags });
     expect(await findPlaces(builder, 'Central')).toMatchObject([
       { category: 'food', address: 'Landstrasse 12, Schaan' },
+    ]);
+  });
+
+  it('keeps a hotel and its car park of the same name', async () => {
+    const builder = createTwoTowns()
+      .addNode([100, 20], { tourism: 'hotel', name: 'Engel' })
+      .addNode([120, 20], { amenity: 'parking', name: 'Engel' });
+    expect(await findPlaces(builder, 'Engel')).toMatchObject([
+      { kind: 'Hotel' },
+      { kind: 'Car park' },
     ]);
   });
 

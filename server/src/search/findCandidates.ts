@@ -42,7 +42,10 @@ export function findMostImportant(index: SearchIndex, clauses: string[]): Candid
 }
 
 /** Returns the places nearest to `scope.center` that satisfy all `clauses`, or none without it. */
-export function findNearCenter({ index, center, limit }: SearchScope, clauses: string[]): Candidate[] {
+export function findNearCenter(
+  { index, center, limit }: SearchScope,
+  clauses: string[],
+): Candidate[] {
   return center ? findNearest(index, clauses.join(' AND '), center, limit) : [];
 }
 

@@ -122,7 +122,9 @@ function listSuffixSynonyms(term: string): string[] {
 }
 
 /** Covers the languages without a list of abbreviations, through the region's own street names. */
-function listStreetTypes(index: SearchIndex, term: string): string[] {
+function listStreetTypes(index: SearchIndex, term: string, isLast: boolean): string[] {
+  // A last word with a vowel, such as "pa", is more likely unfinished than short for "place".
+  if (isLast && /.[aeiou]/.test(term)) return [];
   if (term.length < 2 || term.length > MAX_ABBREVIATION_LENGTH || isStopWord(term)) return [];
   return index.streetTypes.filter((streetType) => isContraction(term, streetType));
 }
@@ -154,7 +156,7 @@ function createToken(
     ...joinedTerms,
     ...[term, ...joinedTerms].flatMap(getSynonyms),
     ...listSuffixSynonyms(term),
-    ...(words.length > 1 ? listStreetTypes(index, term) : []),
+    ...(words.length > 1 ? listStreetTypes(index, term, isLast) : []),
   ];
   const expansions = [
     ...(allowPrefix ? expandPrefix(index, term, 1) : expandExact(index, [term], 1)),

@@ -89,6 +89,7 @@ const LABEL_TRANSLATIONS = [
 
 /** Returns the text of `Place.kind` for a tag, such as "Car park" for `amenity=parking`. */
 export function getKindLabel(key: string, value: string): string {
+  if (key === 'addr:housenumber') return 'Place';
   const label =
     LABEL_TRANSLATIONS.map((translation) => translation[`${key}/${value}`]?.name).find(Boolean) ??
     (value === 'yes' ? key : value.split(';')[0]).replaceAll('_', ' ');
@@ -159,15 +160,19 @@ export function listKindPhrases(kindIds: string[]): KindPhrase[] {
     groupBy(allMeanings, ({ key }) => key),
     ([key, meanings]) => {
       const [{ source }] = meanings;
-      const phraseKindIds = meanings
+      const kindIdsOfSource = meanings
         .filter((meaning) => meaning.source === source)
         .map(({ kindId }) => kindId);
+      // Some languages call a shop without prescriptions a pharmacy too, but a driver means the stop.
+      const stopIds = kindIdsOfSource.filter(isDriverStop);
+      const phraseKindIds =
+        source === 'preferred' || stopIds.length === 0 ? kindIdsOfSource : stopIds;
       return {
         key,
         kindTerms: [...new Set(phraseKindIds)].map(getKindTerm),
         isName: source !== 'relatedWord',
         isEnglish: source === 'preferred' || source === 'englishName',
-        isDriverStop: phraseKindIds.some(isDriverStop),
+        isDriverStop: stopIds.length > 0,
       };
     },
   );

@@ -42,7 +42,7 @@ const TRAILING_UNIT = new RegExp(
   'giu',
 );
 /** Where a street address can start: at a number before a word, or at a comma-separated part. */
-const ADDRESS_START = /(?<=[\s,/#-])\d+[a-z]?,?\s+\p{L}|(?<=,\s*)\p{L}[^,]*\d/giu;
+const ADDRESS_START = /(?<=[\s,/#-])\d+(?=[a-z]?,?\s+\p{L})|(?<=,\s*)\p{L}(?=[^,]*\d)/giu;
 const MAX_UNIT_COUNT = 3;
 
 const NEAR_KEYWORD = /(?<=\S)\s+near(?=\s+\S)/gi;

@@ -72,11 +72,14 @@ function getMatchClass(result: Result, resultIndex: number): string {
     importance >= (isUnfinished && !isWholeName ? MIN_TOWN_IMPORTANCE : MIN_PROMINENT_IMPORTANCE) &&
     (isExactMatch(result) || resultIndex < MAX_PROMINENT_COUNT);
   const prominence = isProminent ? Math.floor(importance * 10) : importance < MAX_MINOR_IMPORTANCE;
+  const startsUnfinishedName = isUnfinished && result.isNamePrefix === true;
+  const usesContext = match.usesContext === true;
   return [
     source,
     match.inexactWordCount,
     isWholeName,
-    isWholeName && !match.usesContext,
+    startsUnfinishedName,
+    usesContext,
     prominence,
   ].join();
 }

@@ -20,6 +20,8 @@ export interface Result {
   /** What found the place: its name, its name one typo away, a part of the query, or its kind. */
   source: 'name' | 'mistypedName' | 'partialQuery' | 'kind' | 'relatedKind';
   match: NameMatch;
+  /** The name starts with the query. */
+  isNamePrefix?: boolean;
   /** A higher score ranks first. */
   score: number;
 }
@@ -60,6 +62,14 @@ function sumTermWeights(terms: string[]): number {
   return terms.reduce((sum, term) => sum + (isStopWord(term) ? STOP_WORD_WEIGHT : 1), 0);
 }
 
+/** In "5 5 avenue" the street has one of the numbers, so the other one is still unmatched. */
+function isSurplusNumber({ tokens }: Query, tokenIndex: number, nameTerms: string[]): boolean {
+  const { term } = tokens[tokenIndex];
+  if (!/^\d/.test(term)) return false;
+  const earlierCount = tokens.slice(0, tokenIndex).filter((token) => token.term === term).length;
+  return earlierCount > 0 && nameTerms.filter((other) => other === term).length <= earlierCount;
+}
+
 function matchName(query: Query, nameTerms: string[], contextQualities: number[]): NameMatch {
   const nameKey = nameTerms.join('');
   if (nameKey === query.key) return { queryQuality: 1, nameCoverage: 1, inexactWordCount: 0 };
@@ -70,7 +80,7 @@ function matchName(query: Query, nameTerms: string[], contextQualities: number[]
   let inexactWordCount = 0;
   let usesContext = false;
   for (const [tokenIndex, token] of query.tokens.entries()) {
-    const match = matchToken(token, nameTerms);
+    const match = matchToken(token, isSurplusNumber(query, tokenIndex, nameTerms) ? [] : nameTerms);
     const weight = token.isOptional ? STOP_WORD_WEIGHT : 1;
     matchedTerms.push(...match.terms);
     const contextQuality = contextQualities[tokenIndex] * CONTEXT_FACTOR;
@@ -144,6 +154,7 @@ export function scoreCandidate(query: Query, candidate: Candidate, matches: Name
     candidate,
     source: 'name',
     match: matches[nameScores.indexOf(nameScore)],
+    isNamePrefix: candidate.terms.names.some((terms) => terms.join('').startsWith(query.key)),
     score: nameScore + candidate.importance + (isSameScript ? SAME_SCRIPT_BONUS : 0),
   };
 }

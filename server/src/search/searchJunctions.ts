@@ -1,12 +1,6 @@
 import { buildTokenClauses, findCandidates, type SearchScope } from './findCandidates';
 import { parseQuery, type Query } from './parseQuery';
-import {
-  isExactMatch,
-  matchNames,
-  type NameMatch,
-  QUERY_QUALITY_WEIGHT,
-  type Result,
-} from './scoreCandidate';
+import { matchNames, type NameMatch, QUERY_QUALITY_WEIGHT, type Result } from './scoreCandidate';
 
 /** A symbol, or "and", "at" or "corner" in a language whose people write junctions that way. */
 const STREET_SEPARATOR =
@@ -14,6 +8,7 @@ const STREET_SEPARATOR =
 const LEADING_PHRASE = /^\s*(?:(?:corner|junction|intersection) of|corner|cnr\.?|ecke|hoek)\s+/i;
 const MAX_SEPARATOR_COUNT = 2;
 const MAX_UNSEPARATED_WORD_COUNT = 4;
+const MIN_UNSEPARATED_COVERAGE = 0.8;
 /** Puts a junction above the places that only lie in one of its streets. */
 const JUNCTION_BONUS = 0.6;
 /** Below this, a word of the query is missing from the street. */
@@ -78,5 +73,7 @@ export function searchUnseparatedJunctions(scope: SearchScope, { tokens }: Query
         words.slice(index + 1).join(' '),
       ]),
     )
-    .filter(isExactMatch);
+    .filter(
+      ({ match }) => match.inexactWordCount === 0 && match.nameCoverage >= MIN_UNSEPARATED_COVERAGE,
+    );
 }

@@ -15,6 +15,7 @@ import {
 import { matchContext, matchNames, QUERY_QUALITY_WEIGHT, type Result } from './scoreCandidate';
 import { generateTypoVariants } from './spelling';
 import { getPhraseKey } from './tokenize';
+import { isStopWord } from './vocabulary';
 
 /** A query read as a kind of place and, as in "shell petrol vaduz", the words that narrow it. */
 interface KindReading {
@@ -36,7 +37,7 @@ const DRIVER_STOP_SCORE = 1.65;
 const KIND_SCORE = 1.1;
 const NARROWED_KIND_SCORE = 0.8;
 const NARROWING_NAME_WEIGHT = 0.2;
-const RELATED_KIND_SCORE = 0.3;
+const WEAK_KIND_SCORE = 0.3;
 
 /** Returns the longest phrases that start or end the query. */
 function readWholePhrases({ index }: SearchScope, { tokens }: Query): KindReading[] {
@@ -87,7 +88,7 @@ function scoreKind({ phrases, quality }: KindReading, candidate: Candidate): Res
     candidate,
     source: isName ? 'kind' : 'relatedKind',
     match: { queryQuality: 1, nameCoverage: 0, inexactWordCount: 0 },
-    score: QUERY_QUALITY_WEIGHT + (isName ? nameScore : RELATED_KIND_SCORE) + candidate.importance,
+    score: QUERY_QUALITY_WEIGHT + (isName ? nameScore : WEAK_KIND_SCORE) + candidate.importance,
   };
 }
 
@@ -101,16 +102,15 @@ function scoreNarrowedKind({ phrases, otherTokens }: KindReading, candidate: Can
     (best, other) => (other.queryQuality > best.queryQuality ? other : best),
   );
   const [{ isName }] = phrases;
-  const nameScore = isName
-    ? NARROWED_KIND_SCORE + NARROWING_NAME_WEIGHT * (isLocation ? 1 : match.nameCoverage)
-    : RELATED_KIND_SCORE;
-  const kindSource = isName ? 'kind' : 'relatedKind';
+  const kindScore = isName && match.inexactWordCount === 0 ? NARROWED_KIND_SCORE : WEAK_KIND_SCORE;
+  const nameScore = kindScore + NARROWING_NAME_WEIGHT * match.nameCoverage;
   const queryQuality = (1 + match.queryQuality) / 2;
+  const kindSource = isName ? 'kind' : 'relatedKind';
   return {
     candidate,
     source: isLocation ? kindSource : 'name',
     // The query has more than the name, so it is never an exact match.
-    match: { queryQuality, nameCoverage: 0, inexactWordCount: match.inexactWordCount },
+    match: { ...match, queryQuality, nameCoverage: 0 },
     score: queryQuality * QUERY_QUALITY_WEIGHT + nameScore + candidate.importance,
   };
 }
@@ -122,7 +122,9 @@ function searchReading(scope: SearchScope, reading: KindReading): Result[] {
     return findCandidates(scope, [kindClause]).map((candidate) => scoreKind(reading, candidate));
   }
   const otherClauses = buildTokenClauses(reading.otherTokens, ['name', 'context']);
-  if (otherClauses.length === 0) return [];
+  // "farmácia da" is the start of a name.
+  const isUnfinished = reading.otherTokens.every(({ term }) => isStopWord(term));
+  if (otherClauses.length === 0 || isUnfinished) return [];
   return findCandidates(scope, [kindClause, ...otherClauses]).map((candidate) =>
     scoreNarrowedKind(reading, candidate),
   );

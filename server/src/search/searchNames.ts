@@ -69,7 +69,10 @@ export function searchMistypedName({ index }: SearchScope, query: Query): Result
   const { length } = query.text;
   if (length < MIN_NAME_TYPO_LENGTH || length > MAX_NAME_TYPO_LENGTH) return [];
   if (query.key.length > MAX_NAME_TYPO_KEY_LENGTH) return [];
-  const matches = [{ queryQuality: TYPO_QUALITY, nameCoverage: 1, inexactWordCount: 1 }];
+  // Only one of the words has the typo.
+  const wordCount = query.tokens.filter(({ isOptional }) => !isOptional).length;
+  const queryQuality = 1 - (1 - TYPO_QUALITY) / wordCount;
+  const matches = [{ queryQuality, nameCoverage: 1, inexactWordCount: 1 }];
   return index
     .findByKeys(generateTypoVariants(query.text), KEY_CANDIDATE_LIMIT)
     .map((candidate) => ({ ...scoreCandidate(query, candidate, matches), source: 'mistypedName' }));
