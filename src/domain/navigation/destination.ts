@@ -1,7 +1,7 @@
 import type { Coordinate, LonLat } from '@pacenote/contract';
 
 import type { Route } from '../../types/navigation';
-import { getDistanceM, toCoordinate } from '../geo';
+import { getDistanceM, METERS_PER_DEGREE, toCoordinate } from '../geo';
 
 export const ARRIVAL_RADIUS_M = 30;
 const MAX_UNREPORTED_GAP_M = 100;
@@ -13,9 +13,14 @@ export function getDestination({ destLat, destLon }: Route): Coordinate {
 /** The route's last point counts too, because many places lie far from a road. */
 export function isAtDestination(route: Route, coordinate: Coordinate): boolean {
   const lastPoint = toCoordinate(route.geometry[route.geometry.length - 1]);
+  return isWithinRadius(coordinate, getDestination(route)) || isWithinRadius(coordinate, lastPoint);
+}
+
+/** The latitudes rule out most fixes, at a fraction of the cost of a distance. */
+function isWithinRadius(first: Coordinate, second: Coordinate): boolean {
   return (
-    getDistanceM(coordinate, getDestination(route)) <= ARRIVAL_RADIUS_M ||
-    getDistanceM(coordinate, lastPoint) <= ARRIVAL_RADIUS_M
+    Math.abs(first.lat - second.lat) * METERS_PER_DEGREE <= ARRIVAL_RADIUS_M &&
+    getDistanceM(first, second) <= ARRIVAL_RADIUS_M
   );
 }
 

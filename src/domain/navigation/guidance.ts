@@ -19,7 +19,7 @@ import {
 import { rankRoutes } from './routeChoice';
 import { interruptSpeech, setVoice } from './speech';
 import { announceDeparture, announceMilestone, announceUTurn } from './statusPrompts';
-import { estimatePosition, getEstimateTimeMs } from './tunnels';
+import { estimatePosition, getEstimateTimeMs, resetEarlyPrompts } from './tunnels';
 import type { ApiFailure } from '../../types/api';
 import type { LocationFix } from '../../types/location';
 import type { Route } from '../../types/navigation';
@@ -101,7 +101,7 @@ function applyFixes(previous: GuidanceState, fixes: LocationFix[]): GuidanceUpda
   const lastFix = fixes.at(-1);
   if (lastFix === undefined) return { state: previous, events: [] };
 
-  const state = fixes.reduce(applyFix, previous);
+  const state = resetEarlyPrompts(fixes.reduce(applyFix, previous));
   const update = applyTransitions(updateRerouting(setProgress(state, state.match.progressM)), [
     updateArrival,
     updateMilestones,

@@ -1,6 +1,5 @@
 import { isFollowingRoute } from './direction';
 import { applyTransitions, type GuidanceState, type GuidanceUpdate } from './guidanceState';
-import { getStepLengthM } from './maneuvers';
 import {
   type Approach,
   createAdvancePrompt,
@@ -13,16 +12,17 @@ import {
   hasTimeToSpeak,
   MIN_ADVANCE_DISTANCE_M,
 } from './promptSchedule';
-import { findRoadSegment } from './roads';
 import { discardPendingPrompt, getSpeechStartMs, setVoice, speakPrompt } from './speech';
 import { getSpeedMps } from './tunnels';
 import type { ManeuverPrompt } from './voiceState';
 import { KMH_PER_MPS } from '../../utils/units';
 
-const MIN_CONTINUE_STEP_LENGTH_M = 5000;
+/** A step over 5 km has at least this much left when its maneuver becomes the next one. */
+const MIN_CONTINUE_DISTANCE_M = 4850;
 /** A prompt names its threshold when the car has crossed it by at most this much. */
 const THRESHOLD_TOLERANCE_FRACTION = 0.12;
 const MIN_THRESHOLD_TOLERANCE_M = 30;
+/** Up to this speed, a "then" clause may end after the junction. */
 const MAX_TURNING_SPEED_MPS = 60 / KMH_PER_MPS;
 
 /** Emits the prompt that is due for the next maneuver. Earlier prompts that were missed lapse. */
@@ -34,10 +34,9 @@ export function updateManeuverPrompts(state: GuidanceState): GuidanceUpdate {
 }
 
 function beginManeuver(previousState: GuidanceState): GuidanceUpdate {
-  const { maneuvers, position, roadIndex, voice } = previousState;
-  const maneuverIndex = position.nextManeuverIndex;
+  const { position, voice } = previousState;
   const resetState = setVoice(previousState, {
-    maneuverIndex,
+    maneuverIndex: position.nextManeuverIndex,
     isDetailSpoken: false,
     isInitialPromptPending: false,
     isUTurnSpoken: false,
@@ -48,17 +47,8 @@ function beginManeuver(previousState: GuidanceState): GuidanceUpdate {
   const update = speakDuePrompt(state, true);
   if (update.events.length > 0) return update;
 
-  const isLongStep =
-    maneuverIndex > 0 && getStepLengthM(maneuvers, maneuverIndex - 1) > MIN_CONTINUE_STEP_LENGTH_M;
-  if (isLongStep) {
-    // Half-way, because a long step can begin on a slip road.
-    const road = findRoadSegment(roadIndex, position.alongTrackM + approach.distanceM / 2);
-    const roadName = road?.name === maneuvers[maneuverIndex - 1].step.roadName ? road?.name : null;
-    return speakPrompt(state, {
-      kind: 'continue',
-      roadName: roadName ?? null,
-      distanceM: approach.distanceM,
-    });
+  if (approach.distanceM >= MIN_CONTINUE_DISTANCE_M) {
+    return speakPrompt(state, { kind: 'continue', distanceM: approach.distanceM });
   }
   return voice.isInitialPromptPending && approach.distanceM >= MIN_ADVANCE_DISTANCE_M
     ? speakAdvancePrompt(state, approach, Infinity, true)
@@ -98,11 +88,9 @@ function speakAdvancePrompt(
   const thenSteps = state.position.isEstimated ? getThenSteps(state) : [];
   const prompt = { ...createAdvancePrompt(maneuver.step, distanceM, !isDetailSpoken), thenSteps };
   const durationS = getDurationS(prompt);
-  if (
-    !hasTimeToSpeak(approach, durationS + getRequiredTimeS(state, createFinalPrompt(state, false)))
-  ) {
+  const finalDurationS = getRequiredTimeS(state, createFinalPrompt(state, false));
+  if (!hasTimeToSpeak(approach, durationS + finalDurationS))
     return speakFinalPrompt(state, approach);
-  }
 
   const travelM = speedMps * durationS;
   const toleranceM = Math.max(MIN_THRESHOLD_TOLERANCE_M, thresholdM * THRESHOLD_TOLERANCE_FRACTION);
@@ -139,7 +127,7 @@ function speakFinalPrompt(state: GuidanceState, approach: Approach): GuidanceUpd
   return speakManeuverPrompt(state, prompt, 0);
 }
 
-/** The time that a final prompt needs. A slow car can hear its "then" clause while it turns. */
+/** The time that a final prompt needs. `arrive` has none. */
 function getRequiredTimeS(state: GuidanceState, prompt: ManeuverPrompt): number {
   if (prompt.step.maneuverType === 'arrive') return 0;
   const isSlow = getSpeedMps(state) <= MAX_TURNING_SPEED_MPS;

@@ -1,6 +1,11 @@
 import type { LonLat } from '@pacenote/contract';
 
-import { findSegmentIndex, getPositionAtDistance, type RoutePolyline } from './routePolyline';
+import {
+  findSegmentIndex,
+  getPositionAtDistance,
+  type RoutePolyline,
+  type RoutePosition,
+} from './routePolyline';
 import type { RouteLine } from '../../types/navigation';
 import { toLonLat } from '../geo';
 
@@ -15,6 +20,8 @@ export interface TrimmedLine {
   /** Always `BLOCK_SIZES.length + 1` parts. */
   parts: RouteLine;
   progressM: number;
+  /** The point at `progressM`. */
+  start: RoutePosition;
   /** For each part, the index in `RoutePolyline.points` at which it ends. */
   endIndexes: number[];
 }
@@ -34,19 +41,19 @@ export function trimRouteLine(
     ...BLOCK_SIZES.map((size) => Math.min(lastIndex, Math.ceil(nextIndex / size) * size)),
     lastIndex,
   ];
-  const position = toLonLat(getPositionAtDistance(routePolyline, progressM));
+  const start = getPositionAtDistance(routePolyline, progressM);
 
   const parts = endIndexes.map((endIndex, partIndex) => {
     if (partIndex === 0) {
       return progressM < lengthM
-        ? [position, ...points.slice(nextIndex, endIndex + 1)]
+        ? [toLonLat(start), ...points.slice(nextIndex, endIndex + 1)]
         : EMPTY_PART;
     }
     const startIndex = endIndexes[partIndex - 1];
     if (previous?.endIndexes[partIndex - 1] === startIndex) return previous.parts[partIndex];
     return startIndex < endIndex ? points.slice(startIndex, endIndex + 1) : EMPTY_PART;
   });
-  return { parts, progressM, endIndexes };
+  return { parts, progressM, start, endIndexes };
 }
 
 /** The whole of `geometry`, in as many parts as a trimmed line has. */

@@ -11,7 +11,7 @@ import {
 } from '../geo';
 
 /** A segment is a candidate when it is at most this much farther away than the nearest one. */
-const CANDIDATE_MARGIN_M = 40;
+const CANDIDATE_MARGIN_M = 25;
 
 /** A range of distances along the route. */
 interface SearchWindow {
@@ -97,13 +97,13 @@ function projectOntoSegment(
   searchWindow: SearchWindow,
   coordinate: Coordinate,
 ): SegmentProjection {
-  const start = toCoordinate(points[segmentIndex]);
-  const end = toCoordinate(points[segmentIndex + 1]);
+  const start = points[segmentIndex];
+  const end = points[segmentIndex + 1];
   const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(coordinate.lat * RADIANS_PER_DEGREE);
-  const startX = wrapDegrees(start.lon - coordinate.lon) * metersPerLonDegree;
-  const startY = (start.lat - coordinate.lat) * METERS_PER_DEGREE;
-  const deltaX = wrapDegrees(end.lon - start.lon) * metersPerLonDegree;
-  const deltaY = (end.lat - start.lat) * METERS_PER_DEGREE;
+  const startX = wrapDegrees(start[0] - coordinate.lon) * metersPerLonDegree;
+  const startY = (start[1] - coordinate.lat) * METERS_PER_DEGREE;
+  const deltaX = wrapDegrees(end[0] - start[0]) * metersPerLonDegree;
+  const deltaY = (end[1] - start[1]) * METERS_PER_DEGREE;
 
   const startM = pointDistancesM[segmentIndex];
   const endM = pointDistancesM[segmentIndex + 1];

@@ -130,3 +130,12 @@ it('matches the surface road, not the tunnel below it, when fixes return', () =>
 
   expect(harness.state.navState.progressM).toBeCloseTo(900, 0);
 });
+
+it('speaks a turn again when the estimate that announced it was far ahead of the car', () => {
+  const harness = loseFixesAt(300, 70);
+  harness.clearEvents();
+
+  harness.sendFix({ ...buildCoordinate(600), speedKmh: 0 });
+
+  expect(harness.spokenTexts).toEqual(['In 400 metres, turn right onto Street 20']);
+});

@@ -4,6 +4,7 @@ import { isStationary } from './heading';
 import { movePosition } from './progress';
 import { findNextTunnel } from './roads';
 import type { RouteMatch } from './routeMatching';
+import { setVoice } from './speech';
 import type { LocationFix } from '../../types/location';
 import { KMH_PER_MPS } from '../../utils/units';
 
@@ -16,6 +17,7 @@ const APPROACH_TIME_S = 3;
 /** A car that slowed to turn into a tunnel is assumed to regain its earlier speed, up to this. */
 const MAX_REGAINED_SPEED_MPS = 50 / KMH_PER_MPS;
 const TOP_SPEED_DECAY_MPS2 = 0.1;
+const MAX_ESTIMATE_LEAD_M = 100;
 
 export function getRecentTopSpeedMps(
   { lastFix, recentTopSpeedMps }: GuidanceState,
@@ -49,6 +51,14 @@ export function estimatePosition(state: GuidanceState): GuidanceState {
   if (tunnelEndM === null || elapsedMs < ESTIMATE_DELAY_MS) return state;
   const estimateM = match.progressM + (getTunnelSpeedMps(state) * elapsedMs) / 1000;
   return { ...state, position: movePosition(state, Math.min(estimateM, tunnelEndM), true) };
+}
+
+/** Prompts that were spoken for an estimate far ahead of the car are due again. */
+export function resetEarlyPrompts(state: GuidanceState): GuidanceState {
+  const { match, position } = state;
+  const wasAhead =
+    position.isEstimated && position.alongTrackM - match.progressM > MAX_ESTIMATE_LEAD_M;
+  return wasAhead ? setVoice(state, { maneuverIndex: null, announcedIndex: -1 }) : state;
 }
 
 function getTunnelSpeedMps({ lastFix, match, recentTopSpeedMps }: GuidanceState): number {

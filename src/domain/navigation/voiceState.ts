@@ -14,7 +14,7 @@ export type VoicePrompt =
   | ManeuverPrompt
   | { kind: 'roundaboutExit'; thenSteps: Step[] }
   | { kind: 'depart'; step: Step; bearingDeg: number }
-  | { kind: 'continue'; roadName: string | null; distanceM: number }
+  | { kind: 'continue'; distanceM: number }
   | { kind: 'uTurn' }
   | { kind: 'offRoute' }
   | { kind: 'milestone'; milestone: Milestone }

@@ -27,7 +27,7 @@ function formatClause(prompt: VoicePrompt, routeUnits: RouteUnits): string {
     case 'depart':
       return formatDeparture(prompt.step, prompt.bearingDeg);
     case 'continue':
-      return voice.continueFor(formatSpokenDistance(prompt.distanceM, routeUnits), prompt.roadName);
+      return voice.continueFor(formatSpokenDistance(prompt.distanceM, routeUnits));
     case 'uTurn':
       return voice.uTurn;
     case 'offRoute':

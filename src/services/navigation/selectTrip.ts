@@ -2,7 +2,6 @@ import type { Lane } from '@pacenote/contract';
 
 import {
   findRoadSegment,
-  getPositionAtDistance,
   getRemainingTimeS,
   getThenStep,
   getTripDistanceM,
@@ -41,7 +40,7 @@ export function selectTrip(state: GuidanceState): Trip {
     remainingTimeS: getRemainingTimeS(route, maneuvers, nextManeuverIndex, progressM),
     tripDistanceM: getTripDistanceM(state),
     destinationGapM: state.destinationGapM,
-    snappedPosition: isOnLine ? getPositionAtDistance(routePolyline, progressM) : null,
+    snappedPosition: isOnLine ? position.trimmedLine.start : null,
     isPositionEstimated: position.isEstimated,
     mustTurnRound: mustTurnRound(state),
     rerouteFailure: state.reroute.failure,

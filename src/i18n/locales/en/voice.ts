@@ -58,8 +58,7 @@ export const voice = {
   compassPoints,
   depart: (compassPoint: string, road?: string): string =>
     road ? `head ${compassPoint} on ${road}` : `head ${compassPoint}`,
-  continueFor: (distance: string, road: string | null): string =>
-    road ? `continue on ${road} for ${distance}` : `continue for ${distance}`,
+  continueFor: (distance: string): string => `continue for ${distance}`,
   uTurn: 'make a U-turn when possible',
   offRoute: 'recalculating',
   milestone: (percent: number): string => `${percent} percent of the route complete`,
