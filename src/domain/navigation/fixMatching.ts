@@ -9,6 +9,9 @@ import { createInitialMatch, isOffRoute, matchFixToRoute, type RouteMatch } from
 import { getRecentTopSpeedMps } from './tunnels';
 import type { LocationFix } from '../../types/location';
 
+/** A receiver has its first fix within this distance after a tunnel. */
+const MAX_REACQUISITION_DISTANCE_M = 150;
+
 /** Locates `fix` relative to the route: its match, its direction and the detour. */
 export function applyFix(previous: GuidanceState, fix: LocationFix): GuidanceState {
   const match = matchFix(previous, fix);
@@ -45,7 +48,10 @@ function matchBeyondTunnel(
   const tunnel = position.isEstimated ? findNextTunnel(roadIndex, match.progressM) : null;
   if (tunnel === null || tunnel.startM > match.progressM) return null;
   const surfaceMatch = matchFixToRoute(routePolyline, createInitialMatch(tunnel.endM), fix);
-  return surfaceMatch.crossTrackDistanceM <= fix.accuracyM ? surfaceMatch : null;
+  const isAtPortal =
+    surfaceMatch.crossTrackDistanceM <= fix.accuracyM &&
+    surfaceMatch.progressM - tunnel.endM <= MAX_REACQUISITION_DISTANCE_M;
+  return isAtPortal ? surfaceMatch : null;
 }
 
 /** A car that has no new route on its way may rejoin the old one anywhere, even further back. */

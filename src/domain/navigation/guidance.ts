@@ -10,8 +10,7 @@ import { updateManeuverPrompts } from './maneuverPrompts';
 import { setProgress, updateMilestones } from './progress';
 import {
   applyRerouteFailure,
-  rejectResponse,
-  requestRouteFromAhead,
+  rejectCandidate,
   retryIfDue,
   retryReroute,
   updateRerouting,
@@ -122,14 +121,12 @@ function applyResponse(
   response: RouteResponse,
   metadata: RouteMetadata,
 ): GuidanceUpdate {
-  const { lastFix, reroute, route } = state;
+  const { lastFix, route } = state;
   const [best] = rankRoutes(response, lastFix, route.avoidsTolls);
-  const isUsable = best.entry === 'ahead' || best.entry === 'uTurn';
-  if (!isUsable && lastFix !== null && !reroute.request?.isFromAhead) {
-    return requestRouteFromAhead(state, lastFix);
-  }
-  if (best.entry === 'wrongWay') return { state: rejectResponse(state), events: [] };
-  return replaceRoute(state, createRoute(best.route, { ...route, ...metadata }));
+  return (
+    rejectCandidate(state, best) ??
+    replaceRoute(state, createRoute(best.route, { ...route, ...metadata }))
+  );
 }
 
 /** Milestones, the trip's distance and what the driver has been told carry over. */

@@ -56,9 +56,17 @@ export interface Detour {
   anchor: Coordinate | null;
 }
 
+/**
+ * A response that the car cannot follow leads to the next attempt.
+ * - `first`: from the car.
+ * - `lookahead`: from where the car will be when the response arrives, if the road is straight.
+ * - `last`: from the car again.
+ */
+export type RerouteAttempt = 'first' | 'lookahead' | 'last';
+
 export interface RerouteState {
   /** The latest request of this trip. */
-  request: { from: Coordinate; sentAtMs: number; isFromAhead: boolean } | null;
+  request: { from: Coordinate; sentAtMs: number; attempt: RerouteAttempt } | null;
   /** Set while a retry is scheduled. */
   retryAtMs: number | null;
   /** Set after a client error. */

@@ -237,13 +237,34 @@ describe('a response that takes 5 s at 60 km/h', () => {
     expect(harness.spokenTexts).toEqual(['In 120 metres, turn left onto Street 1']);
   });
 
-  it('is replaced by a request from ahead only once', () => {
+  it('is requested from the car again when the route from ahead does not fit either', () => {
     const harness = waitForResponse();
 
     harness.receiveRoute(buildTurnAt(100, 120));
     harness.receiveRoute(buildTurnAt(100, 120));
 
-    expect(harness.getEvents('requestRoute')).toHaveLength(1);
+    const { from } = harness.getEvents('requestRoute')[1];
+    expect(getDistanceM(from, buildCoordinate(0, 183))).toBeLessThan(1);
+  });
+
+  it('is followed at the third attempt, even when its first turn is too near', () => {
+    const harness = waitForResponse();
+
+    for (let count = 0; count < 3; count++) harness.receiveRoute(buildTurnAt(100, 210));
+
     expect(harness.state.route.id).toBe('route-2');
   });
+});
+
+it('follows a straight-line route that leaves at a right angle, with one request', () => {
+  const harness = startHarness();
+  harness.driveStraight([0, 80], 0, 3);
+
+  harness.receiveRoute([
+    [30, 80],
+    [30, 1000],
+  ]);
+
+  expect(harness.state.route.id).toBe('route-2');
+  expect(harness.getEvents('requestRoute')).toHaveLength(1);
 });

@@ -6,13 +6,13 @@ import {
   applyTransitions,
   type GuidanceState,
   type GuidanceUpdate,
+  type RerouteAttempt,
   type RerouteState,
 } from './guidanceState';
 import { getTravelHeadingDeg } from './heading';
-import { getTravelM, REACTION_TIME_S } from './routeEntry';
+import { getTravelM, REACTION_TIME_S, type RouteCandidate } from './routeEntry';
 import { announceOffRoute } from './statusPrompts';
 import type { ApiFailure } from '../../types/api';
-import type { LocationFix } from '../../types/location';
 import type { NavState } from '../../types/navigation';
 import { getDistanceM, offsetCoordinate } from '../geo';
 
@@ -64,20 +64,27 @@ export function applyRerouteFailure(state: GuidanceState, failure: ApiFailure): 
   return setRerouteStatus(state, 'noSignal', { retryAtMs: state.timeMs + delayMs }, retryCount + 1);
 }
 
-/** Keeps the old route. The next request follows when the car has moved on. */
-export function rejectResponse(state: GuidanceState): GuidanceState {
-  return setRerouteStatus(state, 'offRoute');
-}
+/** Null when the car should follow `candidate`, or else what happens in its place. */
+export function rejectCandidate(
+  state: GuidanceState,
+  { entry }: RouteCandidate,
+): GuidanceUpdate | null {
+  const { lastFix, reroute, timeMs } = state;
+  if (entry === 'ahead' || lastFix === null || reroute.request === null) return null;
+  const { attempt, sentAtMs } = reroute.request;
+  const recalculatingState = setRerouteStatus(state, 'recalculating');
 
-/**
- * Requests a route from where the car will be when the response has arrived and the driver has
- * reacted, if this response takes as long as the previous one.
- */
-export function requestRouteFromAhead(state: GuidanceState, fix: LocationFix): GuidanceUpdate {
-  const latencyS = (state.timeMs - (state.reroute.request?.sentAtMs ?? state.timeMs)) / 1000;
-  const lookaheadM = getTravelM(fix, latencyS + REACTION_TIME_S + LOOKAHEAD_MARGIN_S);
-  const from = offsetCoordinate(fix, getTravelHeadingDeg(fix) ?? 0, lookaheadM);
-  return sendRequest(setRerouteStatus(state, 'recalculating'), from, true);
+  // The lookahead point can be on another road, so it is no reason for a U-turn.
+  if (attempt === 'lookahead') return sendRequest(recalculatingState, lastFix, 'last');
+  if (entry === 'uTurn') return null;
+  if (attempt === 'first') {
+    const lookaheadS = (timeMs - sentAtMs) / 1000 + REACTION_TIME_S + LOOKAHEAD_MARGIN_S;
+    const headingDeg = getTravelHeadingDeg(lastFix) ?? 0;
+    const from = offsetCoordinate(lastFix, headingDeg, getTravelM(lastFix, lookaheadS));
+    return sendRequest(recalculatingState, from, 'lookahead');
+  }
+  // The old route stays, and the next request follows when the car has moved on.
+  return entry === 'wrongWay' ? { state: setRerouteStatus(state, 'offRoute'), events: [] } : null;
 }
 
 function leaveRoute(previous: GuidanceState): GuidanceUpdate {
@@ -116,12 +123,16 @@ function requestRoute(state: GuidanceState): GuidanceUpdate {
   const { lastFix, navState } = state;
   if (lastFix === null) return { state, events: [] };
   const status = navState.state === 'noSignal' ? 'noSignal' : 'recalculating';
-  const from = { lat: lastFix.lat, lon: lastFix.lon };
-  return sendRequest(setRerouteStatus(state, status, {}, navState.retryCount), from, false);
+  return sendRequest(setRerouteStatus(state, status, {}, navState.retryCount), lastFix, 'first');
 }
 
-function sendRequest(state: GuidanceState, from: Coordinate, isFromAhead: boolean): GuidanceUpdate {
-  const request = { from, sentAtMs: state.timeMs, isFromAhead };
+function sendRequest(
+  state: GuidanceState,
+  { lat, lon }: Coordinate,
+  attempt: RerouteAttempt,
+): GuidanceUpdate {
+  const from = { lat, lon };
+  const request = { from, sentAtMs: state.timeMs, attempt };
   return {
     state: { ...state, reroute: { ...state.reroute, request } },
     events: [{ type: 'requestRoute', from, to: getDestination(state.route) }],

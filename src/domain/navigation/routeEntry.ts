@@ -10,10 +10,11 @@ import {
 import { extendRouteStart, trimRouteStart } from './moveRouteStart';
 import { createRoadIndex, findRoadSegment } from './roads';
 import { matchFixToRoute } from './routeMatching';
-import { createRoutePolyline, type RoutePolyline } from './routePolyline';
+import { createRoutePolyline } from './routePolyline';
 import type { LocationFix } from '../../types/location';
 import { KMH_PER_MPS } from '../../utils/units';
 import { getBearingDeg, getDistanceM, toCoordinate } from '../geo';
+import { MAX_ACCURACY_M } from '../location/fixValidation';
 
 /** The time that a driver needs to hear of a maneuver and brake for it. */
 export const REACTION_TIME_S = 3;
@@ -25,9 +26,9 @@ export interface RouteCandidate {
   route: RouteOption;
   /**
    * - `ahead`: the car drives on.
-   * - `uTurn`: the route starts in the opposite direction, on a two-way road.
+   * - `uTurn`: the route leads in the opposite direction, on a two-way road.
    * - `missed`: the route is on another road, or its first maneuver is too near to be made.
-   * - `wrongWay`: the route starts in the opposite direction, on a one-way or divided road.
+   * - `wrongWay`: the route leads in the opposite direction, on a one-way or divided road.
    */
   entry: 'ahead' | 'uTurn' | 'missed' | 'wrongWay';
 }
@@ -53,14 +54,19 @@ export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): Rou
     getDistanceM(fix, start) <= getTravelM(fix, MAX_LEAD_IN_S) &&
     isAligned(getBearingDeg(fix, start), startBearingDeg);
   const route = isInLine ? extendRouteStart(option, fix) : option;
-  if (isOpposed(startBearingDeg, headingDeg)) {
-    return isOneWayAt(fix, option, routePolyline)
+  if (isInLine && isAligned(startBearingDeg, headingDeg)) return createForwardCandidate(route, fix);
+
+  const { progressM } = matchFixToRoute(routePolyline, null, fix);
+  if (isOpposed(getRouteBearingDeg(routePolyline, progressM), headingDeg)) {
+    const roadIndex = createRoadIndex(option.roadSegments ?? [], routePolyline);
+    return findRoadSegment(roadIndex, progressM)?.isOneWay
       ? { route: option, entry: 'wrongWay' }
       : { route, entry: 'uTurn' };
   }
-  return isInLine && isAligned(startBearingDeg, headingDeg)
-    ? createForwardCandidate(route, fix)
-    : { route: option, entry: 'missed' };
+  // A route without road segments can be a straight line, which leaves the car at any angle.
+  const isStraightLine =
+    option.roadSegments === undefined && getDistanceM(fix, start) <= MAX_ACCURACY_M;
+  return { route: option, entry: isStraightLine ? 'ahead' : 'missed' };
 }
 
 function createForwardCandidate(route: RouteOption, fix: LocationFix): RouteCandidate {
@@ -70,16 +76,6 @@ function createForwardCandidate(route: RouteOption, fix: LocationFix): RouteCand
   if (firstTurn === undefined) return { route, entry: 'ahead' };
   const { lengthM } = createRoutePolyline(route.geometry.slice(0, firstTurn.fromIndex + 1));
   return { route, entry: lengthM >= getTravelM(fix, REACTION_TIME_S) ? 'ahead' : 'missed' };
-}
-
-function isOneWayAt(
-  fix: LocationFix,
-  { roadSegments = [] }: RouteOption,
-  routePolyline: RoutePolyline,
-): boolean {
-  const { progressM } = matchFixToRoute(routePolyline, null, fix);
-  const roadIndex = createRoadIndex(roadSegments, routePolyline);
-  return findRoadSegment(roadIndex, progressM)?.isOneWay ?? false;
 }
 
 /** The distance that the car covers in `durationS` at the speed of `fix`. */
