@@ -6,6 +6,7 @@ import { redirectSystemPath } from '../../app/+native-intent';
 import { buildCoordinate } from '../../test/builders/fixes';
 import { openTab, pressButton } from '../../test/screens/actions';
 import { renderLocatedApp, typeQuery } from '../../test/screens/journeys';
+import { renderApp } from '../../test/screens/renderApp';
 
 async function openSearch() {
   const app = await renderLocatedApp();
@@ -150,6 +151,12 @@ it('opens the destination sheet for a geo: link received on another tab', async 
   await openLink('geo:0,0?q=47.15,9.52(Caf%C3%A9%20Dom)');
 
   expect(screen.getByRole('heading', { name: 'Café Dom' })).toBeOnTheScreen();
+});
+
+it('opens the destination sheet for a geo: link that launches the app', async () => {
+  await renderApp({ initialUrl: redirectSystemPath({ path: 'geo:47.15,9.52' }) });
+
+  expect(screen.getByText('47.15000, 9.52000')).toBeOnTheScreen();
 });
 
 it('searches for the address in a geo: link', async () => {

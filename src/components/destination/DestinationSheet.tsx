@@ -8,7 +8,7 @@ import { RouteFailure } from './RouteFailure';
 import { RouteOptions } from './RouteOptions';
 import { useApp } from '../../contexts/AppContext';
 import { useIsLandscape, useWindowHeight } from '../../contexts/CompactLayoutContext';
-import { formatPlaceDetails } from '../../services/search/placeText';
+import { formatPlaceAddress } from '../../services/search/placeText';
 import type { RoutePlan } from '../../stores/destinationState';
 import { spacing } from '../../theme';
 import { SavePlaceButton } from '../search/SavePlaceButton';
@@ -41,7 +41,7 @@ export function DestinationSheet({ plan, onContentLayout }: DestinationSheetProp
       >
         <SheetHeader
           title={plan.place.name}
-          subtitle={formatPlaceDetails(plan.place)}
+          subtitle={formatPlaceAddress(plan.place)}
           onClose={closeSheet}
         >
           <SavePlaceButton place={plan.place} />

@@ -80,6 +80,11 @@ export function SearchStart({ onSelect, onShortcut, onSetPreset }: SearchStartPr
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  shortcuts: { flexDirection: 'row', justifyContent: 'space-around', marginTop: spacing.lg },
+  shortcuts: {
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+    marginTop: spacing.lg,
+    marginHorizontal: -spacing.md,
+  },
   hint: { marginTop: spacing.xl },
 });

@@ -34,6 +34,11 @@ export function formatPlaceDetails({
   return [label !== name && label, address].filter(Boolean).join(' · ');
 }
 
+/** For a narrow line, where the kind would displace the address. */
+export function formatPlaceAddress(place: Place): string {
+  return place.isApproximate ? formatPlaceDetails(place) : place.address;
+}
+
 /** Appends the coordinates to the address of each place whose row would read like another's. */
 export function disambiguatePlaces(places: Place[]): Place[] {
   const rowTexts = places.map((place) => `${place.name}\n${formatPlaceDetails(place)}`);
