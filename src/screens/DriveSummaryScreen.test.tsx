@@ -165,8 +165,9 @@ it('asks for the end of a drive with a forgotten Stop, and shows the chosen resu
   const app = await renderLocatedApp();
   await pressButton('Record');
   await simulateDriving(app, repeatSpeed(60, 30));
-  jest.clearAllTimers();
+  act(() => app.appLifecycle.setInForeground(false));
   await advanceTime(900_000);
+  act(() => app.appLifecycle.setInForeground(true));
   await pressButton('Stop');
   await advanceTime(1000);
 

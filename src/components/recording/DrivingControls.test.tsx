@@ -25,10 +25,11 @@ it('shows exact moving and stopped time when every second has its fix', async ()
   await pressButton('Record');
   const fixes = buildFixSequence(buildFix(), [...repeatSpeed(0, 15), ...repeatSpeed(60, 60)]);
 
-  // The tick timer is suspended, so no second is displayed before its fix.
-  jest.clearAllTimers();
-  jest.advanceTimersByTime(75_000);
+  // The phone sleeps, so no second is displayed before its fix.
+  act(() => app.appLifecycle.setInForeground(false));
+  jest.setSystemTime(fixes[fixes.length - 1].ts);
   await act(() => app.locationProvider.deliverFixes(fixes));
+  act(() => app.appLifecycle.setInForeground(true));
 
   expect(screen.getByLabelText('Moving: 1:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Stopped: 0:15')).toBeOnTheScreen();

@@ -172,6 +172,17 @@ describe('sleep, which pauses the monotonic clock,', () => {
     expect(await stopTestDrive(recorder)).toMatchObject(EXPECTED_TOTALS);
   });
 
+  it('is moving time when its fixes arrive afterwards in one batch', async () => {
+    const recorder = await startTestDrive();
+    recorder.appLifecycle.setInForeground(false);
+    await deliverFixes(recorder, FIXES.slice(0, 100));
+
+    stepClock(140_000);
+    await recorder.locationProvider.deliverFixes(FIXES.slice(100));
+
+    expect(await stopTestDrive(recorder)).toMatchObject(EXPECTED_TOTALS);
+  });
+
   it('is stopped time in a garage', async () => {
     const recorder = await startTestDrive();
     recorder.appLifecycle.setInForeground(false);

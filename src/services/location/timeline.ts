@@ -100,8 +100,10 @@ export class Timeline {
     const leadMs = latestFix.ts + this.fixOffsetMs - nowMs;
     if (Math.abs(leadMs - this.clockStepMs) < Math.abs(leadMs)) {
       const ts = firstFix.ts + this.fixOffsetMs - this.clockStepMs;
-      // A car that is too far on for a clock step was in a tunnel while the phone slept.
-      if (this.lastFix && !isReachable(this.lastFix, { ...firstFix, ts })) this.addSleep();
+      const { lastFix } = this;
+      // After a clock step the fixes continue the track. After sleep they cover the missing time.
+      if (lastFix && (ts <= lastFix.ts || !isReachable(lastFix, { ...firstFix, ts })))
+        this.addSleep();
       this.fixOffsetMs -= Math.round(this.clockStepMs);
     }
     this.clockStepMs = 0;
