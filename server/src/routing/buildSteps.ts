@@ -10,7 +10,7 @@ import {
   type ValhallaManeuver,
   ValhallaType,
 } from './maneuver';
-import { buildSignpost } from './signpost';
+import { buildSignpost, type ValhallaSign } from './signpost';
 import type { Edge } from './traceEdges';
 
 const ARRIVAL_SIDES: Record<number, RouteStep['arrivalSide']> = {
@@ -51,28 +51,33 @@ function mergeManeuvers(previous: MergedManeuver, next: ValhallaManeuver): Merge
   };
 }
 
-/** Completes the sign of `maneuver` with the guide sign of the edge that it leads onto. */
-function addGuideSign(maneuver: MergedManeuver, edges: Edge[]): MergedManeuver {
+/** Returns the sign of `maneuver`, completed by the guide sign of the edge that it leads onto. */
+function getSign(maneuver: MergedManeuver, signedEdges: Edge[]): ValhallaSign | undefined {
   const exitIndex = maneuver.roundaboutExitIndex ?? maneuver.begin_shape_index;
-  const guideSign = edges.find(({ fromIndex }) => fromIndex === exitIndex)?.guideSign;
-  return { ...maneuver, sign: { ...guideSign, ...maneuver.sign } };
+  const guideSign = signedEdges.find(({ fromIndex }) => fromIndex === exitIndex)?.guideSign;
+  return guideSign ? { ...guideSign, ...maneuver.sign } : maneuver.sign;
 }
 
-function buildStep(maneuver: MergedManeuver, previous?: MergedManeuver): RouteStep {
+function buildStep(
+  maneuver: MergedManeuver,
+  previous: MergedManeuver | undefined,
+  sign: ValhallaSign | undefined,
+): RouteStep {
   const [maneuverType] = getManeuverDefinition(maneuver);
   const endsOnRoundabout =
     maneuver.type === ValhallaType.RoundaboutEnter && !maneuver.roundaboutExit;
   const leadsOntoRoad = maneuverType !== 'arrive' && maneuverType !== 'ferry' && !endsOnRoundabout;
-  const signpost = maneuverType === 'depart' ? {} : buildSignpost(maneuver.sign);
+  const { exitNumber, roadRefs, towards } = sign && previous ? buildSignpost(sign) : {};
   const roadName = leadsOntoRoad ? getStreetName(maneuver) : undefined;
   // A slip road often bears the name of the motorway that it leaves.
   const isSameRoad =
     previous &&
     roadName &&
     !/^(exit|ramp|roundabout)/.test(maneuverType) &&
-    (signpost.roadRefs?.[0] ?? roadName) === roadName &&
+    (roadRefs?.[0] ?? roadName) === roadName &&
     isSameStreet(previous, maneuver);
-  const fields = {
+  const step: RouteStep = {
+    instruction: '',
     maneuverType,
     distanceM: Math.round(maneuver.length * 1000),
     timeS: Math.round(maneuver.time),
@@ -82,10 +87,13 @@ function buildStep(maneuver: MergedManeuver, previous?: MergedManeuver): RouteSt
     roundaboutExit: maneuver.roundaboutExit,
     roundaboutExitIndex: maneuver.roundaboutExitIndex,
     arrivalSide: ARRIVAL_SIDES[maneuver.type],
-    ...signpost,
+    exitNumber,
+    roadRefs,
+    towards,
     lanes: buildLanes(maneuver.lanes),
   };
-  return { instruction: formatInstruction(maneuver, fields), ...fields };
+  step.instruction = formatInstruction(maneuver, step);
+  return step;
 }
 
 /** Converts Valhalla's maneuvers to steps, one for each decision that the driver makes. */
@@ -101,6 +109,6 @@ export function buildSteps(allManeuvers: ValhallaManeuver[], edges: Edge[] = [])
   }
   const signedEdges = edges.filter(({ guideSign }) => guideSign);
   return maneuvers.map((maneuver, index) =>
-    buildStep(addGuideSign(maneuver, signedEdges), maneuvers[index - 1]),
+    buildStep(maneuver, maneuvers[index - 1], getSign(maneuver, signedEdges)),
   );
 }

@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { Coordinate, RouteRequest } from '@pacenote/contract';
 import type { Actor } from '@valhallajs/valhallajs';
 
@@ -78,7 +76,12 @@ export async function requestPaths(
     const request = { locations: [origin, destination], ...ROUTE_OPTIONS, ...options };
     const { trip, alternates = [] } = await actor.route(request);
     const legs: Leg[] = [{ trip }, ...alternates].map((route) => route.trip.legs[0]);
-    return legs.map((leg) => ({ ...leg, geometry: decodeShape(leg.shape) }));
+    return legs.map(({ shape, maneuvers, summary }) => ({
+      shape,
+      maneuvers,
+      summary,
+      geometry: decodeShape(shape),
+    }));
   } catch (error) {
     if (NO_ROUTE_CODES.includes((error as { code?: unknown }).code)) return [];
     throw error;
@@ -93,7 +96,14 @@ async function locateEdges(actor: Actor, location: Location): Promise<LocatedEdg
 
 /** Ignores the first point, which rounding moves when the origin is snapped a second time. */
 function isSamePath(first: Path, second: Path): boolean {
-  return isDeepStrictEqual(first.geometry.slice(1), second.geometry.slice(1));
+  const [points, otherPoints] = [first.geometry, second.geometry];
+  return (
+    points.length === otherPoints.length &&
+    points.every(
+      ([lon, lat], index) =>
+        index === 0 || (lon === otherPoints[index][0] && lat === otherPoints[index][1]),
+    )
+  );
 }
 
 function getDepartureBearingDeg(path: Path): number {
@@ -201,6 +211,6 @@ export async function findAdditionalPaths(
   }
   return paths.filter(
     (path, index) =>
-      index >= bestPaths.length && paths.findIndex((other) => isSamePath(other, path)) === index,
+      index >= bestPaths.length && !paths.slice(0, index).some((other) => isSamePath(other, path)),
   );
 }

@@ -6,5 +6,5 @@ export type Geometry = RouteOption['geometry'];
 const SHAPE_PRECISION = 6;
 
 export function decodeShape(shape: string): Geometry {
-  return polyline.decode(shape, SHAPE_PRECISION).map(([lat, lon]) => [lon, lat]);
+  return polyline.decode(shape, SHAPE_PRECISION).map((latLon) => [latLon[1], latLon[0]]);
 }

@@ -27,7 +27,7 @@ function omitIfEmpty(texts: string[]): string[] | undefined {
   return texts.length > 0 ? [...new Set(texts)] : undefined;
 }
 
-export function buildSignpost(sign: ValhallaSign = {}): Signpost {
+export function buildSignpost(sign: ValhallaSign): Signpost {
   const branches = getTexts(sign.exit_branch_elements);
   const streetNames = branches.filter((text) => !ROAD_REF.test(text));
   const destinations = [...getTexts(sign.exit_toward_elements), ...streetNames];

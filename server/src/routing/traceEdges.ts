@@ -37,7 +37,7 @@ interface TripEdge {
 
 interface TraceResponse {
   /** The last node has no edge. */
-  trip: { routes: { legs: { shape: string; node: { edge: TripEdge | null }[] }[] }[] };
+  trip: { routes: { legs: { shape: string; node: { edge: TripEdge }[] }[] }[] };
 }
 
 const SPEED_LIMIT_UNKNOWN = 0;
@@ -112,7 +112,7 @@ export async function traceEdges(actor: Actor, { shape, geometry }: Path): Promi
     const bytes = await actor.traceAttributes({ encoded_polyline: shape, ...TRACE_OPTIONS });
     const { trip } = responseType.decode(bytes as Buffer) as unknown as TraceResponse;
     const [leg] = trip.routes[0].legs;
-    const edges = leg.node.flatMap(({ edge }) => (edge ? createEdge(edge) : []));
+    const edges = leg.node.slice(0, -1).map(({ edge }) => createEdge(edge));
     return leg.shape === shape ? edges : alignEdges(edges, decodeShape(leg.shape), geometry);
   } catch (error) {
     // A route without road attributes is still worth returning.
