@@ -72,12 +72,12 @@ it('extends a route that leads back from 80 m behind the car to the car', () => 
   expect(route.distanceM).toBeCloseTo(1000, 0);
 });
 
-it('keeps a turn 2 m from the start when the fix of a parked car is 10 m beyond it', () => {
+it('keeps a turn 2 m from the start when the fix of a parked car is 20 m beyond it', () => {
   const option = buildResponse([
     [0, 0],
     [2, 0],
     [2, 1000],
   ]);
 
-  expect(fitRouteToCar(option, buildFix(buildCoordinate(2, 8))).route).toBe(option);
+  expect(fitRouteToCar(option, buildFix(buildCoordinate(2, 20))).route).toBe(option);
 });

@@ -135,9 +135,8 @@ function hasAdvanced(
   const advanceM = alongTrackM - previous.progressM;
   if (advanceM <= 0) return false;
   if (!isStationary(fix)) return true;
-  return (
-    motion.alongTrackM - previous.progressM > MIN_STATIONARY_ADVANCE_M || advanceM > MAX_ACCURACY_M
-  );
+  const filteredAdvanceM = previous.isMatched ? motion.alongTrackM - previous.progressM : 0;
+  return filteredAdvanceM > MIN_STATIONARY_ADVANCE_M || advanceM > MAX_ACCURACY_M;
 }
 
 function getTimeSinceMatchS(
