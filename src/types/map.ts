@@ -30,7 +30,7 @@ export interface MapMarker {
 }
 
 /** A line over a wider casing. Widths are in points. */
-export interface MapStroke {
+interface MapStroke {
   color: string;
   casingColor: string;
   width: number;

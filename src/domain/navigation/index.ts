@@ -16,7 +16,6 @@ export { getRemainingTimeS, getThenStep } from './maneuvers';
 export { MILESTONES } from './progress';
 export { isRerouting } from './rerouting';
 export { findRoadSegment } from './roads';
-export { rankRoutes } from './routeChoice';
 export { fitRouteToCar } from './routeEntry';
 export { createRouteLine } from './routeLine';
 export { matchFixToRoute, type RouteMatch } from './routeMatching';
