@@ -85,7 +85,7 @@ it('shows a U-turn while the car faces against the route', async () => {
   await driveDistance(app, 200, SOUTH_DEG);
 
   expect(getCarTrip(app)?.guidance).toMatchObject({
-    status: { title: 'Turn round', maneuverType: 'uturn-left' },
+    status: { title: 'Make a U-turn', maneuverType: 'uturn-left' },
   });
 });
 

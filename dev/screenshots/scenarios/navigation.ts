@@ -129,24 +129,17 @@ const trackingSteps: Step[] = [
   },
 ];
 
-const thenStep: Step = {
-  name: 'navigation-then',
-  action: async (app) => {
-    await app.dropPin([0.78, 0.535]);
-    await app.phone.pressButton(navigation.start);
-    await app.panel.pressButton('Drive the route');
-  },
-  expectedText: new RegExp(`^${navigation.then}$`),
-};
-
 const northUpStep: Step = {
   name: 'navigation-north-up',
-  action: (app) => app.phone.pressButton(map.showNorthUp),
+  action: async (app, destination) => {
+    await app.startTrip(destination);
+    await app.phone.pressButton(map.showNorthUp);
+  },
   expectedText: map.showHeadingUp,
 };
 
 export const navigationScenarios: Scenario[] = [
   { steps: [...guidanceSteps, ...failureSteps] },
   { steps: trackingSteps },
-  { steps: [thenStep, northUpStep] },
+  { steps: [northUpStep] },
 ];

@@ -1,5 +1,6 @@
 import { messages } from '../../../src/i18n';
 import type { AppDriver } from '../../browser/automation/appDriver';
+import { toCoordinate } from '../../servers/sampleTown/landmarks';
 import type { Scenario, Step } from '../scenario';
 
 const { car, common, map, navigation, recordingControls } = messages;
@@ -34,6 +35,7 @@ const phoneSteps: Step[] = [
     },
     expectedText: `${map.speedLimit}: 50`,
   },
+  { name: 'navigation-then', expectedText: new RegExp(`^${navigation.then}$`) },
   {
     name: 'navigation-limit-exceeded',
     action: (app) => app.panel.selectOption('Speed, km/h', '80'),
@@ -48,7 +50,7 @@ const phoneSteps: Step[] = [
     expectedText: /3rd exit/,
   },
   {
-    name: 'navigation-signpost-with-toast',
+    name: 'navigation-roundabout-with-toast',
     action: async (app) => {
       await app.panel.selectOption('Speed, km/h', '30');
       await app.panel.pressButton('Drive the route');
@@ -59,8 +61,7 @@ const phoneSteps: Step[] = [
     name: 'navigation-signpost',
     action: async (app) => {
       await app.panel.selectOption('Speed, km/h', '50');
-      await app.phone.getText(navigation.milestoneToast(50)).waitFor({ state: 'hidden' });
-      await app.panel.pressButton('Park the car');
+      await driveUntil(app, 'phone', EXIT_BADGE);
     },
     expectedText: EXIT_BADGE,
   },
@@ -85,13 +86,25 @@ const phoneSteps: Step[] = [
   },
 ];
 
+/** A CSV trace that leaves the town center westwards at 3 m/s. */
+function buildWestboundTrace(): string {
+  const rows = Array.from({ length: 60 }, (_, index) => {
+    const { lat, lon } = toCoordinate([-3 * index, 0]);
+    return [Date.now() + index * 1000, lat, lon, 11, 5, 270].join();
+  });
+  return ['ts,lat,lon,speedKmh,accuracyM,headingDeg', ...rows].join('\n');
+}
+
 const turnRoundStep: Step = {
   name: 'navigation-turn-round',
-  action: async (app) => {
-    // The route leaves westwards and the car cruises east. Offline, no reroute replaces the route.
-    await app.startTrip('Beacon Viewpoint');
+  action: async (app, destination) => {
+    // The route leaves eastwards. Offline, no reroute replaces it.
+    await app.startTrip(destination);
     await app.panel.selectOption('Network', 'Offline');
-    await app.panel.pressButton('Cruise the roads');
+    const fileChooser = app.page.waitForEvent('filechooser');
+    await app.panel.pressButton('Replay a CSV trace');
+    const buffer = Buffer.from(buildWestboundTrace());
+    await (await fileChooser).setFiles({ name: 'trace.csv', mimeType: 'text/csv', buffer });
   },
   expectedText: navigation.turnRound,
 };

@@ -12,7 +12,8 @@ interface RoadNameLabelProps {
   viewport: Viewport;
 }
 
-const MAX_LABEL_WIDTH = 220;
+/** Clears the map's buttons on a screen 320 points wide. */
+const MAX_LABEL_WIDTH = 184;
 const LABEL_HEIGHT = 28;
 /** From the middle of the position marker to the top of the label. */
 const LABEL_OFFSET_Y = 28;

@@ -26,7 +26,7 @@ const INVALID_ARROW_OPACITY = 0.4;
 // Every path starts at the same stem, so the arrows of one lane overlay into one symbol.
 const PATHS = {
   straight: 'M0 13V-13M-5-8 0-13 5-8',
-  slight: 'M0 13V5Q0 1 3-2L11-10M4-10H11V-3',
+  slight: 'M0 13V9Q0 5 3 2L14-7M7.5-7.5 14-7 13.5-.5',
   turn: 'M0 13V4Q0-1 5-1H13M8-6 13-1 8 4',
   sharp: 'M0 13V-3Q0-7 3-4L12 5M12-2V5H5',
   merge: 'M0 13V8C0 2 9 2 9-4V-13M4-8 9-13 14-8',
