@@ -43,6 +43,8 @@ export function ActionButton({ button, style }: ActionButtonProps): ReactElement
 
   return (
     <Button
+      // A new action makes a new control for the double-tap filter.
+      key={action.type}
       {...buttonProps}
       size="large"
       icon={icon && CAR_ICON_NAMES[icon]}

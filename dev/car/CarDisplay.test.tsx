@@ -8,7 +8,12 @@ import { createApp } from '../../src/services/createApp';
 import { startApp } from '../../src/services/startApp';
 import { buildCoordinate, buildFix, START_TIME_MS } from '../../test/builders/fixes';
 import { createFakeDependencies } from '../../test/fakes/createTestApp';
-import { advanceTime, pressButton, pressControl } from '../../test/screens/actions';
+import {
+  advanceTime,
+  doubleTapButtons,
+  pressButton,
+  pressControl,
+} from '../../test/screens/actions';
 import { FakeMapView, getDrawnRoute, getMapProps } from '../../test/screens/fakeMapView';
 
 const STATION = { name: 'Central Station', address: '', ...buildCoordinate(1000, 600) };
@@ -34,10 +39,14 @@ async function renderConnectedCar({ isSubscribed = true } = {}) {
   await act(() => dependencies.locationProvider.deliverFixes([buildFix()]));
 }
 
-async function selectStation() {
+async function searchForStation() {
   await pressButton('Search');
   fireEvent.changeText(screen.getByPlaceholderText('Where to?'), 'central');
   await advanceTime(300);
+}
+
+async function selectStation() {
+  await searchForStation();
   await pressButton(/Central Station/);
 }
 
@@ -61,10 +70,18 @@ it('does not end the trip on the second half of a double tap on Go', async () =>
   await selectStation();
   await advanceTime(1000);
 
-  await pressButton('Go');
-  await pressButton('End');
+  await doubleTapButtons('Go', 'End');
 
   expect(screen.getByText('Turn right onto Station Road')).toBeOnTheScreen();
+});
+
+it('does not start the trip on the second half of a double tap on a search row', async () => {
+  await renderConnectedCar();
+  await searchForStation();
+
+  await doubleTapButtons(/Central Station/, 'Go');
+
+  expect(screen.getByRole('button', { name: 'Go' })).toBeOnTheScreen();
 });
 
 it('draws the tiles of the chosen theme', async () => {

@@ -12,7 +12,6 @@ import type { OnScreenCarSurface } from './onScreenCarSurface';
 import { SearchView } from './SearchView';
 import { ThemesView } from './ThemesView';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
-import { useDoubleTapGuard } from '../../src/hooks/useDoubleTapGuard';
 import { getFloatingShadow, radius } from '../../src/theme';
 import type { CarTemplate } from '../../src/types/car';
 
@@ -53,23 +52,15 @@ export function CarDisplay({ carSurface, width }: CarDisplayProps): ReactElement
 
 /** The map stays mounted under every template of a subscriber, as a head unit's root view does. */
 function SubscriberView({ template }: { template: CarTemplate }): ReactElement {
-  const isGuarded = useDoubleTapGuard(getLayoutKey(template));
-
   return (
     <>
       <CarMap template={template} />
-      {template.kind === 'map' && <MapOverlay {...template} isGuarded={isGuarded} />}
+      {template.kind === 'map' && <MapOverlay {...template} />}
       {template.kind === 'search' && <SearchView {...template} />}
       {template.kind === 'destinations' && <DestinationsView {...template} />}
       {template.kind === 'themes' && <ThemesView {...template} />}
     </>
   );
-}
-
-/** Changes when one control replaces another, as End replaces Go and Stop replaces Record. */
-function getLayoutKey(template: CarTemplate): string {
-  if (template.kind !== 'map') return template.kind;
-  return template.recordingPanel.stats.length > 0 ? 'recording' : 'map';
 }
 
 const styles = StyleSheet.create({

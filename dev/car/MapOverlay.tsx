@@ -10,11 +10,6 @@ import { TunnelPill } from '../../src/components/navigation/TunnelPill';
 import { spacing, touchTarget } from '../../src/theme';
 import type { CarMapTemplate } from '../../src/types/car';
 
-interface MapOverlayProps extends CarMapTemplate {
-  /** Ignores touches on the panels and buttons. */
-  isGuarded: boolean;
-}
-
 /** The panels and buttons that the map template draws over the map. */
 export function MapOverlay({
   mapButtons,
@@ -22,10 +17,7 @@ export function MapOverlay({
   recordingPanel,
   notice,
   alert,
-  isGuarded,
-}: MapOverlayProps): ReactElement {
-  const columnStyle = [styles.column, isGuarded && styles.guarded];
-
+}: CarMapTemplate): ReactElement {
   return (
     <>
       {trip && (
@@ -36,7 +28,7 @@ export function MapOverlay({
       {alert ? (
         <AlertOverlay alert={alert} isBesideGuidance={trip !== null} />
       ) : (
-        <View style={[columnStyle, styles.rightColumn]}>
+        <View style={[styles.column, styles.rightColumn]}>
           {mapButtons.map((button) => (
             <MapButton key={button.action.type} {...button} />
           ))}
@@ -45,7 +37,7 @@ export function MapOverlay({
           </View>
         </View>
       )}
-      <View style={[columnStyle, styles.leftColumn]}>
+      <View style={[styles.column, styles.leftColumn]}>
         {trip && <GuidancePanel guidance={trip.guidance} />}
         {trip?.isPositionEstimated && <TunnelPill />}
         {notice && !alert && <NoticeCard {...notice} />}
@@ -68,7 +60,6 @@ const styles = StyleSheet.create({
     top: CAR_MARGIN + spacing.xl,
     right: CAR_MARGIN + touchTarget.driving + spacing.md,
   },
-  guarded: { pointerEvents: 'none' },
   leftColumn: { left: CAR_MARGIN, width: SIDE_PANEL_WIDTH },
   rightColumn: { right: CAR_MARGIN, alignItems: 'flex-end' },
   recordingPanel: { marginTop: 'auto' },

@@ -146,9 +146,8 @@ describe('deleting', () => {
 
   it('ignores a tap on the next row straight after Delete', async () => {
     await renderAppWithDrives(buildDrives(2));
-    await deleteByScreenReader(/1\.00 km/);
-    await advanceTime(200);
-    await pressButton(/2\.00 km/);
+    await swipeRow(/1\.00 km/);
+    await doubleTapButtons('Delete', /2\.00 km/);
     expect(screen.queryByText('Drive summary')).toBeNull();
   });
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CarUpgradePrompt } from '../components/app/CarUpgradePrompt';
 import { DestinationSheet } from '../components/destination/DestinationSheet';
 import { CameraButton } from '../components/map/CameraButton';
 import { MapLayout } from '../components/map/MapLayout';
@@ -45,7 +46,9 @@ export function MapScreen(): ReactElement {
         isRecordingPanelExpanded={!plan && recordingPanel.isExpanded}
         topControls={!plan && <SearchButton />}
         notices={
-          !plan && (
+          plan ? (
+            <CarUpgradePrompt />
+          ) : (
             <>
               <MapNotice />
               <RecordingNotices />

@@ -8,6 +8,8 @@ import type { LocationFix } from '../../src/types/location';
 import { buildFix, buildFixSequence } from '../builders/fixes';
 import type { TestApp } from '../fakes/createTestApp';
 
+let doubleTapCount = 0;
+
 /** Runs timers and pending promises, then renders. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -20,6 +22,17 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export async function pressButton(name: string | RegExp) {
   await pressControl('button', name);
+}
+
+/** Taps two buttons at one position, 200 ms apart. The second has replaced the first. */
+export async function doubleTapButtons(firstName: string | RegExp, secondName: string | RegExp) {
+  // Each call has its own position, because fake time restarts in each test.
+  const pageX = 100 * ++doubleTapCount;
+  for (const name of [firstName, secondName]) {
+    const [button] = screen.getAllByRole(/button|tab/, { name });
+    fireEvent.press(button, { nativeEvent: { pageX, pageY: 0, timestamp: Date.now() } });
+    await advanceTime(200);
+  }
 }
 
 export async function longPressMap(coordinate: Coordinate) {

@@ -6,8 +6,6 @@ import type { LocationAccess } from '../../src/types/location';
 import { buildCoordinate } from '../builders/fixes';
 import { createFakeDependencies, type TestApp } from '../fakes/createTestApp';
 
-const DOUBLE_TAP_TIMEOUT_MS = 500;
-
 /** The fake backend routes here with 1,800 m north, a right turn and 200 m east. */
 export const DESTINATION = buildCoordinate(1800, 200);
 
@@ -32,17 +30,14 @@ export async function typeQuery(query: string) {
   await advanceTime(300);
 }
 
-/** Taps Record and waits until the overlay accepts touches. */
 export async function startRecording() {
   await pressButton('Record');
-  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 export async function startTrip({ isTracking = false } = {}) {
   await longPressMap(DESTINATION);
   if (isTracking) await pressControl('switch', 'Track route');
   await pressButton('Start');
-  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 /** Delivers three fixes, one second apart, 80 m east of the route's first leg. */

@@ -1,7 +1,21 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Locator, Page } from '@playwright/test';
+
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/hooks/useDoubleTapFilter';
 
 /** A position on the phone's screen, as fractions of its width and height. */
 type ScreenFraction = [x: number, y: number];
+
+const lastTapTimesMs = new WeakMap<Page, number>();
+
+/** Waits until the app would not take the tap for the second half of a double tap. */
+async function tapControl(control: Locator): Promise<void> {
+  const lastTapTimeMs = lastTapTimesMs.get(control.page()) ?? 0;
+  await sleep(Math.max(lastTapTimeMs + DOUBLE_TAP_INTERVAL_MS - Date.now(), 0));
+  await control.click();
+  lastTapTimesMs.set(control.page(), Date.now());
+}
 
 /** One area of the page: the phone, a dialog, the car display or the panel. */
 class AreaDriver {
@@ -25,7 +39,7 @@ class AreaDriver {
   }
 
   async pressButton(name: string | RegExp): Promise<void> {
-    await this.getButton(name).click();
+    await tapControl(this.getButton(name));
   }
 
   async selectOption(groupName: string, name: string): Promise<void> {
@@ -46,7 +60,7 @@ class AreaDriver {
   /** Searches for `query` and opens the first result that contains it. */
   async selectPlace(query: string): Promise<void> {
     await this.typeQuery(query);
-    await this.root.getByRole('button', { name: query }).first().click();
+    await tapControl(this.root.getByRole('button', { name: query }).first());
   }
 }
 
@@ -79,7 +93,7 @@ export class AppDriver {
   }
 
   async openTab(name: 'Map' | 'Log' | 'Settings'): Promise<void> {
-    await this.phone.root.getByRole('tab', { name }).click();
+    await tapControl(this.phone.root.getByRole('tab', { name }));
   }
 
   async selectDestination(query: string): Promise<void> {

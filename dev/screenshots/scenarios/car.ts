@@ -14,7 +14,7 @@ const steps: Step[] = [
   {
     name: 'car-subscribe-message',
     action: (app) => app.panel.setSwitch('Connect car', true),
-    expectedText: car.subscribeMessage,
+    expectedText: car.lockedMessages.notSubscribed,
   },
   {
     name: 'car-idle-map',

@@ -97,7 +97,7 @@ const statusSteps: Step[] = [
   },
   {
     name: 'subscription-car-checking',
-    expectedText: subscription.carMessages.checking,
+    expectedText: messages.car.lockedMessages.checking,
     area: 'car',
   },
   {
@@ -125,7 +125,7 @@ const unknownStatusSteps: Step[] = [
   },
   {
     name: 'subscription-car-unknown',
-    expectedText: subscription.carMessages.unknown,
+    expectedText: messages.car.lockedMessages.unknown,
     area: 'car',
   },
   {

@@ -8,8 +8,11 @@ import { MonthHeading } from './MonthHeading';
 import { NextPageFooter } from './NextPageFooter';
 import { TotalsCard } from './TotalsCard';
 import { useApp, useAppStore } from '../../contexts/AppContext';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { Drive } from '../../types/drive';
+
+function openDrive({ id }: Drive): void {
+  router.navigate({ pathname: '/drive/[id]', params: { id } });
+}
 
 export function DriveList({ todayMs }: { todayMs: number }): ReactElement {
   const { driveLogService } = useApp();
@@ -18,9 +21,6 @@ export function DriveList({ todayMs }: { todayMs: number }): ReactElement {
   const items = useMemo(() => createLogItems(drives), [drives]);
   const listRef = useRef<FlashListRef<LogItem>>(null);
   const [openDriveId, setOpenDriveId] = useState<string | null>(null);
-  const [deletionCount, setDeletionCount] = useState(0);
-  // After a deletion, the next row moves to where Delete was.
-  const isPressIgnored = useDoubleTapGuard(String(deletionCount));
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -32,18 +32,8 @@ export function DriveList({ todayMs }: { todayMs: number }): ReactElement {
     else setOpenDriveId((currentId) => (currentId === driveId ? null : currentId));
   }, []);
 
-  const handlePress = useCallback(
-    ({ id }: Drive) => {
-      if (!isPressIgnored) router.navigate({ pathname: '/drive/[id]', params: { id } });
-    },
-    [isPressIgnored],
-  );
-
   const handleDelete = useCallback(
-    (drive: Drive) => {
-      setDeletionCount((count) => count + 1);
-      void driveLogService.deleteDrive(drive);
-    },
+    (drive: Drive) => void driveLogService.deleteDrive(drive),
     [driveLogService],
   );
 
@@ -56,7 +46,7 @@ export function DriveList({ todayMs }: { todayMs: number }): ReactElement {
         todayMs={todayMs}
         isOpen={item.drive.id === openDriveId}
         onOpenChange={handleOpenChange}
-        onPress={handlePress}
+        onPress={openDrive}
         onDelete={handleDelete}
       />
     );

@@ -9,7 +9,6 @@ import { TripEstimates } from './TripEstimates';
 import { useApp } from '../../contexts/AppContext';
 import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useGoBack } from '../../hooks/useGoBack';
 import { messages } from '../../i18n';
 import type { Trip } from '../../stores/navigationState';
@@ -29,8 +28,6 @@ export function TripBar({ trip, onShowSteps }: TripBarProps): ReactElement {
   const isCompact = useIsCompactLayout();
   const isLandscape = useIsLandscape();
   const isCondensed = useAreControlsCondensed();
-  // End appears where Start was.
-  const areTouchesBlocked = useDoubleTapGuard('end', 'start');
   const hasArrived = trip.navState.state === 'arrived';
   const showsProgress = trip.route.tracking && !isCondensed;
   const text = messages.navigation;
@@ -50,7 +47,7 @@ export function TripBar({ trip, onShowSteps }: TripBarProps): ReactElement {
           {text.arriving(trip.route.destLabel)}
         </Label>
       )}
-      <View style={[styles.row, areTouchesBlocked && styles.touchesBlocked]}>
+      <View style={styles.row}>
         {trip.isGuidanceFinished ? (
           <ArrivalSummary tripDistanceM={trip.tripDistanceM} />
         ) : (
@@ -103,5 +100,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   iconButton: { height: touchTarget.driving, borderRadius: radius.button },
   compactButton: { paddingHorizontal: spacing.lg },
-  touchesBlocked: { pointerEvents: 'box-only' },
 });

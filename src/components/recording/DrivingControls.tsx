@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { RecordButton } from './RecordButton';
 import { RecordingPanel } from './RecordingPanel';
 import { RecordingPill } from './RecordingPill';
 import { SpeedRow } from './SpeedRow';
 import { useAppStore } from '../../contexts/AppContext';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { RecordingPanelState } from '../../hooks/useRecordingPanel';
 
 interface DrivingControlsProps {
@@ -16,27 +14,18 @@ interface DrivingControlsProps {
 /** Live speed with Record or the recording overlay, on Map and on Navigation. */
 export function DrivingControls({ panel }: DrivingControlsProps): ReactElement {
   const { status, liveDrive } = useAppStore('recording', (state) => state);
-  const areTouchesBlocked = useDoubleTapGuard(liveDrive === null ? 'record' : 'stop');
 
   if (status === 'saveFailed') return <SpeedRow />;
+  if (liveDrive && panel.isExpanded) {
+    return <RecordingPanel liveDrive={liveDrive} onCollapse={() => panel.setExpanded(false)} />;
+  }
   return (
-    <View style={areTouchesBlocked ? styles.touchesBlocked : styles.controls}>
-      {liveDrive && panel.isExpanded ? (
-        <RecordingPanel liveDrive={liveDrive} onCollapse={() => panel.setExpanded(false)} />
+    <SpeedRow>
+      {liveDrive ? (
+        <RecordingPill stats={liveDrive.stats} onExpand={() => panel.setExpanded(true)} />
       ) : (
-        <SpeedRow>
-          {liveDrive ? (
-            <RecordingPill stats={liveDrive.stats} onExpand={() => panel.setExpanded(true)} />
-          ) : (
-            <RecordButton />
-          )}
-        </SpeedRow>
+        <RecordButton />
       )}
-    </View>
+    </SpeedRow>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { pointerEvents: 'box-none' },
-  touchesBlocked: { pointerEvents: 'box-only' },
-});

@@ -7,16 +7,23 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useDoubleTapFilter } from '../../hooks/useDoubleTapFilter';
+
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A `Pressable` with the app's pressed state and the `button` role by default. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+/** A `Pressable` with the app's pressed state, double-tap filter and default `button` role. */
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactElement {
+  const isPressAccepted = useDoubleTapFilter();
+
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={(event) => {
+        if (isPressAccepted(event)) onPress?.(event);
+      }}
       {...pressableProps}
     />
   );

@@ -67,7 +67,7 @@ export class CarDisplayService {
         this.sendTemplate(template),
       );
     } else if (status !== null) {
-      this.sendTemplate({ kind: 'message', text: messages.subscription.carMessages[status] });
+      this.sendTemplate({ kind: 'message', text: messages.car.lockedMessages[status] });
     }
     subscriptionService.setUpgradePromptVisible(status === 'notSubscribed');
     void locationService.setConsumerActive('car', status === 'subscribed');

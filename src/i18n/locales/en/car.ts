@@ -1,5 +1,10 @@
 export const car = {
-  subscribeMessage: 'Subscribe on your phone to use the car display',
+  lockedMessages: {
+    notSubscribed: 'Subscribe on your phone to use the car display',
+    checking: 'Checking your subscription',
+    purchasePending: 'The car display opens when your purchase goes through',
+    unknown: 'Waiting for a connection to check your subscription',
+  },
   search: {
     open: 'Search',
     results: 'Results',

@@ -12,12 +12,6 @@ export const subscription = {
     subscribedUntil: (date: string) => `Subscribed until ${date}`,
     unknown: 'Couldn’t check with the store',
   },
-  carMessages: {
-    notSubscribed: 'Subscribe on your phone to use the car display',
-    checking: 'Checking your subscription',
-    purchasePending: 'The car display opens when your purchase goes through',
-    unknown: 'Waiting for a connection to check your subscription',
-  },
   restoreResults: {
     cancelled: 'Restore cancelled',
     restored: 'Pacenote Car restored',
