@@ -10,6 +10,7 @@ import {
   createFakeDependencies,
   createTestApp,
   type FakeDependencies,
+  type TestApp,
 } from '../fakes/createTestApp';
 
 interface RenderAppOptions {
@@ -39,14 +40,22 @@ function loadRouteModules() {
 /** Renders the real routes on the real services. Timers are fake and start at `START_TIME_MS`. */
 export async function renderApp({
   dependencies,
-  initialUrl = '/',
   MapView = FakeMapView,
-  routeOverrides = {},
+  ...routeOptions
 }: RenderAppOptions = {}) {
   const app = await createTestApp({
     ...(dependencies ?? (await createFakeDependencies())),
     MapView,
   });
+  await renderRoutes(app, routeOptions);
+  return app;
+}
+
+/** Mounts the screens on services that are already running. */
+export async function renderRoutes(
+  app: TestApp,
+  { initialUrl = '/', routeOverrides = {} }: RenderAppOptions = {},
+) {
   renderRouter(
     { ...loadRouteModules(), ...routeOverrides },
     {
@@ -55,5 +64,4 @@ export async function renderApp({
     },
   );
   await advanceTime(0);
-  return app;
 }
