@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CarActionContext } from './CarControls';
-import { CAR_HEIGHT, CAR_WIDTH } from './carLayout';
+import { CAR_HEIGHT, CAR_MARGIN, CAR_WIDTH, SIDE_PANEL_WIDTH } from './carLayout';
 import { CarMap } from './CarMap';
 import { DestinationsView } from './DestinationsView';
 import { MapOverlay } from './MapOverlay';
+import { GuidancePanel } from './MapPanels';
 import { MessageView } from './MessageView';
 import type { OnScreenCarSurface } from './onScreenCarSurface';
 import { SearchView } from './SearchView';
 import { ThemesView } from './ThemesView';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
-import { getFloatingShadow, radius } from '../../src/theme';
+import { getFloatingShadow, radius, spacing } from '../../src/theme';
 import type { CarTemplate } from '../../src/types/car';
 
 interface CarDisplayProps {
@@ -59,12 +60,24 @@ function SubscriberView({ template }: { template: CarTemplate }): ReactElement {
       {template.kind === 'search' && <SearchView {...template} />}
       {template.kind === 'destinations' && <DestinationsView {...template} />}
       {template.kind === 'themes' && <ThemesView {...template} />}
+      {(template.kind === 'destinations' || template.kind === 'themes') && template.guidance && (
+        <View style={styles.guidance}>
+          <GuidancePanel guidance={template.guidance} />
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card, overflow: 'hidden' },
+  guidance: {
+    position: 'absolute',
+    top: CAR_MARGIN,
+    right: CAR_MARGIN,
+    width: SIDE_PANEL_WIDTH,
+    gap: spacing.sm,
+  },
   screen: {
     position: 'absolute',
     width: CAR_WIDTH,

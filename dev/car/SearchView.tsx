@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton, BackButton, CAR_ICON_NAMES, useDispatchAction } from './CarControls';
 import { CAR_MARGIN } from './carLayout';
+import { GuidancePanel } from './MapPanels';
 import { PlaceRow } from './PlaceRow';
 import { LocalityChip } from '../../src/components/search/LocalityChip';
 import { PlaceListSkeleton } from '../../src/components/search/PlaceListSkeleton';
@@ -10,8 +11,9 @@ import { SearchField } from '../../src/components/search/SearchField';
 import { ShortcutButton } from '../../src/components/search/ShortcutButton';
 import { EmptyState, Label } from '../../src/components/ui';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
+import { CondensedControlsContext } from '../../src/contexts/CondensedControlsContext';
 import { spacing } from '../../src/theme';
-import type { CarSearchTemplate } from '../../src/types/car';
+import type { CarGuidance, CarSearchTemplate } from '../../src/types/car';
 
 export function SearchView({
   placeholder,
@@ -22,12 +24,18 @@ export function SearchView({
   sectionTitle,
   rows,
   notice,
-}: CarSearchTemplate): ReactElement {
+  guidance,
+}: CarSearchTemplate & { guidance: CarGuidance | null }): ReactElement {
   const dispatchAction = useDispatchAction();
   const palette = usePalette();
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.view, { backgroundColor: palette.background }]}>
+      {guidance && (
+        <CondensedControlsContext value>
+          <GuidancePanel guidance={guidance} />
+        </CondensedControlsContext>
+      )}
       <View style={styles.header}>
         <BackButton />
         <SearchField

@@ -209,10 +209,10 @@ export interface CarThemesTemplate {
   selectedIndex: number;
 }
 
+/** A list over the map. During a trip, `guidance` stays in view beside it. */
+type CarListTemplate = (CarSearchTemplate | CarDestinationsTemplate | CarThemesTemplate) & {
+  guidance: CarGuidance | null;
+};
+
 /** Plain data of bounded size: no functions and no route geometry. */
-export type CarTemplate =
-  | CarMessageTemplate
-  | CarMapTemplate
-  | CarSearchTemplate
-  | CarDestinationsTemplate
-  | CarThemesTemplate;
+export type CarTemplate = CarMessageTemplate | CarMapTemplate | CarListTemplate;

@@ -110,6 +110,14 @@ describe('guidance', () => {
     expect(app.carSurface.getTemplate('map').notice?.title).toBe('50% of the route complete');
   });
 
+  it('hides a milestone alert after 5 s', async () => {
+    const app = await createTrackingApp();
+
+    await driveDistance(app, 940);
+
+    expect(app.carSurface.getTemplate('map').notice).toBeNull();
+  });
+
   it('shows arrival with Done at the end of the route', async () => {
     const app = await createNavigatingApp();
 

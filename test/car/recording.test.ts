@@ -98,6 +98,17 @@ describe('the recording panel', () => {
   });
 });
 
+it('tells a locked phone, on unlock, that Stop on the car saved the drive', async () => {
+  const app = await createRecordingApp();
+  app.appLifecycle.setInForeground(false);
+  await pressControl(app, 'Stop');
+  await vi.advanceTimersByTimeAsync(60_000);
+
+  app.appLifecycle.setInForeground(true);
+
+  expect(app.stores.toast.getState().toast?.message).toBe('Drive saved to your log');
+});
+
 describe('the summary card', () => {
   it('shows distance, top speed and duration after Stop', async () => {
     const app = await createRecordingApp();

@@ -65,8 +65,29 @@ const steps: Step[] = [
     expectedText: navigation.mute,
   },
   {
+    name: 'car-themes-during-trip',
+    action: (app) => app.car.pressButton(car.themes),
+    expectedText: 'Midnight',
+  },
+  {
+    name: 'car-search-during-trip',
+    action: async (app) => {
+      await app.car.pressButton(common.back);
+      await app.car.pressButton(car.search.open);
+      await app.car.typeQuery('mar');
+    },
+    expectedText: car.search.results,
+  },
+  {
+    name: 'car-destinations-during-trip',
+    action: (app) => app.car.selectPlace('Market'),
+    expectedText: car.go,
+  },
+  {
     name: 'car-recording',
     action: async (app) => {
+      await app.car.pressButton(common.back);
+      await app.car.pressButton(common.back);
       await app.car.pressButton(recordingControls.record);
       await app.fastForwardUntil(app.car.getRecordedDistance());
     },

@@ -4,6 +4,7 @@ import { CAR_STORE_NAMES, type CarSnapshot } from './carSnapshot';
 import { buildCarTemplate } from './carTemplate';
 import { CarViewModel } from './carViewModel';
 import { getListedPlaces } from './searchTemplate';
+import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { CarAction, CarTemplate } from '../../types/car';
 import type { AppDependencies } from '../../types/dependencies';
@@ -11,6 +12,7 @@ import type { Unsubscribe } from '../../types/device';
 import { isPresetId } from '../../types/savedPlace';
 import type { ApiClient } from '../api/apiClient';
 import type { DriveLogService } from '../driveLog/driveLogService';
+import { runInForeground } from '../location/runInForeground';
 import type { DestinationService } from '../navigation/destinationService';
 import type { NavigationService } from '../navigation/navigationService';
 import type { RecordingService } from '../recording/recordingService';
@@ -18,13 +20,14 @@ import type { LocalityService } from '../search/localityService';
 import { PlaceSearch } from '../search/placeSearch';
 import type { SavedPlacesService } from '../search/savedPlacesService';
 import type { SettingsService } from '../settingsService';
+import type { ToastService } from '../toastService';
 
 /** Keeps the arrival time advancing while no fix arrives. */
 const REFRESH_INTERVAL_MS = 15_000;
 
 export interface CarControllerDependencies extends Pick<
   AppDependencies,
-  'clock' | 'operatingSystem'
+  'appLifecycle' | 'clock' | 'operatingSystem'
 > {
   apiClient: ApiClient;
   destinationService: DestinationService;
@@ -35,6 +38,7 @@ export interface CarControllerDependencies extends Pick<
   savedPlacesService: SavedPlacesService;
   settingsService: SettingsService;
   stores: Stores;
+  toastService: ToastService;
 }
 
 /** Turns store changes into templates and actions into service calls, for one subscriber's car. */
@@ -42,24 +46,29 @@ export class CarController {
   private readonly placeSearch: PlaceSearch;
   private readonly viewModel: CarViewModel;
   private readonly is24Hour: boolean;
-  private readonly subscriptions: Unsubscribe[];
-  private readonly refreshTimer: ReturnType<typeof setInterval>;
+  private subscriptions: Unsubscribe[] = [];
+  private refreshTimer: ReturnType<typeof setInterval> | undefined;
 
-  constructor(
-    private readonly dependencies: CarControllerDependencies,
-    onTemplate: (template: CarTemplate) => void,
-  ) {
-    const { operatingSystem, stores } = dependencies;
+  constructor(private readonly dependencies: CarControllerDependencies) {
     this.placeSearch = new PlaceSearch(dependencies);
-    this.viewModel = new CarViewModel(stores);
-    this.is24Hour = operatingSystem.uses24HourClock();
+    this.viewModel = new CarViewModel(dependencies.stores);
+    this.is24Hour = dependencies.operatingSystem.uses24HourClock();
+  }
 
+  startListening(onTemplate: (template: CarTemplate) => void): void {
+    const { navigationService, stores } = this.dependencies;
+    this.viewModel.startListening();
     const emitTemplate = (): void => onTemplate(buildCarTemplate(this.getSnapshot()));
     this.subscriptions = [
       ...CAR_STORE_NAMES.map((name) => stores[name]),
       this.placeSearch.store,
       this.viewModel.store,
     ].map((store) => store.subscribe(emitTemplate));
+    this.subscriptions.push(
+      navigationService.addMilestoneListener((milestone) =>
+        this.viewModel.showMilestone(milestone),
+      ),
+    );
     this.refreshTimer = setInterval(emitTemplate, REFRESH_INTERVAL_MS);
     emitTemplate();
   }
@@ -72,8 +81,7 @@ export class CarController {
   }
 
   async handleAction(action: CarAction): Promise<unknown> {
-    const { destinationService, navigationService, recordingService, settingsService, stores } =
-      this.dependencies;
+    const { destinationService, navigationService, settingsService, stores } = this.dependencies;
     const viewStore = this.viewModel.store;
     switch (action.type) {
       case 'goBack':
@@ -99,6 +107,7 @@ export class CarController {
       case 'toggleSavedPlace':
         return this.dependencies.savedPlacesService.togglePlace(action.place);
       case 'selectTheme':
+        viewStore.setState({ screen: 'map' });
         return settingsService.updateSetting('themeId', action.themeId);
       case 'selectRoute':
         return destinationService.selectRoute(action.routeIndex);
@@ -126,7 +135,7 @@ export class CarController {
       case 'chooseDriveEnd':
         return this.chooseDriveEnd(action.endsEarlier);
       case 'stopRecording':
-        return recordingService.stopRecording();
+        return this.stopRecording();
     }
   }
 
@@ -139,7 +148,6 @@ export class CarController {
       recording: stores.recording.getState(),
       savedPlaces: stores.savedPlaces.getState(),
       settings: stores.settings.getState(),
-      toast: stores.toast.getState(),
       search: this.placeSearch.store.getState(),
       view: this.viewModel.store.getState(),
       timeMs: clock.getTimeMs(),
@@ -193,15 +201,18 @@ export class CarController {
     await routeRequest;
   }
 
-  /** `RecordingService` reports a failed start in a toast, which only the phone shows. */
   private async startRecording(): Promise<void> {
-    const { recordingService, stores } = this.dependencies;
-    const previousStopResult = stores.recording.getState().stopResult;
-    await recordingService.startRecording();
-    const { status, stopResult } = stores.recording.getState();
-    // A new stopResult means that the recording started and was stopped in the meantime.
-    if (status === 'idle' && stopResult === previousStopResult) {
-      this.viewModel.showAlert({ outcome: 'startFailed' });
-    }
+    const result = await this.dependencies.recordingService.startRecording();
+    if (result === 'failed') this.viewModel.showAlert({ outcome: 'startFailed' });
+  }
+
+  /** Stop on the phone opens Drive Summary. Stop on the car leaves the phone's screen unchanged. */
+  private async stopRecording(): Promise<void> {
+    const { appLifecycle, recordingService, toastService } = this.dependencies;
+    const result = await recordingService.stopRecording();
+    if (result?.outcome !== 'saved') return;
+    runInForeground(appLifecycle, () => {
+      toastService.showToast({ message: messages.car.savedToast, tone: 'success' });
+    });
   }
 }

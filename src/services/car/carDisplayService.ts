@@ -63,9 +63,8 @@ export class CarDisplayService {
     this.controller?.stopListening();
     this.controller = null;
     if (status === 'subscribed') {
-      this.controller = new CarController(this.dependencies, (template) =>
-        this.sendTemplate(template),
-      );
+      this.controller = new CarController(this.dependencies);
+      this.controller.startListening((template) => this.sendTemplate(template));
     } else if (status !== null) {
       this.sendTemplate({ kind: 'message', text: messages.car.lockedMessages[status] });
     }

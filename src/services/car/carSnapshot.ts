@@ -2,6 +2,7 @@ import type { Place } from '@pacenote/contract';
 
 import type { StoreStates } from '../../stores';
 import type { StopResult } from '../../stores/recordingState';
+import type { Milestone } from '../../types/navigation';
 import type { PlaceSearchState } from '../search/placeSearch';
 
 export type RecordingResult = StopResult | { outcome: 'startFailed' };
@@ -14,6 +15,8 @@ export interface CarViewState {
   isOverview: boolean;
   /** Shown as an alert until it is dismissed. */
   recordingResult: RecordingResult | null;
+  /** Set for a few seconds after it is reached. */
+  milestone: Milestone | null;
 }
 
 export const INITIAL_CAR_VIEW_STATE: CarViewState = {
@@ -21,6 +24,7 @@ export const INITIAL_CAR_VIEW_STATE: CarViewState = {
   candidatePlaces: [],
   isOverview: false,
   recordingResult: null,
+  milestone: null,
 };
 
 export const CAR_STORE_NAMES = [
@@ -30,7 +34,6 @@ export const CAR_STORE_NAMES = [
   'recording',
   'savedPlaces',
   'settings',
-  'toast',
 ] as const;
 
 /** Everything that a template is derived from. */

@@ -2,9 +2,10 @@ import type { CarSnapshot } from './carSnapshot';
 import { buildDestinationsTemplate } from './destinationsTemplate';
 import { buildMapTemplate } from './mapTemplate';
 import { buildSearchTemplate } from './searchTemplate';
+import { buildGuidance } from './tripPanels';
 import { messages } from '../../i18n';
 import { AUTO_THEME_ID, mapThemes } from '../../theme';
-import type { CarTemplate, CarThemesTemplate } from '../../types/car';
+import type { CarGuidance, CarTemplate, CarThemesTemplate } from '../../types/car';
 
 /** The template that a subscriber's car shows. */
 export function buildCarTemplate(snapshot: CarSnapshot): CarTemplate {
@@ -12,13 +13,23 @@ export function buildCarTemplate(snapshot: CarSnapshot): CarTemplate {
   const { plan } = snapshot.destination;
   // Only the map template can show an alert.
   if (recordingResult !== null) return buildMapTemplate(snapshot);
-  if (screen === 'search') return buildSearchTemplate(snapshot);
-  if (screen === 'themes') return buildThemesTemplate(snapshot.settings.themeId);
-  if (screen === 'destinations' && plan !== null) return buildDestinationsTemplate(plan, snapshot);
+  if (screen === 'search') return addGuidance(buildSearchTemplate(snapshot), snapshot);
+  if (screen === 'themes') return addGuidance(buildThemesTemplate(snapshot), snapshot);
+  if (screen === 'destinations' && plan !== null) {
+    return addGuidance(buildDestinationsTemplate(plan, snapshot), snapshot);
+  }
   return buildMapTemplate(snapshot);
 }
 
-function buildThemesTemplate(selectedThemeId: string): CarThemesTemplate {
+function addGuidance<List>(
+  list: List,
+  snapshot: CarSnapshot,
+): List & { guidance: CarGuidance | null } {
+  const { trip } = snapshot.navigation;
+  return { ...list, guidance: trip && buildGuidance(trip, snapshot) };
+}
+
+function buildThemesTemplate({ settings }: CarSnapshot): CarThemesTemplate {
   const themes = [
     { id: AUTO_THEME_ID, name: messages.settings.autoTheme.name },
     ...Object.values(mapThemes),
@@ -31,6 +42,6 @@ function buildThemesTemplate(selectedThemeId: string): CarThemesTemplate {
       title: name,
       action: { type: 'selectTheme', themeId: id },
     })),
-    selectedIndex: themes.findIndex(({ id }) => id === selectedThemeId),
+    selectedIndex: themes.findIndex(({ id }) => id === settings.themeId),
   };
 }

@@ -6,16 +6,22 @@ import type { DestinationState } from '../../stores/destinationState';
 import type { NavigationState } from '../../stores/navigationState';
 import type { RecordingState } from '../../stores/recordingState';
 import type { Unsubscribe } from '../../types/device';
+import type { Milestone } from '../../types/navigation';
 
 const TRIP_ALERT_TIMEOUT_MS = 15_000;
+const MILESTONE_DURATION_MS = 5000;
 
-/** Holds the car's view state and keeps it in step with changes made on the phone. */
+/** Holds the car's view state and synchronizes it with changes made on the phone. */
 export class CarViewModel {
   readonly store = createStore(() => INITIAL_CAR_VIEW_STATE);
-  private readonly subscriptions: Unsubscribe[];
+  private subscriptions: Unsubscribe[] = [];
   private alertTimer: ReturnType<typeof setTimeout> | undefined;
+  private milestoneTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly stores: Stores) {
+  constructor(private readonly stores: Stores) {}
+
+  startListening(): void {
+    const { stores } = this;
     this.subscriptions = [
       stores.destination.subscribe((state) => this.handlePlanChange(state)),
       stores.navigation.subscribe((state, previous) => this.handleTripChange(state, previous)),
@@ -27,6 +33,16 @@ export class CarViewModel {
   stopListening(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     clearTimeout(this.alertTimer);
+    clearTimeout(this.milestoneTimer);
+  }
+
+  showMilestone(milestone: Milestone): void {
+    clearTimeout(this.milestoneTimer);
+    this.store.setState({ milestone });
+    this.milestoneTimer = setTimeout(
+      () => this.store.setState({ milestone: null }),
+      MILESTONE_DURATION_MS,
+    );
   }
 
   /** An alert covers the map, so during a trip it closes after `TRIP_ALERT_TIMEOUT_MS`. */

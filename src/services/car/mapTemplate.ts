@@ -44,11 +44,11 @@ function buildTripButtons({ settings, view }: CarSnapshot): CarMapButton[] {
 }
 
 /** The most urgent notice that applies. */
-function buildMapNotice({ location, navigation, recording, toast }: CarSnapshot): CarNotice | null {
+function buildMapNotice({ location, navigation, recording, view }: CarSnapshot): CarNotice | null {
   const { trip, resumableRoute } = navigation;
   if (location.blocker !== null) return buildLocationNotice(location.blocker);
-  if (trip && toast.toast?.tone === 'milestone') {
-    const title = toast.toast.message;
+  if (trip && view.milestone !== null) {
+    const title = messages.navigation.milestoneToast(view.milestone);
     return { icon: 'milestone', tone: 'primary', title, body: trip.route.destLabel };
   }
   const warning = getRecordingWarning(recording);

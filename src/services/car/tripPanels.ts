@@ -61,7 +61,7 @@ function buildTripDistanceStat({ tripDistanceM }: Trip, { settings }: CarSnapsho
   };
 }
 
-function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): CarGuidance {
+export function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): CarGuidance {
   const status = getTripStatus(trip, location.hasSignal, settings.routeUnits);
   if (status !== null) {
     return {
