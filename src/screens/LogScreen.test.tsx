@@ -5,7 +5,9 @@ import { buildDrive, buildDrives } from '../../test/builders/drives';
 import { START_TIME_MS } from '../../test/builders/fixes';
 import {
   advanceTime,
+  doubleTapButtons,
   deliverFix,
+  doubleTapButtons,
   pressButton,
   openTab,
   simulateDriving,

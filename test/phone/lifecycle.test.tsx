@@ -57,8 +57,11 @@ describe('with the phone locked', () => {
     await pressButton('Start');
     await lockPhone();
 
-    while (nativeLocation.registeredTasks.size > 0) await driveNorth(1);
+    for (let elapsedS = 0; elapsedS < 20 && nativeLocation.registeredTasks.size > 0; elapsedS++) {
+      await driveNorth(1);
+    }
 
+    expect(nativeLocation.registeredTasks.size).toBe(0);
     expect(nativeAudio.spokenTexts.at(-1)).toMatch(/arrived/);
   });
 

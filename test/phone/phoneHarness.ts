@@ -18,7 +18,7 @@ import {
   toLocationObject,
 } from '../fakes/fakeExpoLocation';
 import { advanceTime } from '../screens/actions';
-import { renderApp, renderRoutes } from '../screens/renderApp';
+import { remountRoutes, renderApp } from '../screens/renderApp';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('expo-audio', () => jest.requireActual('../fakes/fakeExpoAudio').expoAudioModule);
@@ -113,6 +113,6 @@ export async function recreateActivity(app: TestApp) {
   screen.unmount();
   notifySpeechOfDestroyedActivity();
   nativeKeepAwake.hasWindowFlag = false;
-  await renderRoutes(app);
+  await remountRoutes(app);
   await setAppState('active');
 }

@@ -1,4 +1,6 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
+import { render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 
@@ -40,28 +42,31 @@ function loadRouteModules() {
 /** Renders the real routes on the real services. Timers are fake and start at `START_TIME_MS`. */
 export async function renderApp({
   dependencies,
+  initialUrl = '/',
   MapView = FakeMapView,
-  ...routeOptions
+  routeOverrides = {},
 }: RenderAppOptions = {}) {
   const app = await createTestApp({
     ...(dependencies ?? (await createFakeDependencies())),
     MapView,
   });
-  await renderRoutes(app, routeOptions);
-  return app;
-}
-
-/** Mounts the screens on services that are already running. */
-export async function renderRoutes(
-  app: TestApp,
-  { initialUrl = '/', routeOverrides = {} }: RenderAppOptions = {},
-) {
   renderRouter(
     { ...loadRouteModules(), ...routeOverrides },
     {
       initialUrl,
       wrapper: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,
     },
+  );
+  await advanceTime(0);
+  return app;
+}
+
+/** Mounts new screens on running services. `renderRouter` would reset their fake timers. */
+export async function remountRoutes(app: TestApp) {
+  render(
+    <AppProviders app={app}>
+      <ExpoRoot context={getMockContext(loadRouteModules())} location="/" />
+    </AppProviders>,
   );
   await advanceTime(0);
 }
