@@ -12,6 +12,8 @@ import type { CarTemplate } from '../../src/types/car';
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const SIDE_PANEL_INSETS = { ...NO_INSETS, left: CAR_MARGIN + SIDE_PANEL_WIDTH };
 const TRIP_INSETS = { ...SIDE_PANEL_INSETS, right: CAR_MARGIN + touchTarget.driving, bottom: 112 };
+/** Beside a list, the guidance panel covers the top of the map. */
+const TRIP_LIST_INSETS = { ...SIDE_PANEL_INSETS, top: 192 };
 
 export function CarMap({ template }: { template: CarTemplate }): ReactElement {
   const plan = useAppStore('destination', (state) =>
@@ -41,7 +43,8 @@ function getCameraMode(template: CarTemplate): 'headingUp' | 'overview' {
 }
 
 function getInsets(template: CarTemplate): Insets {
-  if (template.kind !== 'map') return SIDE_PANEL_INSETS;
+  if (template.kind === 'message') return NO_INSETS;
+  if (template.kind !== 'map') return template.guidance ? TRIP_LIST_INSETS : SIDE_PANEL_INSETS;
   return template.trip ? TRIP_INSETS : NO_INSETS;
 }
 

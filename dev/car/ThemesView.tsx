@@ -62,7 +62,7 @@ function ThemeSwatch(theme: MapTheme): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: {
-    height: 52,
+    height: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,

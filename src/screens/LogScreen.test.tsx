@@ -7,7 +7,6 @@ import {
   advanceTime,
   doubleTapButtons,
   deliverFix,
-  doubleTapButtons,
   pressButton,
   openTab,
   simulateDriving,

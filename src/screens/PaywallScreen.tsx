@@ -38,7 +38,7 @@ export function PaywallScreen(): ReactElement {
       <View style={styles.columns}>
         <View style={styles.column}>
           <PaywallIntro paywall={paywall} />
-          {isLandscape && links}
+          {isLandscape && <View style={styles.columnLinks}>{links}</View>}
         </View>
         {isLandscape && (
           <View style={styles.column}>
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   },
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg, marginHorizontal: SCREEN_MARGIN },
   column: { flex: 1 },
+  columnLinks: { alignItems: 'flex-start' },
   offer: { gap: spacing.sm },
   offerColumn: { paddingVertical: spacing.xs },
 });

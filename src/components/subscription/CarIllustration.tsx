@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   bezel: {
     flexGrow: 1,
     minHeight: 104,
-    maxHeight: 232,
+    maxHeight: 208,
     padding: BEZEL_WIDTH,
     borderRadius: radius.card + BEZEL_WIDTH,
     borderWidth: 1,
@@ -106,7 +106,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     backgroundColor: fixedColors.primaryFill,
   },
-  buttons: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: 6 },
+  buttons: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    gap: 6,
+  },
   button: {
     width: 28,
     height: 28,

@@ -30,7 +30,8 @@ export function PaywallIntro({ paywall }: { paywall: Paywall }): ReactElement {
 
   function handleContentSizeChange(): void {
     if (purchaseError) scrollViewRef.current?.scrollToEnd();
-    else scrollViewRef.current?.flashScrollIndicators();
+    else scrollViewRef.current?.scrollTo({ y: 0 });
+    scrollViewRef.current?.flashScrollIndicators();
   }
 
   return (

@@ -26,7 +26,7 @@ export const subscription = {
     illustration: 'A car display showing a themed map, the route and the next turn',
     benefits: {
       navigation: 'Turn-by-turn on your themed map',
-      search: 'Search and start from the dashboard',
+      search: 'Search and start from the car',
       recording: 'Live speed, distance and summary',
     },
     plans: 'Plans',
