@@ -42,7 +42,7 @@ export function buildCarTrip(trip: Trip, snapshot: CarSnapshot): CarTrip {
   };
 }
 
-export function buildEstimateStats(
+function buildEstimateStats(
   { distanceM, timeS }: { distanceM: number; timeS: number },
   { settings, timeMs, is24Hour }: CarSnapshot,
 ): CarStat[] {
