@@ -7,7 +7,8 @@ export type CodeRange = [first: number, last: number];
 /** Codes have 52 bits, which a double holds exactly, and resolve 0.6 m. */
 const UNITS_PER_AXIS = 2 ** 26;
 const UNITS_PER_DEGREE = UNITS_PER_AXIS / 360;
-const METERS_PER_UNIT = 111_195 / UNITS_PER_DEGREE;
+export const METERS_PER_DEGREE = 111_195;
+const METERS_PER_UNIT = METERS_PER_DEGREE / UNITS_PER_DEGREE;
 /** Bitwise operators take 32 bits, so each axis is processed in two halves. */
 const HALF_BIT_COUNT = 13;
 

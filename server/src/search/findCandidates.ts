@@ -14,6 +14,9 @@ export interface SearchScope {
 }
 
 export const CANDIDATE_LIMIT = 64;
+/** The nearest candidate is not always the best match, so a small `limit` still reads this many. */
+const MIN_NEAREST_COUNT = 16;
+const MAX_CHEAP_CLAUSE_COUNT = 2;
 
 /** Returns an FTS5 expression for a place that has one of `terms` in `field`. */
 export function buildTermsClause(terms: string[], field: SearchField): string {
@@ -37,21 +40,24 @@ export function buildTokenClauses(tokens: QueryToken[], fields: SearchField[]): 
 }
 
 /** Returns the most important places that satisfy all `clauses`. */
-export function findMostImportant(index: SearchIndex, clauses: string[]): Candidate[] {
-  return clauses.length > 0 ? index.findByExpression(clauses.join(' AND '), CANDIDATE_LIMIT) : [];
+export function findMostImportant(
+  index: SearchIndex,
+  clauses: string[],
+  limit = CANDIDATE_LIMIT,
+): Candidate[] {
+  return clauses.length > 0 ? index.findByExpression(clauses.join(' AND '), limit) : [];
 }
 
-/** Returns the places nearest to `scope.center` that satisfy all `clauses`, or none without it. */
-export function findNearCenter(
+/** Returns the places that satisfy all `clauses`: the nearest, or else the most important. */
+export function findCandidates(
   { index, center, limit }: SearchScope,
   clauses: string[],
 ): Candidate[] {
-  return center ? findNearest(index, clauses.join(' AND '), center, limit) : [];
-}
-
-/** Returns the most important places that satisfy all `clauses`, and the nearest of any others. */
-export function findCandidates(scope: SearchScope, clauses: string[]): Candidate[] {
-  const candidates = findMostImportant(scope.index, clauses);
-  if (candidates.length === CANDIDATE_LIMIT) candidates.push(...findNearCenter(scope, clauses));
-  return candidates;
+  if (!center || clauses.length === 0) return findMostImportant(index, clauses);
+  // A match costs more with each clause, and the places that satisfy many lie far apart anyway.
+  const count =
+    clauses.length > MAX_CHEAP_CLAUSE_COUNT
+      ? MIN_NEAREST_COUNT
+      : Math.max(limit, MIN_NEAREST_COUNT);
+  return findNearest(index, clauses.join(' AND '), center, count);
 }

@@ -2,8 +2,14 @@ import type { Coordinate } from '@pacenote/contract';
 
 import type { Candidate } from './indexSchema';
 import type { SearchIndex } from './searchIndex';
-import { getDistanceM } from '../geo/geometry';
-import { type CodeRange, coverCircle, decodeZCode, encodeZCode, MAX_Z_CODE } from '../geo/zOrder';
+import {
+  type CodeRange,
+  coverCircle,
+  decodeZCode,
+  encodeZCode,
+  MAX_Z_CODE,
+  METERS_PER_DEGREE,
+} from '../geo/zOrder';
 
 interface Match {
   code: number;
@@ -35,19 +41,27 @@ export function findNearest(
   center: Coordinate,
   limit: number,
 ): Candidate[] {
-  const createMatch = (code: number): Match => ({
-    code,
-    distanceM: getDistanceM(center, decodeZCode(code)),
-  });
+  const lonScale = Math.cos((center.lat * Math.PI) / 180);
+  const createMatch = (code: number): Match => {
+    // A flat projection is accurate enough to choose candidates, and costs less than a great circle.
+    const { lat, lon } = decodeZCode(code);
+    const [northDeg, eastDeg] = [lat - center.lat, (lon - center.lon) * lonScale];
+    return { code, distanceM: Math.sqrt(northDeg ** 2 + eastDeg ** 2) * METERS_PER_DEGREE };
+  };
   const { before, after } = index.findZCodesAround(expression, encodeZCode(center), limit);
   const matches = sortByDistance([...before, ...after].map(createMatch));
 
   if (matches.length >= limit) {
     const scannedRange: CodeRange = [before[limit - 1] ?? 0, after[limit - 1] ?? MAX_Z_CODE];
-    const otherCodes = coverCircle(center, matches[limit - 1].distanceM)
-      .flatMap((range) => subtractRange(range, scannedRange))
-      .flatMap((range) => index.findZCodesInRange(expression, range));
-    for (const code of otherCodes) matches.push(createMatch(code));
+    const radiusM = matches[limit - 1].distanceM;
+    const ranges = coverCircle(center, radiusM).flatMap((range) =>
+      subtractRange(range, scannedRange),
+    );
+    for (const range of ranges) {
+      for (const match of index.findZCodesInRange(expression, range).map(createMatch)) {
+        if (match.distanceM < radiusM) matches.push(match);
+      }
+    }
   }
   return index.findByZCodes(
     sortByDistance(matches)

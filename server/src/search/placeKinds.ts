@@ -81,11 +81,13 @@ export function isDriverStop(kindId: string): boolean {
   return DRIVER_STOP_IDS.has(kindId);
 }
 
-const LABEL_TRANSLATIONS = [
-  { 'amenity/fuel': { name: 'Fuel Station' } } as Translation,
-  readTranslation('en-GB'),
-  readTranslation('en'),
-];
+/** The editor's names for these are regional, or meant for mappers. */
+const RENAMED_KINDS: Translation = {
+  'amenity/fuel': { name: 'Fuel station' },
+  'amenity/parking_entrance': { name: 'Car park entrance' },
+  'railway/tram_stop': { name: 'Tram stop' },
+};
+const LABEL_TRANSLATIONS = [RENAMED_KINDS, readTranslation('en-GB'), readTranslation('en')];
 
 /** Returns the text of `Place.kind` for a tag, such as "Car park" for `amenity=parking`. */
 export function getKindLabel(key: string, value: string): string {
@@ -95,9 +97,7 @@ export function getKindLabel(key: string, value: string): string {
     (value === 'yes' ? key : value.split(';')[0]).replaceAll('_', ' ');
   // The editor tells "Hospital Grounds" from the building, and "Pharmacy Counter" from the shop.
   return label
-    .replace(/ (Grounds|Counter|Feature|Area)$| \(.*\)$/, (suffix) =>
-      key === 'highway' ? suffix : '',
-    )
+    .replace(/ (Grounds|Counter|Feature)$| [(/].*$/, '')
     .replace(/(?<=[ -])\p{Lu}(?=\p{Ll})/gu, (letter) => letter.toLowerCase())
     .replace(/^./, (letter) => letter.toUpperCase());
 }

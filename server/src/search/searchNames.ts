@@ -3,7 +3,6 @@ import {
   CANDIDATE_LIMIT,
   findCandidates,
   findMostImportant,
-  findNearCenter,
   type SearchScope,
 } from './findCandidates';
 import type { Candidate } from './indexSchema';
@@ -15,10 +14,12 @@ import {
   type Result,
   scoreCandidate,
 } from './scoreCandidate';
+import type { SearchIndex } from './searchIndex';
 import { generateTypoVariants } from './spelling';
 import { isSyllable } from './tokenize';
 
 const KEY_CANDIDATE_LIMIT = 20;
+const PROMINENT_CANDIDATE_LIMIT = 12;
 const MIN_NAME_TYPO_LENGTH = 2;
 const MAX_NAME_TYPO_LENGTH = 48;
 const MAX_NAME_TYPO_KEY_LENGTH = 96;
@@ -40,28 +41,40 @@ function scoreCandidates(query: Query, candidates: Candidate[]): Result[] {
   });
 }
 
-/** Finds the places that have every word of `query`, at least one of them in a name. */
-export function searchAllWords(scope: SearchScope, query: Query): Result[] {
-  const { index } = scope;
-  const clauses = buildTokenClauses(query.tokens, ['name', 'context']);
-  const candidates = findMostImportant(index, clauses);
+/** Leaves out the many places that only lie in a queried street or town. */
+function buildPartlyNamedClauses(tokens: QueryToken[]): string[] {
+  const nameClauses = buildTokenClauses(tokens, ['name']);
+  if (nameClauses.length <= 1) return nameClauses;
+  return [...buildTokenClauses(tokens, ['name', 'context']), `(${nameClauses.join(' OR ')})`];
+}
+
+function findByImportance(index: SearchIndex, { tokens }: Query): Candidate[] {
+  const candidates = findMostImportant(index, buildTokenClauses(tokens, ['name', 'context']));
+  if (candidates.length < CANDIDATE_LIMIT) return candidates;
   // The places that lie in a town or street can fill the limit before those named after it.
-  if (candidates.length === CANDIDATE_LIMIT) {
-    const nameClauses = buildTokenClauses(query.tokens, ['name']);
-    const namedCandidates = findMostImportant(index, nameClauses);
-    // Where few names have every word, some words are a town, a street or a house number.
-    const nearClauses =
-      namedCandidates.length === CANDIDATE_LIMIT
-        ? nameClauses
-        : [...clauses, `(${nameClauses.join(' OR ')})`];
-    const hasEveryMatch = namedCandidates.length < CANDIDATE_LIMIT && clauses.length === 1;
-    candidates.push(
-      ...namedCandidates,
-      ...(hasEveryMatch ? [] : findNearCenter(scope, nearClauses)),
-    );
+  return candidates.concat(findMostImportant(index, buildTokenClauses(tokens, ['name'])));
+}
+
+/** Returns the nearest matches, and the few important ones that can outrank them from afar. */
+function findByDistance(scope: SearchScope, { tokens }: Query): Candidate[] {
+  const clauses = buildPartlyNamedClauses(tokens);
+  const prominent = findMostImportant(scope.index, clauses, PROMINENT_CANDIDATE_LIMIT);
+  if (prominent.length === PROMINENT_CANDIDATE_LIMIT) {
+    return prominent.concat(findCandidates(scope, clauses));
   }
-  candidates.push(...index.findByKeyPrefix(query.key, KEY_CANDIDATE_LIMIT));
-  return scoreCandidates(query, candidates);
+  // Few names have a word of the query, so it can be a keyword such as a postcode.
+  return prominent.concat(
+    findMostImportant(scope.index, buildTokenClauses(tokens, ['name', 'context'])),
+  );
+}
+
+/** Finds the places that have every word of `query`, at least one of them in a name or keyword. */
+export function searchAllWords(scope: SearchScope, query: Query): Result[] {
+  const { index, center } = scope;
+  return scoreCandidates(query, [
+    ...(center ? findByDistance(scope, query) : findByImportance(index, query)),
+    ...index.findByKeyPrefix(query.key, KEY_CANDIDATE_LIMIT),
+  ]);
 }
 
 /** Finds whole names one typo away, including a typo at a space or one that forms a real word. */
@@ -85,7 +98,7 @@ function searchWithoutTokens(
 ): Result[] {
   const candidates = ignoredGroups.flatMap((ignoredTokens) => {
     const tokens = query.tokens.filter((token) => !ignoredTokens.includes(token));
-    return findCandidates(scope, buildTokenClauses(tokens, ['name', 'context']));
+    return findCandidates(scope, buildPartlyNamedClauses(tokens));
   });
   return scoreCandidates(query, candidates)
     .filter(({ candidate, match }) => {

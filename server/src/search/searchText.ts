@@ -71,12 +71,14 @@ function searchTolerantly(scope: SearchScope, text: string): Result[] {
   const results = searchNamesAndKinds(scope, query);
   if (results.some(isExactMatch)) return results;
 
-  const numberSearch = /\d/.test(query.key)
-    ? searchUnmappedNumber(scope, query, results)
-    : undefined;
+  const hasManyNames =
+    results.filter(({ match }) => match.nameCoverage > 0).length >= SUFFICIENT_MATCH_COUNT;
+  // "12 street" has many matches and names no street, unlike "main street 100" for 1001 to 1020.
+  const canNameStreet = !hasManyNames || results.some(({ match }) => match.nameCoverage === 1);
+  const numberSearch =
+    /\d/.test(query.key) && canNameStreet ? searchUnmappedNumber(scope, query, results) : undefined;
   results.push(...searchJunctions(scope, text), ...(numberSearch?.houses ?? []));
-  const nameMatchCount = results.filter(({ match }) => match.nameCoverage > 0).length;
-  if (results.some(isWholeNameMatch) || nameMatchCount >= SUFFICIENT_MATCH_COUNT) return results;
+  if (results.some(isWholeNameMatch) || hasManyNames) return results;
 
   const mistypedNames = searchMistypedName(scope, query);
   if (results.length > 0) return [...results, ...mistypedNames];
