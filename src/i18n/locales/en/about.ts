@@ -37,7 +37,7 @@ export const about = {
           },
           {
             title: 'Settings',
-            body: 'Your preferences, where the map last was, and whether your subscription is active.',
+            body: 'Your preferences, where the map last was, recently shown map images, and whether your subscription is active.',
           },
         ],
       },
