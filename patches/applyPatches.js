@@ -1,6 +1,6 @@
 const { execSync } = require('node:child_process');
 const { existsSync } = require('node:fs');
 
-// `npm ci --workspace server` installs neither the app's packages nor patch-package.
-if (existsSync('node_modules/expo'))
+// An install for the server alone has neither patch-package nor the packages that it patches.
+if (existsSync('node_modules/patch-package'))
   execSync('patch-package --error-on-fail', { stdio: 'inherit' });
