@@ -17,6 +17,7 @@ export { MILESTONES } from './progress';
 export { isRerouting } from './rerouting';
 export { findRoadSegment } from './roads';
 export { fitRouteToCar } from './routeEntry';
+export { rankRoutes } from './routeChoice';
 export { createRouteLine } from './routeLine';
 export { matchFixToRoute, type RouteMatch } from './routeMatching';
 export { createRoutePolyline, getPositionAtDistance, type RoutePolyline } from './routePolyline';
