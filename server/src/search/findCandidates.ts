@@ -15,8 +15,7 @@ export interface SearchScope {
 
 export const CANDIDATE_LIMIT = 64;
 /** The nearest candidate is not always the best match, so a small `limit` still reads this many. */
-const MIN_NEAREST_COUNT = 16;
-const MAX_CHEAP_CLAUSE_COUNT = 2;
+export const MIN_NEAREST_COUNT = 16;
 
 /** Returns an FTS5 expression for a place that has one of `terms` in `field`. */
 export function buildTermsClause(terms: string[], field: SearchField): string {
@@ -54,10 +53,5 @@ export function findCandidates(
   clauses: string[],
 ): Candidate[] {
   if (!center || clauses.length === 0) return findMostImportant(index, clauses);
-  // A match costs more with each clause, and the places that satisfy many lie far apart anyway.
-  const count =
-    clauses.length > MAX_CHEAP_CLAUSE_COUNT
-      ? MIN_NEAREST_COUNT
-      : Math.max(limit, MIN_NEAREST_COUNT);
-  return findNearest(index, clauses.join(' AND '), center, count);
+  return findNearest(index, clauses.join(' AND '), center, Math.max(limit, MIN_NEAREST_COUNT));
 }

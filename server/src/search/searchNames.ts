@@ -3,6 +3,7 @@ import {
   CANDIDATE_LIMIT,
   findCandidates,
   findMostImportant,
+  MIN_NEAREST_COUNT,
   type SearchScope,
 } from './findCandidates';
 import type { Candidate } from './indexSchema';
@@ -48,6 +49,17 @@ function buildPartlyNamedClauses(tokens: QueryToken[]): string[] {
   return [...buildTokenClauses(tokens, ['name', 'context']), `(${nameClauses.join(' OR ')})`];
 }
 
+/** A house has its number in its name, which is cheaper to require than any one of the words. */
+function buildNumberedClauses(tokens: QueryToken[]): string[] | undefined {
+  const number = tokens.find(({ term }) => /^\d{1,3}$/.test(term));
+  if (!number || tokens.some(({ expansions }) => expansions.length === 0)) return undefined;
+  const words = tokens.filter((token) => token !== number);
+  return [
+    ...buildTokenClauses([number], ['name']),
+    ...buildTokenClauses(words, ['name', 'context']),
+  ];
+}
+
 function findByImportance(index: SearchIndex, { tokens }: Query): Candidate[] {
   const candidates = findMostImportant(index, buildTokenClauses(tokens, ['name', 'context']));
   if (candidates.length < CANDIDATE_LIMIT) return candidates;
@@ -57,10 +69,12 @@ function findByImportance(index: SearchIndex, { tokens }: Query): Candidate[] {
 
 /** Returns the nearest matches, and the few important ones that can outrank them from afar. */
 function findByDistance(scope: SearchScope, { tokens }: Query): Candidate[] {
-  const clauses = buildPartlyNamedClauses(tokens);
+  const clauses = buildNumberedClauses(tokens) ?? buildPartlyNamedClauses(tokens);
   const prominent = findMostImportant(scope.index, clauses, PROMINENT_CANDIDATE_LIMIT);
   if (prominent.length === PROMINENT_CANDIDATE_LIMIT) {
-    return prominent.concat(findCandidates(scope, clauses));
+    // A match costs more with each word, and the places that have several lie far apart anyway.
+    const limit = clauses.length > 1 ? MIN_NEAREST_COUNT : scope.limit;
+    return prominent.concat(findCandidates({ ...scope, limit }, clauses));
   }
   // Few names have a word of the query, so it can be a keyword such as a postcode.
   return prominent.concat(
