@@ -1,6 +1,6 @@
 import { getNameKey } from './tokenize';
 
-const PROXIMITY_PHRASE = /^\s*(nearest|closest)\s|\s(near\s+(me|here)|nearby)\s*$/i;
+const PROXIMITY_PHRASE = /^\s*(nearest|closest)\s|\s(near(\s+(me|here))?|nearby)\s*$/i;
 
 /** A long number in any other position is a house number, as in "Landstrasse 1600, Vaduz". */
 const POSTCODE_PATTERNS = [
@@ -41,8 +41,9 @@ const TRAILING_UNIT = new RegExp(
   ].join('|')})`,
   'giu',
 );
-/** Where a street address can start: at a number before a word, or at a comma-separated part. */
-const ADDRESS_START = /(?<=[\s,/#-])\d+(?=[a-z]?,?\s+\p{L})|(?<=,\s*)\p{L}(?=[^,]*\d)/giu;
+/** Where an address can start: at a number between a unit and a word, or after a comma. */
+const ADDRESS_START =
+  /(?<=(?:[\d,]|\s[a-z]\s).*)(?<=[\s,/#-])\d+(?=[a-z]?,?\s+\p{L})|(?<=,\s*)\p{L}(?=[^,]*\d)/giu;
 const MAX_UNIT_COUNT = 3;
 
 const NEAR_KEYWORD = /(?<=\S)\s+near(?=\s+\S)/gi;

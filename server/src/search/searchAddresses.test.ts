@@ -74,6 +74,7 @@ describe('units', () => {
   it.each([
     'Flat 2, 10 Fleet Street, London',
     'Flat 2 10 Fleet St',
+    'Flat B 10 Fleet St',
     'Flat B, Rose Court, 10 Fleet Street, London EC4Y 1AU',
     'Acme Ltd, 10 Fleet Street',
     '2/10 Fleet Street',
@@ -88,6 +89,10 @@ describe('units', () => {
     'Whg. 4, Fleet Street 10',
   ])('finds the building of %s', (query) => {
     expect(searchBestNames(query)).toEqual(['10 Fleet Street']);
+  });
+
+  it('does not drop the street before a house number', () => {
+    expect(searchBestNames('Kerkplein 10 fl')).not.toContain('10 Fleet Street');
   });
 
   it('finds the street where the building is not mapped', () => {

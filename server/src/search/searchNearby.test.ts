@@ -132,7 +132,7 @@ describe('near a locality', () => {
     expect(searchBestNames(`${text} near Schaan`)).toEqual(['Rheinblick']);
   });
 
-  it.each(['near me', 'near here', 'nearby'])('ignores "%s" before it', (phrase) => {
+  it.each(['near me', 'near here', 'nearby', 'near'])('ignores "%s" before it', (phrase) => {
     expect(searchBestNames(`fuel ${phrase} near Vaduz`)).toEqual(['Rheinblick', 'Avia Nord']);
   });
 
