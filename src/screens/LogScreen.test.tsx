@@ -104,12 +104,17 @@ describe('list', () => {
   });
 });
 
-// Rows have no height under Jest, so the end of the list is always in view.
 describe('paging', () => {
   const drives = buildDrives(PAGE_SIZE + 1);
 
+  async function scrollToEnd() {
+    fireEvent(screen.getByText('January 2025'), 'endReached');
+    await advanceTime(0);
+  }
+
   it('reads the next page at the end of the list', async () => {
     const app = await renderAppWithDrives(drives);
+    await scrollToEnd();
     expect(app.stores.driveLog.getState().drives).toEqual(drives);
   });
 
@@ -118,6 +123,7 @@ describe('paging', () => {
     const listDrives = jest.spyOn(SavedDriveRepository.prototype, 'listDrives');
     listDrives.mockResolvedValueOnce(drives).mockRejectedValueOnce(new Error('I/O error'));
     await openTab('Log');
+    await scrollToEnd();
     expect(screen.getByText('Older drives couldn’t be loaded')).toBeOnTheScreen();
     await pressButton('Retry');
     expect(app.stores.driveLog.getState().drives).toEqual(drives);

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { DriveRow } from './DriveRow';
 import { createLogItems, type LogItem } from './logItems';
@@ -14,17 +14,23 @@ function openDrive({ id }: Drive): void {
   router.navigate({ pathname: '/drive/[id]', params: { id } });
 }
 
+/** The rendered part of the list, in screen heights. Each row has its own gesture handlers. */
+const WINDOW_SIZE = 7;
+
+/** Not a `FlashList`, which measures hidden rows as zero height and so loses its scroll position. */
 export function DriveList({ todayMs }: { todayMs: number }): ReactElement {
   const { driveLogService } = useApp();
   const drives = useAppStore('driveLog', (state) => state.drives);
   const stopResult = useAppStore('recording', (state) => state.stopResult);
   const items = useMemo(() => createLogItems(drives), [drives]);
-  const listRef = useRef<FlashListRef<LogItem>>(null);
+  const listRef = useRef<FlatList<LogItem>>(null);
   const [openDriveId, setOpenDriveId] = useState<string | null>(null);
 
   useScrollToTop(listRef);
   useEffect(() => {
-    if (stopResult?.outcome === 'saved') listRef.current?.scrollToTop({ animated: false });
+    if (stopResult?.outcome === 'saved') {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [stopResult]);
 
   const handleOpenChange = useCallback((driveId: string, isOpen: boolean) => {
@@ -53,16 +59,13 @@ export function DriveList({ todayMs }: { todayMs: number }): ReactElement {
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      windowSize={WINDOW_SIZE}
       ListHeaderComponent={<TotalsCard todayMs={todayMs} />}
       ListFooterComponent={NextPageFooter}
-      // Enabled, it would keep a drive that is added or restored at the top out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       onScrollBeginDrag={() => setOpenDriveId(null)}
       onEndReached={() => void driveLogService.loadNextPage()}
       onEndReachedThreshold={1}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -32,11 +32,8 @@ export const DriveRow = memo(function DriveRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const wasOpenRef = useRef(false);
 
-  // The list recycles this row for other drives, which must not inherit its swipe offset.
-  useLayoutEffect(() => {
-    swipeableRef.current?.reset();
-    return () => onOpenChange(drive.id, false);
-  }, [drive.id, onOpenChange]);
+  // A row that scrolls out of the rendered window is mounted closed when it returns.
+  useEffect(() => () => onOpenChange(drive.id, false), [drive.id, onOpenChange]);
 
   useEffect(() => {
     if (wasOpenRef.current && !isOpen) swipeableRef.current?.close();

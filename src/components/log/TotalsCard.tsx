@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MonthBars } from './MonthBars';
-import { StatColumns } from './StatColumns';
 import { useAppStore } from '../../contexts/AppContext';
 import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
@@ -29,28 +28,30 @@ export function TotalsCard({ todayMs }: { todayMs: number }): ReactElement {
 
   return (
     <Card variant="accent" style={styles.card}>
-      <StatColumns key={speedUnit}>
-        <View>
+      <View style={styles.stats}>
+        <View style={styles.distance}>
           <Stat label={stats.totalDistance} quantity={distance} />
           <Text variant="caption" color="onSurfaceVariant">
             {formatQuantity(secondaryDistance)}
           </Text>
         </View>
-        <Stat
-          label={stats.driveCount}
-          quantity={totals ? { value: formatNumber(totals.driveCount) } : MISSING_QUANTITY}
-        />
-        <Stat
-          label={stats.bestZeroToHundred}
-          quantity={formatRunTime(totals?.bestZeroToHundredS ?? null)}
-        />
-        {speedUnit === 'mph' && (
+        <View style={[styles.stats, styles.secondaryStats]}>
           <Stat
-            label={stats.bestZeroToSixty}
-            quantity={formatRunTime(totals?.bestZeroToSixtyMphS ?? null)}
+            label={stats.driveCount}
+            quantity={totals ? { value: formatNumber(totals.driveCount) } : MISSING_QUANTITY}
           />
-        )}
-      </StatColumns>
+          <Stat
+            label={stats.bestZeroToHundred}
+            quantity={formatRunTime(totals?.bestZeroToHundredS ?? null)}
+          />
+          {speedUnit === 'mph' && (
+            <Stat
+              label={stats.bestZeroToSixty}
+              quantity={formatRunTime(totals?.bestZeroToSixtyMphS ?? null)}
+            />
+          )}
+        </View>
+      </View>
       <MonthBars todayMs={todayMs} />
     </Card>
   );
@@ -63,4 +64,12 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     marginBottom: spacing.xs,
   },
+  stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  distance: { flexGrow: 1 },
+  secondaryStats: { flexGrow: 1, maxWidth: '100%' },
 });

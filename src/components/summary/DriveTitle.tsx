@@ -30,7 +30,7 @@ export function DriveTitle({ initialDrive }: { initialDrive: Drive }): ReactElem
         onPress={() => setDialogState('open')}
         style={styles.button}
       >
-        <Text variant="headline" numberOfLines={3} style={styles.title}>
+        <Text variant="headline" style={styles.title}>
           {title}
         </Text>
         <Icon name="pencil" size={18} color="primaryLabel" />

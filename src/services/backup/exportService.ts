@@ -60,10 +60,10 @@ export class ExportService {
 
   private async createBackupFile(onProgress: ProgressListener): Promise<SharedFile> {
     const { clock, database, stores } = this.dependencies;
-    const settings = pickValidPreferences(stores.settings.getState());
-    const savedPlaces = await new SavedPlaceRepository(database).listPlaces();
     const drives: Drive[] = [];
     await this.readDrives((batch) => drives.push(...batch), onProgress);
+    const savedPlaces = await new SavedPlaceRepository(database).listPlaces();
+    const settings = pickValidPreferences(stores.settings.getState());
     const createdAt = new Date(clock.getTimeMs()).toISOString();
     return {
       name: `pacenote-backup-${this.formatToday()}.json`,

@@ -44,6 +44,14 @@ describe('the data of release 1.0.0', () => {
     );
   });
 
+  it('counts every drive in the totals', async () => {
+    const { driveLogService, stores } = await launchUpgradedApp();
+
+    await driveLogService.reloadDrives();
+
+    expect(stores.driveLog.getState().totals?.driveCount).toBe(releasedDrives.length + 1);
+  });
+
   it('recovers the interrupted drive without its position jump', async () => {
     const [drive] = await listDrives((await launchUpgradedApp()).database);
 
