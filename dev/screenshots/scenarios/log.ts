@@ -138,7 +138,7 @@ const recordingInMph: Step = {
     await app.phone.waitForText(messages.recordingControls.zeroToHundred.ready);
     await app.panel.pressButton('Launch 0–100');
   },
-  expectedText: /^Best \d.* · \d/,
+  expectedText: /\d s · \d/,
 };
 
 export const logScenarios: Scenario[] = [
