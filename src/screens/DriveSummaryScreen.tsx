@@ -34,7 +34,12 @@ export function DriveSummaryScreen(): ReactElement {
   return (
     <Screen footer={footer}>
       {result?.status === 'ready' && (
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+          // Otherwise this view consumes the first tap in the rename dialog, which is its descendant.
+          keyboardShouldPersistTaps="handled"
+        >
           <SummaryHeader drive={result.drive} personalBests={result.personalBests} />
           <NoSignalCard drive={result.drive} />
           <SpeedChartCard drive={result.drive} />

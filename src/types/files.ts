@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
   sizeBytes: number;
   /** Decodes as UTF-8. A byte-order mark may remain. */
   readText(): Promise<string>;

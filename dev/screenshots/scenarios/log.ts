@@ -109,7 +109,6 @@ const steps: Step[] = [
   {
     name: 'log-mph',
     action: async (app) => {
-      await app.phone.pressButton(log.undo);
       await app.openTab('Settings');
       await app.phone.selectOption(settings.speedUnit, common.speedUnits.mph);
       await app.openTab('Log');
@@ -117,7 +116,7 @@ const steps: Step[] = [
     },
     expectedText: log.stats.bestZeroToSixty,
   },
-  { name: 'summary-mph', action: (app) => openDrive(app, 0), expectedText: log.stats.zeroToSixty },
+  { name: 'summary-mph', action: (app) => openDrive(app, 1), expectedText: log.stats.zeroToSixty },
   {
     name: 'log-exporting',
     action: async (app) => {

@@ -42,7 +42,9 @@ export function ZeroToHundredStatus({ phase, stats }: ZeroToHundredStatusProps):
               {text[phase]}
             </Text>
           )}
-          {hasBestTime && <Text weight="bold">{isMph && isCompact ? bestTimes : text.best(bestTimes)}</Text>}
+          {hasBestTime && (
+            <Text weight="bold">{isMph && isCompact ? bestTimes : text.best(bestTimes)}</Text>
+          )}
           {phase === 'unarmed' && !hasBestTime && (
             <Text color="onSurfaceVariant">{text.unarmed}</Text>
           )}

@@ -8,7 +8,7 @@ import { useFileTask } from '../../hooks/useFileTask';
 import { messages } from '../../i18n';
 import type { RestoreResult } from '../../services/backup/restoreService';
 import { spacing } from '../../theme';
-import { type IconName, ListRow, ProgressBar, Touchable } from '../ui';
+import { type IconName, IconTile, ListRow, ProgressBar, Touchable } from '../ui';
 
 export function BackupRows(): ReactElement {
   const { exportService, restoreService } = useApp();
@@ -48,25 +48,33 @@ interface TaskRowProps {
 }
 
 function TaskRow({ inProgress, progress, startTask, ...rowProps }: TaskRowProps): ReactElement {
-  return (
-    <>
-      <Touchable
-        aria-label={rowProps.title}
-        accessibilityHint={rowProps.subtitle}
-        aria-busy={progress !== null}
-        onPress={startTask}
-      >
-        <ListRow {...rowProps} />
-      </Touchable>
-      {progress !== null && (
+  if (progress !== null) {
+    return (
+      <View style={styles.progressRow}>
+        <IconTile icon={rowProps.icon} />
         <View style={styles.progress}>
           <ProgressBar label={inProgress} fraction={progress} />
         </View>
-      )}
-    </>
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      onPress={startTask}
+    >
+      <ListRow {...rowProps} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingBottom: spacing.md },
+  progressRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  progress: { flex: 1 },
 });
