@@ -63,7 +63,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   selectedCard: { borderColor: fixedColors.primary },
-  swatch: { flexDirection: 'row', overflow: 'hidden', borderRadius: radius.small },
+  swatch: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: fixedColors.primary,
+  },
   half: { width: 28, height: 40, alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { radius, spacing, type Tone, toneColors } from '../../theme';
 
 interface EmptyStateProps {
@@ -24,12 +25,13 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const palette = usePalette();
+  const isLandscape = useIsLandscape();
   const { container, content } = toneColors[tone];
   const circleColor = { backgroundColor: palette[container] };
 
   return (
     <ScrollView
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent]}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
     >
@@ -38,17 +40,19 @@ export function EmptyState({
           <Icon name={icon} size={48} color={content} />
         </View>
       </View>
-      <View style={styles.texts}>
-        <Text variant="title" weight="semibold" align="center" role="heading">
-          {title}
-        </Text>
-        {body !== undefined && (
-          <Text color="onSurfaceVariant" align="center">
-            {body}
+      <View style={styles.message}>
+        <View style={styles.texts}>
+          <Text variant="title" weight="semibold" align="center" role="heading">
+            {title}
           </Text>
-        )}
+          {body !== undefined && (
+            <Text color="onSurfaceVariant" align="center">
+              {body}
+            </Text>
+          )}
+        </View>
+        {children}
       </View>
-      {children}
     </ScrollView>
   );
 }
@@ -61,6 +65,8 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xl,
   },
+  landscapeContent: { flexDirection: 'row', gap: spacing.xxl, paddingVertical: spacing.sm },
+  message: { alignItems: 'center', gap: spacing.xl },
   outerCircle: { padding: spacing.lg, borderRadius: radius.pill },
   innerCircle: {
     width: 96,
