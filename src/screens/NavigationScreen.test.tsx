@@ -224,16 +224,15 @@ describe('arrival', () => {
 });
 
 describe('rotation', () => {
-  it('keeps the map and the step list mounted', async () => {
+  it('keeps the map mounted and the step list open', async () => {
     await renderTrip();
     await pressButton('Steps');
     const mapElement = screen.getByTestId('map');
-    const sheetHeading = screen.getByRole('heading', { name: 'Steps' });
 
     await resizeWindow(844, 390);
 
     expect(mapElement).toBeOnTheScreen();
-    expect(sheetHeading).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Steps' })).toBeOnTheScreen();
   });
 
   it('keeps the recording panel expanded', async () => {

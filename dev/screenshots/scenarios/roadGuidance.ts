@@ -42,18 +42,10 @@ const phoneSteps: Step[] = [
     expectedText: map.speedLimitExceeded,
   },
   {
-    name: 'navigation-roundabout',
-    action: async (app) => {
-      await app.panel.selectOption('Speed, km/h', '50');
-      await driveUntil(app, 'phone', /^Ferry Cross$/);
-    },
-    expectedText: /3rd exit/,
-  },
-  {
     name: 'navigation-roundabout-with-toast',
     action: async (app) => {
       await app.panel.selectOption('Speed, km/h', '30');
-      await app.panel.pressButton('Drive the route');
+      await app.fastForwardUntil(app.phone.getText(/^4[4-9]%$/));
     },
     expectedText: navigation.milestoneToast(50),
   },

@@ -29,7 +29,8 @@ export function TripBar({ trip, onShowSteps }: TripBarProps): ReactElement {
   const isLandscape = useIsLandscape();
   const isCondensed = useAreControlsCondensed();
   const hasArrived = trip.navState.state === 'arrived';
-  const showsProgress = trip.route.tracking && !isCondensed;
+  // In the side column, the arrival card needs the height of the progress bar.
+  const isProgressVisible = trip.route.tracking && !isCondensed && !(isLandscape && hasArrived);
   const text = messages.navigation;
 
   return (
@@ -41,7 +42,7 @@ export function TripBar({ trip, onShowSteps }: TripBarProps): ReactElement {
           : [styles.dockedBar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]
       }
     >
-      {showsProgress && <TrackingProgress percent={trip.navState.percent} />}
+      {isProgressVisible && <TrackingProgress percent={trip.navState.percent} />}
       {hasArrived && !trip.isGuidanceFinished && (
         <Label color="success" numberOfLines={1}>
           {text.arriving(trip.route.destLabel)}

@@ -31,6 +31,8 @@ export function Sheet({ children, snapPoints, onClose }: SheetProps): ReactEleme
 
   return (
     <BottomSheet
+      // The library keeps the sheet's offset across a rotation, which can put it off screen.
+      key={sideColumn ? 'landscape' : 'portrait'}
       snapPoints={snapPoints}
       enableDynamicSizing={snapPoints === undefined}
       enableContentPanningGesture={snapPoints === undefined}

@@ -8,6 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useApp, useAppStore } from '../../contexts/AppContext';
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { useIsShortLayout } from '../../contexts/CompactLayoutContext';
 import type { Toast } from '../../stores/toastState';
 import { getFloatingShadow, radius, spacing, touchTarget } from '../../theme';
 
@@ -29,6 +30,7 @@ export function ToastHost(): ReactElement | null {
 
 function ToastBar({ message, tone, action }: Toast): ReactElement {
   const palette = usePalette();
+  const isShort = useIsShortLayout();
   const { toastService } = useApp();
 
   useEffect(() => {
@@ -45,11 +47,12 @@ function ToastBar({ message, tone, action }: Toast): ReactElement {
       role="alert"
       style={[
         styles.toast,
+        isShort && styles.shortToast,
         { backgroundColor: palette.inverseSurface, boxShadow: getFloatingShadow(palette.shadow) },
       ]}
     >
-      {tone && <Icon name={TONE_ICONS[tone]} size={20} color="inversePrimary" />}
-      <Text color="onInverseSurface" style={styles.message}>
+      {tone && !isShort && <Icon name={TONE_ICONS[tone]} size={20} color="inversePrimary" />}
+      <Text variant={isShort ? 'caption' : 'body'} color="onInverseSurface" style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -72,7 +75,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.button,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  shortToast: { minHeight: 0, paddingHorizontal: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minWidth: touchTarget.minimum,
     minHeight: touchTarget.minimum,
