@@ -6,7 +6,7 @@ import { PLACE_ROW_HEIGHT, PlaceRow } from './PlaceRow';
 import { SidePanel } from './SidePanel';
 import { RoadEndNote } from '../../src/components/destination/RoadEndNote';
 import { RouteRow } from '../../src/components/destination/RouteRow';
-import { IconButton, IconMessage, Switch, Text } from '../../src/components/ui';
+import { Divider, IconButton, IconMessage, Switch, Text } from '../../src/components/ui';
 import { messages } from '../../src/i18n';
 import { spacing, touchTarget } from '../../src/theme';
 import type { CarDestinationsTemplate } from '../../src/types/car';
@@ -58,6 +58,7 @@ export function DestinationsView({
         }
         style={styles.list}
       />
+      {rows.length > 1 && <Divider />}
       {notice && <IconMessage {...notice} icon={CAR_ICON_NAMES[notice.icon]} />}
       {roadEndNote !== null && <RoadEndNote text={roadEndNote} />}
       {hasRoute && (
@@ -81,7 +82,7 @@ export function DestinationsView({
 }
 
 const styles = StyleSheet.create({
-  list: { marginVertical: -spacing.xs },
+  list: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
   routes: { gap: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.lg },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.sm },

@@ -21,7 +21,7 @@ export function RouteEstimates({ route }: { route: RouteOption }): ReactElement 
 
   return (
     <Card variant="inset" style={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.stats}>
         <Stat label={text.time} quantity={formatTravelTime(route.timeS)} style={styles.stat} />
         <Stat label={text.distance} quantity={distance} style={styles.stat} />
         <Stat label={text.arrive} quantity={arrivalTime} style={styles.stat} />
@@ -56,5 +56,6 @@ export function PendingEstimates(): ReactElement {
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', gap: spacing.xs, minHeight: 76 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stats: { flexDirection: 'row', gap: spacing.sm },
   stat: { flexGrow: 1, flexShrink: 1 },
 });
