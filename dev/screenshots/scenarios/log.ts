@@ -109,6 +109,7 @@ const steps: Step[] = [
   {
     name: 'log-mph',
     action: async (app) => {
+      await app.phone.getButton(log.undo).waitFor({ state: 'hidden' });
       await app.openTab('Settings');
       await app.phone.selectOption(settings.speedUnit, common.speedUnits.mph);
       await app.openTab('Log');

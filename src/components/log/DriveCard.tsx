@@ -58,7 +58,7 @@ export function DriveCard({ drive, todayMs, onPress, onDelete }: DriveCardProps)
       <Card style={styles.card}>
         <View>
           <View style={styles.line}>
-            <Text variant="subtitle" numberOfLines={1} style={styles.leading}>
+            <Text variant="subtitle" numberOfLines={2} style={styles.leading}>
               {title}
             </Text>
             <Text variant="subtitle" weight="bold" color="primaryLabel">
