@@ -19,27 +19,34 @@ interface MotionPrediction {
   headingDeg: number | null;
 }
 
-interface CandidateSelection {
-  candidate: SegmentProjection;
-  /** The earliest position on any leg of the route where the car could plausibly be. */
-  earliestPlausibleM: number;
-}
-
 /** Picks the candidate that best fits the fix, its heading and the expected distance. */
 export function selectCandidate(
   { candidates, nearestDistanceM }: SegmentSearchResult,
   prediction: MotionPrediction,
-): CandidateSelection {
-  const costs = candidates.map((candidate) => computeCost(candidate, nearestDistanceM, prediction));
-  const lowestCost = costs.reduce((lowest, cost) => Math.min(lowest, cost));
-  const candidate = candidates[costs.indexOf(lowestCost)];
-  let earliestPlausibleM = candidate.alongTrackM;
-  candidates.forEach(({ alongTrackM, unclampedAlongTrackM }, index) => {
-    if (costs[index] > lowestCost + MAX_PLAUSIBLE_EXTRA_COST) return;
+): SegmentProjection {
+  let best = candidates[0];
+  let lowestCost = Infinity;
+  for (const candidate of candidates) {
+    const cost = computeCost(candidate, nearestDistanceM, prediction);
+    if (cost >= lowestCost) continue;
+    best = candidate;
+    lowestCost = cost;
+  }
+  return best;
+}
+
+/** The earliest position on any leg of the route that fits nearly as well as `best`. */
+export function findEarliestPlausibleM(
+  { candidates, nearestDistanceM }: SegmentSearchResult,
+  prediction: MotionPrediction,
+  best: SegmentProjection,
+): number {
+  const maxCost = computeCost(best, nearestDistanceM, prediction) + MAX_PLAUSIBLE_EXTRA_COST;
+  const positionsM = candidates
+    .filter((candidate) => computeCost(candidate, nearestDistanceM, prediction) <= maxCost)
     // A fix beyond the end of a segment is on the same leg, not at that end.
-    earliestPlausibleM = Math.min(earliestPlausibleM, Math.max(alongTrackM, unclampedAlongTrackM));
-  });
-  return { candidate, earliestPlausibleM };
+    .map(({ alongTrackM, unclampedAlongTrackM }) => Math.max(alongTrackM, unclampedAlongTrackM));
+  return Math.min(best.alongTrackM, ...positionsM);
 }
 
 /** A negative log-likelihood. The position term grows fastest, so a clear position decides. */

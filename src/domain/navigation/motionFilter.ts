@@ -14,8 +14,11 @@ export function createMotionEstimate(alongTrackM: number): MotionEstimate {
   return { alongTrackM, speedMps: 0, sampleCount: 1 };
 }
 
-export function predictMotion(estimate: MotionEstimate, elapsedS: number): MotionEstimate {
-  return { ...estimate, alongTrackM: estimate.alongTrackM + estimate.speedMps * elapsedS };
+export function predictMotion(
+  { alongTrackM, sampleCount, speedMps }: MotionEstimate,
+  elapsedS: number,
+): MotionEstimate {
+  return { alongTrackM: alongTrackM + speedMps * elapsedS, speedMps, sampleCount };
 }
 
 /** Until the gains settle, they are those of a least-squares line through the samples so far. */

@@ -42,7 +42,7 @@ function getTripPercent({ completedDistanceM, totalDistanceM }: Route, progressM
 /** When one update passes both milestones, only the later one is announced. */
 export function updateMilestones(state: GuidanceState): GuidanceUpdate {
   const { route, navState } = state;
-  if (!route.tracking) return { state, events: [] };
+  if (!route.tracking || navState.percent < MILESTONES[0]) return { state, events: [] };
   const dueMilestones = MILESTONES.filter(
     (milestone) => navState.percent >= milestone && !route.milestonesFired.includes(milestone),
   );

@@ -8,7 +8,7 @@
 //    best fits the position, the heading and the distance that `motionFilter` expects.
 // 4. Progress. It never decreases, so it advances only when that is safe: not off the route, not
 //    on the noise of a stationary car, and not fully while an earlier leg is plausible too.
-import { selectCandidate } from './candidateSelection';
+import { findEarliestPlausibleM, selectCandidate } from './candidateSelection';
 import { getTravelHeadingDeg, isStationary } from './heading';
 import {
   correctMotion,
@@ -84,12 +84,13 @@ export function matchFixToRoute(
 
   // Distance driven away from the route does not move the expected position.
   const expected = previous.isMatched ? predictMotion(previous.motion, elapsedS) : previous.motion;
-  const { candidate, earliestPlausibleM } = selectCandidate(searchResult, {
+  const prediction = {
     minimumM: previous.progressM - POSITION_NOISE_M,
     expectedM: expected.alongTrackM,
     isAfterGap: windowDurationS * 1000 > MAX_FIX_INTERVAL_MS,
     headingDeg: getTravelHeadingDeg(fix),
-  });
+  };
+  const candidate = selectCandidate(searchResult, prediction);
   if (isOffRoute(candidate)) {
     return {
       ...previous,
@@ -107,7 +108,9 @@ export function matchFixToRoute(
     : createMotionEstimate(alongTrackM);
   // Without a reported speed, the prediction overshoots a car that brakes for a turn.
   const mayOvershoot = previous.isMatched && fix.speedKmh === null;
-  const marginM = mayOvershoot ? getAmbiguityMarginM(alongTrackM, earliestPlausibleM) : 0;
+  const marginM = mayOvershoot
+    ? getAmbiguityMarginM(alongTrackM, findEarliestPlausibleM(searchResult, prediction, candidate))
+    : 0;
   const progressM = alongTrackM - marginM;
   return {
     progressM: hasAdvanced(previous, fix, progressM, motion) ? progressM : previous.progressM,

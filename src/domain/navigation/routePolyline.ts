@@ -50,7 +50,8 @@ export function createRoutePolyline(geometry: LonLat[]): RoutePolyline {
 
 /** The segment that contains `distanceM`, or the nearer end segment. */
 export function findSegmentIndex({ pointDistancesM }: RoutePolyline, distanceM: number): number {
-  return clamp(findLastIndexAtMost(pointDistancesM, distanceM), 0, pointDistancesM.length - 2);
+  const pointIndex = findLastIndexAtMost(pointDistancesM, distanceM);
+  return Math.max(0, Math.min(pointIndex, pointDistancesM.length - 2));
 }
 
 /** `distanceM` is clamped to the route. As in GeoJSON, a segment is linear in lon and lat. */
