@@ -31,7 +31,8 @@ export async function openRegion(regionDirectory: string): Promise<Region> {
     await searchThread.findPlaces({ q: 'warm up', limit: 1 });
     return { manifest, searchThread, localities: await searchThread.listLocalities(), router };
   } catch (cause) {
-    const reason = (cause as Error).message;
+    // An SQLite error loses its class and message on the way from the search thread.
+    const reason = cause instanceof Error ? cause.message : JSON.stringify(cause);
     throw new Error(`${regionDirectory} is damaged (${reason}). Copy or import it again`, {
       cause,
     });
