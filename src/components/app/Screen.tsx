@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +24,7 @@ export function Screen({ children, footer, isTab = false }: ScreenProps): ReactE
   const insets = useSafeAreaInsets();
   const sideMargin = useSideMargin();
   const isRecording = useAppStore('recording', (state) => state.status === 'recording');
+  const isFocused = useIsFocused();
   const hasFooter = isRecording || Boolean(footer);
   const footerInset = isTab ? spacing.sm : Math.max(insets.bottom, spacing.lg);
   const contentInset = isTab ? 0 : insets.bottom;
@@ -47,7 +49,8 @@ export function Screen({ children, footer, isTab = false }: ScreenProps): ReactE
       </View>
       {hasFooter && (
         <View style={styles.footer}>
-          {isRecording && <RecordingBar />}
+          {/* An unfocused screen stays mounted, and must not render on each fix. */}
+          {isRecording && isFocused && <RecordingBar />}
           {footer}
         </View>
       )}

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { LockWarning } from './LockWarning';
 import { useAppStore } from '../../contexts/AppContext';
 import { useLockWarning } from '../../contexts/LockWarningContext';
+import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { useStopRecording } from '../../hooks/useStopRecording';
 import { messages } from '../../i18n';
 import { getRecordingWarning } from '../../services/recording/recordingWarning';
@@ -11,7 +12,11 @@ import { Notice } from '../ui';
 
 /** The most urgent of the recording's notices. */
 export function RecordingNotices(): ReactElement | null {
-  const warning = useAppStore('recording', useShallow(getRecordingWarning));
+  const speedUnit = useSpeedUnit();
+  const warning = useAppStore(
+    'recording',
+    useShallow((state) => getRecordingWarning(state, speedUnit)),
+  );
   const lockWarning = useLockWarning();
   const retrySave = useStopRecording();
 

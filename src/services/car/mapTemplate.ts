@@ -44,14 +44,20 @@ function buildTripButtons({ settings, view }: CarSnapshot): CarMapButton[] {
 }
 
 /** The most urgent notice that applies. */
-function buildMapNotice({ location, navigation, recording, view }: CarSnapshot): CarNotice | null {
+function buildMapNotice({
+  location,
+  navigation,
+  recording,
+  settings,
+  view,
+}: CarSnapshot): CarNotice | null {
   const { trip, resumableRoute } = navigation;
   if (location.blocker !== null) return buildLocationNotice(location.blocker);
   if (trip && view.milestone !== null) {
     const title = messages.navigation.milestoneToast(view.milestone);
     return { icon: 'milestone', tone: 'primary', title, body: trip.route.destLabel };
   }
-  const warning = getRecordingWarning(recording);
+  const warning = getRecordingWarning(recording, settings.speedUnit);
   if (warning) {
     const { kind, title, body } = warning;
     return kind === 'noSignal'

@@ -64,7 +64,7 @@ export function buildRecordingAlert(result: RecordingResult, snapshot: CarSnapsh
         buttons: [DONE_BUTTON],
       };
     case 'failed': {
-      const body = getRecordingWarning(snapshot.recording)?.body ?? '';
+      const body = getRecordingWarning(snapshot.recording, speedUnit)?.body ?? '';
       return buildFailureAlert({ title: texts.saveFailed, body }, { type: 'stopRecording' });
     }
     case 'startFailed':

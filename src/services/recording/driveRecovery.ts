@@ -9,7 +9,7 @@ import type { Stores } from '../../stores';
 import type { StopResult } from '../../stores/recordingState';
 import type { Toast } from '../../stores/toastState';
 import type { AppDependencies } from '../../types/dependencies';
-import { formatKilometers, formatQuantity } from '../../utils/format';
+import { formatDistances, formatQuantity } from '../../utils/format';
 import { runInForeground } from '../location/runInForeground';
 import type { ToastService } from '../toastService';
 
@@ -66,10 +66,13 @@ export class DriveRecovery {
 
   private createToast(result: StopResult): Toast {
     const text = messages.recording;
+    const { speedUnit } = this.dependencies.stores.settings.getState();
     switch (result.outcome) {
       case 'saved':
         return {
-          message: text.recovered(formatQuantity(formatKilometers(result.drive.distanceM))),
+          message: text.recovered(
+            formatQuantity(formatDistances(result.drive.distanceM, speedUnit)[0]),
+          ),
           tone: 'success',
         };
       case 'discarded':

@@ -15,7 +15,7 @@ import {
 installFakeTimers();
 
 function getWarning({ stores }: TestRecorder) {
-  return getRecordingWarning(stores.recording.getState());
+  return getRecordingWarning(stores.recording.getState(), 'kmh');
 }
 
 describe('when writes fail from 0.26 km to 2.88 km', () => {

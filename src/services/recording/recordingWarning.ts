@@ -1,7 +1,8 @@
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { RecordingState } from '../../stores/recordingState';
-import { formatKilometers, formatQuantity } from '../../utils/format';
+import type { SpeedUnit } from '../../types/settings';
+import { formatDistances, formatQuantity } from '../../utils/format';
 
 /** A condition under which the drive is not being kept, for the phone, the car and the voice. */
 export interface RecordingWarning {
@@ -10,15 +11,15 @@ export interface RecordingWarning {
   body: string;
 }
 
-export function getRecordingWarning({
-  status,
-  liveDrive,
-}: RecordingState): RecordingWarning | null {
+export function getRecordingWarning(
+  { status, liveDrive }: RecordingState,
+  speedUnit: SpeedUnit,
+): RecordingWarning | null {
   if (liveDrive === null) return null;
   const { saveFailed, notStored, noSignal, storedPart } = messages.recording.warnings;
   const { storedDistanceM, isSignalLost } = liveDrive;
   if (storedDistanceM !== null) {
-    const body = storedPart(formatQuantity(formatKilometers(storedDistanceM)));
+    const body = storedPart(formatQuantity(formatDistances(storedDistanceM, speedUnit)[0]));
     return status === 'saveFailed'
       ? { kind: 'saveFailed', title: saveFailed.title, body }
       : { kind: 'notStored', title: notStored, body };
@@ -33,8 +34,9 @@ export function announceRecordingWarnings(
   announceWarning: (text: string) => void,
 ): void {
   stores.recording.subscribe((state, previousState) => {
-    const warning = state.status === 'recording' ? getRecordingWarning(state) : null;
-    if (warning && warning.kind !== getRecordingWarning(previousState)?.kind) {
+    const { speedUnit } = stores.settings.getState();
+    const warning = state.status === 'recording' ? getRecordingWarning(state, speedUnit) : null;
+    if (warning && warning.kind !== getRecordingWarning(previousState, speedUnit)?.kind) {
       announceWarning(warning.title);
     }
   });
