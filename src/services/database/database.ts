@@ -86,14 +86,17 @@ export class Database {
   }
 }
 
-/** Rejects with `DatabaseDamagedError` unless every page and the version are valid. */
+/**
+ * Rejects with `DatabaseDamagedError` unless every page and the version are valid. `quick_check`
+ * would accept an index that differs from its table, on which reads and saves then fail.
+ */
 async function readVerifiedVersion(connection: SqlConnection): Promise<number> {
   const [{ result, version }] = await connection.selectRows<{ result: string; version: number }>(
-    `SELECT quick_check AS result, user_version AS version
-     FROM pragma_quick_check, pragma_user_version LIMIT 1`,
+    `SELECT integrity_check AS result, user_version AS version
+     FROM pragma_integrity_check, pragma_user_version LIMIT 1`,
   );
   if (result === 'ok' && version >= 0 && version <= MAX_PLAUSIBLE_VERSION) return version;
-  throw new DatabaseDamagedError(`quick_check returned "${result}" at user_version ${version}`);
+  throw new DatabaseDamagedError(`integrity_check returned "${result}" at user_version ${version}`);
 }
 
 async function runInTransaction(

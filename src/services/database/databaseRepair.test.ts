@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { buildDrives, insertDrives } from '../../../test/builders/drives';
-import { repeatSpeed } from '../../../test/builders/fixes';
+import { repeatSpeed, START_TIME_MS } from '../../../test/builders/fixes';
 import { createFileBackedDependencies } from '../../../test/fakes/createFileBackedDependencies';
 import { createTestApp } from '../../../test/fakes/createTestApp';
 import { createTestRecorder, startTestDrive } from '../../../test/recording/createTestRecorder';
@@ -23,6 +23,19 @@ beforeAll(async () => {
 
 function eraseBytes(fileBytes: Uint8Array, start: number, length: number) {
   return fileBytes.slice().fill(0, start, start + length);
+}
+
+function replaceFirstText(fileBytes: Uint8Array, text: string, newText: string) {
+  const buffer = Buffer.from(fileBytes);
+  buffer.write(newText, buffer.indexOf(text));
+  return new Uint8Array(buffer);
+}
+
+async function recordInterruptedDrive() {
+  vi.useFakeTimers({ now: START_TIME_MS });
+  const recorder = await startTestDrive(repeatSpeed(36, 20));
+  vi.useRealTimers();
+  return recorder;
 }
 
 async function launchApp(fileBytes: Uint8Array) {
@@ -48,6 +61,7 @@ it.each([
   ['an erased user_version', () => eraseBytes(intactFile, 60, 4)],
   ['an implausible user_version', () => intactFile.with(61, 9)],
   ['an erased page', () => eraseBytes(intactFile, PAGE_SIZE, PAGE_SIZE)],
+  ['a row that its index lacks', () => replaceFirstText(intactFile, DRIVES[50].startedAt, '1')],
 ])('a file with %s is reported as damaged', async (_damage, damageFile) => {
   const { stores } = await launchApp(damageFile());
 
@@ -117,13 +131,29 @@ describe('a repair', () => {
   });
 
   it('saves a drive that was being recorded', async () => {
-    vi.useFakeTimers();
-    const fileBytes = (await startTestDrive(repeatSpeed(36, 20))).exportDatabaseFile();
-    vi.useRealTimers();
+    const fileBytes = (await recordInterruptedDrive()).exportDatabaseFile();
 
     const app = await launchAndRepair(eraseBytes(fileBytes, 0, 100));
 
     expect(await listDrives(app)).toMatchObject([{ distanceM: expect.closeTo(200) }]);
+  });
+
+  it('starts the app when the startedAt of an interrupted drive is damaged', async () => {
+    const recorder = await recordInterruptedDrive();
+    await recorder.database.runStatement("UPDATE drives SET startedAt = 'invalid'");
+
+    const { stores } = await launchAndRepair(eraseBytes(recorder.exportDatabaseFile(), 0, 100));
+
+    expect(stores.startup.getState().status).toBe('ready');
+  });
+
+  it('omits a track point whose ts is damaged', async () => {
+    const recorder = await recordInterruptedDrive();
+    await recorder.database.runStatement('UPDATE trackPoints SET ts = ts * 2 WHERE id = 10');
+
+    const app = await launchAndRepair(eraseBytes(recorder.exportDatabaseFile(), 0, 100));
+
+    expect(await listDrives(app)).toMatchObject([{ durationS: 20 }]);
   });
 
   it('is completed by the next launch when it was interrupted', async () => {

@@ -8,6 +8,8 @@ import type { SqlConnection, SqlValue } from '../../types/device';
 const PENDING_FILE_NAME = 'pacenote-damaged.db';
 /** The main file is renamed last: while it exists, an interrupted rename is repeated. */
 const FILE_SUFFIXES = ['-shm', '-wal', ''];
+/** A track point later than this after its drive's start has a damaged `ts`. */
+const MAX_DRIVE_DURATION_MS = 7 * 24 * 3_600_000;
 
 interface Dependencies extends Pick<AppDependencies, 'clock' | 'databaseFiles'> {
   database: Database;
@@ -37,15 +39,17 @@ export class DatabaseRepair {
       await this.readFile(`${PENDING_FILE_NAME}-wal`),
     );
     const drives = records.filter(isDrive);
-    const driveIds = new Set(drives.map(([id]) => id));
+    const interruptedDrives = drives.filter(([, status]) => status === 'recording');
+    const trackPoints = records.filter((record) =>
+      interruptedDrives.some((drive) => isTrackPointOf(record, drive)),
+    );
     await database.runTransaction(async (connection) => {
       await insertRecords(connection, 'drives', drives);
       await insertRecords(connection, 'savedPlaces', records.filter(isSavedPlace));
-      const trackPoints = records.filter(([id, driveId]) => id === null && driveIds.has(driveId));
       await insertRecords(connection, 'trackPoints', trackPoints);
     });
     await this.renameFiles(PENDING_FILE_NAME, `pacenote-damaged-${clock.getTimeMs()}.db`);
-    return driveIds.size;
+    return new Set(drives.map(([id]) => id)).size;
   }
 
   private async readFile(name: string): Promise<Uint8Array> {
@@ -65,9 +69,18 @@ export class DatabaseRepair {
 
 // A record does not name its table, so each table is recognized by its leading columns.
 
-function isDrive([id, status, , , distanceM]: SqlValue[]): boolean {
-  const hasStatus = status === 'saved' || status === 'recording';
-  return typeof id === 'string' && hasStatus && typeof distanceM === 'number';
+function isDrive([id, status, startedAt, , distanceM]: SqlValue[]): boolean {
+  // The totals of an interrupted drive are computed from its `startedAt`.
+  const isRecoverable = status === 'recording' && !Number.isNaN(Date.parse(String(startedAt)));
+  const isUsable = status === 'saved' || isRecoverable;
+  return typeof id === 'string' && isUsable && typeof distanceM === 'number';
+}
+
+function isTrackPointOf([id, driveId, ts]: SqlValue[], drive: SqlValue[]): boolean {
+  const [expectedDriveId, , startedAt] = drive;
+  if (id !== null || driveId !== expectedDriveId) return false;
+  const elapsedMs = Number(ts) - Date.parse(String(startedAt));
+  return elapsedMs >= 0 && elapsedMs <= MAX_DRIVE_DURATION_MS;
 }
 
 function isSavedPlace(record: SqlValue[]): boolean {
