@@ -4,12 +4,19 @@ import { advanceOdometer, INITIAL_ODOMETER, type Odometer } from './odometer';
 import { EMPTY_SPEED_PROFILE, extendSpeedProfile, type SpeedProfile } from './speedProfile';
 import type { TrackFix } from '../../types/location';
 import { clamp } from '../../utils/math';
-import { getDisplacementSpeedKmh, getTravelDistanceM, MIN_MOVING_SPEED_KMH } from '../location';
+import {
+  getDisplacementSpeedKmh,
+  getTravelDistanceM,
+  isReachable,
+  MIN_MOVING_SPEED_KMH,
+} from '../location';
 
 /** Speeds derived from less accurate positions are too noisy to time a launch. */
 const MAX_TIMING_ACCURACY_M = 5;
 /** Faster than a driver on foot. */
 const MIN_DRIVING_SPEED_KMH = 20;
+/** A receiver can report a wrong position for this long after it regains the signal. */
+const MAX_REACQUISITION_MS = 30_000;
 
 /** Running totals of one drive. Its size does not depend on the length of the drive. */
 export interface DriveAccumulator {
@@ -32,6 +39,8 @@ export interface DriveAccumulator {
   unsmoothedMs: number;
   /** The totals at the first stop since the last driving speed. Null until that stop. */
   parkedTotals: DriveAccumulator | null;
+  /** The latest gap, while a jump can still show that the position at its end was wrong. */
+  recentGap: { totalsBefore: DriveAccumulator; endedAtMs: number } | null;
 }
 
 /** `isMoving` classifies the displayed time until the first fix arrives. */
@@ -50,6 +59,7 @@ export function createDriveAccumulator(startedAtMs: number, isMoving = false): D
     speedProfile: EMPTY_SPEED_PROFILE,
     unsmoothedMs: 0,
     parkedTotals: null,
+    recentGap: null,
   };
 }
 
@@ -58,6 +68,15 @@ export function createDriveAccumulator(startedAtMs: number, isMoving = false): D
  * before, and not earlier than `startedAtMs`.
  */
 export function addFix(accumulator: DriveAccumulator, fix: TrackFix): DriveAccumulator {
+  const totalsBeforeGap = accumulator.recentGap?.totalsBefore;
+  const gapStartFix = totalsBeforeGap?.latestFixes.at(0);
+  // A jump soon after a gap corrects the fixes since the gap, so the gap is measured again.
+  return fix.isSegmentStart && totalsBeforeGap && gapStartFix && isReachable(gapStartFix, fix)
+    ? addInterval(totalsBeforeGap, { ...fix, isSegmentStart: false })
+    : addInterval(accumulator, fix);
+}
+
+function addInterval(accumulator: DriveAccumulator, fix: TrackFix): DriveAccumulator {
   const { latestFixes, odometer } = accumulator;
   const previousFix = latestFixes.at(0) ?? null;
   const interval = measureInterval(previousFix, fix, fix.ts - accumulator.countedUntilMs);
@@ -84,6 +103,7 @@ export function addFix(accumulator: DriveAccumulator, fix: TrackFix): DriveAccum
     speedProfile: updateSpeedProfile(accumulator, interval, smoothedSpeedKmh),
     unsmoothedMs: isGap ? 0 : durationMs,
     parkedTotals: updateParkedTotals(accumulator, interval, smoothedSpeedKmh),
+    recentGap: updateRecentGap(accumulator, interval, fix.ts),
   };
 }
 
@@ -133,6 +153,16 @@ function updateParkedTotals(
   { durationMs, movingMs }: Interval,
   smoothedSpeedKmh: number,
 ): DriveAccumulator | null {
-  if (movingMs < durationMs) return accumulator.parkedTotals ?? accumulator;
+  if (movingMs < durationMs) return accumulator.parkedTotals ?? { ...accumulator, recentGap: null };
   return smoothedSpeedKmh >= MIN_DRIVING_SPEED_KMH ? null : accumulator.parkedTotals;
+}
+
+function updateRecentGap(
+  accumulator: DriveAccumulator,
+  { isGap }: Interval,
+  timeMs: number,
+): DriveAccumulator['recentGap'] {
+  if (isGap) return { totalsBefore: { ...accumulator, recentGap: null }, endedAtMs: timeMs };
+  const { recentGap } = accumulator;
+  return recentGap && timeMs - recentGap.endedAtMs <= MAX_REACQUISITION_MS ? recentGap : null;
 }

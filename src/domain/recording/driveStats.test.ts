@@ -11,6 +11,7 @@ import {
 import { computeStats } from '../../../test/recording/computeStats';
 import { fixSequenceArbitrary } from '../../../test/recording/fixArbitraries';
 import type { LocationFix } from '../../types/location';
+import { offsetCoordinate } from '../geo';
 
 const DRIVE_WITH_STOP = buildDriveFixes([60, ...repeatSpeed(60, 120), ...repeatSpeed(0, 60)]);
 const TEN_SECOND_DRIVE = buildDriveFixes(repeatSpeed(36, 11));
@@ -50,6 +51,21 @@ it('ignores fixes from before and after the drive', () => {
   expect(computeDriveStats(fixes, START_TIME_MS, START_TIME_MS + 10_000).distanceM).toBeCloseTo(
     100,
   );
+});
+
+it.each([2, 3, 20])('ignores %i consecutive outliers after a gap', (outlierCount) => {
+  const fixes = buildDriveFixes(repeatSpeed(60, 121));
+  const outliers = fixes
+    .slice(80, 80 + outlierCount)
+    .map((fix) => ({ ...fix, ...offsetCoordinate(fix, 90, 2000) }));
+
+  const stats = computeStats([
+    ...fixes.slice(0, 40),
+    ...outliers,
+    ...fixes.slice(80 + outlierCount),
+  ]);
+
+  expect(stats).toMatchObject({ distanceM: expect.closeTo(2000), topSpeedKmh: expect.closeTo(60) });
 });
 
 it('counts a drive without fixes as stopped, with an average speed of 0', () => {
