@@ -131,6 +131,16 @@ it.each([HOUR_MS, -HOUR_MS])(
   },
 );
 
+it('a backward step of the fixes that is shorter than a tunnel changes no total', async () => {
+  const recorder = await startTestDrive();
+  await deliverFixes(recorder, FIXES.slice(0, 100));
+
+  vi.advanceTimersByTime(60_000);
+  await deliverFixes(recorder, FIXES.slice(160), -30_000);
+
+  expect(await stopTestDrive(recorder)).toMatchObject(EXPECTED_TOTALS);
+});
+
 it('one timestamp from the future changes no total', async () => {
   const recorder = await startTestDrive();
   const fixes = FIXES.map((fix, index) => (index === 50 ? { ...fix, ts: fix.ts + HOUR_MS } : fix));

@@ -82,7 +82,8 @@ export class Timeline {
     this.laggingBatch = null;
 
     if (isLagging && !(previousBatch && hasSameLag(previousBatch, latestFix.ts, nowMs))) {
-      const isHeld = isStale || !this.isCalibrated;
+      // A late backlog is not held, because it would be lost if no batch followed it.
+      const isHeld = isStale || !this.isCalibrated || fixes.length === 1;
       this.laggingBatch = {
         latestTs: latestFix.ts,
         receivedAtMs: nowMs,
