@@ -1,10 +1,14 @@
+import { useIsFocused } from 'expo-router';
+
 import { useSpeedUnit } from './useSpeedUnit';
 import { useAppStore } from '../contexts/AppContext';
 import { formatSpeed, type Quantity } from '../utils/format';
 
+/** Has no value on a hidden screen, so that a fix does not render it. */
 export function useLiveSpeed(): Quantity {
+  const isFocused = useIsFocused();
   return formatSpeed(
-    useAppStore('location', (state) => state.speedKmh),
+    useAppStore('location', (state) => (isFocused ? state.speedKmh : null)),
     useSpeedUnit(),
   );
 }
