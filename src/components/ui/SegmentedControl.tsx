@@ -57,7 +57,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: spacing.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', gap: spacing.xs },
   segment: {
     minWidth: 48,
     minHeight: touchTarget.minimum,

@@ -7,7 +7,7 @@ export const app = {
   settingSaveFailed: 'That setting couldn’t be saved for next time',
   carUpgrade: {
     title: 'Your car is connected',
-    body: 'Subscribe to Pacenote Car for maps, guidance and recording on its screen.',
+    body: 'Subscribe for maps, guidance and recording on its screen.',
     action: 'See plans',
   },
   startupFailed: {
