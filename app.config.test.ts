@@ -61,7 +61,7 @@ describe('Info.plist', () => {
     ]);
   });
 
-  it('keeps no default purpose string of a plugin', () => {
+  it('replaces the default purpose string of every plugin', () => {
     expect(purposeKeys.filter((key) => infoPlist[key].includes('$(PRODUCT_NAME)'))).toEqual([]);
   });
 
@@ -85,7 +85,7 @@ describe('Info.plist', () => {
     });
   });
 
-  it('follows the system appearance', () => {
+  it('sets UIUserInterfaceStyle to Automatic', () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   });
 });
@@ -113,14 +113,14 @@ describe('AndroidManifest.xml', () => {
     ]);
   });
 
-  it('turns off backup and device transfer', () => {
+  it('disables backup and device transfer', () => {
     expect(application.$).toMatchObject({
       'android:allowBackup': 'false',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
   });
 
-  it('turns off cleartext traffic', () => {
+  it('disables cleartext traffic', () => {
     expect(application.$['android:usesCleartextTraffic']).toBe('false');
   });
 
@@ -128,17 +128,17 @@ describe('AndroidManifest.xml', () => {
     expect(application.service).toBeUndefined();
   });
 
-  it('takes the Google Maps key from the environment', () => {
+  it('reads the Google Maps key from GOOGLE_MAPS_API_KEY', () => {
     expect(application['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'maps-key' },
     });
   });
 
-  it('rotates the activity with the phone', () => {
+  it('does not lock the screenOrientation of the activity', () => {
     expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified');
   });
 
-  it('keeps the activity when the phone rotates', () => {
+  it('lists orientation in configChanges, so a rotation does not recreate the activity', () => {
     expect(application.activity[0].$['android:configChanges']).toContain('orientation|screenSize');
   });
 });

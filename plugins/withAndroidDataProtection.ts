@@ -35,8 +35,8 @@ const withRulesResource: ConfigPlugin = (config) =>
   ]);
 
 /**
- * Turns off device-to-device transfer, which ignores `allowBackup` from Android 12, and cleartext
- * traffic, which is on by default before Android 9. Debug builds turn cleartext back on for Metro.
+ * Disables device-to-device transfer, which ignores `allowBackup` from Android 12, and cleartext
+ * traffic, which is enabled by default before Android 9. Debug builds enable cleartext for Metro.
  */
 export const withAndroidDataProtection: ConfigPlugin = (config) =>
   withAndroidManifest(withRulesResource(config), (modConfig) => {

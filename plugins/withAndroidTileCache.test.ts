@@ -28,7 +28,7 @@ it('installs the cache in onCreate, before React Native loads', async () => {
   );
 });
 
-it('leaves its own output unchanged', async () => {
+it('is idempotent', async () => {
   const source = await applyPlugin(await readTemplateSource());
 
   expect(await applyPlugin(source)).toBe(source);

@@ -4,8 +4,8 @@ const CACHE_SIZE_BYTES = 100 * 1024 * 1024;
 
 /**
  * Android's map loads tiles through `HttpURLConnection`, which has no disk cache by default, so a
- * recreated map is empty without a connection. This cache follows the tile server's headers. React
- * Native's own requests use OkHttp and do not enter it.
+ * recreated map is empty without a connection. This cache honors the tile server's cache headers.
+ * React Native's own requests use OkHttp, which bypasses it.
  */
 export const withAndroidTileCache: ConfigPlugin = (config) =>
   withMainApplication(config, (modConfig) => {

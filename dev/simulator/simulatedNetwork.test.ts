@@ -20,7 +20,7 @@ describe('the simulated network', () => {
     ['online', { status: 'ok', value: [] }],
     ['offline', { status: 'failed', failure: 'network' }],
     ['serverError', { status: 'failed', failure: 'server' }],
-    ['clientError', { status: 'failed', failure: 'refused' }],
+    ['clientError', { status: 'failed', failure: 'rejected' }],
   ])('gives the app the result of being %s', async (networkCondition, expectedResult) => {
     expect(await searchPlaces(networkCondition)).toEqual(expectedResult);
   });

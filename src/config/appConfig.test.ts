@@ -32,9 +32,12 @@ it('reads every variable', () => {
   });
 });
 
-it.each([undefined, '', '  '])('takes tiles from Mapbox when the base URL is %j', (value) => {
-  expect(readConfigWith({ TILE_BASE_URL: value }).tileBaseUrl).toBe('https://api.mapbox.com');
-});
+it.each([undefined, '', '  '])(
+  'defaults tileBaseUrl to Mapbox when the variable is %j',
+  (value) => {
+    expect(readConfigWith({ TILE_BASE_URL: value }).tileBaseUrl).toBe('https://api.mapbox.com');
+  },
+);
 
 it.each([
   [' https://api.example.com ', 'https://api.example.com'],
@@ -91,7 +94,7 @@ it('trims the token', () => {
   expect(readConfigWith({ MAPBOX_TOKEN: ' pk.token\r' }).mapboxToken).toBe('pk.token');
 });
 
-it('rejects a secret token without repeating it', () => {
+it('rejects a secret token and omits it from the error message', () => {
   expect(() => readConfigWith({ MAPBOX_TOKEN: 'sk.secret' })).toThrow(
     /^(?!.*sk\.secret).*EXPO_PUBLIC_MAPBOX_TOKEN must be a public Mapbox token/,
   );

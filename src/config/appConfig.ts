@@ -55,7 +55,7 @@ function readVariables(): Record<string, string | undefined> {
   );
 }
 
-/** Throws an error that names every invalid variable. It repeats no URL or token. */
+/** Throws an error that names every invalid variable. The message contains no URL or token. */
 export function readAppConfig(options: ConfigOptions): AppConfig {
   const baseUrlSchema = createBaseUrlSchema(options);
   const result = z

@@ -5,7 +5,7 @@ import { useLayoutSize } from '../hooks/useLayoutSize';
 
 const MIN_REGULAR_HEIGHT = 720;
 const MIN_COMPACT_HEIGHT = 600;
-/** A narrower window, as in split screen, has no room for two columns. */
+/** A narrower window, as in split screen, does not fit two columns. */
 const MIN_LANDSCAPE_WIDTH = 540;
 
 /** The default applies to the car display, which is outside the provider. */
@@ -22,12 +22,14 @@ export function CompactLayoutProvider({ children }: PropsWithChildren): ReactEle
   );
 }
 
-/** True on a short screen, where the controls over the map shrink to leave room for it. */
+/** True on a short screen, where the controls over the map use smaller sizes. */
 export function useIsCompactLayout(): boolean {
   return useContext(WindowSizeContext).height < MIN_REGULAR_HEIGHT;
 }
 
-/** True in landscape and on the shortest phones, where two large cards leave no room for the map. */
+/**
+ * True in landscape and on the shortest phones, where two large cards would cover the whole map.
+ */
 export function useIsShortLayout(): boolean {
   return useContext(WindowSizeContext).height < MIN_COMPACT_HEIGHT;
 }

@@ -5,7 +5,9 @@ import { formatClockTime, type Quantity } from '../utils/format';
 
 const REFRESH_INTERVAL_MS = 15_000;
 
-/** The clock time `remainingTimeS` from now. It keeps advancing while the car stands still. */
+/**
+ * The clock time `remainingTimeS` from now. A timer updates it while `remainingTimeS` is constant.
+ */
 export function useArrivalTime(remainingTimeS: number): Quantity {
   const { clock, operatingSystem } = useApp();
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);

@@ -14,12 +14,12 @@ export interface CameraControls {
 }
 
 interface CameraSubject {
-  /** The map turns with the car only while recording or navigating. */
+  /** The camera follows the heading only while recording or navigating. */
   isDriving: boolean;
   previewedPlace?: Place;
 }
 
-/** The camera's mode. A new subject cancels the user's pan. */
+/** The camera's mode. A change of `subject` resets `userMode`. */
 export function useCameraControls(subject: CameraSubject): CameraControls {
   const [isNorthUp, setIsNorthUp] = useState(false);
   const [userMode, setUserMode] = useState<'overview' | 'free' | null>(null);

@@ -15,7 +15,7 @@ interface Tap {
 /** Shared by all controls, because the one that received the first tap may be unmounted. */
 let previousTap: Tap | null = null;
 
-function isMisdirected(first: Tap, second: Tap): boolean {
+function isDoubleTapAcrossControls(first: Tap, second: Tap): boolean {
   return (
     second.controlId !== first.controlId &&
     Math.abs(second.timeMs - first.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
@@ -38,7 +38,7 @@ function acceptPress(controlId: string, event?: GestureResponderEvent): boolean 
   // Unlike `timeStamp`, the touch's own time excludes the rendering of the next screen.
   const { pageX: x, pageY: y, timestamp: timeMs = event.timeStamp } = event.nativeEvent;
   const tap = { controlId, x, y, timeMs };
-  if (previousTap !== null && isMisdirected(previousTap, tap)) return false;
+  if (previousTap !== null && isDoubleTapAcrossControls(previousTap, tap)) return false;
   previousTap = tap;
   return true;
 }

@@ -3,7 +3,7 @@ import { useApp } from '../contexts/AppContext';
 import { messages } from '../i18n';
 import type { LocationBlocker } from '../stores/locationState';
 
-/** Returns a function that gives the button which removes a blocker. */
+/** Returns a function that maps a `LocationBlocker` to the action that resolves it. */
 export function useLocationBlockerAction(): (blocker: LocationBlocker) => {
   label: string;
   onPress: () => void;

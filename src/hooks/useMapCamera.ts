@@ -20,12 +20,12 @@ import { motionDurationMs } from '../theme';
 import type { CameraTransition, MapCamera } from '../types/map';
 
 const FIX_INTERVAL_MS = 1000;
-/** A longer move jumps, because animating it would request every tile on the way. */
+/** A longer transition is not animated, because that would request every intermediate tile. */
 const MAX_ANIMATED_DISTANCE_M = 5000;
 
 interface CameraTarget {
   mode: CameraMode;
-  /** Null leaves the camera where it is. */
+  /** Null leaves the camera unchanged. */
   camera: MapCamera | null;
   /** Where the vehicle stays on screen while the camera follows it. */
   vehicleAnchor: ScreenPoint | null;
@@ -87,14 +87,14 @@ function getCameraTarget(
   const speedZoom = getZoomForSpeed(vehicle.speedKmh);
   const camera = {
     center: vehicle.coordinate,
-    // Only turns need a close view. A wider one keeps a route that the car has left in sight.
+    // Off the route, `zoom` is at most `STREET_ZOOM`, so that the route stays in the viewport.
     zoom: isOnRoute ? speedZoom : Math.min(speedZoom, STREET_ZOOM),
     bearingDeg: isHeadingUp ? (vehicle.headingDeg ?? 0) : 0,
   };
   return { mode, camera: anchorCamera(camera, vehicleAnchor, viewport), vehicleAnchor };
 }
 
-/** Following lasts until the next fix, so motion is continuous. Any other change is brief. */
+/** While following, a transition lasts `FIX_INTERVAL_MS`, so motion is continuous. */
 function getDurationMs(previous: CameraTarget, next: CameraTarget): number {
   const isStillFollowing =
     next.vehicleAnchor !== null &&

@@ -4,12 +4,12 @@ import { useEffect } from 'react';
 import { useApp } from '../contexts/AppContext';
 
 /** Search needs fixes for distances and the route's origin, and Navigation after guidance finishes. */
-const LOCATED_PATHNAMES = ['/', '/search', '/navigation'];
+const PATHNAMES_USING_LOCATION = ['/', '/search', '/navigation'];
 
 /** Requests foreground fixes while a screen that shows the position is open. */
 export function useMapLocationUpdates(): void {
   const { locationService } = useApp();
-  const isNeeded = LOCATED_PATHNAMES.includes(usePathname());
+  const isNeeded = PATHNAMES_USING_LOCATION.includes(usePathname());
 
   useEffect(() => {
     if (!isNeeded) return undefined;

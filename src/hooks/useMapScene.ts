@@ -39,7 +39,10 @@ export interface MapScene {
   route: (RouteExtent & { line: RouteLine; isStale: boolean }) | null;
 }
 
-/** A `plan` is shown in place of the trip. While `isPaused`, the scene is empty and a fix causes no render. */
+/**
+ * A `plan` is shown instead of the trip. While `isPaused`, the scene is empty and a fix causes no
+ * render.
+ */
 export function useMapScene(plan: RoutePlan | null, isPaused: boolean): MapScene {
   const location = useAppStore('location', (state) => (isPaused ? null : state));
   const trip = useAppStore('navigation', (state) => (isPaused || plan ? null : state.trip));

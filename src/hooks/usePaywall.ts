@@ -46,7 +46,7 @@ export function usePaywall(): Paywall {
   const [isPendingDismissed, setIsPendingDismissed] = useState(false);
   const { result: plansResult, reload: reloadPlans } = useAsyncResult(
     useCallback(async () => {
-      // The plans wait for the refresh, so none is offered to a subscriber.
+      // The plans resolve after the refresh, so none is offered to a subscriber.
       const [result] = await Promise.all([
         subscriptionService.loadPlans(),
         subscriptionService.refreshEntitlement(),

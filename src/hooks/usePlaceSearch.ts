@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useApp } from '../contexts/AppContext';
 import { PlaceSearch } from '../services/search/placeSearch';
 
-/** A search that lasts as long as the calling component. */
+/** A search with the lifetime of the calling component. */
 export function usePlaceSearch(initialQuery: string): PlaceSearch {
   const { apiClient, localityService, stores } = useApp();
   const [placeSearch] = useState(() => new PlaceSearch({ apiClient, localityService, stores }));

@@ -7,11 +7,11 @@ import { messages } from '../i18n';
 interface StartRecordingFlow {
   requestRecording: () => Promise<void>;
   isBackgroundPromptVisible: boolean;
-  /** Recording starts with either answer. */
-  answerBackgroundPrompt: (isAccepted: boolean) => Promise<void>;
+  /** Recording starts for either value of `isAccepted`. */
+  resolveBackgroundPrompt: (isAccepted: boolean) => Promise<void>;
 }
 
-/** Starts a recording after the permission steps that are still open. */
+/** Starts a recording after any pending permission requests. */
 export function useStartRecording(): StartRecordingFlow {
   const { locationService, recordingService, settingsService, stores, toastService } = useApp();
   const getBlockerAction = useLocationBlockerAction();
@@ -34,12 +34,12 @@ export function useStartRecording(): StartRecordingFlow {
     }
   }
 
-  async function answerBackgroundPrompt(isAccepted: boolean): Promise<void> {
+  async function resolveBackgroundPrompt(isAccepted: boolean): Promise<void> {
     setIsBackgroundPromptVisible(false);
     await settingsService.updateSetting('hasRequestedBackgroundLocation', true);
     if (isAccepted) await locationService.requestBackgroundPermission();
     await recordingService.startRecording();
   }
 
-  return { requestRecording, isBackgroundPromptVisible, answerBackgroundPrompt };
+  return { requestRecording, isBackgroundPromptVisible, resolveBackgroundPrompt };
 }

@@ -14,8 +14,8 @@ function renderSummary(overrides: Partial<Drive> = {}, otherDrives: Drive[] = []
   return renderAppWithDrives([buildDrive(overrides), ...otherDrives], '/drive/drive');
 }
 
-describe('figures', () => {
-  it('shows the date and every figure of the drive', async () => {
+describe('statistics', () => {
+  it('shows the date and every statistic of the drive', async () => {
     await renderSummary();
     expect(screen.getByText('Fri 10 Jan 2025')).toBeOnTheScreen();
     expect(screen.getByText('9:08–9:40')).toBeOnTheScreen();
@@ -54,7 +54,7 @@ describe('figures', () => {
     expect(screen.getByText('Quickest 0–100')).toBeOnTheScreen();
   });
 
-  it('shows no chip for an only drive', async () => {
+  it('shows no chip when the log has one drive', async () => {
     await renderSummary();
     expect(screen.queryByText(/Longest|Quickest/)).toBeNull();
   });
@@ -112,7 +112,7 @@ describe('speed chart', () => {
 });
 
 describe('failures', () => {
-  it('says when the drive does not exist', async () => {
+  it('shows "Drive not found" for an unknown id', async () => {
     await renderAppWithDrives([], '/drive/deleted');
     expect(screen.getByText('Drive not found')).toBeOnTheScreen();
   });
@@ -153,15 +153,18 @@ describe('Done', () => {
     ['Log', openFromLog],
     ['Map', openFromMap],
     ['Navigation', openFromNavigation],
-  ])('leads to Log with no screen stacked when opened from %s', async (_, openSummary) => {
-    await openSummary();
-    await pressButton('Done');
-    expect(listRowDistances()).toHaveLength(1);
-    expect(router.canDismiss()).toBe(false);
-  });
+  ])(
+    'opens Log with an empty stack when the summary was opened from %s',
+    async (_, openSummary) => {
+      await openSummary();
+      await pressButton('Done');
+      expect(listRowDistances()).toHaveLength(1);
+      expect(router.canDismiss()).toBe(false);
+    },
+  );
 });
 
-it('asks for the end of a drive with a forgotten Stop, and shows the chosen result', async () => {
+it('shows the shorter duration when the earlier end is chosen 15 min after parking', async () => {
   const app = await renderLocatedApp();
   await pressButton('Record');
   await simulateDriving(app, repeatSpeed(60, 30));

@@ -25,7 +25,7 @@ async function deleteByScreenReader(name: RegExp) {
 }
 
 describe('list', () => {
-  it('shows the date and every figure of a drive', async () => {
+  it('shows the date and every statistic of a drive', async () => {
     await renderAppWithDrives([buildDrive()]);
     const name =
       'Morning drive, Fri 10 Jan, 9:08, 24.86 km, 15.45 mi, Top speed 112 km/h, Duration 32:04, Stoppage 5:54, 0–100 7.8 s';
@@ -72,14 +72,14 @@ describe('list', () => {
     ]);
   });
 
-  it('shows the totals in kilometres and miles', async () => {
+  it('shows the totals in kilometers and miles', async () => {
     await renderAppWithDrives(buildDrives(3));
     expect(screen.getByLabelText('Drives: 3')).toBeOnTheScreen();
     expect(screen.getByLabelText('Total distance: 6.00 km')).toBeOnTheScreen();
     expect(screen.getByText('3.73 mi')).toBeOnTheScreen();
   });
 
-  it('changes Today to Yesterday when the app returns the next day', async () => {
+  it('changes Today to Yesterday on a return to the foreground the next day', async () => {
     const app = await renderAppWithDrives([
       buildDrive({ startedAt: new Date(START_TIME_MS).toISOString() }),
     ]);
@@ -89,7 +89,7 @@ describe('list', () => {
     expect(screen.getByText(/^Yesterday/)).toBeOnTheScreen();
   });
 
-  it('leads from the empty state to the map', async () => {
+  it('opens Map from the empty state', async () => {
     await renderAppWithDrives([]);
     await pressButton('Open map');
     expect(screen.getByLabelText('Map')).toBeSelected();
@@ -151,7 +151,7 @@ describe('deleting', () => {
     expect(queryDeleteButtons()).toHaveLength(0);
   });
 
-  it('ignores a tap on the next row straight after Delete', async () => {
+  it('ignores a tap on the next row within the double-tap interval after Delete', async () => {
     await renderAppWithDrives(buildDrives(2));
     await swipeRow(/1\.00 km/);
     await doubleTapButtons('Delete', /2\.00 km/);
@@ -172,7 +172,7 @@ describe('deleting', () => {
     expect(listRowDistances()).toEqual(['2.00 km']);
   });
 
-  it('restores the last drive on Undo just before 5 s', async () => {
+  it('restores the last drive on Undo after 4,999 ms', async () => {
     await renderAppWithDrives(buildDrives(1));
     await deleteByScreenReader(/1\.00 km/);
     await advanceTime(4999);
@@ -180,7 +180,7 @@ describe('deleting', () => {
     expect(listRowDistances()).toEqual(['1.00 km']);
   });
 
-  it('withdraws Undo after 5 s', async () => {
+  it('hides Undo after 5 s', async () => {
     await renderAppWithDrives(buildDrives(2));
     await deleteByScreenReader(/1\.00 km/);
     await advanceTime(5000);
@@ -194,7 +194,7 @@ describe('deleting', () => {
     expect(listRowDistances()).toEqual(['1.00 km', '2.00 km']);
   });
 
-  it('saves the whole of a drive that was recording during Clear history', async () => {
+  it('saves the full distance of a drive that was recording during Clear history', async () => {
     const app = await renderAppWithDrives(buildDrives(2));
     await act(() => app.recordingService.startRecording());
     await deliverFix(app, { speedKmh: 60 });

@@ -19,7 +19,7 @@ function getCameraOffsetM(coordinate = ORIGIN) {
 }
 
 describe('map', () => {
-  it('shows that it is locating until the first fix', async () => {
+  it('shows "Finding your location" until the first fix', async () => {
     const app = await renderApp();
     expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
 
@@ -84,7 +84,7 @@ describe('map', () => {
     expect(getMapProps().tileUrlTemplate).toContain(styleName);
   });
 
-  it('reports unavailable tiles until the tile server answers again', async () => {
+  it('reports unavailable tiles until the tile server responds', async () => {
     const dependencies = await createFakeDependencies();
     dependencies.network.isOnline = false;
     await deliverFix(await renderApp({ dependencies }));
@@ -98,7 +98,7 @@ describe('map', () => {
 });
 
 describe('location access', () => {
-  it('explains the need before it asks for permission', async () => {
+  it('shows a rationale and requests permission on Continue', async () => {
     const app = await renderAppWithAccess({ permission: 'undetermined' });
     expect(screen.getByText('Pacenote needs your location')).toBeOnTheScreen();
 
@@ -142,7 +142,7 @@ describe('location access', () => {
     expect(app.stores.recording.getState().status).toBe('idle');
   });
 
-  it('asks for "always" on the first Record, after an explanation', async () => {
+  it('requests "always" permission on Continue after the first Record', async () => {
     const app = await renderAppWithAccess({ permission: 'whileUsing' });
 
     await pressButton('Record');
@@ -173,7 +173,7 @@ describe('location access', () => {
     expect(screen.queryByText('Recording stops when the screen locks')).not.toBeOnTheScreen();
   });
 
-  it('does not ask for "always" a second time', async () => {
+  it('does not request "always" permission on the second Record', async () => {
     await renderAppWithAccess({ permission: 'whileUsing' });
     await pressButton('Record');
     await pressButton('Not now');

@@ -44,7 +44,7 @@ async function driveToDestination(app: TestApp) {
 }
 
 describe('guidance', () => {
-  it('counts down the distance to the maneuver', async () => {
+  it('shows 800 m to the maneuver after 1,000 m of 1,800 m', async () => {
     const app = await renderTrip();
 
     await simulateDriving(app, repeatSpeed(72, 50));
@@ -121,7 +121,7 @@ describe('guidance', () => {
     expect(screen.getByText('Next: Turn right onto Station Road')).toBeOnTheScreen();
   });
 
-  it('explains a permission that was revoked mid-trip', async () => {
+  it('shows "Location is off" when permission is revoked mid-trip', async () => {
     const app = await renderTrip();
 
     await changeAccessInSystemSettings(app, { permission: 'denied' });
@@ -129,7 +129,7 @@ describe('guidance', () => {
     expect(screen.getByText('Location is off')).toBeOnTheScreen();
   });
 
-  it('reroutes on Retry after a refusal', async () => {
+  it('reroutes on Retry after a client error', async () => {
     const app = await renderTrip();
     app.network.forcedResponse = { status: 422, data: { code: 'no_route', message: '' } };
     await leaveRoute(app);
@@ -175,7 +175,7 @@ describe('on a motorway', () => {
     expect(screen.getByLabelText(/^Use lane 2 or 3 of 3/)).toBeOnTheScreen();
   });
 
-  it('names the current road', async () => {
+  it('shows the name of the current road', async () => {
     const app = await renderMotorwayTrip();
 
     await simulateDriving(app, [30]);
@@ -202,7 +202,7 @@ describe('arrival', () => {
     expect(screen.queryByRole('heading', { name: 'Steps' })).not.toBeOnTheScreen();
   });
 
-  it('shows live speed when the car drives on without a recording', async () => {
+  it('shows live speed after arrival without a recording', async () => {
     const app = await renderTrip();
     await driveToDestination(app);
 
@@ -247,13 +247,13 @@ describe('rotation', () => {
 });
 
 describe('camera', () => {
-  it('turns with the car', async () => {
+  it('has a bearing of 90° after a turn to the east', async () => {
     await renderTripAfterTurn();
 
     expect(getMapProps().cameraTransition.camera.bearingDeg).toBeCloseTo(90, 0);
   });
 
-  it('takes one fix interval to move, so motion is continuous', async () => {
+  it('has a transition duration of one fix interval', async () => {
     const app = await renderTrip();
 
     await simulateDriving(app, [30]);
@@ -319,7 +319,7 @@ describe('leaving and returning', () => {
     expect(screen.getByText('Turn right onto Station Road')).toBeOnTheScreen();
   });
 
-  it('goes on speaking while minimized to Log', async () => {
+  it('speaks the 500 m prompt while Log is open', async () => {
     const app = await renderTrip();
     await pressButton('Minimise navigation');
     await openTab('Log');
@@ -339,7 +339,7 @@ describe('leaving and returning', () => {
     expect(screen.getByText('Turn left onto Station Road')).toBeOnTheScreen();
   });
 
-  it('leads back to the route from the summary of a drive stopped mid-trip', async () => {
+  it('opens Navigation from the summary of a drive stopped mid-trip', async () => {
     const app = await renderTrip();
     await pressButton('Record');
     await simulateDriving(app, repeatSpeed(72, 20));

@@ -43,7 +43,7 @@ export function NavigationScreen(): ReactElement {
     if (hasEnded && isFocused) router.dismissTo('/');
   }, [hasEnded, isFocused, router]);
 
-  // A short screen has room for the recording panel or the trip bar, not both.
+  // A short screen fits the recording panel or the trip bar, not both.
   const isTripBarVisible = !(isShort && recordingPanel.isExpanded);
 
   return (

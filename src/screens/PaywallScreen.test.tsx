@@ -14,7 +14,7 @@ async function openPaywall(billingSettings: Partial<FakeBilling> = {}) {
 }
 
 describe('plans', () => {
-  it('disables Subscribe until they have loaded', async () => {
+  it('disables Subscribe until the plans have loaded', async () => {
     await openPaywall({ latencyMs: 500 });
     expect(screen.getByLabelText('Loading plans')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
@@ -28,21 +28,21 @@ describe('plans', () => {
     expect(screen.getByRole('radio', { name: 'Monthly, €2.99 a month' })).not.toBeChecked();
   });
 
-  it('keeps them outside the scrolling intro, with Subscribe', async () => {
+  it('renders the plans outside the scroll view of the intro', async () => {
     await openPaywall();
     const intro = within(screen.UNSAFE_getAllByType(ScrollView).at(-1));
     expect(intro.getByText('Turn-by-turn on your themed map')).toBeOnTheScreen();
     expect(intro.queryAllByRole('radio')).toEqual([]);
   });
 
-  it('offers none to a subscriber whose status was out of date', async () => {
+  it('shows the active status when the refresh finds a subscription', async () => {
     const app = await renderApp({ initialUrl: '/settings' });
     await app.billing.setSubscribed(true);
     await pressButton('Subscribe');
     expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
   });
 
-  it('states the renewal of the selected plan', async () => {
+  it('shows the renewal terms of the selected plan', async () => {
     await openPaywall();
     await pressControl('radio', /^Monthly/);
     expect(screen.getByText(/^€2\.99 a month, renews automatically/)).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('plans', () => {
 });
 
 describe('purchase', () => {
-  it('is for the selected plan', async () => {
+  it('sends the id of the selected plan', async () => {
     const app = await openPaywall();
     const purchase = jest.spyOn(app.billing, 'purchase');
     await pressControl('radio', /^Monthly/);
@@ -69,7 +69,7 @@ describe('purchase', () => {
     expect(purchase).toHaveBeenCalledWith('car.monthly');
   });
 
-  it('locks the plans and Restore while it is in flight', async () => {
+  it('disables the plans and Restore while it is in flight', async () => {
     const app = await openPaywall();
     app.billing.latencyMs = 500;
     await pressButton('Subscribe');
@@ -78,22 +78,31 @@ describe('purchase', () => {
     expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
   });
 
-  it('is confirmed on the paywall and in Settings', async () => {
+  it('shows the active status on the paywall', async () => {
+    await openPaywall();
+
+    await pressButton('Subscribe');
+
+    expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
+  });
+
+  it('shows the expiry date in Settings after Done', async () => {
     await openPaywall();
     await pressButton('Subscribe');
-    expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
+
     await pressButton('Done');
+
     expect(screen.getByText(/^Subscribed until/)).toBeOnTheScreen();
   });
 
-  it('gives no advice to connect a car that is connected', async () => {
+  it('shows that the car display is open when a car is connected', async () => {
     const app = await openPaywall();
     await act(async () => app.carSurface.setConnected(true));
     await pressButton('Subscribe');
     expect(screen.getByText('Pacenote is now open on your car’s display.')).toBeOnTheScreen();
   });
 
-  it('offers no second plan when the network drops after the store accepts it', async () => {
+  it('hides the plans until the retry when the refresh after an accepted purchase fails', async () => {
     const app = await openPaywall();
     jest.spyOn(app.billing, 'getEntitlement').mockRejectedValueOnce(new Error('connection reset'));
     await pressButton('Subscribe');
@@ -103,7 +112,7 @@ describe('purchase', () => {
     expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
   });
 
-  it('that is pending replaces the plans until they are requested again', async () => {
+  it('hides the plans until "See plans" is pressed when the result is pending', async () => {
     await openPaywall({ outcome: 'pending' });
     await pressButton('Subscribe');
     expect(screen.getByText('Your purchase is pending')).toBeOnTheScreen();
@@ -111,7 +120,7 @@ describe('purchase', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(2);
   });
 
-  it('that fails after the paywall is closed shows a toast', async () => {
+  it('shows a toast when it fails after the paywall is closed', async () => {
     const app = await openPaywall({ outcome: 'failed' });
     app.billing.latencyMs = 3000;
     await pressButton('Subscribe');
@@ -145,7 +154,7 @@ it.each([
   ['Terms', 'Terms of use'],
   ['Privacy', 'Privacy'],
   ['Close', 'Settings'],
-])('leads from %s to the %s screen', async (buttonName, expectedHeading) => {
+])('navigates on %s to the %s screen', async (buttonName, expectedHeading) => {
   await openPaywall();
   await pressButton(buttonName);
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();

@@ -12,7 +12,10 @@ import { usePaywall } from '../hooks/usePaywall';
 import { messages } from '../i18n';
 import { SCREEN_MARGIN, spacing } from '../theme';
 
-/** The offer stays in view with its button: under the intro in portrait, beside it in landscape. */
+/**
+ * `PaywallOffer` is outside the scrolling intro: under the intro in portrait, beside it in
+ * landscape.
+ */
 export function PaywallScreen(): ReactElement {
   const goBack = useGoBack();
   const paywall = usePaywall();

@@ -8,7 +8,7 @@ import { createFakeDependencies } from '../../test/fakes/createTestApp';
 import { advanceTime, pressButton } from '../../test/screens/actions';
 import { renderApp } from '../../test/screens/renderApp';
 
-it('recovers a damaged database after asking, and states the number of drives', async () => {
+it('shows the drive count after "Recover drives" on a damaged database', async () => {
   // Each query of the file-backed database waits for a timer.
   jest.useFakeTimers({ advanceTimers: true });
   const sqlDatabase = await openSqlJsDatabase();
@@ -53,7 +53,7 @@ it('shows the error screen when a screen throws', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
-it('leads from an unknown link to the map', async () => {
+it('opens Map from the screen of an unknown link', async () => {
   await renderApp({ initialUrl: '/unknown' });
 
   await pressButton('Open map');

@@ -53,7 +53,7 @@ function RootStack(): ReactElement {
         }}
       >
         <Stack.Screen name="(tabs)" />
-        {/* An edge swipe would compete with panning the map. */}
+        {/* An edge swipe would conflict with panning the map. */}
         <Stack.Screen name="navigation" options={{ animation: 'fade', gestureEnabled: false }} />
         {/* Under an opaque modal, Android destroys the map and creates it again. */}
         <Stack.Screen

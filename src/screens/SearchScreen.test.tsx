@@ -22,7 +22,7 @@ async function openSearchWithRecentPlace() {
   await pressButton('Where to?');
 }
 
-it('asks for three characters', async () => {
+it('shows the minimum length for a query of 2 characters', async () => {
   await openSearch();
 
   await typeQuery('ce');
@@ -50,7 +50,7 @@ it('opens the destination sheet for a tapped result', async () => {
   expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
 });
 
-it('says when nothing matches', async () => {
+it('shows "No places found" for a query without matches', async () => {
   await openSearch();
 
   await typeQuery('harbour');
@@ -58,7 +58,7 @@ it('says when nothing matches', async () => {
   expect(screen.getByText('No places found')).toBeOnTheScreen();
 });
 
-it('says that search needs a connection when offline', async () => {
+it('shows "Search needs a connection" while offline', async () => {
   const app = await openSearch();
   app.network.isOnline = false;
 
@@ -133,7 +133,7 @@ it('renames a saved place', async () => {
   expect(screen.getByRole('button', { name: 'Studio, 1.8 km' })).toBeOnTheScreen();
 });
 
-it('removes the district chip when it is pressed', async () => {
+it('removes the locality chip when it is pressed', async () => {
   const app = await renderLocatedApp();
   app.network.localities = [{ name: 'Lombok', ...buildCoordinate(300, 0) }];
   await pressButton('Where to?');

@@ -15,7 +15,7 @@ function renderSettings(dependencies?: FakeDependencies) {
 }
 
 describe('map theme', () => {
-  it('applies to the map at once', async () => {
+  it('applies to the map without a relaunch', async () => {
     await renderSettings();
     await pressControl('radio', 'Ember');
     expect(screen.getByRole('radio', { name: 'Ember' })).toBeChecked();
@@ -46,7 +46,7 @@ it.each([
   ['radio', 'mi', { routeUnits: 'mi' }],
   ['radio', 'Dark', { appearance: 'dark' }],
   ['radio', 'Orbit', { themeId: 'orbit' }],
-])('keeps the %s "%s" for the next launch', async (role, name, expectedSettings) => {
+])('persists the %s "%s" across a relaunch', async (role, name, expectedSettings) => {
   const dependencies = await createFakeDependencies();
   await renderSettings(dependencies);
   await pressControl(role, name);
@@ -80,7 +80,7 @@ describe('subscription row', () => {
     expect(screen.getByText('Subscribed')).toBeOnTheScreen();
   });
 
-  it('says when the status is unknown', async () => {
+  it('shows the unknown status when the store is offline and no cache exists', async () => {
     const dependencies = await createSubscriberDependencies();
     dependencies.billing.outcome = 'offline';
     await renderSettings(dependencies);
@@ -96,7 +96,7 @@ describe('subscription row', () => {
     expect(screen.getByText('Not subscribed')).toBeOnTheScreen();
   });
 
-  it('says when there is nothing to restore', async () => {
+  it('shows a toast on Restore without a subscription', async () => {
     await renderSettings();
     await pressButton('Restore');
     expect(screen.getByText(/^No subscription to restore/)).toBeOnTheScreen();
@@ -124,7 +124,7 @@ describe('information', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
-  it('expands a package to its licence text', async () => {
+  it('expands a package to its license text', async () => {
     await renderApp({ initialUrl: '/licenses' });
     await pressButton('axios, MIT');
     expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();

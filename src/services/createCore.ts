@@ -17,7 +17,7 @@ type Dependencies = Pick<
   | 'openSqlConnection'
 >;
 
-/** What nearly every service depends on. */
+/** The dependencies that most services share. */
 export interface Core {
   stores: Stores;
   database: Database;

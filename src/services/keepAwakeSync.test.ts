@@ -12,13 +12,13 @@ async function createRecordingApp() {
   return app;
 }
 
-it('keeps the screen on while recording', async () => {
+it('enables keep-awake while recording', async () => {
   const app = await createRecordingApp();
 
   expect(app.keepAwake.isEnabled).toBe(true);
 });
 
-it('releases the screen after Stop', async () => {
+it('disables keep-awake after Stop', async () => {
   const app = await createRecordingApp();
 
   await app.recordingService.stopRecording();
@@ -26,7 +26,7 @@ it('releases the screen after Stop', async () => {
   expect(app.keepAwake.isEnabled).toBe(false);
 });
 
-it('keeps the screen on for a trip that outlasts the recording', async () => {
+it('leaves keep-awake enabled after Stop during a trip', async () => {
   const app = await createRecordingApp();
   await app.locationProvider.deliverFixes([buildFix()]);
   await app.destinationService.dropPin(buildCoordinate(1000, 500));

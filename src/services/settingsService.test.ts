@@ -52,7 +52,7 @@ it.each(['"neon"', '{broken', '42'])(
   },
 );
 
-it('tells the user when a setting cannot be stored', async () => {
+it('shows a toast when a setting cannot be stored', async () => {
   const { keyValueStorage, settingsService, stores } = await launchCore();
   keyValueStorage.writeError = new Error('disk full');
 

@@ -14,7 +14,7 @@ it('dismisses a toast after 5 s', async () => {
   expect(stores.toast.getState().toast).toBeNull();
 });
 
-it('gives a replacing toast its own 5 s', async () => {
+it('restarts the 5 s timer when a toast is replaced', async () => {
   const { stores, toastService } = await createTestCore();
   toastService.showToast({ message: 'first' });
   vi.advanceTimersByTime(4000);
@@ -33,13 +33,13 @@ describe('a milestone during a toast with an action', () => {
     return stores.toast;
   }
 
-  it('does not replace it', async () => {
+  it('is deferred', async () => {
     const store = await showMilestoneDuringUndo();
 
     expect(store.getState().toast?.message).toBe('deleted');
   });
 
-  it('shows after it', async () => {
+  it('is shown after 5 s', async () => {
     const store = await showMilestoneDuringUndo();
 
     vi.advanceTimersByTime(5000);

@@ -1,13 +1,13 @@
 import type { LocationAccess, LocationFix } from '../types/location';
 
-/** Why the phone gives no usable fixes. */
+/** The reason why no usable fixes are delivered. */
 export type LocationBlocker = 'undetermined' | 'denied' | 'servicesOff' | 'approximate';
 
 export interface LocationState {
   /** Null until it has been read from the system. */
   access: LocationAccess | null;
   blocker: LocationBlocker | null;
-  /** The system refused to start updates. They are requested again in the foreground. */
+  /** The system rejected the request for updates. They are requested again in the foreground. */
   hasStartFailed: boolean;
   /** Best current position for the map and for route origins. Indoors it can be coarser than 30 m. */
   lastFix: LocationFix | null;

@@ -3,7 +3,7 @@ import type { Coordinate, Lane } from '@pacenote/contract';
 import type { ApiFailure } from '../types/api';
 import type { NavState, Route, RouteLine, Step, TurnArrow } from '../types/navigation';
 
-/** What the phone and the car display show of the trip in progress. */
+/** The displayed state of the trip in progress, for the phone and the car. */
 export interface Trip {
   route: Route;
   navState: NavState;
@@ -28,11 +28,14 @@ export interface Trip {
   tripDistanceM: number;
   /** How far the route ends from the destination, when that is over 100 m. */
   destinationGapM: number | null;
-  /** The position on the line. Null before the first fix, off the line and against the route. */
+  /**
+   * The position on the line. Null before the first fix, off the line and while the heading is
+   * opposite to the route.
+   */
   snappedPosition: (Coordinate & { bearingDeg: number }) | null;
-  /** True in a tunnel without fixes. Everything but `navState` then follows the estimate. */
+  /** True in a tunnel without fixes. Every field but `navState` then derives from the estimate. */
   isPositionEstimated: boolean;
-  /** True while the car faces against its route, whatever `navState.state` is. */
+  /** True while the heading is opposite to the route, in any `navState.state`. */
   mustTurnRound: boolean;
   /** Set when a reroute failed with a client error, which is not retried on a timer. */
   rerouteFailure: ApiFailure | null;

@@ -6,18 +6,18 @@ import { AUTO_THEME_ID, THEME_IDS } from '../theme';
 // To add a setting, add one line to one of the two schemas. Its type, default, storage key and
 // inclusion in a backup all derive from that line.
 
-/** What the user chose. A backup holds these settings. */
+/** User preferences. A backup includes them. */
 export const preferencesSchema = z.object({
   themeId: z.enum(THEME_IDS).default(AUTO_THEME_ID),
   voiceOn: z.boolean().default(true),
   routeUnits: z.enum(['km', 'mi']).default('km'),
   speedUnit: z.enum(['kmh', 'mph']).default('kmh'),
-  /** Adds the district's name to search queries. */
+  /** Appends the nearest locality's name to search queries. */
   searchNearby: z.boolean().default(true),
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
 });
 
-/** Positions and state that is specific to this phone. A backup never holds these settings. */
+/** Positions and state that is specific to this phone. A backup excludes them. */
 const deviceSettingsSchema = z.object({
   /** Where the map opens until the first fix. The default is `config.defaultCenter`. */
   lastCenter: coordinateSchema,

@@ -29,7 +29,7 @@ describe.each(['dark', 'light'] as const)('%s palette', (colorScheme) => {
     ['onWarningFill', 'warningFill'],
     ['onInverseSurface', 'inverseSurface'],
     ['inversePrimary', 'inverseSurface'],
-  ])('gives %s text on %s a contrast of at least 4.5', (textColor, backgroundColor) => {
+  ])('has a contrast ratio of at least 4.5 for %s on %s', (textColor, backgroundColor) => {
     const palette = palettes[colorScheme];
     expect(getContrastRatio(palette[textColor], palette[backgroundColor])).toBeGreaterThanOrEqual(
       4.5,

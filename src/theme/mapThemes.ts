@@ -5,7 +5,7 @@ export interface MapTheme {
   name: string;
   /** A Mapbox style as `owner/style`. */
   styleRef: string;
-  /** Whether the tiles are dark or light, which decides the color of text drawn on them. */
+  /** Whether the tiles are dark or light, which determines the color of text drawn on them. */
   colorScheme: ColorScheme;
   hasSatelliteImagery: boolean;
   routeColor: string;

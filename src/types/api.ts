@@ -1,6 +1,6 @@
-/** `network` and `server` failures can pass by themselves; the others are refusals (4xx). */
+/** `network` and `server` failures are transient. The others are client errors (4xx). */
 export type ApiFailure =
-  'network' | 'server' | 'noRoadNearOrigin' | 'noRoadNearDestination' | 'noRoute' | 'refused';
+  'network' | 'server' | 'noRoadNearOrigin' | 'noRoadNearDestination' | 'noRoute' | 'rejected';
 
 export type ApiResult<Value> =
   { status: 'ok'; value: Value } | { status: 'failed'; failure: ApiFailure };

@@ -17,7 +17,9 @@ export interface CarSurface {
   showTemplate(template: CarTemplate): void;
 }
 
-/** Buttons and rows carry their action. The surface creates only `goBack` and the query actions. */
+/**
+ * Each button and row includes its action. The surface creates only `goBack` and the query actions.
+ */
 export type CarAction =
   | { type: 'goBack' | 'openSearch' | 'openThemes' | 'dismissAlert' }
   | { type: 'changeQuery'; query: string }
@@ -174,7 +176,7 @@ export interface CarSearchTemplate {
   query: string;
   /** The words that are sent after `query`. Its action removes them. */
   localityChip: { label: string; action: CarAction } | null;
-  /** Home, Work and the kinds of stop, while `query` is empty. */
+  /** Home, Work and the place categories, while `query` is empty. */
   shortcuts: CarShortcut[];
   isLoading: boolean;
   sectionTitle: string;
@@ -209,7 +211,7 @@ export interface CarThemesTemplate {
   selectedIndex: number;
 }
 
-/** A list over the map. During a trip, `guidance` stays in view beside it. */
+/** A list over the map. During a trip, `guidance` is shown beside it. */
 type CarListTemplate = (CarSearchTemplate | CarDestinationsTemplate | CarThemesTemplate) & {
   guidance: CarGuidance | null;
 };

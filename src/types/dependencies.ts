@@ -30,7 +30,7 @@ export interface AppConfig {
   defaultCenter: Coordinate;
 }
 
-/** Everything that an entry point hands to the app. */
+/** The dependencies that an entry point injects. */
 export interface AppDependencies {
   config: AppConfig;
   appLifecycle: AppLifecycle;

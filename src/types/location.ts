@@ -30,7 +30,7 @@ export interface LocationAccess {
 /** `foreground` updates pause with the app; `background` updates continue under a locked screen. */
 export type LocationUpdateMode = 'off' | 'foreground' | 'background';
 
-/** Resolves once the fixes are stored, so a background task can wait for it. */
+/** Resolves once the fixes are stored, so a background task can await it. */
 export type FixHandler = (fixes: LocationFix[]) => Promise<void>;
 
 export interface LocationProvider {
@@ -40,7 +40,7 @@ export interface LocationProvider {
   setUpdateMode(mode: LocationUpdateMode): Promise<void>;
   /**
    * Requests the current mode's updates again, in the foreground or the background. Does nothing in
-   * mode `off`. If it rejects, the earlier request stays in place.
+   * mode `off`. If it rejects, the previous request stays active.
    */
   restartUpdates(): Promise<void>;
   getAccess(): Promise<LocationAccess>;

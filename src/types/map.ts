@@ -15,7 +15,7 @@ export interface MapCamera {
 
 export interface CameraTransition {
   camera: MapCamera;
-  /** 0 jumps. Transitions are linear, so one per fix gives continuous motion. */
+  /** 0 disables the animation. Transitions are linear, so one per fix gives continuous motion. */
   durationMs: number;
 }
 
@@ -47,7 +47,7 @@ export interface MapArrow extends MapStroke {
   head: LonLat[];
 }
 
-/** The map view draws its props and nothing else. Users can pan and zoom, but not rotate or tilt. */
+/** The map view renders only its props. Users can pan and zoom, but not rotate or tilt. */
 export interface MapViewProps {
   /** Contains `{z}`, `{x}` and `{y}`. A tile covers 256 points with 512 pixels. */
   tileUrlTemplate: string;

@@ -7,7 +7,9 @@ import type { RouteUnits, SpeedUnit } from '../types/settings';
 
 const { units, speedUnits, missingValue } = messages.common;
 
-/** A formatted value with its unit, kept apart so that each can have its own text style. */
+/**
+ * A formatted value with its unit, as separate strings so that each can have its own text style.
+ */
 export interface Quantity {
   value: string;
   unit?: string;

@@ -72,7 +72,7 @@ const failureSteps: Step[] = [
       await app.panel.pressButton('Leave the route');
       await app.setTimeScale(5);
     },
-    expectedText: navigation.routeFailures.refused.body,
+    expectedText: navigation.routeFailures.rejected.body,
   },
   {
     name: 'navigation-recalculating',

@@ -9,7 +9,7 @@ import { useSideMargin } from '../../hooks/useSideMargin';
 import { SCREEN_MARGIN, spacing } from '../../theme';
 import { ReturnToRouteBar } from '../navigation/ReturnToRouteBar';
 
-/** The bars under every tab. The Destination sheet takes their space on Map. */
+/** The bars under every tab. The Destination sheet replaces them on Map. */
 export function TabFooter(props: BottomTabBarProps): ReactElement | null {
   const hasPlan = useAppStore('destination', (state) => state.plan !== null);
   const hasUpgradePrompt = useAppStore('subscription', (state) => state.isUpgradePromptVisible);

@@ -37,7 +37,7 @@ it('checks the row of the line that is pressed on the map', async () => {
   expect(screen.getByRole('radio', { name: /via B2/ })).toBeChecked();
 });
 
-it('says how far from the place the road ends', async () => {
+it('shows the distance from the end of the route to a destination 950 m off the road', async () => {
   await renderRouteChoice({ ...AIRPORT, ...buildCoordinate(6946, 2000) });
 
   expect(screen.getByText('The road ends 950 m from this place')).toBeOnTheScreen();
@@ -63,7 +63,7 @@ it('calculates the route on Retry after a network failure', async () => {
   expect(screen.getByLabelText('Distance: 2.0 km')).toBeOnTheScreen();
 });
 
-it('says when no road is near the pin, and offers no Retry', async () => {
+it('shows "No road nearby" without Retry for no_road_near_destination', async () => {
   const app = await renderLocatedApp();
   app.network.forcedResponse = {
     status: 422,
@@ -76,7 +76,7 @@ it('says when no road is near the pin, and offers no Retry', async () => {
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
-it('waits for a position before it calculates the route', async () => {
+it('calculates the route only after the first fix', async () => {
   const app = await renderApp();
   await longPressMap(DESTINATION);
   expect(screen.getByText('Waiting for your location')).toBeOnTheScreen();

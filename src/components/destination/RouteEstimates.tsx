@@ -13,7 +13,7 @@ import { Card, Spinner, Stat, Text } from '../ui';
 
 const text = messages.navigation;
 
-/** The figures of a plan's only route. */
+/** The time, distance and arrival time of a plan with one route. */
 export function RouteEstimates({ route }: { route: RouteOption }): ReactElement {
   const distance = useRouteDistance(route.distanceM);
   const arrivalTime = useArrivalTime(route.timeS);

@@ -7,7 +7,7 @@ import { SCREEN_MARGIN, spacing } from '../../theme';
 interface SheetBodyProps {
   /** Scrolls when the sheet has reached its maximum height. */
   children: ReactNode;
-  /** The main button, which always stays in view. */
+  /** The main button, outside the scroll view. */
   action: ReactNode;
 }
 

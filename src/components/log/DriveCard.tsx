@@ -22,7 +22,7 @@ interface DriveCardProps {
   drive: Drive;
   todayMs: number;
   onPress: () => void;
-  /** Offered as a screen-reader action, in place of the swipe. */
+  /** The screen-reader action that is equivalent to the swipe. */
   onDelete: () => void;
 }
 

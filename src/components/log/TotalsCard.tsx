@@ -17,7 +17,7 @@ import { Card, Stat, Text } from '../ui';
 
 const MISSING_QUANTITY: Quantity = { value: messages.common.missingValue };
 
-/** Has its final height before the totals arrive, so the rows under it do not move. */
+/** Has the same height while `totals` is null, so loading causes no layout shift. */
 export function TotalsCard({ todayMs }: { todayMs: number }): ReactElement {
   const totals = useAppStore('driveLog', (state) => state.totals);
   const speedUnit = useSpeedUnit();

@@ -26,7 +26,7 @@ export interface DrivingMapProps extends Pick<
   cameraMode: CameraMode;
   /** The edges that controls cover. */
   insets: Insets;
-  /** A destination to preview in place of the trip. */
+  /** A destination to preview instead of the trip. */
   plan?: RoutePlan | null;
   /** Receives the index in `plan.routes` of the line that was pressed. */
   onRoutePress?: (routeIndex: number) => void;
@@ -93,7 +93,7 @@ export function DrivingMap({
         isHidden={isPaused}
         {...eventHandlers}
       />
-      {/* A followed vehicle is drawn over the map, where it stays still while the map glides. */}
+      {/* A followed vehicle is drawn over the map, at a fixed position during camera transitions. */}
       {vehicleMarker && vehicleAnchor && (
         <View
           style={[

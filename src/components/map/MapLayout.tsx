@@ -27,7 +27,7 @@ interface MapLayoutProps extends Omit<DrivingMapProps, 'insets' | 'isPaused'> {
   /** The last control, below the credits in portrait. It pads the bottom safe area there. */
   footer?: ReactNode;
   isRecordingPanelExpanded: boolean;
-  /** The tab bar covers the bottom safe area, and `buttons` sit within reach of the thumb. */
+  /** The tab bar covers the bottom safe area, and `buttons` align to the bottom in portrait. */
   hasTabBar?: boolean;
   /** Height of a sheet that covers the bottom of the map in portrait. */
   sheetHeight?: number;
@@ -35,8 +35,8 @@ interface MapLayoutProps extends Omit<DrivingMapProps, 'insets' | 'isPaused'> {
 
 /**
  * The frame of a screen with a full-size map. The controls form one column: the whole width in
- * portrait, and the left side in landscape. The camera keeps the vehicle and the route clear of it.
- * The map and the column's controls stay mounted when the phone rotates.
+ * portrait, and the left side in landscape. The camera's insets exclude the column. The map and the
+ * column's controls stay mounted when the phone rotates.
  */
 export function MapLayout({
   topControls,
@@ -69,7 +69,7 @@ export function MapLayout({
     bottom: sideColumn ? Math.max(bottomSafeArea, spacing.sm) : portraitBottom,
     left: sideColumn?.marginLeft ?? Math.max(safeArea.left, SCREEN_MARGIN),
   };
-  // A followed vehicle stays centered beside one column of buttons. A fitted route avoids them all.
+  // The `overview` inset excludes all buttons. Other modes ignore one column to center the vehicle.
   const buttonsInset = buttons
     ? Math.max(
         buttonsSize.width - (mapProps.cameraMode === 'overview' ? 0 : FLOATING_BUTTON_SIZE),
@@ -132,7 +132,7 @@ export function MapLayout({
             </View>
           </View>
           {sideColumn && (
-            <View style={[styles.fill, styles.roadSide]}>
+            <View style={[styles.fill, styles.mapSide]}>
               {openArea}
               <View style={styles.stack} onLayout={handleCreditsLayout}>
                 <MapAttribution />
@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   column: { justifyContent: 'space-between', gap: spacing.sm, pointerEvents: 'box-none' },
-  roadSide: { gap: spacing.xs, pointerEvents: 'box-none' },
+  mapSide: { gap: spacing.xs, pointerEvents: 'box-none' },
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
   // Cancels the gap that follows it.
   emptyStack: { marginBottom: -spacing.sm },

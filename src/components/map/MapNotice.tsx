@@ -6,7 +6,7 @@ import { messages } from '../../i18n';
 import { CarUpgradePrompt } from '../app/CarUpgradePrompt';
 import { Notice } from '../ui';
 
-/** The most urgent of Map's notices. */
+/** The highest-priority notice on Map. */
 export function MapNotice(): ReactElement {
   const { navigationService } = useApp();
   const blocker = useAppStore('location', (state) => state.blocker);

@@ -6,7 +6,7 @@ import { useTileAvailability } from '../../hooks/useTileAvailability';
 import { messages } from '../../i18n';
 import { Icon, Spinner } from '../ui';
 
-/** Shows that the position or the tiles have not arrived yet. */
+/** Shown while `lastFix` is null or the tile server is unavailable. */
 export function MapStatusPill(): ReactElement | null {
   const isLocating = useAppStore(
     'location',

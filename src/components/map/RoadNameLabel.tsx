@@ -12,7 +12,7 @@ interface RoadNameLabelProps {
   viewport: Viewport;
 }
 
-/** Clears the map's buttons on a screen 320 points wide. */
+/** Avoids overlapping the map's buttons on a screen 320 points wide. */
 const MAX_LABEL_WIDTH = 184;
 const LABEL_HEIGHT = 28;
 /** From the middle of the position marker to the top of the label. */

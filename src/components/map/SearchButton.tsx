@@ -9,7 +9,7 @@ import { messages } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Icon, Text, Touchable } from '../ui';
 
-/** Looks like the search field, and opens it. */
+/** A button styled as the search field. It opens Search. */
 export function SearchButton(): ReactElement | null {
   const router = useRouter();
   const isLandscape = useIsLandscape();

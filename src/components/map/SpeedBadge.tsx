@@ -54,7 +54,7 @@ export function SpeedBadge({ speed, limit, isOverLimit }: SpeedReading): ReactEl
 }
 
 const styles = StyleSheet.create({
-  // The sign's width is always reserved, so the badge stays still when the limit ends.
+  // The sign's width is always reserved, so the badge does not move when `limit` becomes null.
   group: { alignSelf: 'flex-start', paddingRight: SIGN_OVERHANG.right, pointerEvents: 'box-none' },
   badge: {
     alignItems: 'center',

@@ -7,7 +7,9 @@ import type { RouteLine, TurnArrow } from '../../types/navigation';
 
 const ALTERNATIVE_WIDTHS = { width: 6, casingWidth: 10 };
 const ARROW_WIDTHS = { width: 7, casingWidth: 11 };
-/** The share of the theme's route color in an alternative's colors. The rest is its background. */
+/**
+ * The fraction of the theme's route color in an alternative's colors. The rest is its background.
+ */
 const ALTERNATIVE_LINE_TINT = 0.4;
 const ALTERNATIVE_CASING_TINT = 0.75;
 

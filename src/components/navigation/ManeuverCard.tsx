@@ -28,7 +28,7 @@ interface ManeuverCardProps {
 
 const MAX_DESTINATION_COUNT = 3;
 
-// A text over `maxShortLength` takes the `long` variant, so that its last name is not cut off.
+// A text over `maxShortLength` uses the `long` variant, so that it is not truncated.
 const REGULAR_SIZES = {
   icon: 56,
   distance: 'display',
@@ -48,7 +48,7 @@ const COMPACT_SIZES = {
   lineCount: 2,
 } as const;
 
-/** The next maneuver, with its signpost in place of the instruction when it has one. */
+/** The next maneuver, with its signpost instead of the instruction when it has one. */
 export function ManeuverCard({
   step,
   thenStep,

@@ -12,7 +12,7 @@ interface ReturnToRouteBarProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Leads back to Navigation while a trip is minimized. */
+/** Opens Navigation while a trip is minimized. */
 export function ReturnToRouteBar({ style }: ReturnToRouteBarProps): ReactElement | null {
   const router = useRouter();
   const detail = useAppStore('navigation', ({ trip }) => {

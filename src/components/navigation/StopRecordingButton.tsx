@@ -10,7 +10,7 @@ interface StopRecordingButtonProps {
   isGuidanceFinished: boolean;
 }
 
-/** The arrival card's offer to stop a running recording. */
+/** Shown on the arrival card while a recording is running. */
 export function StopRecordingButton({
   isGuidanceFinished,
 }: StopRecordingButtonProps): ReactElement | null {

@@ -15,17 +15,17 @@ it('shows distance and elapsed, moving and stopped time', async () => {
   expect(screen.getByText('1.00 km')).toBeOnTheScreen();
   expect(screen.getByText('0.62 mi')).toBeOnTheScreen();
   expect(screen.getByLabelText('Elapsed: 1:15')).toBeOnTheScreen();
-  // The second in which the car moves off is displayed before the fix that classifies it.
+  // The first second of motion is displayed before the fix that classifies it.
   expect(screen.getByLabelText(/^Moving: (0:59|1:00)$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Stopped: 0:1[56]$/)).toBeOnTheScreen();
 });
 
-it('shows exact moving and stopped time when every second has its fix', async () => {
+it('shows exact moving and stopped time after a batch with one fix per second', async () => {
   const app = await renderLocatedApp();
   await pressButton('Record');
   const fixes = buildFixSequence(buildFix(), [...repeatSpeed(0, 15), ...repeatSpeed(60, 60)]);
 
-  // The phone sleeps, so no second is displayed before its fix.
+  // Nothing renders in the background, so no second is displayed before its fix.
   act(() => app.appLifecycle.setInForeground(false));
   jest.setSystemTime(fixes[fixes.length - 1].ts);
   await act(() => app.locationProvider.deliverFixes(fixes));
@@ -48,7 +48,7 @@ it.each([
   expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
 });
 
-it('says when it is waiting for GPS', async () => {
+it('shows "Waiting for GPS" before the first fix', async () => {
   await renderApp();
 
   await pressButton('Record');

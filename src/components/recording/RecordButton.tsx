@@ -10,7 +10,7 @@ import { Button, Dialog } from '../ui';
 export function RecordButton(): ReactElement {
   const palette = usePalette();
   const isStarting = useAppStore('recording', (state) => state.status === 'starting');
-  const { requestRecording, isBackgroundPromptVisible, answerBackgroundPrompt } =
+  const { requestRecording, isBackgroundPromptVisible, resolveBackgroundPrompt } =
     useStartRecording();
   const { record, backgroundPermission } = messages.recordingControls;
 
@@ -31,8 +31,8 @@ export function RecordButton(): ReactElement {
         body={backgroundPermission.body}
         confirmLabel={backgroundPermission.action}
         cancelLabel={messages.common.notNow}
-        onConfirm={() => answerBackgroundPrompt(true)}
-        onCancel={() => answerBackgroundPrompt(false)}
+        onConfirm={() => resolveBackgroundPrompt(true)}
+        onCancel={() => resolveBackgroundPrompt(false)}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { messages } from '../../i18n';
 import { radius, spacing, touchTarget } from '../../theme';
 import { Icon, QuantityText, Touchable } from '../ui';
 
-/** Keeps a recording and its live speed on the screens that have no map. */
+/** Shows the recording status and the live speed on the screens that have no map. */
 export function RecordingBar(): ReactElement {
   const palette = usePalette();
   const router = useRouter();

@@ -10,7 +10,7 @@ import { messages } from '../../i18n';
 import { getRecordingWarning } from '../../services/recording/recordingWarning';
 import { Notice } from '../ui';
 
-/** The most urgent of the recording's notices. */
+/** The highest-priority notice of the recording. */
 export function RecordingNotices(): ReactElement | null {
   const speedUnit = useSpeedUnit();
   const warning = useAppStore(

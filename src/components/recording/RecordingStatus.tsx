@@ -10,7 +10,7 @@ export function RecordingDot(): ReactElement {
   return <Icon name="ellipse" size={10} color={useHasGpsSignal() ? 'error' : 'warning'} />;
 }
 
-/** The dot and its label. Takes the free width of a row. */
+/** The dot and its label. Fills the remaining width of a row. */
 export function RecordingStatus(): ReactElement {
   const hasGpsSignal = useHasGpsSignal();
   const isStored = useAppStore('recording', (state) => state.liveDrive?.storedDistanceM === null);

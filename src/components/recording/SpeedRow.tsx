@@ -8,7 +8,7 @@ interface SpeedRowProps {
   children?: ReactNode;
 }
 
-/** The speed badge and one control. In landscape `MapLayout` shows the badge beside the road. */
+/** The speed badge and one control. In landscape `MapLayout` shows the badge beside the column. */
 export function SpeedRow({ children }: SpeedRowProps): ReactElement {
   const isLandscape = useIsLandscape();
 

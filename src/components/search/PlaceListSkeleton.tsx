@@ -7,7 +7,7 @@ import { ICON_TILE_SIZE } from '../ui';
 
 const TITLE_WIDTHS_PERCENT = [62, 48, 70, 54, 40];
 
-/** Stands in for the first results while they load. */
+/** The placeholder while the first results load. */
 export function PlaceListSkeleton(): ReactElement {
   const fill = { backgroundColor: usePalette().outline };
 

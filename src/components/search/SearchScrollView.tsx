@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN, spacing } from '../../theme';
 
-/** Content under the search field. A tap reaches it while the keyboard is open. */
+/** Content under the search field. It receives taps while the keyboard is open. */
 export function SearchScrollView({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView

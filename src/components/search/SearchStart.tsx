@@ -23,7 +23,7 @@ interface SearchStartProps {
 
 const texts = messages.search;
 
-/** What Search offers while the query is empty. */
+/** The content of Search while the query is empty. */
 export function SearchStart({ onSelect, onShortcut, onSetPreset }: SearchStartProps): ReactElement {
   const { recentPlacesService } = useApp();
   const savedPlaces = useAppStore('savedPlaces', (state) => state.places);

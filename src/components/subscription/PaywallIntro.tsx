@@ -16,10 +16,10 @@ const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'search-outline', text: texts.benefits.search },
   { icon: 'speedometer-outline', text: texts.benefits.recording },
 ];
-/** In a lower area, the illustration would push the benefits out of view. */
+/** Below this height, the illustration and the benefits do not both fit. */
 const MIN_ILLUSTRATED_HEIGHT = 280;
 
-/** Fills the space that the offer leaves. A purchase error replaces the benefits. */
+/** Fills the height that `PaywallOffer` does not use. A purchase error replaces the benefits. */
 export function PaywallIntro({ paywall }: { paywall: Paywall }): ReactElement {
   const { offer, purchaseError } = paywall;
   const scrollViewRef = useRef<ScrollView>(null);

@@ -59,7 +59,7 @@ function PlanCard({ plan, isSelected }: { plan: Plan; isSelected: boolean }): Re
   );
 }
 
-/** Has the height of two plans, so the screen does not move when they arrive. */
+/** Has the height of two plans, so loading causes no layout shift. */
 export function PlanPickerSkeleton(): ReactElement {
   const barColor = { backgroundColor: usePalette().surfaceVariant };
   const card = (

@@ -21,7 +21,10 @@ interface EarlierEndDialogProps {
 
 const texts = messages.recording.earlierEnd;
 
-/** Offers both ends of a drive that went on after parking. Closing it postpones the choice. */
+/**
+ * Offers both end times of a drive whose recording continued after parking. Closing it postpones
+ * the choice.
+ */
 export function EarlierEndDialog({
   drive,
   earlierEnd,
@@ -90,7 +93,7 @@ function EndOption({ label, stats, variant, onChoose }: EndOptionProps): ReactEl
         <Text weight="semibold" color={variant === 'accent' ? 'primaryLabel' : 'onSurface'}>
           {label}
         </Text>
-        <View style={styles.figures}>
+        <View style={styles.quantities}>
           <QuantityText quantity={duration} />
           <QuantityText quantity={distance} />
         </View>
@@ -107,5 +110,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   option: { flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, padding: spacing.md },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  quantities: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });

@@ -18,7 +18,7 @@ export function computeSpeedTicks(peakSpeed: number): number[] {
 
 /**
  * An SVG path through `points`, which must be evenly spaced in `x`. It is a monotone cubic spline:
- * each segment stays between its end values, so it draws no speed that was not driven.
+ * each segment stays between its end values, so the curve never overshoots a sample.
  */
 export function createMonotonePath(points: ChartPoint[]): string {
   const commands = points.map((point, index) => {

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { type ColorName, getFloatingShadow, radius, spacing } from '../../theme';
 
-/** `inset` sits on another card or a sheet; `floating` sits on the map. */
+/** `inset` is for use inside another card or a sheet, and `floating` over the map. */
 type CardVariant = 'outlined' | 'accent' | 'inset' | 'floating';
 
 interface CardProps extends ViewProps {

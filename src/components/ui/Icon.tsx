@@ -17,7 +17,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the control or text beside an icon carries its label. */
+/** Decorative: the control or text beside an icon has the accessibility label. */
 export function Icon({ name, size = 22, color = 'onSurface' }: IconProps): ReactElement {
   const palette = usePalette();
   // The glyph has no width until its font has loaded.

@@ -12,7 +12,7 @@ interface IconTileProps {
 
 export const ICON_TILE_SIZE = 40;
 
-/** The tinted square that leads a row or a notice. */
+/** The tinted square at the start of a row or a notice. */
 export function IconTile({ icon, tone = 'primary' }: IconTileProps): ReactElement {
   const palette = usePalette();
   const { container, content } = toneColors[tone];

@@ -12,7 +12,7 @@ import { motionDurationMs, radius, spacing } from '../../theme';
 
 interface SheetProps {
   children: ReactNode;
-  /** For content that scrolls. Without it, the sheet takes the height of its content. */
+  /** For content that scrolls. Without it, the sheet has the height of its content. */
   snapPoints?: string[];
   /** Called by a swipe down and by Android's back button. The caller unmounts the sheet. */
   onClose: () => void;

@@ -52,8 +52,8 @@ export function Text({
 }
 
 /**
- * iOS removes from the top whatever a line height lacks of the font's own, which raises large text
- * and clips its accents. This centers the glyphs without changing the layout.
+ * When `lineHeight` is below the font's own, iOS removes the difference from the top, which raises
+ * large text and clips its accents. This centers the glyphs without changing the layout.
  */
 function getBaselineCorrection(fontSize: number, lineHeight: number): TextStyle | null {
   const offset = (fontSize * FONT_LINE_HEIGHT_EM - lineHeight) / 2;

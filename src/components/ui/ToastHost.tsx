@@ -19,8 +19,8 @@ const TONE_ICONS: Record<NonNullable<Toast['tone']>, IconName> = {
 };
 
 /**
- * Shows the current toast while its screen has focus. Each screen has its own host, so a toast
- * clears that screen's controls and is never hidden under a native modal.
+ * Shows the current toast while its screen has focus. Each screen has its own host, so a toast does
+ * not overlap that screen's controls and is never hidden under a native modal.
  */
 export function ToastHost(): ReactElement | null {
   const isFocused = useIsFocused();

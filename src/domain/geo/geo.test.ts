@@ -20,7 +20,7 @@ it('measures London to Paris as 343.6 km', () => {
   expect(distanceM / 1000).toBeCloseTo(343.6, 1);
 });
 
-it('measures the short way across the antimeridian', () => {
+it('measures 0.001° across the antimeridian as 111.2 m', () => {
   expect(getDistanceM({ lat: 0, lon: 179.9995 }, { lat: 0, lon: -179.9995 })).toBeCloseTo(111.2, 1);
 });
 

@@ -20,7 +20,7 @@ function getScreenY(camera: MapCamera, coordinate: Coordinate) {
   return viewport.height / 2 + worldOffset * 256 * 2 ** camera.zoom;
 }
 
-it('widens the view as speed rises', () => {
+it('returns a lower zoom at 100 km/h than at 30 km/h', () => {
   expect(getZoomForSpeed(100)).toBeLessThan(getZoomForSpeed(30));
 });
 
@@ -52,7 +52,7 @@ it('fits a single point at street zoom', () => {
   expect(fitBounds(getBounds([toLonLat(ORIGIN)]), viewport).zoom).toBe(STREET_ZOOM);
 });
 
-it('fits a route across the antimeridian the short way', () => {
+it('centers on the midpoint of a route that crosses the antimeridian', () => {
   const camera = fitBounds(
     getBounds([
       [179.99, -16.8],

@@ -17,9 +17,9 @@ const MOTORWAY_ZOOM = 15.2;
 const MOTORWAY_SPEED_KMH = 120;
 /** Fraction of the height above the marker while navigating, which shows the road ahead. */
 const LOOK_AHEAD_FRACTION = 0.7;
-/** Points kept free around a marker or a fitted route. */
+/** The margin around a marker or a fitted route, in points. */
 const CONTENT_MARGIN = 48;
-/** Points kept free under the marker while navigating, for the road's name. */
+/** The margin under the marker for the road name while navigating, in points. */
 const ROAD_NAME_MARGIN = 74;
 
 export interface Insets {

@@ -132,7 +132,7 @@ describe('a failed reroute', () => {
     expect(harness.getEvents('requestRoute')).toMatchObject([{ from: buildCoordinate(0, 590) }]);
   });
 
-  it.each(['network', 'refused'])(
+  it.each(['network', 'rejected'])(
     'forgets a %s failure when the car rejoins the route',
     (failure) => {
       const harness = failReroute(failure);

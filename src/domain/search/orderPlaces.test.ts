@@ -19,7 +19,7 @@ it('sorts places of equal matchRank by distance', () => {
   expect(orderPlaces([far, near, middle], ORIGIN)).toEqual([near, middle, far]);
 });
 
-it('keeps a distant place before a nearby one of a worse matchRank', () => {
+it('keeps a distant place before a nearby one with a higher matchRank', () => {
   const places = [buildPlace(200_000, 0), buildPlace(50, 1)];
 
   expect(orderPlaces(places, ORIGIN)).toEqual(places);

@@ -31,7 +31,7 @@ it.each([
   `52°06'15.6'' 5°04'19.6''`,
   'N 52° 06.259 E 005° 04.326',
   '52 06 15.6 N 5 04 19.6 E',
-])('reads the coordinates %j', (input) => expectLocation(input, 52.10432, 5.0721));
+])('parses the coordinates %j', (input) => expectLocation(input, 52.10432, 5.0721));
 
 it.each([
   ['52.1,5.04', 52.1, 5.04],
@@ -39,9 +39,9 @@ it.each([
   ['−33,87 −70,5', -33.87, -70.5],
   [`33°52'S 151°12'E`, -33.8667, 151.2],
   [`51°30'26", -0°07'39"`, 51.5072, -0.1275],
-])('reads the signs and short fractions of %j', expectLocation);
+])('parses the signs and short fractions of %j', expectLocation);
 
-it('reads any decimal pair', () => {
+it('parses any decimal pair', () => {
   const createAngles = (limitDeg) =>
     fc.integer({ min: -limitDeg * 1e5, max: limitDeg * 1e5 }).map((value) => value / 1e5);
   fc.assert(
@@ -77,7 +77,7 @@ it.each([
   'Booking.com',
   'av.rio/2',
   'Long Lane 2.5',
-])('keeps %j as text', (text) => {
+])('classifies %j as text', (text) => {
   expect(parseSearchInput(text)).toEqual({ kind: 'text', text });
 });
 
@@ -106,9 +106,9 @@ it.each([
   'https://www.bing.com/maps?cp=52.1~5.04&lvl=16',
   'https://share.here.com/l/52.1,5.04,Dom',
   'https://yandex.com/maps/?ll=5.04%2C52.1&z=12',
-])('reads the link %s', (input) => expectLocation(input, 52.1, 5.04));
+])('parses the link %s', (input) => expectLocation(input, 52.1, 5.04));
 
-it('reads coordinates at the end of a link of 3,000 characters', () => {
+it('parses coordinates at the end of a link of 3,000 characters', () => {
   expectLocation(
     `https://google.com/maps/place/${'a'.repeat(3000)}/data=!3d52.1!4d5.04`,
     52.1,
@@ -128,7 +128,7 @@ it.each([
 });
 
 it.each(['geo:0,0?q=52.1,5.04(Caf%C3%A9+Dom)', 'geo:52.1,5.04?q=Caf%C3%A9%20Dom'])(
-  'takes the name from %s',
+  'parses the name in %s',
   (input) => expect(parseSearchInput(input)).toMatchObject({ name: 'Café Dom' }),
 );
 

@@ -22,7 +22,7 @@ const ROUTE = { distanceM: 8200, timeS: 960, geometry: [[-0.12, 51.5]], steps: [
 const LOGIN_PAGE = '\n<!doctype html><title>Sign in to the Wi-Fi</title>';
 const NETWORK_FAILURE = { status: 'failed', failure: 'network' };
 
-/** A client and a loopback server that answers every request with `respond`. */
+/** A client and a loopback server that handles every request with `respond`. */
 async function startClient(respond, httpAdapter = getAdapter('http')) {
   const requests = [];
   const server = createServer(async (request, response) => {
@@ -98,16 +98,16 @@ describe('failures', () => {
     [422, { code: 'no_road_near_origin', message: '' }, 'noRoadNearOrigin'],
     [422, { code: 'no_road_near_destination', message: '' }, 'noRoadNearDestination'],
     [422, { code: 'no_route', message: '' }, 'noRoute'],
-    [429, { code: 'rate_limited', message: '' }, 'refused'],
-    [400, { error: 'bad request' }, 'refused'],
-    [404, '', 'refused'],
+    [429, { code: 'rate_limited', message: '' }, 'rejected'],
+    [400, { error: 'bad request' }, 'rejected'],
+    [404, '', 'rejected'],
     [503, { code: 'overloaded', message: '' }, 'server'],
     [200, { ...ROUTE, geometry: [] }, 'server'],
     [200, { ...ROUTE, steps: [{ ...STEP, fromIndex: 1 }] }, 'server'],
     [200, '{"distanceM":82', 'network'],
     [502, '<html>Bad Gateway</html>', 'server'],
     [511, '', 'network'],
-  ])('reads status %i with %j as %s', async (status, body, failure) => {
+  ])('maps status %i with %j to %s', async (status, body, failure) => {
     expect(await requestRouteFrom(respondWith(status, body))).toEqual({
       status: 'failed',
       failure,
@@ -115,7 +115,7 @@ describe('failures', () => {
   });
 
   it.each([200, 302, 403, 511])(
-    'reads a captive portal page with status %i as a network failure',
+    'maps a captive portal page with status %i to a network failure',
     async (status) => {
       expect(await requestRouteFrom(respondWith(status, LOGIN_PAGE, 'text/html'))).toEqual(
         NETWORK_FAILURE,
@@ -123,7 +123,7 @@ describe('failures', () => {
     },
   );
 
-  it('reads a redirect to a captive portal as a network failure', async () => {
+  it('maps a redirect to a captive portal to a network failure', async () => {
     const result = await requestRouteFrom((response, pathname) => {
       if (pathname === '/login') response.end(LOGIN_PAGE);
       else response.writeHead(302, { location: '/login' }).end();
@@ -132,14 +132,19 @@ describe('failures', () => {
     expect(result).toEqual(NETWORK_FAILURE);
   });
 
-  it('reads a dropped connection as a network failure, and logs nothing of the request', async () => {
+  it('maps a closed connection to a network failure', async () => {
+    expect(await requestRouteFrom((response) => response.destroy())).toEqual(NETWORK_FAILURE);
+  });
+
+  it('does not log the error of a closed connection, which contains the query', async () => {
     const { apiClient, logger } = await startClient((response) => response.destroy());
 
-    expect(await apiClient.searchPlaces('home address')).toEqual(NETWORK_FAILURE);
+    await apiClient.searchPlaces('home address');
+
     expect(logger.errors).toEqual([]);
   });
 
-  it('ends a request when its signal aborts', async () => {
+  it('maps an aborted request to a network failure', async () => {
     const abortController = new AbortController();
     const { apiClient } = await startClient(() => abortController.abort());
 
@@ -148,7 +153,7 @@ describe('failures', () => {
     );
   });
 
-  it('reads no response within 8 s as a network failure', async () => {
+  it('maps a timeout after 8 s to a network failure', async () => {
     const timeoutsMs = [];
     const acceleratedAdapter = (config) => {
       timeoutsMs.push(config.timeout);

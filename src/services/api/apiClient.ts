@@ -24,7 +24,7 @@ import type { ApiResult } from '../../types/api';
 import type { AppDependencies } from '../../types/dependencies';
 
 const REQUEST_TIMEOUT_MS = 8000;
-/** The list is up to 1 MB, and no screen waits for it. */
+/** The list is up to 1 MB, and no screen blocks on it. */
 const LOCALITIES_TIMEOUT_MS = 60_000;
 
 /** `items` are not validated, because the caller does so in batches. */
@@ -70,7 +70,7 @@ export class ApiClient {
     to: Coordinate,
     signal?: AbortSignal,
   ): Promise<ApiResult<RouteResponse>> {
-    // Callers pass fixes and places, whose other fields must not leave the phone.
+    // Callers pass fixes and places, whose other fields must not be sent.
     const data: RouteRequest = {
       from: { lat: from.lat, lon: from.lon },
       to: { lat: to.lat, lon: to.lon },
@@ -91,7 +91,7 @@ export class ApiClient {
         ? { status: 'ok', value: readResponse(response) }
         : { status: 'failed', failure };
     } catch (error) {
-      // An AxiosError holds the query or the coordinates, so it stays out of the log.
+      // An AxiosError contains the query or the coordinates, so it is not logged.
       if (isAxiosError(error)) return { status: 'failed', failure: 'network' };
       this.dependencies.logger.logError(`Failed to read the response of ${request.url}`, error);
       return { status: 'failed', failure: 'server' };

@@ -19,7 +19,7 @@ export function getResponseFailure(response: AxiosResponse<unknown>): ApiFailure
   if (status === HttpStatusCode.NetworkAuthenticationRequired) return 'network';
   if (status >= 500) return 'server';
   if (status >= 400 && !isHtmlPage(response)) {
-    return CLIENT_ERROR_FAILURES.get(errorResponseSchema.safeParse(data).data?.code) ?? 'refused';
+    return CLIENT_ERROR_FAILURES.get(errorResponseSchema.safeParse(data).data?.code) ?? 'rejected';
   }
   // axios leaves a body as a string when it is not JSON.
   return status >= 300 || typeof data === 'string' ? 'network' : null;

@@ -69,7 +69,7 @@ describe('shareCsv', () => {
 });
 
 describe('shareBackup', () => {
-  it('holds no coordinate when no place is saved', async () => {
+  it('contains no coordinate when no place is saved', async () => {
     await core.settingsService.updateSetting('lastCenter', { lat: 52.09, lon: 5.12 });
     expect(await exportText('shareBackup', buildDrives(1))).not.toMatch(/"lat"|"lon"/);
   });

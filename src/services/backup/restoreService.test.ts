@@ -43,7 +43,7 @@ beforeEach(async () => {
 });
 
 describe('restoring on a new install', () => {
-  it('lists the same drives, field for field', async () => {
+  it('restores every field of each drive', async () => {
     await restoreContent(backupText);
     expect(app.stores.driveLog.getState().drives).toEqual(DRIVES);
   });
@@ -59,7 +59,7 @@ describe('restoring on a new install', () => {
     expect(await app.keyValueStorage.getItem('settings.speedUnit')).toBe('"mph"');
   });
 
-  it('reports what it added', async () => {
+  it('returns the counts of added drives, places and settings', async () => {
     expect(await restoreContent(backupText)).toEqual({
       outcome: 'restored',
       addedDriveCount: 3,

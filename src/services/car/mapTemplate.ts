@@ -43,7 +43,7 @@ function buildTripButtons({ settings, view }: CarSnapshot): CarMapButton[] {
   ];
 }
 
-/** The most urgent notice that applies. */
+/** The highest-priority notice that applies. */
 function buildMapNotice({
   location,
   navigation,

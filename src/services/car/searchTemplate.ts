@@ -19,7 +19,7 @@ import { formatPlaceDetails } from '../search/placeText';
 
 /** The list length that every Android Auto host allows. */
 const MAX_ROW_COUNT = 6;
-/** The rows that recent destinations keep when there are many saved places. */
+/** The rows reserved for recent destinations when there are many saved places. */
 const MIN_RECENT_ROW_COUNT = 2;
 
 const texts = { ...messages.search, ...messages.car.search };

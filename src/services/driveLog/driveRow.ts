@@ -32,8 +32,8 @@ export function getColumnValues(drive: Drive): SqlValue[] {
 }
 
 /**
- * Never throws. An invalid timestamp takes the value of the other timestamp, and any other invalid
- * column its value in `FALLBACK_DRIVE`. The valid columns are kept.
+ * Never throws. An invalid timestamp is replaced by the other timestamp, and any other invalid
+ * column by its value in `FALLBACK_DRIVE`. The valid columns are kept.
  */
 export function parseDriveRow(row: DriveRow): Drive {
   const fields = { ...row, speedProfileKmh: parseJson(row.speedProfileKmh) };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Drive } from '../../types/drive';
 
-/** Far above any real figure, and low enough that the sum over a log stays finite. */
+/** Above any real value, and low enough that the sum over all drives is finite. */
 const MAX_MEASUREMENT = 1e9;
 
 const measurementSchema = z.number().min(0).max(MAX_MEASUREMENT);

@@ -47,7 +47,7 @@ describe('getTotals', () => {
     expect(await repository.getTotals()).toMatchObject({ driveCount: 1, distanceM: 900 });
   });
 
-  it('follows a change to the distanceM of a saved drive', async () => {
+  it('reflects an update of the distanceM of a saved drive', async () => {
     const { database, repository } = await createRepository([buildDrive()]);
     await database.runStatement('UPDATE drives SET distanceM = 900');
     expect(await repository.getTotals()).toMatchObject({ driveCount: 1, distanceM: 900 });

@@ -91,28 +91,28 @@ describe('getPersonalBests', () => {
     return Object.entries(personalBests).flatMap(([name, isSet]) => (isSet ? [name] : []));
   }
 
-  it('marks the longest drive', async () => {
+  it('sets isLongest for the longest drive', async () => {
     expect(await listPersonalBests(LONG_DRIVE, [QUICK_DRIVE])).toEqual(['isLongest']);
   });
 
-  it('marks the quickest 0–100', async () => {
+  it('sets isQuickestToHundred for the lowest zeroToHundredS', async () => {
     expect(await listPersonalBests(QUICK_DRIVE, [LONG_DRIVE])).toEqual(['isQuickestToHundred']);
   });
 
-  it('marks the quickest 0–60 mph', async () => {
+  it('sets isQuickestToSixtyMph for the lowest zeroToSixtyMphS', async () => {
     const drive = { ...UNTIMED_DRIVE, zeroToSixtyMphS: 5 };
     expect(await listPersonalBests(drive, [QUICK_DRIVE])).toEqual(['isQuickestToSixtyMph']);
   });
 
-  it('marks nothing for an only drive', async () => {
+  it('sets no flag when no other drive is saved', async () => {
     expect(await listPersonalBests(LONG_DRIVE, [RECORDING_DRIVE])).toEqual([]);
   });
 
-  it('marks nothing for a tie', async () => {
+  it('sets no flag for equal values', async () => {
     expect(await listPersonalBests(LONG_DRIVE, [{ ...LONG_DRIVE, id: 'copy' }])).toEqual([]);
   });
 
-  it('does not treat a missing 0–100 as the quickest', async () => {
+  it('sets no flag for a zeroToHundredS of null', async () => {
     expect(await listPersonalBests(UNTIMED_DRIVE, [QUICK_DRIVE])).toEqual([]);
   });
 });

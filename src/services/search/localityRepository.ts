@@ -3,7 +3,9 @@ import { type Coordinate, localitiesResponseSchema } from '@pacenote/contract';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../../domain/geo';
 import type { Database } from '../database/database';
 
-/** Tried in turn. With no locality within the last, the phone is outside the backend's region. */
+/**
+ * Searched in order. With no locality within the last, the phone is outside the backend's region.
+ */
 const SEARCH_RADII_M = [2000, 10_000, 50_000];
 /** Validating one batch blocks the JavaScript thread for about one frame. */
 const BATCH_SIZE = 1000;

@@ -60,12 +60,19 @@ it('requests the list once per launch', async () => {
   expect(network.backendRequests).toHaveLength(1);
 });
 
-it('revalidates with If-None-Match after a relaunch and keeps the list on 304', async () => {
-  const { logger, network, service } = await launchApp((await launchWithLocalities()).device);
+it('sends If-None-Match after a relaunch', async () => {
+  const { network, service } = await launchApp((await launchWithLocalities()).device);
 
   await service.refreshLocalities();
 
   expect(network.backendRequests[1].headers).toHaveProperty('If-None-Match');
+});
+
+it('keeps the cached list without an error on status 304', async () => {
+  const { logger, service } = await launchApp((await launchWithLocalities()).device);
+
+  await service.refreshLocalities();
+
   expect(await service.findNearestName()).toBe('East');
   expect(logger.errors).toEqual([]);
 });

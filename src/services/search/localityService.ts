@@ -11,13 +11,13 @@ interface Dependencies extends Pick<AppDependencies, 'logger'> {
 }
 
 /**
- * Names the district that the phone is in. It does nothing while `searchNearby` is off, and no
+ * Finds the locality nearest to `lastFix`. It does nothing while `searchNearby` is off, and no
  * method rejects, because search also works without a locality.
  */
 export class LocalityService {
   private readonly repository: LocalityRepository;
   /** Resolves to whether the cache matches the backend. */
-  private refresh: Promise<boolean> | null = null;
+  private refreshPromise: Promise<boolean> | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     this.repository = new LocalityRepository(dependencies.database);
@@ -26,8 +26,8 @@ export class LocalityService {
   /** Revalidates the cache once per launch. The next call retries a failure. */
   async refreshLocalities(): Promise<void> {
     if (!this.dependencies.stores.settings.getState().searchNearby) return;
-    this.refresh ??= this.downloadLocalities();
-    if (!(await this.refresh)) this.refresh = null;
+    this.refreshPromise ??= this.downloadLocalities();
+    if (!(await this.refreshPromise)) this.refreshPromise = null;
   }
 
   async findNearestName(): Promise<string | null> {

@@ -88,7 +88,7 @@ it('lists at most 10 places', async () => {
   expect(listMatches(await typeQuery('cen'), [])).toHaveLength(10);
 });
 
-it('keeps the earlier places while loading', async () => {
+it('keeps the previous results while loading', async () => {
   const { typeQuery } = await createSearch();
   await typeQuery('mus');
 
@@ -177,20 +177,20 @@ it('repeats the search with the chip when the locality list arrives after the re
   ]);
 });
 
-it('hides the chip when the query has no room for it', async () => {
+it('hides the chip when the query with the locality would exceed the maximum length', async () => {
   const { typeQuery } = await openLocatedSearch();
 
   expect((await typeQuery('a'.repeat(195))).localityName).toBeNull();
 });
 
-it('puts the nearest of equally good matches first', async () => {
+it('sorts the nearest place first among equal matchRank values', async () => {
   const { network, typeQuery } = await openLocatedSearch();
   network.places = [...Array(49).fill(FAR_SHOP), NEAR_SHOP];
 
   expect((await typeQuery('shop')).places[0]).toEqual(NEAR_SHOP);
 });
 
-it('drops the chip and keeps the server order for a typed "near"', async () => {
+it('removes the chip and keeps the server order for a typed "near"', async () => {
   const { network, typeQuery } = await openLocatedSearch();
   network.places = [FAR_SHOP, NEAR_SHOP];
 

@@ -20,7 +20,9 @@ const TYPED_NEAR_PATTERN = /\snear\s(?!(me|here)$)/i;
 export interface PlaceSearchState {
   /** As typed. */
   query: string;
-  /** The chip. The backend receives `query` followed by "near" and this name. */
+  /**
+   * The name on the locality chip. The backend receives `query` followed by "near" and this name.
+   */
   localityName: string | null;
   /** Set while the selected place becomes Home or Work instead of a destination. */
   presetId: PresetId | null;
@@ -72,7 +74,7 @@ export class PlaceSearch {
     await this.updateLocality();
   }
 
-  /** Drops the pending search. */
+  /** Cancels the pending search. */
   closeSearch(): void {
     this.isLocalityEnabled = false;
     this.cancelRequest();
@@ -83,7 +85,7 @@ export class PlaceSearch {
     void this.updateLocality();
   }
 
-  /** Searches now, without the debounce. Also retries a failed search. */
+  /** Searches immediately, without the debounce. Also retries a failed search. */
   async submitQuery(): Promise<void> {
     const { requestText } = this;
     if (requestText === null) return;
@@ -96,7 +98,7 @@ export class PlaceSearch {
     );
   }
 
-  /** Replaces the query and searches now, as a shortcut does. */
+  /** Replaces the query and searches without the debounce. */
   searchFor(query: string): Promise<void> {
     this.setQuery(query);
     return this.submitQuery();

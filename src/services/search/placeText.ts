@@ -39,7 +39,7 @@ export function formatPlaceAddress(place: Place): string {
   return place.isApproximate ? formatPlaceDetails(place) : place.address;
 }
 
-/** Appends the coordinates to the address of each place whose row would read like another's. */
+/** Appends the coordinates to the address of each place whose name and details equal another's. */
 export function disambiguatePlaces(places: Place[]): Place[] {
   const rowTexts = places.map((place) => `${place.name}\n${formatPlaceDetails(place)}`);
   return places.map((place, index) => {

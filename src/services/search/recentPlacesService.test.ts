@@ -33,7 +33,7 @@ it('moves a repeated place to the front', async () => {
   expect((await launchAndAdd('ABCA')).getNames()).toBe('ACB');
 });
 
-it('keeps places that share only their name', async () => {
+it('keeps two places with equal names and different coordinates', async () => {
   const { getNames, service } = await launchAndAdd('A');
 
   await service.addPlace({ name: 'A', address: 'High Street', lat: 48, lon: 9 });
@@ -60,7 +60,7 @@ it('keeps the list and shows an error when the stored copy cannot be removed', a
   expect(stores.toast.getState().toast.tone).toBe('error');
 });
 
-it('starts empty when the stored list is damaged', async () => {
+it('loads an empty list when the stored JSON is invalid', async () => {
   const device = await createFakeDevice();
   device.keyValueStorage.items.set('recentPlaces', '[{"name":');
 

@@ -26,7 +26,9 @@ export class RecentPlacesService {
     }
   }
 
-  /** Puts `place` first, unless it is saved. If the write fails, it is listed until the app closes. */
+  /**
+   * Prepends `place`, unless it is saved. If the write fails, it is listed until the app closes.
+   */
   async addPlace(place: Place): Promise<void> {
     const { keyValueStorage, logger, stores } = this.dependencies;
     if (findSavedPlace(stores.savedPlaces.getState().places, place)) return;
@@ -42,7 +44,7 @@ export class RecentPlacesService {
     }
   }
 
-  /** The list empties only once the stored copy is gone. A failure shows a toast. */
+  /** Clears the store only after the stored list is removed. A failure shows a toast. */
   async clearPlaces(): Promise<void> {
     const { keyValueStorage, logger, stores, toastService } = this.dependencies;
     try {

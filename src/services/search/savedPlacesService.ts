@@ -20,7 +20,7 @@ interface Dependencies extends Pick<AppDependencies, 'createId' | 'logger'> {
 
 /**
  * Home, Work and the other saved places. Each change resolves to whether it was stored; a failed
- * one shows a toast and leaves the list as it was.
+ * one shows a toast and leaves the list unchanged.
  */
 export class SavedPlacesService {
   private readonly repository: SavedPlaceRepository;
@@ -34,7 +34,9 @@ export class SavedPlacesService {
     this.dependencies.stores.savedPlaces.setState({ places: await this.repository.listPlaces() });
   }
 
-  /** Saves `place`, or removes it if it is saved. Calls run in order, so a double tap undoes itself. */
+  /**
+   * Saves `place`, or removes it if it is saved. Calls are serialized, so two toggles cancel out.
+   */
   togglePlace(place: Place): Promise<boolean> {
     const { createId, stores } = this.dependencies;
     return this.toggleMutex.runExclusive(() => {
@@ -45,7 +47,7 @@ export class SavedPlacesService {
     });
   }
 
-  /** Sets or moves Home or Work. A label that the driver gave it is kept. */
+  /** Sets or moves Home or Work. A custom label is kept. */
   setPreset(id: PresetId, place: Place): Promise<boolean> {
     const { places } = this.dependencies.stores.savedPlaces.getState();
     const label = places.find((savedPlace) => savedPlace.id === id)?.label ?? texts.presets[id];

@@ -67,7 +67,7 @@ describe('expiresAt', () => {
     expect(getStatus(app)).toBe('notSubscribed');
   });
 
-  it('in the past triggers 4 refreshes an hour during a grace period', async () => {
+  it('triggers 4 refreshes an hour when it is in the past and carActive is true', async () => {
     const app = await createTestApp();
     const getEntitlement = vi
       .spyOn(app.billing, 'getEntitlement')

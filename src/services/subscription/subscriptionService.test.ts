@@ -72,7 +72,7 @@ describe('entitlement cache', () => {
     expect(getState().carActive).toBe(false);
   });
 
-  it('is replaced when the subscription lapses', async () => {
+  it('is replaced when the subscription expires', async () => {
     await refreshAs(false);
     await relaunchOffline(1000);
     expect(getState()).toMatchObject({ carActive: false, entitlementStatus: 'cached' });
@@ -84,7 +84,7 @@ describe('entitlement cache', () => {
     expect(getState()).toMatchObject({ carActive: true, entitlementStatus: 'cached' });
   });
 
-  it('does not restore a lapsed subscription whose cache write failed', async () => {
+  it('does not restore an expired subscription whose cache write failed', async () => {
     vi.spyOn(device.sqlConnection, 'runStatement').mockRejectedValue(new Error('disk full'));
     await refreshAs(false);
     billing.outcome = 'offline';
@@ -92,7 +92,7 @@ describe('entitlement cache', () => {
     expect(getState().carActive).toBe(false);
   });
 
-  it('grants nothing when it cannot be read', async () => {
+  it('leaves carActive false when it cannot be read', async () => {
     vi.spyOn(device.sqlConnection, 'selectRows').mockRejectedValue(new Error('I/O error'));
     await relaunchOffline(1000);
     expect(getState()).toMatchObject({ carActive: false, entitlementStatus: 'unknown' });
@@ -172,7 +172,7 @@ describe('restorePurchases', () => {
     ['offline', 'Restoring needs a connection'],
     ['unavailable', 'The store isn’t available on this phone'],
     ['failed', 'Your purchases couldn’t be restored. Try again.'],
-  ] as const)('explains the result %s', async (outcome, expectedMessage) => {
+  ] as const)('shows a toast for the result %s', async (outcome, expectedMessage) => {
     billing.outcome = outcome;
     await service.restorePurchases();
     expect(getToastMessage()).toBe(expectedMessage);

@@ -126,7 +126,7 @@ export class SubscriptionService {
     }
   }
 
-  /** A response from before an accepted purchase is out of date, in the next launch too. */
+  /** A response from before an accepted purchase is stale, in memory and in the database. */
   private async clearCache(): Promise<void> {
     this.latestResponse = null;
     await this.repository.deleteEntitlement().catch((error: unknown) => {

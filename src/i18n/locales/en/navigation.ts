@@ -6,7 +6,7 @@ const routeFailures: Record<ApiFailure, { title: string; body: string }> = {
     title: 'Couldn’t calculate a route',
     body: 'Routing is having trouble. Try again in a moment.',
   },
-  refused: {
+  rejected: {
     title: 'Couldn’t calculate a route',
     body: 'The request was turned down. Try again in a moment.',
   },

@@ -36,7 +36,7 @@ const compassPoints = 'north north-east east south-east south south-west west no
 const mileFractions = ['a quarter of a mile', 'half a mile', 'three quarters of a mile'];
 const mixedMileFractions = ['a quarter', 'a half', 'three quarters'];
 
-/** Clauses start in lower case. `formatPrompt` capitalises the sentence. */
+/** Clauses start in lower case. `formatPrompt` capitalizes the sentence. */
 export const voice = {
   actions: new Map<string, SpokenAction>(Object.entries(actions)),
   takeRoundaboutExit: (ordinal: number): string =>
