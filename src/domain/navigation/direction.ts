@@ -15,7 +15,7 @@ export function countOpposedFixes(count: number, match: RouteMatch, fix: Locatio
   return match.isMatched ? count + 1 : count;
 }
 
-export function isAgainstRoute({ opposedFixCount }: GuidanceState): boolean {
+function isAgainstRoute({ opposedFixCount }: GuidanceState): boolean {
   return opposedFixCount >= OPPOSED_FIX_COUNT;
 }
 
