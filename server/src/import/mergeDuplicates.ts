@@ -14,6 +14,8 @@ const MERGE_DISTANCES_M: Partial<Record<PlaceCategory, number>> = {
   park: 2000,
   transit: 300,
   food: 50,
+  fuel: 50,
+  charging: 50,
   groceries: 50,
   shop: 50,
 };

@@ -22,7 +22,7 @@ function isPointOfInterest({ candidate: { place, importance } }: Result): boolea
 
 /** "alb" covers the one word of "Alba", but is as likely to start "Albert Heijn". */
 function isUnfinishedWord({ candidate, match }: Result): boolean {
-  return match.inexactWordCount > 0 && candidate.terms.names[0]?.length === 1;
+  return match.inexactWordCount > 0 && !match.usesContext && candidate.terms.names[0]?.length === 1;
 }
 
 /** Returns the best result of each place, best first. A place of the queried kind stays one. */
@@ -39,8 +39,9 @@ function removeDuplicates(results: Result[]): Result[] {
 /** When the best result is a branch of a chain, "Spar Express" matches as well as "Spar" does. */
 function findBranches(results: Result[]): Set<Result> {
   const [best] = results;
-  if (best?.source !== 'name' || !isPointOfInterest(best) || isUnfinishedWord(best))
+  if (best?.source !== 'name' || !isPointOfInterest(best) || isUnfinishedWord(best)) {
     return new Set();
+  }
   const peers = results.filter(
     (result) =>
       isPointOfInterest(result) &&

@@ -35,7 +35,7 @@ const MAX_TYPO_LENGTH = 32;
 // name. "fuel" lists fuel stations above a café named Fuel, but "library" lists a bar so named first.
 const DRIVER_STOP_SCORE = 1.65;
 const KIND_SCORE = 1.1;
-const NARROWED_KIND_SCORE = 0.8;
+const NARROWED_KIND_SCORE = 0.7;
 const NARROWING_NAME_WEIGHT = 0.2;
 const WEAK_KIND_SCORE = 0.3;
 
