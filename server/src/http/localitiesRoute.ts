@@ -4,10 +4,14 @@ import { constants, gzipSync } from 'node:zlib';
 import type { Locality } from '@pacenote/contract';
 import type { FastifyInstance } from 'fastify';
 
+export function encodeLocalities(localities: Locality[]): Record<'body' | 'gzippedBody', Buffer> {
+  const body = Buffer.from(JSON.stringify(localities));
+  return { body, gzippedBody: gzipSync(body, { level: constants.Z_BEST_COMPRESSION }) };
+}
+
 /** Serves `GET /localities`. The list never changes, so it is hashed and compressed once. */
 export function registerLocalitiesRoute(server: FastifyInstance, localities: Locality[]): void {
-  const body = Buffer.from(JSON.stringify(localities));
-  const gzippedBody = gzipSync(body, { level: constants.Z_BEST_COMPRESSION });
+  const { body, gzippedBody } = encodeLocalities(localities);
   const entityTag = `"${createHash('sha256').update(body).digest('base64url')}"`;
 
   server.get('/localities', { compress: false }, ({ headers }, reply) => {

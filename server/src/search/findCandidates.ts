@@ -15,7 +15,7 @@ export interface SearchScope {
 
 export const CANDIDATE_LIMIT = 64;
 /** The nearest candidate is not always the best match, so a small `limit` still reads this many. */
-export const MIN_NEAREST_COUNT = 16;
+export const MIN_NEAREST_COUNT = 20;
 
 /** Returns an FTS5 expression for a place that has one of `terms` in `field`. */
 export function buildTermsClause(terms: string[], field: SearchField): string {

@@ -12,18 +12,25 @@ import type { OsmTags } from '../osm/pbfReader';
 type PresetText = Partial<Record<'name' | 'aliases' | 'terms', string>>;
 type Translation = Record<string, PresetText | undefined>;
 
-const requireFile = createRequire(import.meta.url);
+interface Preset {
+  tags: Record<string, string>;
+}
 
-function readSchemaFile<Content>(name: string): Content {
-  return requireFile(`@openstreetmap/id-tagging-schema/dist/${name}.min.json`);
+const require = createRequire(import.meta.url);
+
+function readTranslationFile<Content>(name: string): Content {
+  return require(`@openstreetmap/id-tagging-schema/dist/translations/${name}.min.json`);
 }
 
 function readTranslation(language: string): Translation {
   type Content = Record<string, { presets?: { presets?: Translation } }>;
-  return readSchemaFile<Content>(`translations/${language}`)[language].presets?.presets ?? {};
+  return readTranslationFile<Content>(language)[language].presets?.presets ?? {};
 }
 
-const PRESETS = readSchemaFile<Record<string, { tags: Record<string, string> }>>('presets');
+const PRESETS: Record<
+  string,
+  Preset
+> = require('@openstreetmap/id-tagging-schema/dist/presets.min.json');
 /** Presets of other keys describe how a place is built, not what it offers. */
 const KIND_ID =
   /^(aeroway|amenity|craft|healthcare|highway|historic|leisure|office|public_transport|railway|shop|tourism)\/(?!yes$)/;
@@ -146,7 +153,7 @@ function listMeanings(kindId: string, translations: [string, Translation][]): Me
 /** Returns every phrase that means one of `kindIds`, in any language. */
 export function listKindPhrases(kindIds: string[]): KindPhrase[] {
   if (kindIds.length === 0) return [];
-  const translations = Object.keys(readSchemaFile<object>('translations/index')).map(
+  const translations = Object.keys(readTranslationFile<object>('index')).map(
     (language): [string, Translation] => [language, readTranslation(language)],
   );
   const allMeanings = kindIds

@@ -69,12 +69,11 @@ function findByImportance(index: SearchIndex, { tokens }: Query): Candidate[] {
 
 /** Returns the nearest matches, and the few important ones that can outrank them from afar. */
 function findByDistance(scope: SearchScope, { tokens }: Query): Candidate[] {
-  const numberedClauses = buildNumberedClauses(tokens);
-  const clauses = numberedClauses ?? buildPartlyNamedClauses(tokens);
+  const clauses = buildNumberedClauses(tokens) ?? buildPartlyNamedClauses(tokens);
   const prominent = findMostImportant(scope.index, clauses, PROMINENT_CANDIDATE_LIMIT);
   if (prominent.length === PROMINENT_CANDIDATE_LIMIT) {
-    // The houses of one number lie far apart, so each further match means a wider scan.
-    const limit = numberedClauses ? MIN_NEAREST_COUNT : scope.limit;
+    // A match costs more with each word, and the places that have several lie far apart anyway.
+    const limit = clauses.length > 1 ? MIN_NEAREST_COUNT : scope.limit;
     return prominent.concat(findCandidates({ ...scope, limit }, clauses));
   }
   // Few names have a word of the query, so it can be a keyword such as a postcode.
