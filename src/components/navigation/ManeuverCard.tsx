@@ -7,7 +7,7 @@ import { LaneStrip } from './LaneStrip';
 import { ManeuverIcon } from './ManeuverIcon';
 import { ExitBadge, RoadRefBadges } from './SignBadges';
 import { ThenPreview } from './ThenPreview';
-import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useIsCompactLayout, useIsShortLayout } from '../../contexts/CompactLayoutContext';
 import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import { spacing } from '../../theme';
 import { formatQuantity, type Quantity } from '../../utils/format';
@@ -26,6 +26,8 @@ interface ManeuverCardProps {
   distance: Quantity;
 }
 
+/** A longer text takes the `long` variant, so that its last name is not cut off. */
+const MAX_SHORT_LENGTH = { default: 36, shortLayout: 16 };
 const MAX_DESTINATION_COUNT = 3;
 
 // A text over `maxShortLength` uses the `long` variant, so that it is not truncated.
@@ -35,7 +37,6 @@ const REGULAR_SIZES = {
   short: 'title',
   long: 'subtitle',
   badge: 'subtitle',
-  maxShortLength: 36,
   lineCount: 3,
 } as const;
 const COMPACT_SIZES = {
@@ -44,7 +45,6 @@ const COMPACT_SIZES = {
   short: 'subtitle',
   long: 'body',
   badge: 'body',
-  maxShortLength: 16,
   lineCount: 2,
 } as const;
 
@@ -57,6 +57,7 @@ export function ManeuverCard({
   distance,
 }: ManeuverCardProps): ReactElement {
   const sizes = useIsCompactLayout() ? COMPACT_SIZES : REGULAR_SIZES;
+  const maxShortLength = MAX_SHORT_LENGTH[useIsShortLayout() ? 'shortLayout' : 'default'];
   const isCondensed = useAreControlsCondensed();
   const { exitNumber, roadRefs, towards } = step;
   const hasSign = roadRefs !== undefined || towards !== undefined;
@@ -92,7 +93,7 @@ export function ManeuverCard({
       <View style={styles.signRow}>
         {roadRefs && <RoadRefBadges roadRefs={roadRefs} variant={sizes.badge} color="onFill" />}
         <Text
-          variant={text.length > sizes.maxShortLength ? sizes.long : sizes.short}
+          variant={text.length > maxShortLength ? sizes.long : sizes.short}
           weight="semibold"
           color="onFill"
           numberOfLines={isCondensed ? 1 : sizes.lineCount}
