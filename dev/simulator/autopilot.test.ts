@@ -11,13 +11,13 @@ const TWO_WAY = [{ fromIndex: 0 }];
 const ONE_WAY = [{ fromIndex: 0, isOneWay: true }];
 
 /** `offsets` are meters north and east of the origin. */
-function buildTrip(id, offsets, { roadSegments = TWO_WAY, mustTurnRound = false } = {}) {
+function buildTrip(id, offsets, { roadSegments = TWO_WAY, isUTurnRequired = false } = {}) {
   const geometry = offsets.map((offset) => toLonLat(buildCoordinate(...offset)));
   const steps = geometry.map((_, fromIndex) => ({ fromIndex }));
   return {
     route: { id, geometry, steps, roadSegments },
     navState: { progressM: 0 },
-    mustTurnRound,
+    isUTurnRequired,
   };
 }
 
@@ -72,7 +72,7 @@ describe('a new route that starts behind the car', () => {
   it('is not followed on a one-way road', async () => {
     const { autopilot, driveSeconds } = await startDriving(ONE_WAY);
 
-    autopilot.setTrip(buildTrip('second', SOUTHWARDS, { mustTurnRound: true }));
+    autopilot.setTrip(buildTrip('second', SOUTHWARDS, { isUTurnRequired: true }));
 
     expect((await driveSeconds(20)).every(isNorthbound)).toBe(true);
   });
@@ -80,7 +80,7 @@ describe('a new route that starts behind the car', () => {
   it('is reached by a U-turn that lasts at least 4 s at no more than 10 km/h', async () => {
     const { autopilot, driveSeconds } = await startDriving();
 
-    autopilot.setTrip(buildTrip('second', SOUTHWARDS, { mustTurnRound: true }));
+    autopilot.setTrip(buildTrip('second', SOUTHWARDS, { isUTurnRequired: true }));
 
     const turnSpeedsKmh = (await driveSeconds(30))
       .filter(({ headingDeg }) => Math.abs(Math.sin((headingDeg * Math.PI) / 180)) > 0.25)
@@ -91,7 +91,7 @@ describe('a new route that starts behind the car', () => {
   it('is driven to its end after the U-turn', async () => {
     const { autopilot, driveSeconds } = await startDriving();
 
-    autopilot.setTrip(buildTrip('second', SOUTHWARDS, { mustTurnRound: true }));
+    autopilot.setTrip(buildTrip('second', SOUTHWARDS, { isUTurnRequired: true }));
 
     expect(getDistanceM((await driveSeconds(90)).at(-1), buildCoordinate(-500))).toBeLessThan(1);
   });

@@ -141,7 +141,7 @@ export class Autopilot {
     const { vehicle } = this.dependencies;
     if (road.roadIndex.segments.length === 0 || vehicle.getRemainingDistanceM() === 0) return true;
     if (vehicle.getRoadSegment()?.isOneWay) return false;
-    return vehicle.speedKmh === 0 || this.trip?.mustTurnRound === true;
+    return vehicle.speedKmh === 0 || this.trip?.isUTurnRequired === true;
   }
 
   private handleRoadEnd(): void {

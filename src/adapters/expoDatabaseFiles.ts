@@ -4,7 +4,7 @@ import { defaultDatabaseDirectory } from 'expo-sqlite';
 import type { DatabaseFiles } from '../types/device';
 
 function getFile(name: string): File {
-  // expo-sqlite gives a path, and expo-file-system takes a URI.
+  // expo-sqlite exports a path, and expo-file-system requires a URI.
   return new File(`file://${defaultDatabaseDirectory}`, name);
 }
 

@@ -23,7 +23,7 @@ export function createExpoFileAccess(logger: Logger): FileAccess {
 
   return {
     async pickFile() {
-      // No MIME type filter: Android's file providers disagree on the type of a .json file.
+      // No MIME type filter: Android's file providers report different types for a .json file.
       const { result: file } = await File.pickFileAsync();
       return file && { sizeBytes: file.size, readText: () => file.text() };
     },

@@ -18,7 +18,7 @@ import { KMH_PER_MPS } from '../utils/units';
 
 /** The operating system stores the registration under this name, across app updates. */
 const TASK_NAME = 'pacenote-location';
-/** `kCLErrorLocationUnknown`: iOS has no fix yet and keeps trying. */
+/** `kCLErrorLocationUnknown`: a transient error while iOS has no fix. */
 const LOCATION_UNKNOWN_ERROR_CODE = 0;
 const WATCH_RETRY_DELAY_MS = 2000;
 
@@ -97,7 +97,7 @@ class ExpoLocationProvider implements LocationProvider {
       }
     });
     // Not awaited: a recording must not wait for the result of a permission prompt.
-    if (mode === 'background') void this.revealServiceNotification();
+    if (mode === 'background') void this.showServiceNotification();
   }
 
   /**
@@ -171,14 +171,14 @@ class ExpoLocationProvider implements LocationProvider {
   }
 
   private async stopTask(): Promise<void> {
-    // A registration outlives the process, and stopping an unregistered task throws.
+    // A registration persists after the process ends, and stopping an unregistered task throws.
     if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
     }
   }
 
   /** Android drops a notification posted without permission, so a grant restarts the task. */
-  private async revealServiceNotification(): Promise<void> {
+  private async showServiceNotification(): Promise<void> {
     try {
       if (await this.permissions.requestNotificationPermission()) await this.restartUpdates();
     } catch (error) {

@@ -4,7 +4,7 @@ afterEach(() => {
   vi.unstubAllGlobals();
 });
 
-it('leaves the timeout to XMLHttpRequest', async () => {
+it('passes the timeout to XMLHttpRequest instead of a JavaScript timer', async () => {
   const timeoutsMs: number[] = [];
   class TimedOutRequest {
     timeout = 0;
@@ -16,7 +16,7 @@ it('leaves the timeout to XMLHttpRequest', async () => {
     }
   }
   vi.stubGlobal('XMLHttpRequest', TimedOutRequest);
-  // axios looks for XMLHttpRequest when it loads.
+  // axios detects XMLHttpRequest at import time.
   const { default: axios } = await import('axios');
   const { httpAdapter } = await import('./httpAdapter');
 

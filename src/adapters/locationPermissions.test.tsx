@@ -41,7 +41,7 @@ it('reports an expired one-time grant as undetermined', async () => {
   expect(await permissions.getAccess()).toMatchObject({ permission: 'undetermined' });
 });
 
-it('reports a refused prompt as denied, even if the system would prompt again', async () => {
+it('reports denied after a declined prompt, even when canAskAgain is true', async () => {
   nativeLocation.foregroundPermission = { ...DENIED, canAskAgain: true };
 
   await permissions.requestForegroundPermission();

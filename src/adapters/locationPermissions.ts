@@ -8,7 +8,7 @@ const ANDROID_13_API_LEVEL = 33;
 
 /** The system permissions that location updates and their Android notification need. */
 export class LocationPermissions {
-  // An Android activity holds one permission listener, so overlapping requests lose an answer.
+  // An Android activity holds one permission listener, so overlapping requests lose a result.
   private readonly promptMutex = new Mutex();
   private hasRequestedForeground = false;
   private hasRequestedNotifications = false;

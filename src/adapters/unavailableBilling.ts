@@ -4,7 +4,7 @@ function rejectRequest(): Promise<never> {
   return Promise.reject(new BillingError('unavailable'));
 }
 
-/** No store billing library is linked, so nothing is sold and no entitlement is granted. */
+/** No store billing library is linked, so every request rejects with `unavailable`. */
 export const unavailableBilling: Billing = {
   getPlans: rejectRequest,
   purchase: rejectRequest,

@@ -54,7 +54,7 @@ export function useMapScene(plan: RoutePlan | null, isPaused: boolean): MapScene
   const isStale = trip !== null && isRouteStale(trip);
 
   return {
-    isOnRoute: trip !== null && !isStale && !trip.mustTurnRound,
+    isOnRoute: trip !== null && !isStale && !trip.isUTurnRequired,
     vehicle: location && getVehicle(location, trip),
     turn: trip === null || isStale ? null : trip.turnArrow,
     route: extent

@@ -36,7 +36,7 @@ export interface Trip {
   /** True in a tunnel without fixes. Every field but `navState` then derives from the estimate. */
   isPositionEstimated: boolean;
   /** True while the heading is opposite to the route, in any `navState.state`. */
-  mustTurnRound: boolean;
+  isUTurnRequired: boolean;
   /** Set when a reroute failed with a client error, which is not retried on a timer. */
   rerouteFailure: ApiFailure | null;
   /** True once the route's end is reached. `arrived` can begin earlier. */

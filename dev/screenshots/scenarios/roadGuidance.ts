@@ -87,7 +87,7 @@ function buildWestboundTrace(): string {
   return ['ts,lat,lon,speedKmh,accuracyM,headingDeg', ...rows].join('\n');
 }
 
-const turnRoundStep: Step = {
+const uTurnStep: Step = {
   name: 'navigation-turn-round',
   action: async (app, destination) => {
     // The route leaves eastwards. Offline, no reroute replaces it.
@@ -98,7 +98,7 @@ const turnRoundStep: Step = {
     const buffer = Buffer.from(buildWestboundTrace());
     await (await fileChooser).setFiles({ name: 'trace.csv', mimeType: 'text/csv', buffer });
   },
-  expectedText: navigation.turnRound,
+  expectedText: navigation.uTurn,
 };
 
 const roadEndsStep: Step = {
@@ -140,7 +140,7 @@ const carSteps: Step[] = [
 
 export const roadGuidanceScenarios: Scenario[] = [
   { steps: phoneSteps },
-  { steps: [turnRoundStep] },
+  { steps: [uTurnStep] },
   { steps: [roadEndsStep] },
   { initialUrl: '/log', steps: carSteps.map((step) => ({ ...step, area: 'car' })) },
 ];

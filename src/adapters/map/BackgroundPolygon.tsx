@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Polygon } from 'react-native-maps';
 
-// Google Maps joins vertices the shorter way around, so each edge spans less than 180°.
+// Google Maps joins vertices along the shorter arc, so each edge spans less than 180°.
 const LONGITUDES = [-179.99, -60, 60, 179.99];
 const WORLD_OUTLINE = [
   ...LONGITUDES.map((longitude) => ({ latitude: 85, longitude })),

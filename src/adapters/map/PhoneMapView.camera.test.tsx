@@ -75,7 +75,7 @@ describe('transitions', () => {
     expect(nativeMap.camera.zoom).toBeCloseTo(15, 1);
   });
 
-  it('turns the shorter way through north', async () => {
+  it('interpolates the bearing from 0° to 340° through 350°', async () => {
     const { nativeMap, updateProps } = await renderPhoneMap();
 
     updateProps(buildTransition({ bearingDeg: 340 }));
@@ -84,7 +84,7 @@ describe('transitions', () => {
     expect(nativeMap.camera.heading).toBeCloseTo(350, 0);
   });
 
-  it('crosses the antimeridian the shorter way', async () => {
+  it('interpolates the longitude from 179° to -177° through -179°', async () => {
     const { nativeMap, updateProps } = await renderPhoneMap(
       buildTransition({ center: { lat: 0, lon: 179 } }),
     );
@@ -160,7 +160,7 @@ describeOnPlatform('ios', () => {
 });
 
 describeOnPlatform('android', () => {
-  it('limits the zoom', async () => {
+  it('sets minZoomLevel and maxZoomLevel', async () => {
     const { nativeMap } = await renderPhoneMap();
 
     expect(nativeMap.props).toMatchObject({ minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM });

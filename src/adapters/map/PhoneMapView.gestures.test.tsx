@@ -44,7 +44,7 @@ it('does not report its own camera move', async () => {
   expect(props.onGestureEnd).not.toHaveBeenCalled();
 });
 
-it('reports the center when the map settles after a pan', async () => {
+it('reports the center on regionChangeComplete after a pan', async () => {
   const { props, emitEvent } = await renderPhoneMap();
 
   await emitEvent('panDrag');
@@ -81,7 +81,7 @@ it('keeps the user’s pan when the native map is ready again', async () => {
   expect(nativeMap.cameraCalls).toHaveLength(expectedCallCount);
 });
 
-it('animates natively from where the user left the map', async () => {
+it('calls animateCamera for the first transition after a pan', async () => {
   const { nativeMap, emitEvent, updateProps } = await renderPhoneMap();
   await emitEvent('panDrag');
 

@@ -5,7 +5,7 @@ import { wrapDegrees } from '../../domain/geo';
 import type { CameraTransition, MapCamera } from '../../types/map';
 import { appLifecycle } from '../appLifecycle';
 
-/** Longitude and bearing take the shorter way around. */
+/** Longitude and bearing are interpolated along the shorter arc. */
 function interpolateCamera(from: MapCamera, to: MapCamera, progress: number): MapCamera {
   if (progress >= 1) return to;
   const lonDelta = wrapDegrees(to.center.lon - from.center.lon);
@@ -50,7 +50,7 @@ export class CameraAnimator {
 
     const startTimeMs = performance.now();
     const renderFrame = (): void => {
-      // In the background no display paces the frames.
+      // In the background, `requestAnimationFrame` is not synchronized to a display.
       const isAnimated = durationMs > 0 && appLifecycle.isInForeground();
       const progress = isAnimated ? (performance.now() - startTimeMs) / durationMs : 1;
       this.currentCamera = interpolateCamera(startCamera, camera, progress);
@@ -60,7 +60,7 @@ export class CameraAnimator {
     renderFrame();
   }
 
-  /** Leaves the camera to the user until the next transition. */
+  /** Stops camera updates until the next transition. */
   handleGesture(): void {
     this.isMovedByUser = true;
     this.cancelFrame();

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 /**
  * Android detaches the map of a hidden screen. If the map has not reported ready since it was
- * attached, it loses its tile overlay permanently. The returned key changes when such a map is shown
- * again; the returned handler takes the map's ready event.
+ * attached, it loses its tile overlay permanently. The returned key changes when such a map is
+ * shown again; the returned handler receives the map's ready event.
  */
 export function useNativeMapKey(isHidden: boolean): [number, () => void] {
   const [state, setState] = useState({ key: 0, isHidden, isReady: false });

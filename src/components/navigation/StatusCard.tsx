@@ -23,7 +23,7 @@ const WARNING_COLORS = { fill: 'warningFill', content: 'onWarningFill' } as cons
 
 const APPEARANCES: Record<TripStatus['kind'], StatusAppearance> = {
   recalculating: { fill: 'primaryFill', content: 'onFill' },
-  turnRound: { fill: 'primaryFill', content: 'onFill' },
+  uTurn: { fill: 'primaryFill', content: 'onFill' },
   noSignal: { ...WARNING_COLORS, icon: 'cloud-offline-outline' },
   offRoute: { ...WARNING_COLORS, icon: 'trail-sign-outline' },
   gpsLost: { ...WARNING_COLORS, icon: 'locate-outline' },

@@ -3,11 +3,7 @@ import { View } from 'react-native';
 
 import { usePalette } from '../../contexts/ColorSchemeContext';
 
-interface DividerProps {
-  leftInset?: number;
-}
-
-export function Divider({ leftInset = 0 }: DividerProps): ReactElement {
+export function Divider(): ReactElement {
   const palette = usePalette();
-  return <View style={{ height: 1, marginLeft: leftInset, backgroundColor: palette.outline }} />;
+  return <View style={{ height: 1, backgroundColor: palette.outline }} />;
 }

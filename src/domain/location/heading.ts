@@ -3,7 +3,7 @@ import { getBearingDeg } from '../geo';
 
 const MIN_HEADING_SPEED_KMH = 5;
 
-/** Returns the direction of travel at `fix`, or null when the car is too slow to have one. */
+/** Returns the direction of travel at `fix`, or null below `MIN_HEADING_SPEED_KMH`. */
 export function estimateHeadingDeg(previousFix: LocationFix | null, fix: TrackFix): number | null {
   if ((fix.speedKmh ?? 0) < MIN_HEADING_SPEED_KMH) return null;
   // Android reports 0 for a heading that is unavailable.

@@ -18,7 +18,7 @@ export function getTravelDistanceM(speedKmh: number, durationMs: number): number
   return (speedKmh / KMH_PER_MPS) * (durationMs / 1000);
 }
 
-/** The distance between two fixes that position error alone explains. */
+/** The largest distance between two fixes that position error alone can cause. */
 export function getPositionErrorM(from: LocationFix, to: LocationFix): number {
   return Math.max(MIN_POSITION_ERROR_M, from.accuracyM, to.accuracyM);
 }

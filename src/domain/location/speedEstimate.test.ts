@@ -43,7 +43,7 @@ describe('a reported speed of 0', () => {
     expect(estimateLastSpeedKmh([0, 5, 10, 15, 20], 0)).toBeCloseTo(18);
   });
 
-  it('is still replaced after the car slows to walking pace', () => {
+  it('is still replaced after the car slows to 3.6 km/h', () => {
     expect(estimateLastSpeedKmh([0, 5, 10, 15, 20, 21, 22, 23, 24, 25, 26], 0)).toBeCloseTo(3.6);
   });
 

@@ -36,7 +36,7 @@ export function deriveSpeedKmh(recentFixes: TrackFix[], fix: LocationFix): numbe
     // Android reports 0 for a speed that is unavailable.
     const isZeroSpeedInvalid = wasStopped
       ? hasSustainedProgress(path)
-      : isStillMoving(previousFix, fix);
+      : exceedsBrakingDistance(previousFix, fix);
     return isZeroSpeedInvalid ? measureSpeedKmh(previousFix, path) : null;
   }
   const speedKmh = measureSpeedKmh(previousFix, path);
@@ -54,7 +54,7 @@ function measureSpeedKmh(previousFix: TrackFix, path: LocationFix[]): number {
     // The latest interval may be position noise, which cancels out over the whole path.
     return netDistanceM <= getPositionErrorM(firstFix, fix) ? 0 : meanSpeedKmh;
   }
-  // Sideways position error lengthens an interval, but hardly adds to the advance.
+  // Cross-track error lengthens an interval, but has little effect on `advanceM`.
   const advanceM = netDistanceM - getDistanceM(firstFix, previousFix);
   const advanceSpeedKmh = getSpeedKmh(advanceM, fix.ts - previousFix.ts);
   const maxSpeedKmh = Math.max(advanceSpeedKmh, meanSpeedKmh);
@@ -62,7 +62,7 @@ function measureSpeedKmh(previousFix: TrackFix, path: LocationFix[]): number {
 }
 
 /** True when the car covered too much distance since `previousFix` to have braked to a stop. */
-function isStillMoving(previousFix: TrackFix, fix: LocationFix): boolean {
+function exceedsBrakingDistance(previousFix: TrackFix, fix: LocationFix): boolean {
   const displacementSpeedKmh = getDisplacementSpeedKmh(previousFix, fix);
   if (previousFix.isSpeedDerived) return displacementSpeedKmh >= MIN_MOVING_SPEED_KMH;
   const previousSpeedKmh = previousFix.speedKmh ?? 0;

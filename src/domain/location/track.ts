@@ -9,15 +9,15 @@ import { deriveSpeedKmh } from './speedEstimate';
 import type { LocationFix, TrackFix } from '../../types/location';
 import { getDistanceM, RADIANS_PER_DEGREE } from '../geo';
 
-/** This many consecutive pending fixes are confirmed wherever they lie. */
+/** This many consecutive pending fixes are confirmed at any position. */
 const MAX_PENDING_FIX_COUNT = 3;
 const RECENT_FIX_COUNT = 5;
-/** Thins a receiver faster than 1 Hz, so that `recentFixes` spans several seconds. */
+/** Downsamples a receiver faster than 1 Hz, so that `recentFixes` spans several seconds. */
 const MIN_RECENT_FIX_SPACING_MS = 800;
 
 /**
- * State of the filter that removes outliers and fills in missing speeds. A fix where
- * the car is expected passes at once. Any other is pending until later fixes confirm or drop it.
+ * State of the filter that removes outliers and fills in missing speeds. A fix at the predicted
+ * position is confirmed immediately. Any other is pending until later fixes confirm or drop it.
  */
 interface Track {
   /** Confirmed fixes, oldest first. The last one is the reference fix. */
@@ -78,7 +78,9 @@ export function isReachable(from: LocationFix, to: LocationFix): boolean {
   return getDisplacementSpeedKmh(from, to) <= MAX_SPEED_KMH;
 }
 
-/** True when the highest known speed and the position error explain the distance between fixes. */
+/**
+ * True when `distanceM` is at most the travel at the highest known speed plus the position error.
+ */
 function isExpected(
   from: LocationFix,
   to: LocationFix,
@@ -94,7 +96,10 @@ function isExpected(
   );
 }
 
-/** True when `fix` needs no confirmation: it is where the car stood, or the expected distance on. */
+/**
+ * True when `fix` needs no confirmation: it is within the position error or the expected travel
+ * distance of the reference fix.
+ */
 function continuesTrack(track: Track, fix: LocationFix): boolean {
   const { recentFixes } = track;
   const referenceFix = recentFixes[recentFixes.length - 1];

@@ -33,7 +33,7 @@ it.each([
   },
 );
 
-it('arrives without a reroute when the car parks at the place, away from the route', () => {
+it('arrives without a reroute when the car parks at a destination off the route', () => {
   const harness = startTowards(1200, 1000);
 
   harness.parkAt([1180, 1000], 10);
@@ -42,7 +42,7 @@ it('arrives without a reroute when the car parks at the place, away from the rou
   expect(harness.getEvents('requestRoute')).toEqual([]);
 });
 
-it('arrives at 99% of a long route, with road still ahead', () => {
+it('is arrived at 99% of a 50 km route, before guidance finishes', () => {
   const harness = startHarness([
     [0, 0],
     [50_000, 0],
@@ -63,7 +63,7 @@ it('ignores fixes after guidance has finished', () => {
   expect(harness.events).toEqual([]);
 });
 
-it.each([1, 2])('finishes at once on a zero-length route of %i points', (pointCount) => {
+it.each([1, 2])('finishes immediately on a zero-length route of %i points', (pointCount) => {
   const harness = startHarness(Array(pointCount).fill([0, 0]), { tracking: true });
 
   expect(harness.trip).toMatchObject(FINISHED);
@@ -78,7 +78,7 @@ describe('a destination 20 m away across a divided road', () => {
     return harness;
   }
 
-  it('stays arrived while the banner continues', () => {
+  it('stays arrived and updates distanceToManeuverM', () => {
     const { trip } = passDestination();
 
     expect(trip).toMatchObject(ARRIVED_EARLY);
@@ -94,7 +94,7 @@ describe('a destination 20 m away across a divided road', () => {
     expect(harness.spokenTexts.indexOf(ARRIVAL)).toBe(harness.spokenTexts.length - 1);
   });
 
-  it('leaves arrived when the car goes off the route', () => {
+  it('changes from arrived to recalculating off the route', () => {
     const harness = passDestination();
 
     harness.parkAt([700, -80], 3);
@@ -118,11 +118,11 @@ it.each([
 );
 
 describe('a place 946 m from the end of the route', () => {
-  it('has that distance as its gap', () => {
+  it('has a destinationGapM of 946', () => {
     expect(startTowards(1946, 1000).trip.destinationGapM).toBeCloseTo(946, 0);
   });
 
-  it('is not announced as reached', () => {
+  it('gets a prompt with the remaining distance instead of the arrival prompt', () => {
     const harness = startTowards(1946, 1000);
 
     harness.driveTo(2000);
@@ -133,6 +133,6 @@ describe('a place 946 m from the end of the route', () => {
   });
 });
 
-it('reports no gap for a place within 100 m of the end of the route', () => {
+it('has a destinationGapM of null for a place within 100 m of the end of the route', () => {
   expect(startTowards(1099, 1000).trip.destinationGapM).toBeNull();
 });

@@ -7,7 +7,7 @@ const ARRIVAL_PERCENT = 99;
 /** A round trip starts at its destination, and leaves `arrived` within this distance. */
 const DEPARTURE_DISTANCE_M = 100;
 
-/** `arrived` can begin with road still ahead. Guidance finishes only at the end of the route. */
+/** `arrived` can begin before the end of the route. `isFinished` is set only at the end. */
 export function updateArrival(state: GuidanceState): GuidanceUpdate {
   const { route, routePolyline, navState, lastFix } = state;
   if (isRerouting(navState)) return { state, events: [] };

@@ -4,13 +4,13 @@ import { RADIANS_PER_DEGREE } from '../geo';
 const POSITION_SCALE_M = 10;
 const ALONG_TRACK_SCALE_M = 25;
 const ALONG_TRACK_WEIGHT = 1.5;
-/** After a gap in fixes, the car may have queued or sped up. */
+/** After a gap in fixes, the car's speed may have changed, so `expectedM` has less weight. */
 const ALONG_TRACK_WEIGHT_AFTER_GAP = 0.6;
 const HEADING_WEIGHT = 3.5;
 /** A candidate stays plausible up to this much above the lowest cost. An opposite heading is not. */
 const MAX_PLAUSIBLE_EXTRA_COST = 5;
 
-/** Where the car should be, judging by everything but the position of the current fix. */
+/** The predicted position, from every input except the coordinates of the current fix. */
 interface MotionPrediction {
   /** The car is known to have passed this point. */
   minimumM: number;
@@ -19,7 +19,7 @@ interface MotionPrediction {
   headingDeg: number | null;
 }
 
-/** Picks the candidate that best fits the fix, its heading and the expected distance. */
+/** Selects the candidate that best fits the fix, its heading and the expected distance. */
 export function selectCandidate(
   { candidates, nearestDistanceM }: SegmentSearchResult,
   prediction: MotionPrediction,
@@ -49,7 +49,7 @@ export function findEarliestPlausibleM(
   return Math.min(best.alongTrackM, ...positionsM);
 }
 
-/** A negative log-likelihood. The position term grows fastest, so a clear position decides. */
+/** A negative log-likelihood. The position term is quadratic, so it dominates for a large error. */
 function computeCost(
   { alongTrackM, bearingDeg, crossTrackDistanceM }: SegmentProjection,
   nearestDistanceM: number,

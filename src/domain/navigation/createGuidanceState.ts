@@ -8,13 +8,13 @@ import { createRoadIndex } from './roads';
 import { trimRouteLine } from './routeLine';
 import { createInitialMatch, matchFixToRoute } from './routeMatching';
 import { createRoutePolyline } from './routePolyline';
-import { createVoiceState, type PromptTimer } from './voiceState';
+import { createVoiceState, type PromptDurationEstimator } from './voiceState';
 import type { LocationFix } from '../../types/location';
 import type { Route } from '../../types/navigation';
 
 export interface GuidanceContext {
   timeMs: number;
-  getPromptDurationS: PromptTimer;
+  getPromptDurationS: PromptDurationEstimator;
 }
 
 /** The state on `route` with the car at `fix`, or anywhere from `progressM` on without one. */
@@ -29,7 +29,7 @@ export function createGuidanceState(
   const initialMatch = createInitialMatch(progressM);
   const match = fix ? matchFixToRoute(routePolyline, initialMatch, fix) : initialMatch;
   const headingDeg = fix && getTravelHeadingDeg(fix);
-  const startsAgainstCar =
+  const isStartOpposed =
     headingDeg !== null &&
     match.progressM < routePolyline.lengthM &&
     isOpposed(getRouteBearingDeg(routePolyline, match.progressM), headingDeg);
@@ -53,7 +53,7 @@ export function createGuidanceState(
     },
     recentTopSpeedMps: 0,
     offRouteFixCount: 0,
-    opposedFixCount: startsAgainstCar ? OPPOSED_FIX_COUNT : 0,
+    opposedFixCount: isStartOpposed ? OPPOSED_FIX_COUNT : 0,
     detour: null,
     reroute: { request: null, retryAtMs: null, failure: null },
     voice: createVoiceState(getPromptDurationS),

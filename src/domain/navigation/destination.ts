@@ -10,13 +10,13 @@ export function getDestination({ destLat, destLon }: Route): Coordinate {
   return { lat: destLat, lon: destLon };
 }
 
-/** The route's last point counts too, because many places lie far from a road. */
+/** Also true near the route's last point, because a destination can be far from any road. */
 export function isAtDestination(route: Route, coordinate: Coordinate): boolean {
   const lastPoint = toCoordinate(route.geometry[route.geometry.length - 1]);
   return isWithinRadius(coordinate, getDestination(route)) || isWithinRadius(coordinate, lastPoint);
 }
 
-/** The latitudes rule out most fixes, at a fraction of the cost of a distance. */
+/** The latitude comparison rejects most fixes without the cost of `getDistanceM`. */
 function isWithinRadius(first: Coordinate, second: Coordinate): boolean {
   return (
     Math.abs(first.lat - second.lat) * METERS_PER_DEGREE <= ARRIVAL_RADIUS_M &&

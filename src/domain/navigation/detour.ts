@@ -31,7 +31,7 @@ export function extendDetour(detour: Detour, fix: LocationFix): Detour {
   return isChordComplete ? { tripDistanceM: measureDetourM(detour, fix), anchor: fix } : detour;
 }
 
-/** Sets `completedDistanceM` so that the trip's distance carries on from the matched point. */
+/** Sets `completedDistanceM` so that the trip's distance continues from the matched point. */
 export function endDetour(state: GuidanceState, detour: Detour): GuidanceState {
   const completedDistanceM = measureDetourM(detour, state.lastFix) - state.match.progressM;
   return { ...state, detour: null, route: { ...state.route, completedDistanceM } };

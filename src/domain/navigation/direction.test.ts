@@ -21,38 +21,38 @@ function startSouthbound(speedKmh, roadSegments = undefined) {
   return new GuidanceHarness(startGuidance(route, fix, GUIDANCE_CONTEXT));
 }
 
-describe('a car that faces against its route', () => {
-  it('is told to turn round by banner and voice', () => {
+describe('a heading opposite to the route', () => {
+  it('sets isUTurnRequired and speaks the U-turn prompt', () => {
     const harness = startSouthbound(50);
 
-    expect(harness.trip.mustTurnRound).toBe(true);
+    expect(harness.trip.isUTurnRequired).toBe(true);
     expect(harness.spokenTexts).toEqual([U_TURN]);
   });
 
-  it('is not snapped to the line', () => {
+  it('has no snappedPosition', () => {
     expect(startSouthbound(50).trip.snappedPosition).toBeNull();
   });
 
-  it('is still told to turn round after it stops', () => {
+  it('keeps isUTurnRequired after the car stops', () => {
     const harness = startSouthbound(50);
 
     harness.parkAt([-10, 0], 5);
 
-    expect(harness.trip.mustTurnRound).toBe(true);
+    expect(harness.trip.isUTurnRequired).toBe(true);
   });
 
-  it('hears its first turn once it has turned round', () => {
+  it('clears isUTurnRequired and speaks the first maneuver after the U-turn', () => {
     const harness = startSouthbound(50);
     harness.parkAt([0, 0], 5);
 
     harness.driveTo(10);
 
-    expect(harness.trip.mustTurnRound).toBe(false);
+    expect(harness.trip.isUTurnRequired).toBe(false);
     expect(harness.spokenTexts).toEqual([U_TURN, 'In 1 kilometre, turn right onto Street 1']);
   });
 });
 
-describe('a car that drives on for 1 km after a U-turn instruction', () => {
+describe('a car that continues for 1 km after a U-turn instruction', () => {
   /** Each response leads back north. */
   function driveSouth() {
     const harness = startSouthbound(36);
@@ -67,35 +67,35 @@ describe('a car that drives on for 1 km after a U-turn instruction', () => {
     return { harness, trips };
   }
 
-  it('keeps the instruction and its real heading throughout', () => {
+  it('has isUTurnRequired and no snappedPosition at every fix', () => {
     const { trips } = driveSouth();
 
-    expect(trips.filter((trip) => !trip.mustTurnRound || trip.snappedPosition)).toEqual([]);
+    expect(trips.filter((trip) => !trip.isUTurnRequired || trip.snappedPosition)).toEqual([]);
   });
 
-  it('hears it once, without a vibration', () => {
+  it('gets one U-turn prompt and no wentOffRoute event', () => {
     const { harness } = driveSouth();
 
     expect(harness.spokenTexts).toEqual([U_TURN]);
     expect(harness.getEvents('wentOffRoute')).toEqual([]);
   });
 
-  it('requests a route every 300 m', () => {
+  it('requests at most one route per 300 m', () => {
     expect(driveSouth().harness.getEvents('requestRoute').length).toBeLessThanOrEqual(4);
   });
 });
 
 describe('on a divided road', () => {
-  it('asks for no U-turn at Start, and requests a route after three fixes', () => {
+  it('reroutes without a U-turn prompt after three opposed fixes', () => {
     const harness = startSouthbound(36, ONE_WAY);
 
     harness.driveStraight([0, 0], 180, 3);
 
-    expect(harness.trip.mustTurnRound).toBe(false);
+    expect(harness.trip.isUTurnRequired).toBe(false);
     expect(harness.spokenTexts).toEqual(['Recalculating']);
   });
 
-  it('never follows a new route that starts in the opposite direction', () => {
+  it('rejects every new route that starts in the opposite direction', () => {
     const harness = startHarness();
     harness.driveStraight([0, 0], 90, 10);
     const westbound = buildResponse([[0, 100], ...CORNER]);
@@ -108,10 +108,10 @@ describe('on a divided road', () => {
 });
 
 it('ignores the heading of a stationary car', () => {
-  expect(startSouthbound(0).trip.mustTurnRound).toBe(false);
+  expect(startSouthbound(0).trip.isUTurnRequired).toBe(false);
 });
 
-it('asks for no U-turn in hairpin bends', () => {
+it('speaks no U-turn prompt in hairpin bends', () => {
   const harness = startHarness(buildHairpins(15));
 
   harness.driveTo(1500, 15);

@@ -7,7 +7,10 @@ import type { LocationFix } from '../../types/location';
 /** Fewer opposed fixes can be a heading that lags in a hairpin bend. */
 export const OPPOSED_FIX_COUNT = 3;
 
-/** The count rises only beside the route. Further away it holds until the heading changes. */
+/**
+ * Increments `count` only for a matched fix. An unmatched fix with an opposed heading leaves it
+ * unchanged.
+ */
 export function countOpposedFixes(count: number, match: RouteMatch, fix: LocationFix): number {
   const headingDeg = getTravelHeadingDeg(fix);
   if (headingDeg === null) return count;
@@ -15,22 +18,22 @@ export function countOpposedFixes(count: number, match: RouteMatch, fix: Locatio
   return match.isMatched ? count + 1 : count;
 }
 
-function isAgainstRoute({ opposedFixCount }: GuidanceState): boolean {
+function isHeadingOpposed({ opposedFixCount }: GuidanceState): boolean {
   return opposedFixCount >= OPPOSED_FIX_COUNT;
 }
 
 /** The route is on a one-way or divided road, so the car is on another road. */
 export function isWrongWay(state: GuidanceState): boolean {
   return (
-    isAgainstRoute(state) &&
+    isHeadingOpposed(state) &&
     findRoadSegment(state.roadIndex, state.match.progressM)?.isOneWay === true
   );
 }
 
-export function mustTurnRound(state: GuidanceState): boolean {
-  return isAgainstRoute(state) && !isWrongWay(state) && !state.isFinished;
+export function isUTurnRequired(state: GuidanceState): boolean {
+  return isHeadingOpposed(state) && !isWrongWay(state) && !state.isFinished;
 }
 
 export function isFollowingRoute(state: GuidanceState): boolean {
-  return state.match.isMatched && !isAgainstRoute(state);
+  return state.match.isMatched && !isHeadingOpposed(state);
 }

@@ -19,14 +19,15 @@ export function applyFix(previous: GuidanceState, fix: LocationFix): GuidanceSta
   const recentTopSpeedMps = getRecentTopSpeedMps(previous, fix, match);
   const state = { ...previous, lastFix: fix, match, opposedFixCount, recentTopSpeedMps };
 
-  // A car at its destination needs no new route, however far that is from the road.
+  // A car at its destination needs no new route, at any distance from the road.
   if ((isOffRoute(match) || isWrongWay(state)) && !isAtDestination(state.route, fix)) {
     const detour = extendDetour(state.detour ?? startDetour(state), fix);
     return { ...state, offRouteFixCount: state.offRouteFixCount + 1, detour };
   }
   if (state.detour === null) return state;
 
-  // Fewer fixes off the route are position error, and leave the percentage as the spec has it.
+  // Fewer than `OFF_ROUTE_FIX_COUNT` fixes are position error, and do not change
+  // `completedDistanceM`.
   const isPositionError = state.offRouteFixCount < OFF_ROUTE_FIX_COUNT && state.detour.anchor;
   const rejoinedState = isPositionError ? state : endDetour(state, state.detour);
   return { ...rejoinedState, detour: null, offRouteFixCount: 0 };
@@ -35,7 +36,8 @@ export function applyFix(previous: GuidanceState, fix: LocationFix): GuidanceSta
 function matchFix(state: GuidanceState, fix: LocationFix): RouteMatch {
   const match = matchFixToRoute(state.routePolyline, state.match, fix);
   return (
-    (match.isMatched ? matchBeyondTunnel(state, match, fix) : rejoinAnywhere(state, fix)) ?? match
+    (match.isMatched ? matchBeyondTunnel(state, match, fix) : matchOnWholeRoute(state, fix)) ??
+    match
   );
 }
 
@@ -54,14 +56,16 @@ function matchBeyondTunnel(
   return isAtPortal ? surfaceMatch : null;
 }
 
-/** A car that has no new route on its way may rejoin the old one anywhere, even further back. */
-function rejoinAnywhere(
+/**
+ * In `noSignal` and `offRoute`, searches the whole route, including the part before `progressM`.
+ */
+function matchOnWholeRoute(
   { navState, routePolyline }: GuidanceState,
   fix: LocationFix,
 ): RouteMatch | null {
   const headingDeg = getTravelHeadingDeg(fix);
-  const isWithoutRoute = navState.state === 'noSignal' || navState.state === 'offRoute';
-  if (!isWithoutRoute || headingDeg === null) return null;
+  const isRerouteUnavailable = navState.state === 'noSignal' || navState.state === 'offRoute';
+  if (!isRerouteUnavailable || headingDeg === null) return null;
 
   const positionM = findAlignedPositionM(routePolyline, fix, headingDeg);
   return positionM === null

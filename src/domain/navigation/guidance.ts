@@ -23,14 +23,14 @@ import type { ApiFailure } from '../../types/api';
 import type { LocationFix } from '../../types/location';
 import type { Route } from '../../types/navigation';
 
-/** A prompt for a fix delivered later than this would describe a road already driven. */
+/** A fix delivered later than this triggers no prompt, because its position is stale. */
 const MAX_PROMPT_DELAY_MS = 10_000;
 const VOICE_TRANSITIONS = [announceUTurn, updateManeuverPrompts, announceMilestone];
 
 export type GuidanceInput =
-  /** Accepted fixes in time order. Events describe only the situation after the last one. */
+  /** Accepted fixes in time order. Events describe only the state after the last one. */
   | { type: 'fixes'; fixes: LocationFix[] }
-  /** The time of `getDeadlineMs` has come. */
+  /** Dispatched at the time that `getDeadlineMs` returned. */
   | { type: 'deadline' }
   | { type: 'rerouteSucceeded'; response: RouteResponse; metadata: RouteMetadata }
   | { type: 'rerouteFailed'; failure: ApiFailure }
@@ -129,7 +129,7 @@ function applyResponse(
   );
 }
 
-/** Milestones, the trip's distance and what the driver has been told carry over. */
+/** Preserves the fired milestones, the trip distance and the state of spoken prompts. */
 function replaceRoute(previous: GuidanceState, newRoute: Route): GuidanceUpdate {
   const { lastFix, recentTopSpeedMps, reroute, timeMs, voice } = previous;
   const context = { timeMs, getPromptDurationS: voice.getDurationS };

@@ -24,7 +24,7 @@ export interface GuidanceState {
   /** Follows fixes only. Milestones, arrival and storage read it. */
   navState: NavState;
   position: GuidancePosition;
-  /** The highest speed of the last minute or so. It decays towards the current speed. */
+  /** The recent maximum speed. It decays linearly towards the current speed. */
   recentTopSpeedMps: number;
   /** Consecutive fixes off the route. */
   offRouteFixCount: number;
@@ -40,7 +40,10 @@ export interface GuidanceState {
   isFinished: boolean;
 }
 
-/** What the banner, the line and the voice follow: the match, or an estimate in a tunnel. */
+/**
+ * The position for the banner, the route line and the prompts: the match, or an estimate in a
+ * tunnel.
+ */
 export interface GuidancePosition {
   alongTrackM: number;
   isEstimated: boolean;
@@ -86,7 +89,7 @@ export type GuidanceEvent =
 
 export interface GuidanceUpdate {
   state: GuidanceState;
-  /** Effects for the caller to carry out, in order. */
+  /** Effects for the caller to execute, in order. */
   events: GuidanceEvent[];
 }
 

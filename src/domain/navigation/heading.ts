@@ -30,7 +30,7 @@ export function isOpposed(bearingDeg: number, headingDeg: number): boolean {
   return Math.abs(wrapDegrees(bearingDeg - headingDeg)) >= MIN_OPPOSED_ANGLE_DEG;
 }
 
-/** The direction in which the route leads away from `alongTrackM`. */
+/** The bearing of the route at `alongTrackM`. */
 export function getRouteBearingDeg(routePolyline: RoutePolyline, alongTrackM: number): number {
   return getBearingDeg(
     getPositionAtDistance(routePolyline, alongTrackM),
@@ -39,8 +39,8 @@ export function getRouteBearingDeg(routePolyline: RoutePolyline, alongTrackM: nu
 }
 
 /**
- * The distance along the route of its nearest point that is on the road of `position` and leads the way
- * that the car travels, or null. It searches the whole route.
+ * The distance along the route of the nearest point that is within `MAX_ON_ROAD_DISTANCE_M` of
+ * `position` and aligned with `headingDeg`, or null. It searches the whole route.
  */
 export function findAlignedPositionM(
   routePolyline: RoutePolyline,

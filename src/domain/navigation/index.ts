@@ -2,7 +2,7 @@ export type { GuidanceContext } from './createGuidanceState';
 export { createRoute, type RouteMetadata, type TripOptions } from './createRoute';
 export { getDestinationGapM } from './destination';
 export { getTripDistanceM } from './detour';
-export { isFollowingRoute, mustTurnRound } from './direction';
+export { isFollowingRoute, isUTurnRequired } from './direction';
 export {
   getDeadlineMs,
   type GuidanceInput,

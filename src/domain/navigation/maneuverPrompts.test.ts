@@ -81,7 +81,7 @@ describe.each([80, 100, 120, 130, 160])('at %i km/h', (speedKmh) => {
   });
 });
 
-it('says how far to continue on entering a step over 5 km', () => {
+it('speaks a continue prompt on entering a step over 5 km', () => {
   const harness = startHarness([
     [0, 0],
     [1000, 0],
@@ -93,7 +93,7 @@ it('says how far to continue on entering a step over 5 km', () => {
   expect(harness.spokenTexts.at(-1)).toBe('Continue for 12 kilometres');
 });
 
-it('does not repeat a prompt while the position wavers around its threshold', () => {
+it('does not repeat a prompt while the position oscillates around its threshold', () => {
   const harness = startHarness();
   harness.driveTo(490);
   harness.clearEvents();
@@ -110,7 +110,7 @@ it.each([
   { distanceM: 120, expected: ['In 120 metres'] },
   { distanceM: 80, expected: ['In 80 metres'] },
 ])(
-  'speaks the true distance of a step that starts $distanceM m from its turn',
+  'speaks the actual distance of a step that starts $distanceM m from its turn',
   ({ distanceM, expected }) => {
     const harness = startHarness([
       [0, 0],
@@ -198,7 +198,7 @@ it('announces the next maneuver at the first fix of a resumed trip', () => {
   expect(harness.spokenTexts).toEqual(['In 700 metres, you will arrive']);
 });
 
-it('names the side of the destination on the approach and at arrival', () => {
+it('speaks the side of the destination on the approach and at arrival', () => {
   const harness = startHarnessOn(withStep(buildResponse(CORNER), 2, { arrivalSide: 'left' }));
 
   harness.driveTo(2000);
@@ -237,13 +237,14 @@ describe('a 172 m passage through a roundabout', () => {
     expect(harness.trip.distanceToManeuverM).toBeCloseTo(22, 0);
   });
 
-  it('has a prompt at the exit', () => {
+  it.each([
+    [1130, 'Take the fourth exit'],
+    [1160, 'Take this exit'],
+  ])('at %i m has the latest prompt "%s"', (progressM, expectedText) => {
     const harness = startBeforeRoundabout();
-    harness.driveTo(1130);
-    expect(harness.spokenTexts.at(-1)).toBe('Take the fourth exit');
 
-    harness.driveTo(1160);
+    harness.driveTo(progressM);
 
-    expect(harness.spokenTexts.at(-1)).toBe('Take this exit');
+    expect(harness.spokenTexts.at(-1)).toBe(expectedText);
   });
 });

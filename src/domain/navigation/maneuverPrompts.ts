@@ -19,13 +19,17 @@ import { KMH_PER_MPS } from '../../utils/units';
 
 /** A step over 5 km has at least this much left when its maneuver becomes the next one. */
 const MIN_CONTINUE_DISTANCE_M = 4850;
-/** A prompt names its threshold when the car has crossed it by at most this much. */
+/**
+ * A prompt speaks `thresholdM` as its distance when the car has crossed it by at most this much.
+ */
 const THRESHOLD_TOLERANCE_FRACTION = 0.12;
 const MIN_THRESHOLD_TOLERANCE_M = 30;
 /** Up to this speed, a "then" clause may end after the junction. */
 const MAX_TURNING_SPEED_MPS = 60 / KMH_PER_MPS;
 
-/** Emits the prompt that is due for the next maneuver. Earlier prompts that were missed lapse. */
+/**
+ * Emits the prompt that is due for the next maneuver. Earlier prompts that were missed are skipped.
+ */
 export function updateManeuverPrompts(state: GuidanceState): GuidanceUpdate {
   if (!isFollowingRoute(state)) return discardPendingPrompt(state);
   return state.voice.maneuverIndex === state.position.nextManeuverIndex
@@ -56,8 +60,8 @@ function beginManeuver(previousState: GuidanceState): GuidanceUpdate {
 }
 
 function speakDuePrompt(state: GuidanceState, isNewManeuver: boolean): GuidanceUpdate {
-  const mayWaitForNextFix = getSpeechStartMs(state) - state.timeMs > FIX_INTERVAL_S * 1000;
-  if (mayWaitForNextFix && !isNewManeuver) return { state, events: [] };
+  const canDeferToNextFix = getSpeechStartMs(state) - state.timeMs > FIX_INTERVAL_S * 1000;
+  if (canDeferToNextFix && !isNewManeuver) return { state, events: [] };
   const approach = getApproach(state);
   const due = state.voice.schedule.findLast(
     (prompt) => getDistanceUntilDueM(prompt, approach) <= 0,
@@ -94,7 +98,7 @@ function speakAdvancePrompt(
 
   const travelM = speedMps * durationS;
   const toleranceM = Math.max(MIN_THRESHOLD_TOLERANCE_M, thresholdM * THRESHOLD_TOLERANCE_FRACTION);
-  // At speed a prompt starts before its threshold, and ends about there.
+  // At high speed, a prompt starts before `thresholdM` and ends near it.
   const isAtThreshold =
     !isNewManeuver &&
     distanceM >= thresholdM - toleranceM &&
@@ -119,7 +123,7 @@ function speakFinalPrompt(state: GuidanceState, approach: Approach): GuidanceUpd
     omitThenSteps(shortPrompt),
   ];
   const fittingForm = forms.find((form) => hasTimeToSpeak(approach, getRequiredTimeS(state, form)));
-  // A late prompt is better than none for a maneuver that the driver has not heard of.
+  // A step beyond `announcedIndex` gets `shortPrompt` even when it ends after the junction.
   const prompt = fittingForm ?? (step.index > announcedIndex ? shortPrompt : null);
   if (prompt === null || step.maneuverType === 'arrive') {
     return { state: setVoice(state, { schedule: createSchedule(state, 0) }), events: [] };

@@ -49,7 +49,7 @@ describe('the next step', () => {
 });
 
 describe('remaining time', () => {
-  it('comes from the timeS of the remaining steps', () => {
+  it('is derived from the timeS of the remaining steps', () => {
     const steps = [{ ...depart, timeS: 40 }, { ...turn, timeS: 300 }, arrive];
     const harness = startWithResponse({ timeS: 340, steps });
 
@@ -58,7 +58,7 @@ describe('remaining time', () => {
     expect(harness.trip.remainingTimeS).toBeCloseTo(310);
   });
 
-  it('follows the distance when the route has no steps', () => {
+  it('is proportional to the remaining distance when the route has no steps', () => {
     const harness = startWithResponse({ timeS: 400, steps: [] });
 
     harness.driveTo(500);
@@ -76,7 +76,7 @@ describe('a sparse response', () => {
     fromIndex: 0,
   };
 
-  it('leads to the destination when it has no steps', () => {
+  it('has arrive as the next step when it has no steps', () => {
     const harness = startWithResponse({ steps: [] });
 
     expect(harness.trip.nextStep.maneuverType).toBe('arrive');
@@ -90,7 +90,7 @@ describe('a sparse response', () => {
     expect(harness.spokenTexts).toEqual(['Turn left']);
   });
 
-  it('leads to the destination after its only step', () => {
+  it('has arrive as the next step after its only step', () => {
     const harness = startWithResponse({ steps: [onlyStep] });
 
     harness.driveTo(100);
@@ -105,7 +105,7 @@ describe('a sparse response', () => {
     expect(startWithResponse({ steps }).trip.route.steps).toMatchObject([depart, turn, arrive]);
   });
 
-  it('has its steps put in route order', () => {
+  it('has its steps sorted by fromIndex', () => {
     const { route } = startWithResponse({ steps: [arrive, turn, depart] }).trip;
 
     expect(route.steps).toMatchObject([depart, turn, arrive]);

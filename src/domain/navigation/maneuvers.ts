@@ -23,7 +23,7 @@ export interface Maneuver {
 export function createManeuvers(route: Route, routePolyline: RoutePolyline): Maneuver[] {
   const { geometryDistancesM, lengthM } = routePolyline;
   let stepsTimeS = route.steps.reduce((sumS, step) => sumS + step.timeS, 0);
-  // Time that no step accounts for is spread evenly over the route.
+  // The part of `totalTimeS` that belongs to no step is distributed evenly over the route.
   const unassignedTimeS = Math.max(0, route.totalTimeS - stepsTimeS);
 
   return route.steps.map((step, index) => {

@@ -1,4 +1,4 @@
-/** The gains that the filter settles at. They are low, so the estimate carries through a U-turn. */
+/** The steady-state gains. They are low, so the estimate keeps advancing through a U-turn. */
 const MIN_POSITION_GAIN = 0.25;
 const MIN_SPEED_GAIN = 0.03;
 
@@ -21,7 +21,9 @@ export function predictMotion(
   return { alongTrackM: alongTrackM + speedMps * elapsedS, speedMps, sampleCount };
 }
 
-/** Until the gains settle, they are those of a least-squares line through the samples so far. */
+/**
+ * Before the steady state, the gains are those of a least-squares line through the samples so far.
+ */
 export function correctMotion(
   prediction: MotionEstimate,
   measuredM: number,
@@ -30,7 +32,7 @@ export function correctMotion(
   const sampleCount = prediction.sampleCount + 1;
   const divisor = sampleCount * (sampleCount + 1);
   const speedGain = Math.max(MIN_SPEED_GAIN, 6 / divisor);
-  // The longer the prediction, the less it counts.
+  // The weight of the prediction decreases with `elapsedS`.
   const positionGain = Math.max(
     Math.min(1, MIN_POSITION_GAIN * elapsedS),
     (4 * sampleCount - 2) / divisor,

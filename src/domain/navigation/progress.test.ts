@@ -21,7 +21,7 @@ function startDetour() {
 
 describe('percent', () => {
   it.each([0, 1500, 2000, 8200])(
-    'is the floored share of the geometry when distanceM is %i',
+    'is the floored fraction of the geometry when distanceM is %i',
     (distanceM) => {
       const harness = startHarnessOn({ ...buildResponse(CORNER), distanceM });
 
@@ -64,7 +64,7 @@ describe('milestones', () => {
     expect(getMilestones(harness)).toEqual([]);
   });
 
-  it('fire once per trip when a detour takes the percentage back below 50', () => {
+  it('fire once per trip when a detour reduces percent to below 50', () => {
     const harness = startDetour();
 
     harness.driveTo(2790);

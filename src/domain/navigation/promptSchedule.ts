@@ -11,7 +11,7 @@ const EARLY_THRESHOLD_M = 2000;
 const ADVANCE_THRESHOLDS_M = [EARLY_THRESHOLD_M, 500, 100];
 const FINAL_THRESHOLD_M = 15;
 const MIN_EARLY_PROMPT_SPEED_MPS = 80 / KMH_PER_MPS;
-/** Nearer than this, the early prompt would run into the one at 500 m. */
+/** Below this distance, the early prompt would overlap the one at 500 m. */
 const MIN_EARLY_PROMPT_DISTANCE_M = 1000;
 /** A step up to this length is too short for an advance prompt. */
 export const MIN_ADVANCE_DISTANCE_M = 50;
@@ -119,7 +119,9 @@ export function createFinalPrompt(state: GuidanceState, isDetailed: boolean): Ma
   return { kind: 'maneuver', step: maneuver.step, distanceM: null, isDetailed, thenSteps };
 }
 
-/** A step too short for a prompt of its own cannot announce its successor, so the chain goes on. */
+/**
+ * The steps of the "then" clause. A step that is too short for its own prompt adds its successor.
+ */
 export function getThenSteps({ maneuvers, position }: GuidanceState): Step[] {
   const thenSteps: Step[] = [];
   let thenStep = getThenStep(maneuvers, position.nextManeuverIndex);

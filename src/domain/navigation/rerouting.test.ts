@@ -30,7 +30,7 @@ describe('going off the route', () => {
     ]);
   });
 
-  it('needs the three fixes to be consecutive', () => {
+  it('requests no route when the off-route fixes are not consecutive', () => {
     const harness = startHarness();
 
     harness.parkAt(OFF_ROUTE, 2);
@@ -40,7 +40,7 @@ describe('going off the route', () => {
     expect(harness.getEvents('requestRoute')).toEqual([]);
   });
 
-  it('keeps one request in flight however far the car moves', () => {
+  it('sends no second request while one is in flight', () => {
     const harness = startOffRoute();
 
     harness.parkAt([0, 300], 5);
@@ -70,7 +70,7 @@ describe('a car parked away from any road', () => {
     expect(harness.getEvents('wentOffRoute')).toHaveLength(1);
   });
 
-  it('asks again after moving 50 m', () => {
+  it('requests another route after moving 50 m', () => {
     const harness = parkAfterReroute();
 
     harness.parkAt([0, 131], 1);
@@ -133,7 +133,7 @@ describe('a failed reroute', () => {
   });
 
   it.each(['network', 'rejected'])(
-    'forgets a %s failure when the car rejoins the route',
+    'clears a %s failure when the car rejoins the route',
     (failure) => {
       const harness = failReroute(failure);
 
@@ -177,7 +177,7 @@ describe('a car that gets no new route', () => {
     expect(harness.state.navState.state).toBe('noSignal');
   });
 
-  it('counts the distance driven off the route', () => {
+  it('includes the distance off the route in tripDistanceM', () => {
     const harness = returnToStartOffline();
 
     harness.driveStraight([0, 0], 0, 5);
@@ -204,7 +204,7 @@ describe('a response that takes 5 s at 60 km/h', () => {
     ];
   }
 
-  it('loses the part of the route that the car has passed', () => {
+  it('is trimmed to start at the position of the car', () => {
     const harness = waitForResponse();
 
     harness.receiveRoute(buildTurnAt(100, 600));
@@ -217,7 +217,7 @@ describe('a response that takes 5 s at 60 km/h', () => {
   it.each([
     ['has passed', 120],
     ['cannot brake for', 210],
-  ])('is replaced by a request from ahead when the car %s its first turn', (_label, turnM) => {
+  ])('is replaced by a lookahead request when the car %s its first turn', (_label, turnM) => {
     const harness = waitForResponse();
 
     harness.receiveRoute(buildTurnAt(100, turnM));
@@ -228,7 +228,7 @@ describe('a response that takes 5 s at 60 km/h', () => {
     expect(harness.spokenTexts).toEqual([]);
   });
 
-  it('joins a route that starts ahead to the car', () => {
+  it('is extended back to the car when it starts ahead', () => {
     const harness = waitForResponse();
     harness.receiveRoute(buildTurnAt(100, 120));
 
@@ -237,7 +237,7 @@ describe('a response that takes 5 s at 60 km/h', () => {
     expect(harness.spokenTexts).toEqual(['In 120 metres, turn left onto Street 1']);
   });
 
-  it('is requested from the car again when the route from ahead does not fit either', () => {
+  it('is requested from the car again when the lookahead route is also rejected', () => {
     const harness = waitForResponse();
 
     harness.receiveRoute(buildTurnAt(100, 120));
@@ -247,7 +247,7 @@ describe('a response that takes 5 s at 60 km/h', () => {
     expect(getDistanceM(from, buildCoordinate(0, 183))).toBeLessThan(1);
   });
 
-  it('is followed at the third attempt, even when its first turn is too near', () => {
+  it('is accepted at the third attempt, even when its first turn is too near', () => {
     const harness = waitForResponse();
 
     for (let count = 0; count < 3; count++) harness.receiveRoute(buildTurnAt(100, 210));
@@ -256,7 +256,7 @@ describe('a response that takes 5 s at 60 km/h', () => {
   });
 });
 
-it('follows a straight-line route that leaves at a right angle, with one request', () => {
+it('accepts a straight-line route that starts at a right angle, with one request', () => {
   const harness = startHarness();
   harness.driveStraight([0, 80], 0, 3);
 

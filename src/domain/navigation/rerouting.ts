@@ -1,7 +1,7 @@
 import type { Coordinate } from '@pacenote/contract';
 
 import { getDestination } from './destination';
-import { mustTurnRound } from './direction';
+import { isUTurnRequired } from './direction';
 import {
   applyTransitions,
   type GuidanceState,
@@ -10,7 +10,7 @@ import {
   type RerouteState,
 } from './guidanceState';
 import { getTravelHeadingDeg } from './heading';
-import { getTravelM, REACTION_TIME_S, type RouteCandidate } from './routeEntry';
+import { getFixTravelDistanceM, REACTION_TIME_S, type RouteCandidate } from './routeEntry';
 import { announceOffRoute } from './statusPrompts';
 import type { ApiFailure } from '../../types/api';
 import type { NavState } from '../../types/navigation';
@@ -23,7 +23,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 const MIN_DISPLACEMENT_M = {
   /** A car parked away from any road is off every route. */
   default: 50,
-  /** A car that drives on after a U-turn instruction gets the same response for some time. */
+  /** After a U-turn prompt, a request from a shorter distance returns the same route. */
   afterUTurn: 300,
   afterClientError: 500,
 };
@@ -64,7 +64,7 @@ export function applyRerouteFailure(state: GuidanceState, failure: ApiFailure): 
   return setRerouteStatus(state, 'noSignal', { retryAtMs: state.timeMs + delayMs }, retryCount + 1);
 }
 
-/** Null when the car should follow `candidate`, or else what happens in its place. */
+/** Returns null to accept the candidate, and otherwise the update that rejects it. */
 export function rejectCandidate(
   state: GuidanceState,
   { entry }: RouteCandidate,
@@ -74,24 +74,24 @@ export function rejectCandidate(
   const { attempt, sentAtMs } = reroute.request;
   const recalculatingState = setRerouteStatus(state, 'recalculating');
 
-  // The lookahead point can be on another road, so it is no reason for a U-turn.
+  // The lookahead point can be on another road, so its route is never accepted with a U-turn.
   if (attempt === 'lookahead') return sendRequest(recalculatingState, lastFix, 'last');
   if (entry === 'uTurn') return null;
   if (attempt === 'first') {
     const lookaheadS = (timeMs - sentAtMs) / 1000 + REACTION_TIME_S + LOOKAHEAD_MARGIN_S;
     const headingDeg = getTravelHeadingDeg(lastFix) ?? 0;
-    const from = offsetCoordinate(lastFix, headingDeg, getTravelM(lastFix, lookaheadS));
+    const from = offsetCoordinate(lastFix, headingDeg, getFixTravelDistanceM(lastFix, lookaheadS));
     return sendRequest(recalculatingState, from, 'lookahead');
   }
-  // The old route stays, and the next request follows when the car has moved on.
+  // `wrongWay` keeps the previous route until `MIN_DISPLACEMENT_M` permits another request.
   return entry === 'wrongWay' ? { state: setRerouteStatus(state, 'offRoute'), events: [] } : null;
 }
 
 function leaveRoute(previous: GuidanceState): GuidanceUpdate {
   const state = { ...setRerouteStatus(previous, 'offRoute'), hasReachedDestination: false };
   if (!isRerouteDue(state)) return { state, events: [] };
-  // A driver who has been told to turn round already knows.
-  return mustTurnRound(state)
+  // The U-turn prompt replaces the off-route announcement.
+  return isUTurnRequired(state)
     ? requestRoute(state)
     : applyTransitions(announceOffRoute(state), [requestRoute]);
 }
@@ -115,7 +115,7 @@ function isRerouteDue(state: GuidanceState): boolean {
 
 function getMinDisplacementM(state: GuidanceState): number {
   if (state.reroute.failure !== null) return MIN_DISPLACEMENT_M.afterClientError;
-  return mustTurnRound(state) ? MIN_DISPLACEMENT_M.afterUTurn : MIN_DISPLACEMENT_M.default;
+  return isUTurnRequired(state) ? MIN_DISPLACEMENT_M.afterUTurn : MIN_DISPLACEMENT_M.default;
 }
 
 /** Requests a route from the last fix. A retry stays in `noSignal`. */

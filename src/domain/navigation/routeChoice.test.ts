@@ -33,13 +33,13 @@ describe('rankRoutes', () => {
     expect(getRanking(options)).toEqual(expected);
   });
 
-  it('never turns round on a divided road', () => {
+  it('omits an opposed route on a one-way road', () => {
     const options = [buildOption('back', -500, 600, ONE_WAY), buildOption('ahead', 500, 3000)];
 
     expect(getRanking(options)).toEqual(['ahead']);
   });
 
-  it('turns round when no way leads on', () => {
+  it('returns the entry uTurn when the only route is opposed', () => {
     const [{ entry }] = rankRoutes(buildOption('back', -500, 600), NORTHBOUND, false);
 
     expect(entry).toBe('uTurn');

@@ -18,7 +18,7 @@ export function rankRoutes(
   const { alternatives = [], ...mainRoute } = response;
   const candidates = [mainRoute, ...alternatives].map((option) => fitRouteToCar(option, fix));
   const [mainCandidate] = candidates;
-  const canDriveOn = candidates.some(({ entry }) => entry === 'ahead');
+  const hasAheadEntry = candidates.some(({ entry }) => entry === 'ahead');
   const shortestTimeS = Math.min(
     ...candidates
       .filter(({ entry }) => entry === mainCandidate.entry)
@@ -28,12 +28,12 @@ export function rankRoutes(
   /** Lower is better, and earlier elements take precedence. */
   function getSortKey(candidate: RouteCandidate): number[] {
     const { route, entry } = candidate;
-    // The backend weighs more than time, so its choice leads the routes with the same entry.
+    // The backend's cost includes more than time, so `mainCandidate` sorts first for its `entry`.
     const timeS = candidate === mainCandidate ? shortestTimeS : route.timeS;
     return [
       Number(entry === 'wrongWay'),
       Number(avoidsTolls && route.hasToll === true),
-      Number(entry === 'missed' && canDriveOn),
+      Number(entry === 'missed' && hasAheadEntry),
       timeS + (entry === 'uTurn' ? U_TURN_PENALTY_S : 0),
     ];
   }

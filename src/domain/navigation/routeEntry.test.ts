@@ -25,12 +25,12 @@ describe('fitRouteToCar, for a car 300 m after the first turn', () => {
     expect(getDistanceM(toCoordinate(route.geometry[0]), fix)).toBeLessThan(1);
   });
 
-  it('gives the remaining distance and time', () => {
+  it('returns the remaining distance and time', () => {
     expect(route.distanceM).toBeCloseTo(1700, 0);
     expect(route.timeS).toBeCloseTo(170, 0);
   });
 
-  it('makes the step in progress the departure', () => {
+  it('converts the step in progress to a depart step', () => {
     expect(route.steps).toMatchObject([
       { maneuverType: 'depart', fromIndex: 0, roadName: 'Street 1' },
       { maneuverType: 'turn-left', fromIndex: 1 },

@@ -16,7 +16,7 @@ import { KMH_PER_MPS } from '../../utils/units';
 import { getBearingDeg, getDistanceM, toCoordinate } from '../geo';
 import { MAX_ACCURACY_M } from '../location/fixValidation';
 
-/** The time that a driver needs to hear of a maneuver and brake for it. */
+/** The minimum time for a prompt and for braking before a maneuver. */
 export const REACTION_TIME_S = 3;
 /** A route that starts in line with the car, within this driving time, is extended to it. */
 const MAX_LEAD_IN_S = 15;
@@ -25,7 +25,7 @@ export interface RouteCandidate {
   /** Starts where the car is, when the car is on it or in line with it. */
   route: RouteOption;
   /**
-   * - `ahead`: the car drives on.
+   * - `ahead`: the route continues in the car's direction.
    * - `uTurn`: the route leads in the opposite direction, on a two-way road.
    * - `missed`: the route is on another road, or its first maneuver is too near to be made.
    * - `wrongWay`: the route leads in the opposite direction, on a one-way or divided road.
@@ -33,7 +33,7 @@ export interface RouteCandidate {
   entry: 'ahead' | 'uTurn' | 'missed' | 'wrongWay';
 }
 
-/** Moves the start of `option` to the car, and tells how the car enters it. */
+/** Moves the start of `option` to the car, and classifies its `entry`. */
 export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): RouteCandidate {
   if (fix === null) return { route: option, entry: 'ahead' };
   const routePolyline = createRoutePolyline(option.geometry);
@@ -51,7 +51,7 @@ export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): Rou
   const start = toCoordinate(option.geometry[0]);
   const startBearingDeg = getRouteBearingDeg(routePolyline, 0);
   const isInLine =
-    getDistanceM(fix, start) <= getTravelM(fix, MAX_LEAD_IN_S) &&
+    getDistanceM(fix, start) <= getFixTravelDistanceM(fix, MAX_LEAD_IN_S) &&
     isAligned(getBearingDeg(fix, start), startBearingDeg);
   const route = isInLine ? extendRouteStart(option, fix) : option;
   if (isInLine && isAligned(startBearingDeg, headingDeg)) return createForwardCandidate(route, fix);
@@ -63,7 +63,7 @@ export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): Rou
       ? { route: option, entry: 'wrongWay' }
       : { route, entry: 'uTurn' };
   }
-  // A route without road segments can be a straight line, which leaves the car at any angle.
+  // A route without road segments can be a straight line, which starts at any angle to the heading.
   const isStraightLine =
     option.roadSegments === undefined && getDistanceM(fix, start) <= MAX_ACCURACY_M;
   return { route: option, entry: isStraightLine ? 'ahead' : 'missed' };
@@ -75,10 +75,13 @@ function createForwardCandidate(route: RouteOption, fix: LocationFix): RouteCand
   );
   if (firstTurn === undefined) return { route, entry: 'ahead' };
   const { lengthM } = createRoutePolyline(route.geometry.slice(0, firstTurn.fromIndex + 1));
-  return { route, entry: lengthM >= getTravelM(fix, REACTION_TIME_S) ? 'ahead' : 'missed' };
+  return {
+    route,
+    entry: lengthM >= getFixTravelDistanceM(fix, REACTION_TIME_S) ? 'ahead' : 'missed',
+  };
 }
 
 /** The distance that the car covers in `durationS` at the speed of `fix`. */
-export function getTravelM({ speedKmh }: LocationFix, durationS: number): number {
+export function getFixTravelDistanceM({ speedKmh }: LocationFix, durationS: number): number {
   return ((speedKmh ?? 0) / KMH_PER_MPS) * durationS;
 }

@@ -34,7 +34,7 @@ it('changes only the first part for a small advance', () => {
   expect(after.parts.filter((part) => !before.parts.includes(part))).toEqual([after.parts[0]]);
 });
 
-it('changes nothing while the car stands still', () => {
+it('returns the same parts for an unchanged progressM', () => {
   const before = trimRouteLine(routePolyline, null, 10);
 
   expect(trimRouteLine(routePolyline, before, 10).parts).toBe(before.parts);

@@ -10,8 +10,9 @@ import type { RouteLine } from '../../types/navigation';
 import { toLonLat } from '../geo';
 
 /**
- * Each part but the last ends at the next multiple of its block size. A long part therefore changes
- * as rarely as it is long, which keeps the points redrawn per fix constant on average.
+ * Each part but the last ends at the next multiple of its block size. A part of n points therefore
+ * changes once per n points of progress, so the amortized number of points redrawn per fix is
+ * constant.
  */
 const BLOCK_SIZES = [16, 512, 16_384];
 const EMPTY_PART: LonLat[] = [];

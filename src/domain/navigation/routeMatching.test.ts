@@ -58,7 +58,7 @@ describe('matchFixToRoute', () => {
     expect(matchFixes(buildOutAndBack(1000, 15), fixes).progressM).toBeCloseTo(310, 0);
   });
 
-  it('trusts the heading over the expected distance after a queue in a tunnel', () => {
+  it('matches the leg with the same heading after a 300 s gap, despite the predicted distance', () => {
     const northbound = { speedKmh: 72, headingDeg: 0 };
     const fixes = [buildFixAt(0, 0, 0, northbound), buildFixAt(300, 2000, 5, northbound)];
 
@@ -66,11 +66,11 @@ describe('matchFixToRoute', () => {
   });
 
   it('follows a car around a corner while it reports a constant heading and no speed', () => {
-    const stuck = { speedKmh: 0, headingDeg: 0 };
+    const constantMotion = { speedKmh: 0, headingDeg: 0 };
     const fixes = [
-      buildFixAt(0, 980, 0, stuck),
-      buildFixAt(1, 1000, 0, stuck),
-      buildFixAt(2, 1000, 40, stuck),
+      buildFixAt(0, 980, 0, constantMotion),
+      buildFixAt(1, 1000, 0, constantMotion),
+      buildFixAt(2, 1000, 40, constantMotion),
     ];
 
     expect(matchFixes(CORNER, fixes).progressM).toBeCloseTo(1040, 0);
@@ -117,7 +117,7 @@ describe('the first fix', () => {
     expect(matchFixes(CORNER, [buildFixAt(0, 1000, 700)]).progressM).toBeCloseTo(1700, 0);
   });
 
-  it('matches its own leg among hairpins', () => {
+  it('matches the nearest leg among hairpins', () => {
     expect(matchFixes(buildHairpins(20), [buildFixAt(0, 100, 20)]).progressM).toBeCloseTo(331, 0);
   });
 
@@ -127,7 +127,7 @@ describe('the first fix', () => {
     expect(matchFixes(buildLoop(500), [fix]).progressM).toBeCloseTo(0);
   });
 
-  it('matches the leg that its heading agrees with', () => {
+  it('matches the leg whose bearing equals its heading', () => {
     const fix = buildFixAt(0, 400, 0, { speedKmh: 50, headingDeg: 180 });
 
     expect(matchFixes(buildOutAndBack(1000, 0), [fix]).progressM).toBeCloseTo(1600, 0);
@@ -139,7 +139,7 @@ describe('the first fix', () => {
     expect(matchFixes(buildOutAndBack(1000, 0), fixes).progressM).toBeCloseTo(1680, 0);
   });
 
-  it('leaves the whole route open when it is off the route', () => {
+  it('does not narrow the search window when it is off the route', () => {
     const fixes = [buildFixAt(0, 800, 60), buildFixAt(1, 800, 40)];
 
     expect(matchFixes(CORNER, fixes).progressM).toBeCloseTo(800, 0);

@@ -4,7 +4,7 @@
 //    behind the last match to as far as 300 km/h allows. After a gap it narrows again gradually,
 //    so that a match on the wrong leg can be corrected.
 // 2. Candidates (`segmentSearch`). The segments of the window that are near the fix.
-// 3. Selection (`candidateSelection`). Where the route passes a spot twice, the candidate wins that
+// 3. Selection (`candidateSelection`). Where the route overlaps itself, it is the candidate that
 //    best fits the position, the heading and the distance that `motionFilter` expects.
 // 4. Progress. It never decreases, so it advances only when that is safe: not off the route, not
 //    on the noise of a stationary car, and not fully while an earlier leg is plausible too.

@@ -40,7 +40,7 @@ function getErrorM(random) {
   return 15 * Math.sqrt(random(0, 1));
 }
 
-function getWorstErrorM(routePolyline, samples) {
+function getMaxProgressErrorM(routePolyline, samples) {
   let match: RouteMatch | null = null;
   const errorsM = samples.map(({ fix, trueProgressM }) => {
     match = matchFixToRoute(routePolyline, match, fix);
@@ -49,8 +49,8 @@ function getWorstErrorM(routePolyline, samples) {
   return Math.max(...errorsM);
 }
 
-function countFailures(worstErrorsM) {
-  return worstErrorsM.filter((errorM) => errorM >= MAX_PROGRESS_ERROR_M).length;
+function countFailures(maxErrorsM) {
+  return maxErrorsM.filter((errorM) => errorM >= MAX_PROGRESS_ERROR_M).length;
 }
 
 describe.each([
@@ -62,9 +62,9 @@ describe.each([
       const routePolyline = createRoutePolyline(buildGeometry(offsets, origin));
       const options = { ...drive, getErrorM, reportsMotion, slowsForCorners: reportsMotion };
 
-      const worstErrorM = getWorstErrorM(routePolyline, simulateDrive(routePolyline, options));
+      const maxErrorM = getMaxProgressErrorM(routePolyline, simulateDrive(routePolyline, options));
 
-      expect(worstErrorM).toBeLessThan(MAX_PROGRESS_ERROR_M);
+      expect(maxErrorM).toBeLessThan(MAX_PROGRESS_ERROR_M);
     });
     assert(isAccurate, { seed: 1, numRuns: 30 });
   });
@@ -75,13 +75,16 @@ describe.each([
     ['a road that doubles back after it', buildGeometry(buildOutAndBack(9000, 10))],
   ])('keeps 98 of 100 drives within 35 m after a 5-minute tunnel on %s', (_name, geometry) => {
     const routePolyline = createRoutePolyline(geometry);
-    const worstErrorsM = Array.from({ length: 100 }, (_, index) => {
+    const maxErrorsM = Array.from({ length: 100 }, (_, index) => {
       const options = { speedKmh: 80, getErrorM, reportsMotion, seed: index + 1 };
       const samples = simulateDrive(routePolyline, options);
-      return getWorstErrorM(routePolyline, [...samples.slice(0, 30), ...samples.slice(330, 370)]);
+      return getMaxProgressErrorM(routePolyline, [
+        ...samples.slice(0, 30),
+        ...samples.slice(330, 370),
+      ]);
     });
 
-    expect(countFailures(worstErrorsM)).toBeLessThanOrEqual(2);
+    expect(countFailures(maxErrorsM)).toBeLessThanOrEqual(2);
   });
 
   it('does not advance around a hairpin during a 10-minute stop 20 m before it', () => {
@@ -100,23 +103,26 @@ describe.each([
       }),
     }));
 
-    const worstErrorM = getWorstErrorM(
+    const maxErrorM = getMaxProgressErrorM(
       createRoutePolyline(buildGeometry(buildHairpins(20))),
       samples,
     );
 
-    expect(worstErrorM).toBeLessThan(reportsMotion ? 1 : MAX_PROGRESS_ERROR_M);
+    expect(maxErrorM).toBeLessThan(reportsMotion ? 1 : MAX_PROGRESS_ERROR_M);
   });
 });
 
 it('keeps 99% of drives within 35 m when the car brakes for turns without speed or heading', () => {
-  const worstErrorsM = Object.values(SHAPES).flatMap((offsets) => {
+  const maxErrorsM = Object.values(SHAPES).flatMap((offsets) => {
     const routePolyline = createRoutePolyline(buildGeometry(offsets));
     const options = { speedKmh: 60, getErrorM, reportsMotion: false, slowsForCorners: true };
     return Array.from({ length: 50 }, (_, index) =>
-      getWorstErrorM(routePolyline, simulateDrive(routePolyline, { ...options, seed: index + 1 })),
+      getMaxProgressErrorM(
+        routePolyline,
+        simulateDrive(routePolyline, { ...options, seed: index + 1 }),
+      ),
     );
   });
 
-  expect(countFailures(worstErrorsM) / worstErrorsM.length).toBeLessThanOrEqual(0.01);
+  expect(countFailures(maxErrorsM) / maxErrorsM.length).toBeLessThanOrEqual(0.01);
 });

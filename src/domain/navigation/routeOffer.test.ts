@@ -11,7 +11,7 @@ function buildRoute(via, turnM) {
   return buildAirportRoute(ORIGIN, turnM, { via });
 }
 
-function offer([route, ...alternatives], fix = PARKED_FIX, selection = null) {
+function createOffer([route, ...alternatives], fix = PARKED_FIX, selection = null) {
   return offerRoutes({ origin: ORIGIN, response: { ...route, alternatives } }, fix, selection);
 }
 
@@ -27,46 +27,46 @@ const [A, B, C, D] = ['A', 'B', 'C', 'D'].map((via, index) => buildRoute(via, 10
 
 describe('offerRoutes', () => {
   it('offers the three fastest routes', () => {
-    expect(getNames(offer([A, D, C, B]))).toEqual(['A', 'B', 'C']);
+    expect(getNames(createOffer([A, D, C, B]))).toEqual(['A', 'B', 'C']);
   });
 
   it('replaces the third toll route with the toll-free one', () => {
     const tollRoutes = [A, B, C].map((route) => ({ ...route, hasToll: true }));
 
-    expect(getNames(offer([...tollRoutes, { ...D, timeS: 5000 }]))).toEqual(['A', 'B', 'D']);
+    expect(getNames(createOffer([...tollRoutes, { ...D, timeS: 5000 }]))).toEqual(['A', 'B', 'D']);
   });
 
   it('omits a route that nearly duplicates a faster one', () => {
-    expect(getNames(offer([A, buildRoute('copy', 1010), B]))).toEqual(['A', 'B']);
+    expect(getNames(createOffer([A, buildRoute('copy', 1010), B]))).toEqual(['A', 'B']);
   });
 
-  it('omits a route that only loops round a block before it joins a faster one', () => {
+  it('omits a route that only adds a loop before it joins a faster one', () => {
     const block = [buildCoordinate(0, -500), buildCoordinate(500, -500), buildCoordinate(500)];
     const loop = { ...B, geometry: [ORIGIN, ...block].map(toLonLat).concat(A.geometry.slice(1)) };
 
-    expect(getNames(offer([A, loop]))).toEqual(['A']);
+    expect(getNames(createOffer([A, loop]))).toEqual(['A']);
   });
 
   it('omits a route that takes twice as long', () => {
-    expect(getNames(offer([A, { ...B, timeS: 2 * A.timeS }]))).toEqual(['A']);
+    expect(getNames(createOffer([A, { ...B, timeS: 2 * A.timeS }]))).toEqual(['A']);
   });
 
   it('omits a route whose turn the car has passed', () => {
-    expect(getNames(offer([A, B, C], buildNorthboundFix(1500)))).toEqual(['B', 'C']);
+    expect(getNames(createOffer([A, B, C], buildNorthboundFix(1500)))).toEqual(['B', 'C']);
   });
 
   it.each([0, 50])('returns null for a car at %i km/h that has left every route', (speedKmh) => {
-    expect(offer([A, B], { ...buildNorthboundFix(500, 400), speedKmh })).toBeNull();
+    expect(createOffer([A, B], { ...buildNorthboundFix(500, 400), speedKmh })).toBeNull();
   });
 
   it('selects the same route at another index', () => {
     const selection = { route: C, avoidsTolls: false };
 
-    expect(offer([A, C, D], PARKED_FIX, selection).selectedIndex).toBe(1);
+    expect(createOffer([A, C, D], PARKED_FIX, selection).selectedIndex).toBe(1);
   });
 
   it('keeps the selected route when the response omits it', () => {
-    const result = offer([A, B, C], PARKED_FIX, { route: D, avoidsTolls: false });
+    const result = createOffer([A, B, C], PARKED_FIX, { route: D, avoidsTolls: false });
 
     expect(result.routes[result.selectedIndex].via).toBe('D');
   });
@@ -74,7 +74,7 @@ describe('offerRoutes', () => {
   it('selects a toll-free route after the selected toll-free route is passed', () => {
     const routes = [{ ...B, hasToll: true }, C];
 
-    const result = offer(routes, buildNorthboundFix(1500), { route: A, avoidsTolls: true });
+    const result = createOffer(routes, buildNorthboundFix(1500), { route: A, avoidsTolls: true });
 
     expect(result.routes[result.selectedIndex].via).toBe('C');
   });

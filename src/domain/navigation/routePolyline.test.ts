@@ -41,7 +41,7 @@ describe('getPositionAtDistance', () => {
     expect(position).toEqual({ lat: 47, lon: 9, bearingDeg: 0 });
   });
 
-  it('takes the short way across the antimeridian', () => {
+  it('interpolates the longitude across the antimeridian', () => {
     const crossing = createRoutePolyline([
       [179.99, 0],
       [-179.97, 0],

@@ -12,7 +12,7 @@ const WHOLE_ROUTE = { startM: 0, endM: Infinity };
 
 it('finds the same nearest distance as Turf', () => {
   const offsets = tuple(integer({ min: -500, max: 500 }), integer({ min: -500, max: 500 }));
-  const agreesWithTurf = property(
+  const equalsTurfDistance = property(
     array(offsets, { minLength: 2, maxLength: 60, size: 'max' }),
     offsets,
     (routeOffsets, offset) => {
@@ -33,7 +33,7 @@ it('finds the same nearest distance as Turf', () => {
       expect(nearestDistanceM).toBeCloseTo(expected.properties.pointDistance, 0);
     },
   );
-  assert(agreesWithTurf, { seed: 1 });
+  assert(equalsTurfDistance, { seed: 1 });
 });
 
 it('projects onto only a few segments of a 20,000-point route', () => {

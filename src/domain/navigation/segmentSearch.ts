@@ -69,7 +69,7 @@ export function findNearbySegments(
     }
     const middleIndex = (startIndex + endIndex) >> 1;
     const toMiddleM = getDistanceToPointM(middleIndex);
-    // The nearer half goes first, because its result prunes the other.
+    // The nearer half is searched first, because its result prunes the other.
     if (toStartM <= toEndM) {
       searchRange(startIndex, middleIndex, toStartM, toMiddleM);
       searchRange(middleIndex, endIndex, toMiddleM, toEndM);

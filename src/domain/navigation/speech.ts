@@ -20,12 +20,12 @@ export function setVoice(state: GuidanceState, changes: Partial<VoiceState>): Gu
   return { ...state, voice: { ...state.voice, ...changes } };
 }
 
-/** When a prompt that is emitted now starts, because the sentence in progress finishes first. */
+/** When a prompt that is emitted now starts, after the utterance in progress. */
 export function getSpeechStartMs({ timeMs, voice }: GuidanceState): number {
   return Math.max(timeMs, voice.utterance?.endMs ?? timeMs);
 }
 
-/** Whether the latest prompt is still queued behind the sentence in progress. */
+/** Whether the latest prompt is still queued behind the utterance in progress. */
 export function hasPendingPrompt({ timeMs, voice }: GuidanceState): boolean {
   return voice.utterance !== null && voice.utterance.startMs > timeMs;
 }
@@ -34,11 +34,11 @@ export function discardPendingPrompt(state: GuidanceState): GuidanceUpdate {
   const { utterance } = state.voice;
   const events: GuidanceUpdate['events'] = [{ type: 'discardPendingPrompt' }];
   if (utterance === null || !hasPendingPrompt(state)) return { state, events };
-  const sentenceInProgress = { ...utterance, startMs: state.timeMs, endMs: utterance.startMs };
-  return { state: setVoice(state, { utterance: sentenceInProgress, announcedIndex: -1 }), events };
+  const activeUtterance = { ...utterance, startMs: state.timeMs, endMs: utterance.startMs };
+  return { state: setVoice(state, { utterance: activeUtterance, announcedIndex: -1 }), events };
 }
 
-/** A new route stops speech, but the word that announces the reroute finishes. */
+/** A new route stops every utterance except an `offRoute` prompt in progress. */
 export function interruptSpeech(state: GuidanceState): GuidanceUpdate {
   const isAnnouncingReroute =
     state.voice.utterance?.kind === 'offRoute' && !hasPendingPrompt(state);

@@ -7,7 +7,7 @@ describe('Start', () => {
     expect(startHarness().spokenTexts).toEqual(['Head along Mill Lane']);
   });
 
-  it('speaks a turn that is due at once in place of the departure', () => {
+  it('speaks a turn 5 m from the start instead of the departure', () => {
     expect(
       startHarness([
         [0, 0],

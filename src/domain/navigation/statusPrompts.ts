@@ -1,4 +1,4 @@
-import { isFollowingRoute, mustTurnRound } from './direction';
+import { isFollowingRoute, isUTurnRequired } from './direction';
 import type { GuidanceState, GuidanceUpdate } from './guidanceState';
 import { getRouteBearingDeg } from './heading';
 import { getApproach, getDistanceUntilDueM, hasTimeToSpeak } from './promptSchedule';
@@ -8,8 +8,14 @@ import type { VoicePrompt } from './voiceState';
 /** The time that the prompt of the first maneuver needs after the departure. */
 const FIRST_MANEUVER_PROMPT_S = 5;
 const MIN_DEPART_DISTANCE_M = 20;
-/** After one of these, the driver needs a prompt for the next maneuver on following a route. */
-const ROUTE_LEFT = { maneuverIndex: null, announcedIndex: -1, isInitialPromptPending: true };
+/**
+ * Applied with a U-turn or off-route prompt, so the next maneuver is announced again on a route.
+ */
+const MANEUVER_PROMPT_RESET = {
+  maneuverIndex: null,
+  announcedIndex: -1,
+  isInitialPromptPending: true,
+};
 
 export function announceDeparture(state: GuidanceState): GuidanceUpdate {
   const { maneuvers, opposedFixCount, routePolyline, voice } = state;
@@ -28,17 +34,17 @@ export function announceDeparture(state: GuidanceState): GuidanceUpdate {
 }
 
 export function announceUTurn(state: GuidanceState): GuidanceUpdate {
-  return mustTurnRound(state) && !state.voice.isUTurnSpoken
-    ? speakPrompt(state, { kind: 'uTurn' }, { ...ROUTE_LEFT, isUTurnSpoken: true })
+  return isUTurnRequired(state) && !state.voice.isUTurnSpoken
+    ? speakPrompt(state, { kind: 'uTurn' }, { ...MANEUVER_PROMPT_RESET, isUTurnSpoken: true })
     : { state, events: [] };
 }
 
 export function announceOffRoute(state: GuidanceState): GuidanceUpdate {
-  const update = speakPrompt(state, { kind: 'offRoute' }, ROUTE_LEFT);
+  const update = speakPrompt(state, { kind: 'offRoute' }, MANEUVER_PROMPT_RESET);
   return { state: update.state, events: [{ type: 'wentOffRoute' }, ...update.events] };
 }
 
-/** Speaks a milestone once its line can end before the next turn prompt is due. */
+/** Speaks a milestone once its utterance can end before the next turn prompt is due. */
 export function announceMilestone(state: GuidanceState): GuidanceUpdate {
   const { getDurationS, pendingMilestone, schedule } = state.voice;
   if (pendingMilestone === null || !isFollowingRoute(state) || hasPendingPrompt(state)) {

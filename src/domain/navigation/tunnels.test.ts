@@ -44,7 +44,7 @@ it.each([
   expect(trip.routeLine[0][0][1]).toBeCloseTo(buildCoordinate(lastM + 200).lat, 5);
 });
 
-it('estimates nothing when fixes stop on an open road', () => {
+it('estimates nothing when fixes stop outside a tunnel', () => {
   const { trip } = loseFixesAt(100, 20);
 
   expect(trip.isPositionEstimated).toBe(false);

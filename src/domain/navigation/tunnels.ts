@@ -11,7 +11,9 @@ import { KMH_PER_MPS } from '../../utils/units';
 /** Estimating starts when the second fix in a row is missing. */
 const ESTIMATE_DELAY_MS = 2000;
 const ESTIMATE_INTERVAL_MS = 1000;
-/** Fixes can stop in the cutting before a tunnel: this far plus this long before its portal. */
+/**
+ * Fixes can stop before a tunnel's portal, by this distance plus the travel in `APPROACH_TIME_S`.
+ */
 const APPROACH_DISTANCE_M = 30;
 const APPROACH_TIME_S = 3;
 /** A car that slowed to turn into a tunnel is assumed to regain its earlier speed, up to this. */
@@ -43,7 +45,7 @@ export function getEstimateTimeMs(state: GuidanceState): number | null {
   return isAdvancing ? timeMs + ESTIMATE_INTERVAL_MS : null;
 }
 
-/** Moves the position on at the speed of the last fix, as far as the tunnel's end. */
+/** Extrapolates the position at the speed of the last fix, up to the tunnel's end. */
 export function estimatePosition(state: GuidanceState): GuidanceState {
   const { lastFix, match, timeMs } = state;
   const tunnelEndM = getTunnelEndM(state);

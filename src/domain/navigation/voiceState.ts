@@ -5,7 +5,7 @@ export interface ManeuverPrompt {
   step: Step;
   /** Null at the maneuver itself. */
   distanceM: number | null;
-  /** Whether the prompt gives the road or signpost. */
+  /** Whether the prompt includes the road or signpost. */
   isDetailed: boolean;
   thenSteps: Step[];
 }
@@ -21,7 +21,7 @@ export type VoicePrompt =
   | { kind: 'arrival'; step: Step; destinationGapM: number | null };
 
 /** Estimates how long `prompt` takes to speak. */
-export type PromptTimer = (prompt: VoicePrompt) => number;
+export type PromptDurationEstimator = (prompt: VoicePrompt) => number;
 
 /** A prompt that is yet to be spoken for the next maneuver. */
 export interface ScheduledPrompt {
@@ -32,7 +32,7 @@ export interface ScheduledPrompt {
 }
 
 export interface VoiceState {
-  getDurationS: PromptTimer;
+  getDurationS: PromptDurationEstimator;
   /** The latest prompt, and when it is expected to play. */
   utterance: { kind: VoicePrompt['kind']; startMs: number; endMs: number } | null;
 
@@ -43,14 +43,17 @@ export interface VoiceState {
   /** The highest index of a step that a prompt has named, in a "then" clause too. */
   announcedIndex: number;
 
-  /** The next maneuver is announced at any distance, because the route is new to the driver. */
+  /**
+   * The next maneuver is announced at any distance, because no prompt has been spoken on this
+   * route.
+   */
   isInitialPromptPending: boolean;
-  /** The driver was told to make a U-turn, and has not followed a route since. */
+  /** The U-turn prompt was spoken, and the car has not followed a route since. */
   isUTurnSpoken: boolean;
   pendingMilestone: Milestone | null;
 }
 
-export function createVoiceState(getDurationS: PromptTimer): VoiceState {
+export function createVoiceState(getDurationS: PromptDurationEstimator): VoiceState {
   return {
     getDurationS,
     utterance: null,

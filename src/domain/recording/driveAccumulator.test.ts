@@ -71,7 +71,7 @@ describe('drift', () => {
     expect(computeStats(fixes).distanceM).toBe(0);
   });
 
-  it('keeps the distance of creeping in a queue', () => {
+  it('counts the distance driven at 1.8 km/h', () => {
     const stats = computeStats(buildDriveFixes([...repeatSpeed(1.8, 101), 36]));
 
     expect(stats).toMatchObject({ distanceM: expect.closeTo(60), movingS: 1 });
@@ -86,7 +86,7 @@ describe('moving time', () => {
     });
   });
 
-  it('takes an interval of up to 5 s from the fix that ends it', () => {
+  it('classifies an interval of up to 5 s by the speed of its last fix', () => {
     const fixes = [buildFixAt(0, 0), buildFixAt(5, 2, MOVING), buildFixAt(7, 9)];
 
     expect(computeStats(fixes)).toMatchObject({ movingS: 5, stoppedS: 2 });
@@ -100,14 +100,14 @@ describe('moving time', () => {
     expect(computeStats(fixes)).toMatchObject({ movingS: 10, distanceM: expect.closeTo(100) });
   });
 
-  it('comes from displacement when every speed is missing', () => {
+  it('is derived from displacement when every speed is missing', () => {
     expect(computePathStats([0, 20, 40, 60, 60], { speedKmh: null })).toMatchObject({
       movingS: 3,
       stoppedS: 1,
     });
   });
 
-  it('comes from displacement from the fourth interval on when every speed is 0', () => {
+  it('is derived from displacement from the fourth interval on when every speed is 0', () => {
     expect(computePathStats([0, 20, 40, 60, 80, 100, 100], { speedKmh: 0 })).toMatchObject({
       movingS: 2,
       stoppedS: 4,
@@ -118,7 +118,7 @@ describe('moving time', () => {
     expect(computePathStats([-5000, 10, 20, 30, 40], MOVING).movingS).toBe(4);
   });
 
-  it('includes a tunnel that ends in a queue', () => {
+  it('includes a 60 s gap of 900 m that ends at 1 km/h', () => {
     const fixes = [
       buildFixAt(0, 0, MOVING),
       buildFixAt(60, 900, { speedKmh: 1 }),
@@ -128,7 +128,7 @@ describe('moving time', () => {
     expect(computeStats(fixes)).toMatchObject({ movingS: 60, distanceM: expect.closeTo(900) });
   });
 
-  it('is the distance at the slower end speed for an hour in a car park', () => {
+  it('is the travel time at the slower end speed for a 1 h gap of 80 m', () => {
     const exitFixes = [buildFixAt(3600, 80, MOVING), buildFixAt(3601, 90, MOVING)];
 
     expect(computeStats([buildFixAt(0, 0, { speedKmh: 50 }), ...exitFixes]).movingS).toBe(8 + 1);
@@ -169,7 +169,7 @@ describe('top speed', () => {
     expect(computeStats(buildDriveFixes([70, 80, 90, 85, 60])).topSpeedKmh).toBe(85);
   });
 
-  it('is 100 km/h after a timed run that brakes at once', () => {
+  it('is 100 km/h after a timed run that brakes immediately', () => {
     const stats = computeStats(buildDriveFixes([0, 0, 25, 50, 75, 98, 101, 80]));
 
     expect(stats).toMatchObject({ zeroToHundredS: expect.any(Number), topSpeedKmh: 100 });

@@ -13,7 +13,7 @@ import {
 
 /** Speeds derived from less accurate positions are too noisy to time a launch. */
 const MAX_TIMING_ACCURACY_M = 5;
-/** Faster than a driver on foot. */
+/** Above any walking speed. */
 const MIN_DRIVING_SPEED_KMH = 20;
 /** A receiver can report a wrong position for this long after it regains the signal. */
 const MAX_REACQUISITION_MS = 30_000;
@@ -64,7 +64,7 @@ export function createDriveAccumulator(startedAtMs: number, isMoving = false): D
 }
 
 /**
- * The one update behind live recording, Stop and recovery. `fix` must be later than the one
+ * The update function of live recording, Stop and recovery. `fix` must be later than the one
  * before, and not earlier than `startedAtMs`.
  */
 export function addFix(accumulator: DriveAccumulator, fix: TrackFix): DriveAccumulator {
@@ -128,7 +128,7 @@ function updateSpeedProfile(
 
 /**
  * Moving time without its distance would lower the average speed, so the time before the first fix
- * counts at that fix's speed, as far as `secondFix` confirms it.
+ * counts at that fix's speed, limited to the displacement speed up to `secondFix`.
  */
 function estimateLeadInDistanceM(
   { latestFixes: [firstFix], movingMs }: DriveAccumulator,

@@ -38,7 +38,8 @@ export function getDriveStats(
   return {
     distanceM,
     topSpeedKmh,
-    // Creeping adds distance but no moving time, which can raise the quotient above the top speed.
+    // Motion below `MIN_MOVING_SPEED_KMH` adds distance but no moving time, which can raise the
+    // quotient above the top speed.
     avgSpeedKmh: movingS === 0 ? 0 : Math.min((distanceM / movingS) * KMH_PER_MPS, topSpeedKmh),
     movingS,
     stoppedS: durationS - movingS,

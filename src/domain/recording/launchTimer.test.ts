@@ -63,20 +63,23 @@ describe('accuracy at 1 Hz', () => {
     ['towards a limit of 250 km/h', createExponentialCurve(250)],
     ['with drag', (progress) => 130 * Math.tanh(progress * Math.atanh(100 / 130))],
     ['at constant power', getPowerLimitedSpeedKmh],
-  ])('is within 0.2 s for launches of 4 to 11 s that fade %s', (_description, getSpeedKmh) => {
-    const errorsS = [4, 5, 6, 7, 8, 9, 10, 11].map((durationS) =>
-      getMaxErrorS(getSpeedKmh, durationS),
-    );
+  ])(
+    'is within 0.2 s for launches of 4 to 11 s with acceleration that decreases %s',
+    (_description, getSpeedKmh) => {
+      const errorsS = [4, 5, 6, 7, 8, 9, 10, 11].map((durationS) =>
+        getMaxErrorS(getSpeedKmh, durationS),
+      );
 
-    expect(Math.max(...errorsS)).toBeLessThan(0.2);
-  });
+      expect(Math.max(...errorsS)).toBeLessThan(0.2);
+    },
+  );
 });
 
 describe('a run counts', () => {
   it.each([
     ['from a standstill at exactly 2 km/h', [20, 2, 2, ...RAMP_KMH]],
     ['with a drop of exactly 5 km/h', [0, 0, 25, 50, 45, 70, 90, 105]],
-    ['after a false start and a new standstill', [0, 0, 4, 1, 0, ...RAMP_KMH]],
+    ['after an aborted launch and a new standstill', [0, 0, 4, 1, 0, ...RAMP_KMH]],
     ['when it takes just under 20 s', [0, 0, 25, 50, ...repeatSpeed(75, 17), 100]],
   ])('%s', (_description, speedsKmh) => {
     expect(timeRun(speedsKmh)).not.toBeNull();
@@ -104,9 +107,9 @@ describe('a run counts', () => {
 describe('a run does not count', () => {
   it.each([
     ['from a steady 40 km/h', [40, 40, 40, 55, 70, 85, 100, 110]],
-    ['from a creep at 2.5 km/h', [2.5, 2.5, 2.5, ...RAMP_KMH]],
+    ['from a steady 2.5 km/h', [2.5, 2.5, 2.5, ...RAMP_KMH]],
     ['from a standstill shorter than 1 s', [20, 10, 0, ...RAMP_KMH]],
-    ['after a false start without a new standstill', [0, 0, 4, 1, ...RAMP_KMH]],
+    ['after an aborted launch without a new standstill', [0, 0, 4, 1, ...RAMP_KMH]],
     ['below 100 km/h', [0, 0, 25, 50, 75, 99.9, 99]],
     ['after a drop of more than 5 km/h', [0, 0, 25, 50, 44.9, 70, 90, 105]],
     ['after small drops that total over 5 km/h', [0, 0, 25, 50, 47, 44, 70, 90, 105]],
@@ -128,7 +131,7 @@ describe('a run does not count', () => {
     expect(computeStats(fixes).zeroToHundredS).toBeNull();
   });
 
-  it('when a rolling car reports a speed of 0', () => {
+  it('when a moving car reports a speed of 0', () => {
     const fixes = buildDriveFixes([30, 30, 30, 30, 50, 70, 90, 105]);
     fixes[1].speedKmh = 0;
     fixes[2].speedKmh = 0;

@@ -44,7 +44,7 @@ interface RunningTimer {
 /** Times a launch from a standstill to 60 mph, and on to 100 km/h. */
 export type LaunchTimer = IdleTimer | RunningTimer;
 
-/** A car that stands still in its first samples counts as standing since `startedAtMs`. */
+/** A standstill in the first samples counts from `startedAtMs`. */
 export function createTimer(startedAtMs: number): LaunchTimer {
   const bestTimes = { zeroToHundredS: null, zeroToSixtyMphS: null };
   return { phase: 'unarmed', lastSample: null, standstillSinceMs: startedAtMs, bestTimes };
@@ -55,7 +55,7 @@ export function disarmTimer({ bestTimes }: LaunchTimer): IdleTimer {
   return { phase: 'unarmed', lastSample: null, standstillSinceMs: null, bestTimes };
 }
 
-/** The speed that the timed runs prove, which the median over three fixes can fall short of. */
+/** The highest target speed of a timed run. The median over three fixes can be lower. */
 export function getTimedSpeedKmh({ bestTimes }: LaunchTimer): number {
   if (bestTimes.zeroToHundredS !== null) return FINISH_SPEED_KMH;
   return bestTimes.zeroToSixtyMphS === null ? 0 : SIXTY_MPH_KMH;

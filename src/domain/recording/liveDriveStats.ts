@@ -11,7 +11,7 @@ const MAX_DEFERRED_CORRECTION_S = MAX_FIX_INTERVAL_MS / 1000 + 1;
 /**
  * Returns the statistics to display at `nowMs`. A second is displayed before the fix that
  * classifies it arrives, so a small correction is deferred to keep `movingS` and `stoppedS` from
- * decreasing. A large one, such as after a tunnel, applies at once.
+ * decreasing. A large one, such as after a tunnel, applies immediately.
  */
 export function getLiveDriveStats(
   accumulator: DriveAccumulator,

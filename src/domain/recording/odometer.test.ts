@@ -40,7 +40,7 @@ describe.each([
   });
 });
 
-describe('a queue at 2.5 km/h between two stretches at 20 km/h', () => {
+describe('a section at 2.5 km/h between two sections at 20 km/h', () => {
   const fixes = buildDriveFixes([
     20,
     ...repeatSpeed(20, 45),
@@ -57,7 +57,7 @@ describe('a queue at 2.5 km/h between two stretches at 20 km/h', () => {
   });
 });
 
-it('counts a drive that only creeps, to within 10 m', () => {
+it('measures a drive at 1.8 km/h to within 10 m', () => {
   expect(computeStats(buildDriveFixes(repeatSpeed(1.8, 301))).distanceM).toBeGreaterThan(139);
 });
 

@@ -2,21 +2,21 @@ import type { TrackFix } from '../../types/location';
 import { getDistanceM } from '../geo';
 import { getTravelDistanceM, MIN_MOVING_SPEED_KMH } from '../location';
 
-/** A parked phone's position stays within this distance of where it was. */
+/** A parked phone's position drifts by at most this distance. */
 export const MAX_DRIFT_M = 100;
-/** A parked receiver's speed is noise that keeps returning below this. */
+/** A parked receiver's speed is noise that regularly falls below this. */
 const MIN_ROLLING_SPEED_KMH = 1;
 const MIN_ROLLING_DISTANCE_M = 10;
 
 /**
- * Sums the distances between fixes, but only during sustained progress. Otherwise `countedFix`
- * stays where it is, and the straight line from it is added once progress resumes.
+ * Sums the distances between fixes, but only during sustained progress. Otherwise `countedFix` is
+ * unchanged, and the straight line from it is added once progress resumes.
  */
 export interface Odometer {
   distanceM: number;
   /** The position up to which `distanceM` is counted. */
   countedFix: TrackFix | null;
-  /** Distance since the speed was last below `MIN_ROLLING_SPEED_KMH` that drift cannot explain. */
+  /** Distance since the speed was last below `MIN_ROLLING_SPEED_KMH`, excluding drift. */
   rollingDistanceM: number;
 }
 
@@ -33,7 +33,8 @@ export function advanceOdometer(
   const isSegmentStart = countedFix === null || fix.isSegmentStart;
   const advanceM = isSegmentStart ? 0 : getDistanceM(countedFix, fix);
   const exceedsDrift = advanceM > MAX_DRIFT_M;
-  // Drift also produces derived speeds, so only the receiver's own speed shows that the car rolls.
+  // Drift also produces derived speeds, so only the receiver's own speed adds to
+  // `rollingDistanceM`.
   const rolledM = fix.isSpeedDerived ? 0 : getTravelDistanceM(speedKmh, durationMs);
   const rollingDistanceM =
     speedKmh < MIN_ROLLING_SPEED_KMH
@@ -41,7 +42,7 @@ export function advanceOdometer(
       : odometer.rollingDistanceM + (exceedsDrift ? advanceM : rolledM);
 
   const isRolling = rollingDistanceM >= MIN_ROLLING_DISTANCE_M;
-  // At creeping speed, the distance between consecutive fixes is mostly position noise.
+  // Below `MIN_MOVING_SPEED_KMH`, the distance between consecutive fixes is mostly position noise.
   const exceedsNoise = speedKmh >= MIN_MOVING_SPEED_KMH || advanceM >= MIN_ROLLING_DISTANCE_M;
   return isSegmentStart || exceedsDrift || (isRolling && exceedsNoise)
     ? { distanceM: distanceM + advanceM, countedFix: fix, rollingDistanceM }

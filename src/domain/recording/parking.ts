@@ -6,7 +6,7 @@ import type { FinalDriveStats } from '../../types/drive';
 import { getDistanceM } from '../geo';
 
 const MIN_PARKED_MS = 15 * 60_000;
-/** A car park can lie this far from the place that it serves. */
+/** The maximum distance from the parking position to the destination. */
 const DESTINATION_RADIUS_M = 300;
 
 /** Returns the totals up to where the car was parked, when that was 15 min or more before the end. */
@@ -21,7 +21,7 @@ export function findEarlierEnd(
   return isDriveTooShort(totals) ? null : totals;
 }
 
-/** True when the car, or the phone that may have left it, is near one of `coordinates`. */
+/** True when the last fix or the parking position is near one of `coordinates`. */
 export function isDriveEndNear(accumulator: DriveAccumulator, coordinates: Coordinate[]): boolean {
   return [accumulator, accumulator.parkedTotals].some((totals) => {
     const fix = totals?.latestFixes.at(0);

@@ -38,7 +38,7 @@ it('never exceeds the top speed', () => {
   expect(computeProfile([50, 50, 220, 50])).toEqual(repeatSpeed(50, 4));
 });
 
-it('reaches a top speed that lasts 5 s of an hour', () => {
+it('includes a top speed that lasts 5 s of an hour', () => {
   const speedsKmh = [...repeatSpeed(60, 1800), ...repeatSpeed(122, 5), ...repeatSpeed(60, 1800)];
 
   expect(Math.max(...computeProfile(speedsKmh))).toBe(122);

@@ -30,7 +30,7 @@ it('rolls back a migration that fails part-way', async () => {
   expect(await previous.selectRows('SELECT * FROM notes')).toEqual([]);
 });
 
-it('refuses a database written by a newer release', async () => {
+it('rejects a database written by a newer release', async () => {
   const openConnection = await createConnectionOpener();
   await new Database(openConnection, [CREATE_NOTES, ADD_COLUMN]).selectRows('SELECT 1');
 
@@ -48,7 +48,7 @@ it('retries a failed open on the next operation', async () => {
   expect(await database.selectRows('SELECT * FROM notes')).toEqual([]);
 });
 
-it('keeps a concurrent write out of a transaction that rolls back', async () => {
+it('keeps a concurrent write when a transaction rolls back', async () => {
   const database = new Database(await createConnectionOpener(), [CREATE_NOTES]);
 
   await Promise.allSettled([

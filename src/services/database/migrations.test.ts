@@ -87,7 +87,7 @@ describe('the data of release 1.0.0', () => {
     );
   });
 
-  it('loses no drive to a kill after any statement of the migration', async () => {
+  it('keeps every drive after a kill at any statement of the migration', async () => {
     for (let statementLimit = 0, isKilled = true; isKilled; statementLimit++) {
       const killedApp = await createTestRecorder(readReleasedFile());
       killedApp.interceptSql.mockImplementation(() => {

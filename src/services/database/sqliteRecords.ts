@@ -1,4 +1,4 @@
-// Reads rows from the bytes of a file that SQLite refuses to open, as its `.recover` command does.
+// Reads rows from the bytes of a file that SQLite fails to open, as its `.recover` command does.
 // expo-sqlite is built without that extension. Format: https://www.sqlite.org/fileformat2.html
 import type { SqlValue } from '../../types/device';
 

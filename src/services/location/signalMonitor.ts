@@ -5,7 +5,10 @@ import type { Stores } from '../../stores';
 
 const RESTART_INTERVAL_MS = 60_000;
 
-/** Clears `hasSignal` when fixes stop, and restarts a source that stays silent. */
+/**
+ * Clears `hasSignal` when fixes stop, and restarts a source that delivers no fix for
+ * `RESTART_INTERVAL_MS`.
+ */
 export class SignalMonitor {
   private signalExpiresAtMs = Infinity;
   private restartAtMs = Infinity;

@@ -66,7 +66,7 @@ describe('a constant offset of the fix timestamps', () => {
     expect(recorder.stores.location.getState()).toMatchObject({ hasSignal: true, speedKmh: 60 });
   });
 
-  it('changes no figure', async () => {
+  it('changes no statistic', async () => {
     async function recordDrive(speedsKmh: number[], offsetMs: number, batchSize: number) {
       vi.setSystemTime(START_TIME_MS);
       const recorder = await startTestDrive();

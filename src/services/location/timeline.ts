@@ -13,7 +13,7 @@ interface LaggingBatch {
   latestTs: number;
   receivedAtMs: number;
   /** Fixes that cannot be mapped until the next batch shows which of the two it is. */
-  heldFixes: LocationFix[];
+  deferredFixes: LocationFix[];
 }
 
 /**
@@ -56,8 +56,8 @@ export class Timeline {
     this.wasInForeground = appLifecycle.isInForeground();
 
     // While fixes keep arriving, the phone sleeps only briefly between them.
-    const silenceMs = monotonicMs + this.timelineOffsetMs - this.lastBatchAtMs;
-    if (silenceMs > MAX_FIX_INTERVAL_MS || this.possibleSleepMs <= MAX_LATENCY_JITTER_MS) {
+    const timeSinceBatchMs = monotonicMs + this.timelineOffsetMs - this.lastBatchAtMs;
+    if (timeSinceBatchMs > MAX_FIX_INTERVAL_MS || this.possibleSleepMs <= MAX_LATENCY_JITTER_MS) {
       this.addSleep();
     }
     return Math.round(monotonicMs + this.timelineOffsetMs);
@@ -78,22 +78,22 @@ export class Timeline {
     const isLagging =
       isStale || lagMs > (this.isCalibrated ? MAX_FIX_INTERVAL_MS : MAX_LATENCY_JITTER_MS);
     const previousBatch = this.laggingBatch;
-    const heldFixes = previousBatch?.heldFixes ?? [];
+    const deferredFixes = previousBatch?.deferredFixes ?? [];
     this.laggingBatch = null;
 
     if (isLagging && !(previousBatch && hasSameLag(previousBatch, latestFix.ts, nowMs))) {
       // A late backlog is not held, because it would be lost if no batch followed it.
-      const isHeld = isStale || !this.isCalibrated || fixes.length === 1;
+      const isDeferred = isStale || !this.isCalibrated || fixes.length === 1;
       this.laggingBatch = {
         latestTs: latestFix.ts,
         receivedAtMs: nowMs,
-        heldFixes: isHeld ? fixes : [],
+        deferredFixes: isDeferred ? fixes : [],
       };
-      return this.shiftFixes(isHeld ? heldFixes : [...heldFixes, ...fixes], nowMs);
+      return this.shiftFixes(isDeferred ? deferredFixes : [...deferredFixes, ...fixes], nowMs);
     }
     if (isLagging || !this.isCalibrated) this.fixOffsetMs += lagMs;
     this.isCalibrated = true;
-    return this.shiftFixes([...heldFixes, ...fixes], nowMs);
+    return this.shiftFixes([...deferredFixes, ...fixes], nowMs);
   }
 
   /** Applies `clockStepMs` to whichever clock the batch shows it belongs to, and returns the time. */
@@ -123,7 +123,7 @@ export class Timeline {
     for (const fix of fixes) {
       const lastTs = this.lastFix?.ts ?? -Infinity;
       const minStepTs = Math.max(nowMs, lastTs + FIX_INTERVAL_MS) + MAX_LATENCY_JITTER_MS;
-      // A fix from the future shows that the fixes' clock has stepped forwards.
+      // A `ts` beyond `minStepTs` means that the fixes' clock has stepped forwards.
       if (fix.ts + this.fixOffsetMs > minStepTs) {
         const latestTs = fixes[fixes.length - 1].ts;
         this.fixOffsetMs = Math.max(nowMs - latestTs, lastTs + FIX_INTERVAL_MS - fix.ts);

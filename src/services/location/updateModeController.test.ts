@@ -119,23 +119,25 @@ describe('location services switched without a lifecycle event', () => {
   });
 });
 
-describe('a refused start', () => {
-  async function refuseStart({ isInForeground }: { isInForeground: boolean }) {
+describe('a rejected start', () => {
+  async function rejectStart({ isInForeground }: { isInForeground: boolean }) {
     const app = await createTestRecorder();
     app.appLifecycle.setInForeground(isInForeground);
-    vi.spyOn(app.locationProvider, 'setUpdateMode').mockRejectedValueOnce(new Error('refused'));
+    vi.spyOn(app.locationProvider, 'setUpdateMode').mockRejectedValueOnce(
+      new Error('start rejected'),
+    );
     await app.locationService.setConsumerActive('navigation', true);
     return app;
   }
 
   it('is reported in the store', async () => {
-    const { stores } = await refuseStart({ isInForeground: false });
+    const { stores } = await rejectStart({ isInForeground: false });
 
     expect(stores.location.getState().hasStartFailed).toBe(true);
   });
 
-  it('is repeated on the next foreground', async () => {
-    const app = await refuseStart({ isInForeground: false });
+  it('is retried on return to the foreground', async () => {
+    const app = await rejectStart({ isInForeground: false });
 
     await enterForeground(app);
 
@@ -143,8 +145,8 @@ describe('a refused start', () => {
     expect(app.stores.location.getState().hasStartFailed).toBe(false);
   });
 
-  it('in the background is explained once the app is visible', async () => {
-    const app = await refuseStart({ isInForeground: false });
+  it('in the background shows a toast on return to the foreground', async () => {
+    const app = await rejectStart({ isInForeground: false });
     await vi.advanceTimersByTimeAsync(60_000);
 
     await enterForeground(app);
@@ -153,7 +155,7 @@ describe('a refused start', () => {
   });
 
   it('in the foreground offers Retry', async () => {
-    const app = await refuseStart({ isInForeground: true });
+    const app = await rejectStart({ isInForeground: true });
 
     getToast(app)?.action?.onPress();
     await vi.advanceTimersByTimeAsync(0);

@@ -15,7 +15,7 @@ interface Dependencies extends Pick<
   toastService: Pick<ToastService, 'showToast'>;
 }
 
-/** Tells the driver of events by voice, vibration and toast. */
+/** Outputs guidance events as speech, haptic feedback and toasts. */
 export class Announcer {
   private readonly speechQueue: SpeechQueue;
 
@@ -61,7 +61,7 @@ export class Announcer {
     this.speechQueue.stopSpeech();
   }
 
-  /** A fast response would otherwise cut off the word that announces the reroute. */
+  /** Excepts the `offRoute` prompt, which a fast response would otherwise interrupt. */
   stopOldRouteSpeech(): void {
     this.speechQueue.stopSpeechExcept('offRoute');
   }

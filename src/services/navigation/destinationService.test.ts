@@ -19,12 +19,18 @@ async function createPlanner({ hasFix = true } = {}) {
 }
 
 describe('selectPlace', () => {
+  it('sets the status routing synchronously', async () => {
+    const { destinationService, getState } = await createPlanner();
+
+    void destinationService.selectPlace(STATION);
+
+    expect(getState().plan).toEqual({ status: 'routing', place: STATION });
+  });
+
   it('plans a route from the last fix', async () => {
     const { destinationService, getState, network } = await createPlanner();
 
-    const selection = destinationService.selectPlace(STATION);
-    expect(getState().plan).toEqual({ status: 'routing', place: STATION });
-    await selection;
+    await destinationService.selectPlace(STATION);
 
     expect(network.backendRequests[0].body.from).toEqual({
       lat: expect.closeTo(ORIGIN.lat, 8),
@@ -129,7 +135,7 @@ describe('dropPin', () => {
 });
 
 describe('startPlannedTrip', () => {
-  it('turns the plan into the trip synchronously', async () => {
+  it('sets the trip and clears the plan synchronously', async () => {
     const { destinationService, getState, getTrip } = await createPlanner();
     await destinationService.selectPlace(STATION);
 
@@ -173,7 +179,7 @@ describe.each([
     expect(getState().plan.status).toBe('noLocation');
   });
 
-  it('plans from the first new fix once access returns', async () => {
+  it('plans from the first new fix once access is restored', async () => {
     const { grantedAccess, locationProvider, locationService, network, parkAt } =
       await planWithoutAccess();
 

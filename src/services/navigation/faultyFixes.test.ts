@@ -7,7 +7,7 @@ import { startTestTrip, STATION } from '../../../test/navigation/serviceHarness'
 installFakeTimers();
 
 describe('one fix that jumps faster than 300 km/h', () => {
-  async function waitThroughJump(jumpCoordinate) {
+  async function sendJumpedFix(jumpCoordinate) {
     const services = await startTestTrip();
     await services.driveTo(200);
     await services.sendFix(jumpCoordinate);
@@ -16,26 +16,26 @@ describe('one fix that jumps faster than 300 km/h', () => {
   }
 
   it('does not advance progress', async () => {
-    const { getTrip } = await waitThroughJump(buildCoordinate(310));
+    const { getTrip } = await sendJumpedFix(buildCoordinate(310));
 
     const { route, navState } = getTrip();
     expect(route.completedDistanceM + navState.progressM).toBeCloseTo(200, 0);
   });
 
   it('does not cause a reroute', async () => {
-    const { network } = await waitThroughJump(buildCoordinate(310));
+    const { network } = await sendJumpedFix(buildCoordinate(310));
 
     expect(network.backendRequests).toHaveLength(1);
   });
 
-  it('does not arrive when it lands on the destination', async () => {
-    const { getTrip } = await waitThroughJump(STATION);
+  it('does not arrive when its position is the destination', async () => {
+    const { getTrip } = await sendJumpedFix(STATION);
 
     expect(getTrip().navState.state).toBe('navigating');
   });
 });
 
-it('reroutes on the third fix when 3 jumped fixes agree with each other', async () => {
+it('reroutes on the third fix of 3 consistent fixes after a jump', async () => {
   const { network, parkAt } = await startTestTrip();
 
   await parkAt([0, 500], 3);

@@ -36,7 +36,7 @@ it.each([
   [{ ...SIGNPOST, maneuverType: 'exit-right' }, 'exit right'],
   [ROUNDABOUT, 'take the second exit'],
   [{ instruction: 'Turn left', roadName: undefined }, 'turn left'],
-])('leaves the road out of a later prompt for %j', (fields, expected) => {
+])('omits the road from a later prompt for %j', (fields, expected) => {
   const text = formatManeuver({ ...TURN, ...fields }, { distanceM: 100, isDetailed: false });
 
   expect(text).toBe(`In 100 metres, ${expected}`);
@@ -45,7 +45,7 @@ it.each([
 it.each([
   { instruction: 'Turn left at the church', maneuverType: 'turn-left' },
   { instruction: 'Take the jughandle', maneuverType: 'jughandle', roadName: 'Mill Lane' },
-])('speaks "$instruction" as it is', (step) => {
+])('speaks "$instruction" unchanged', (step) => {
   expect(formatManeuver(step, { distanceM: 500 })).toBe(`In 500 metres, ${step.instruction}`);
 });
 

@@ -5,7 +5,7 @@ import { FEET_PER_METER, MILES_PER_KM } from '../../utils/units';
 
 const { voice } = messages;
 
-/** Rounds as drivers speak: "180 metres", "12 kilometres", "300 feet", "a quarter of a mile". */
+/** Rounds for speech: "180 metres", "12 kilometres", "300 feet", "a quarter of a mile". */
 export function formatSpokenDistance(distanceM: number, routeUnits: RouteUnits): string {
   return routeUnits === 'mi' ? formatImperial(distanceM) : formatMetric(distanceM);
 }

@@ -7,7 +7,7 @@ const MAX_SPOKEN_DESTINATIONS = 2;
 /**
  * - `detailed`: with the road or signpost.
  * - `short`: the action alone, for a maneuver that was announced before.
- * - `then`: the action alone, for a maneuver that is new to the driver.
+ * - `then`: the action alone, for a maneuver that has not been announced.
  */
 type StepForm = 'detailed' | 'short' | 'then';
 
@@ -47,7 +47,7 @@ function appendExitNumber(action: string, { exitNumber, maneuverType }: Step): s
   return voice.forNumberedExit(action, exitNumber);
 }
 
-/** A signpost's road number comes before the road's name, because the driver can read it. */
+/** `roadRefs` takes precedence over `roadName`, because it is on the signpost. */
 function appendRoad(action: string, { isSameRoad, roadName, roadRefs, towards }: Step): string {
   const road = roadRefs?.[0] ?? roadName;
   const joinRoad = isSameRoad && road === roadName ? voice.stayOn : voice.onto;

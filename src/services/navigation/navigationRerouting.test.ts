@@ -49,14 +49,14 @@ it.each([
   ]);
 });
 
-it('keeps the old route while there is no signal', async () => {
+it('keeps the old route in the state noSignal', async () => {
   const { firstRouteId, getTrip } = await leaveRoute({ isOnline: false });
 
   expect(getTrip().navState).toMatchObject({ routeId: firstRouteId, state: 'noSignal' });
   expect(getTrip().routeLine.flat()).toHaveLength(3);
 });
 
-it('recovers at the next retry once the network returns', async () => {
+it('recovers at the next retry once the network is online', async () => {
   const { getTrip, network } = await leaveRoute({ isOnline: false });
 
   network.isOnline = true;
@@ -65,7 +65,7 @@ it('recovers at the next retry once the network returns', async () => {
   expect(getTrip().navState).toMatchObject({ state: 'navigating', retryCount: 0 });
 });
 
-it('retries a 4xx only on request', async () => {
+it('retries a 4xx only after retryReroute', async () => {
   const forcedResponse = { status: 422, data: { code: 'no_route', message: '' } };
   const { getTrip, navigationService, network } = await leaveRoute({ forcedResponse });
   network.forcedResponse = null;

@@ -82,16 +82,19 @@ it('announces a milestone by voice, toast and vibration', async () => {
   expect(haptics.feedbackTypes).toEqual(['success']);
 });
 
-it.each([true, false])('speaks a warning when voiceOn is %s', async (voiceOn) => {
-  const { announcer, settingsService, speechSynthesizer } = await startTestTrip();
-  await settingsService.updateSetting('voiceOn', voiceOn);
+it.each([true, false])(
+  'speaks a warning only when voiceOn is true (voiceOn: %s)',
+  async (voiceOn) => {
+    const { announcer, settingsService, speechSynthesizer } = await startTestTrip();
+    await settingsService.updateSetting('voiceOn', voiceOn);
 
-  announcer.announceWarning('Storage is full');
+    announcer.announceWarning('Storage is full');
 
-  expect(speechSynthesizer.spokenTexts.includes('Storage is full')).toBe(voiceOn);
-});
+    expect(speechSynthesizer.spokenTexts.includes('Storage is full')).toBe(voiceOn);
+  },
+);
 
-it('tells a listener of each milestone', async () => {
+it('calls a listener for each milestone', async () => {
   const { driveTo, navigationService } = await startTestTrip();
   const listener = vi.fn();
   navigationService.addMilestoneListener(listener);
@@ -129,7 +132,7 @@ describe('background location', () => {
     expect(locationProvider.updateMode).toBe('background');
   });
 
-  it('stops on arrival, while the trip stays for the arrival card', async () => {
+  it('stops on arrival, and the finished trip stays in the store', async () => {
     const { driveTo, getTrip, locationProvider } = await startTestTrip();
 
     await driveTo(1980);

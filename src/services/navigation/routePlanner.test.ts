@@ -94,7 +94,7 @@ describe('route choice', () => {
     expect(getPlan().selectedIndex).toBe(0);
   });
 
-  it('starts the route that the car faces when it has set off the other way', async () => {
+  it('starts the southbound alternative after the car has moved 40 m south', async () => {
     const { destinationService, driveDistance, getTrip, network } = await createParkedApp();
     const south = buildCoordinate(-300);
     network.calculateRoute = ({ from }) => ({
@@ -216,7 +216,7 @@ describe('after 3.5 km without GPS', () => {
     expect(getTrip()).toBeNull();
   });
 
-  it('completes that Start from the new position', async () => {
+  it('completes a pending Start from the new position', async () => {
     const { destinationService, getTrip, parkAt } = await createPlannedApp();
     await vi.advanceTimersByTimeAsync(GAP_MS);
     await destinationService.startPlannedTrip();
@@ -226,7 +226,7 @@ describe('after 3.5 km without GPS', () => {
     expect(getTrip().route.totalDistanceM).toBeCloseTo(11_500, -2);
   });
 
-  it('cancels that Start when another place is selected', async () => {
+  it('cancels a pending Start when another place is selected', async () => {
     const { destinationService, getTrip, parkAt } = await createPlannedApp();
     await vi.advanceTimersByTimeAsync(GAP_MS);
     await destinationService.startPlannedTrip();

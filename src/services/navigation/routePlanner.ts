@@ -18,7 +18,10 @@ import type { LocationService } from '../location/locationService';
 const MIN_UPDATE_DISTANCE_M = 50;
 /** An update costs time in proportion to the route, so a longer route is updated less often. */
 const UPDATE_DISTANCE_FRACTION = 0.005;
-/** While the car is on an offered route, or after a failure, only every tenth update requests. */
+/**
+ * While the car is on an offered route, or after a failure, only every tenth update sends a
+ * request.
+ */
 const UPDATES_PER_REQUEST = 10;
 
 export interface RoutePlannerDependencies {

@@ -26,7 +26,7 @@ async function relaunchAfterDriving(progressM) {
 }
 
 describe('after the app is killed', () => {
-  it('offers the latest route of the trip, whole', async () => {
+  it('restores every field of the latest route as resumableRoute', async () => {
     const services = await startTestTrip();
     await services.driveTo(1100);
     await services.parkAt([1200, 100], 3);
@@ -45,7 +45,7 @@ describe('after the app is killed', () => {
     expect(locationProvider.updateMode).toBe('background');
   });
 
-  it('finds a car that is much further along the route', async () => {
+  it('matches a fix 1.3 km beyond the stored progress', async () => {
     const { getTrip, navigationService, parkAt } = await relaunchAfterDriving(200);
     await navigationService.resumeTrip();
 
@@ -81,7 +81,7 @@ describe('after the app is killed', () => {
     });
   });
 
-  it('withdraws the offer when another trip starts', async () => {
+  it('clears resumableRoute when another trip starts', async () => {
     const { device } = await startTestTrip();
 
     const { stores } = await startTestTrip(device);
@@ -89,7 +89,7 @@ describe('after the app is killed', () => {
     expect(stores.navigation.getState().resumableRoute).toBeNull();
   });
 
-  it('offers nothing and logs the cause when the stored route is damaged', async () => {
+  it('has no resumableRoute and logs an error when the stored route is invalid', async () => {
     const services = await startTestTrip();
     await services.database.runStatement(`UPDATE routes SET geometry = '[[9.5,'`);
 
@@ -135,7 +135,7 @@ it.each([
     () => relaunchAfterDriving(100),
     ({ navigationService }) => navigationService.discardResumableRoute(),
   ],
-])('erases the stored route on %s', async (_label, createServices, finishTrip) => {
+])('deletes the stored route on %s', async (_label, createServices, finishTrip) => {
   const services = await createServices();
   const truncateWriteAheadLog = vi.spyOn(services.database, 'truncateWriteAheadLog');
 
@@ -164,7 +164,7 @@ describe('a full disk', () => {
     expect(speechSynthesizer.spokenTexts.at(-1)).toBe('You have arrived at your destination');
   });
 
-  it('delays storing the route only until there is space', async () => {
+  it('stores the route once writes succeed again', async () => {
     const services = await startWithFullDisk();
 
     services.freeDiskSpace();
@@ -187,7 +187,7 @@ describe('when writes start to fail during a trip', () => {
   it.each([
     ['End', ({ navigationService }) => navigationService.endTrip()],
     ['a change of destination', changeDestination],
-  ])('does not offer the old trip after %s', async (_label, leaveTrip) => {
+  ])('has no resumableRoute after %s and a relaunch', async (_label, leaveTrip) => {
     const services = await startTestTrip();
     const runStatement = failCalls(services.device.sqlConnection, 'runStatement');
 
@@ -198,7 +198,7 @@ describe('when writes start to fail during a trip', () => {
     expect(await getRouteAfterRelaunch(services)).toBeNull();
   });
 
-  it('does not offer the old trip when the key-value storage recovers after End', async () => {
+  it('has no resumableRoute when the key-value storage recovers after End', async () => {
     const services = await startTestTrip();
     const runStatement = failCalls(services.device.sqlConnection, 'runStatement');
     const setItem = failCalls(services.keyValueStorage, 'setItem');

@@ -15,7 +15,7 @@ import {
 
 const texts = messages.destination;
 
-/** The same request gives these again. */
+/** Retrying the same request repeats these failures. */
 const PERMANENT_FAILURES: ApiFailure[] = ['noRoadNearOrigin', 'noRoadNearDestination', 'noRoute'];
 
 export function isRetryable(failure: ApiFailure): boolean {

@@ -67,7 +67,7 @@ describe('the turn arrow', () => {
     expect(getDistanceM(toCoordinate(exit.at(-1)), buildCoordinate(1000, 150))).toBeLessThan(1);
   });
 
-  it('keeps its identity from fix to fix', () => {
+  it('keeps its identity across fixes', () => {
     const harness = startHarness();
     harness.driveTo(500);
     const expected = harness.trip.turnArrow;

@@ -7,14 +7,14 @@ import {
   getTripDistanceM,
   type GuidanceState,
   isFollowingRoute,
-  mustTurnRound,
+  isUTurnRequired,
 } from '../../domain/navigation';
 import type { Trip } from '../../stores/navigationState';
 import type { Step } from '../../types/navigation';
 
 const TURN_ARROW_DISTANCE_M = 1000;
 const LANES_DISTANCE_M = 400;
-/** Changing lanes at motorway speed takes a longer distance. */
+/** Changing lanes at motorway speed needs a longer distance. */
 const MOTORWAY_LANES_DISTANCE_M = 1000;
 const MOTORWAY_MANEUVER_TYPES = ['exit-left', 'exit-right', 'keep-left', 'keep-right'];
 
@@ -42,7 +42,7 @@ export function selectTrip(state: GuidanceState): Trip {
     destinationGapM: state.destinationGapM,
     snappedPosition: isOnLine ? position.trimmedLine.start : null,
     isPositionEstimated: position.isEstimated,
-    mustTurnRound: mustTurnRound(state),
+    isUTurnRequired: isUTurnRequired(state),
     rerouteFailure: state.reroute.failure,
     isGuidanceFinished: state.isFinished,
   };

@@ -9,7 +9,7 @@ import {
   FakeSpeechSynthesizer,
 } from '../../../test/fakes/fakeDevices';
 
-/** A queue that is in the middle of speaking "First". */
+/** A queue with the utterance "First" in progress. */
 function createBusyQueue() {
   const logger = new FakeLogger();
   const speechSynthesizer = new FakeSpeechSynthesizer();
@@ -28,7 +28,7 @@ function createBusyQueue() {
   return { finishAllUtterances, logger, queue, speechSynthesizer, toastService };
 }
 
-it('lets the sentence in progress finish', async () => {
+it('does not interrupt the utterance in progress', async () => {
   const { queue, speechSynthesizer } = createBusyQueue();
 
   queue.enqueueText('turn', 'Second');
@@ -59,14 +59,14 @@ it.each([
 
 it('drops every pending text when it is stopped', async () => {
   const { finishAllUtterances, queue } = createBusyQueue();
-  queue.enqueueText('milestone', 'Waiting');
+  queue.enqueueText('milestone', 'Pending');
 
   queue.stopSpeech();
 
   expect(await finishAllUtterances()).toEqual(['First']);
 });
 
-it('holds new text until the engine has stopped', async () => {
+it('defers new text until the engine has stopped', async () => {
   const { finishAllUtterances, queue, speechSynthesizer } = createBusyQueue();
   let resolveStop;
   speechSynthesizer.stopSpeech = () => new Promise((resolve) => (resolveStop = resolve));
@@ -90,7 +90,7 @@ it('logs an engine failure and speaks the next text', async () => {
   expect(logger.errors).toHaveLength(1);
 });
 
-it('tells the driver of repeated engine failures once', async () => {
+it('shows one toast for consecutive engine failures', async () => {
   const { finishAllUtterances, queue, speechSynthesizer, toastService } = createBusyQueue();
   vi.spyOn(speechSynthesizer, 'speakText').mockRejectedValue(new Error('No voice installed'));
 

@@ -20,7 +20,7 @@ export function getPromptPriority({ kind }: VoicePrompt): SpeechPriority {
   return kind === 'depart' || kind === 'uTurn' ? 'status' : 'turn';
 }
 
-/** Speaks one sentence at a time, and lets the sentence in progress finish. */
+/** Speaks one utterance at a time. New text does not interrupt the utterance in progress. */
 export class SpeechQueue {
   private readonly pendingTexts = new Map<SpeechPriority, string>();
   private activeCall: Promise<void> | null = null;
@@ -39,7 +39,9 @@ export class SpeechQueue {
     this.pendingTexts.delete(priority);
   }
 
-  /** Text enqueued afterwards waits for the engine to stop, so it is not cut off too. */
+  /**
+   * Text enqueued afterwards is deferred until the engine has stopped, so it is not interrupted.
+   */
   stopSpeech(): void {
     this.pendingTexts.clear();
     this.activePriority = null;

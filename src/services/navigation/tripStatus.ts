@@ -13,13 +13,13 @@ export interface TripStatus {
     | 'noSignal'
     | 'offRoute'
     | 'rerouteRejected'
-    | 'turnRound'
+    | 'uTurn'
     | 'gpsLost'
     | 'arrived'
     | 'roadEnds';
   title: string;
   body: string;
-  /** The side of the U-turn, for `turnRound`. */
+  /** The side of the U-turn, for `uTurn`. */
   maneuverType?: ManeuverType;
 }
 
@@ -34,11 +34,11 @@ export function getTripStatus(
   if (trip.rerouteFailure !== null) {
     return { kind: 'rerouteRejected', ...text.routeFailures[trip.rerouteFailure] };
   }
-  if (trip.mustTurnRound) {
+  if (trip.isUTurnRequired) {
     return {
-      kind: 'turnRound',
-      title: text.turnRound,
-      body: trip.navState.state === 'noSignal' ? text.noSignal : text.turnRoundBody,
+      kind: 'uTurn',
+      title: text.uTurn,
+      body: trip.navState.state === 'noSignal' ? text.noSignal : text.uTurnBody,
       maneuverType: trip.route.drivingSide === 'right' ? 'uturn-left' : 'uturn-right',
     };
   }

@@ -75,7 +75,7 @@ describe('the saved totals', () => {
     expect(await stopTestDrive(recorder)).toMatchObject(expectedTotals);
   });
 
-  it('bridge the time in which the permission was revoked', async () => {
+  it('include the interval in which the permission was revoked', async () => {
     const recorder = await startTestDrive(repeatSpeed(36, 5));
     const fixes = buildDriveFixes(repeatSpeed(36, 21));
     const setPermission = (permission: LocationPermission) => {

@@ -22,7 +22,7 @@ const STAT_COLUMNS = [
   'zeroToSixtyMphS',
 ] as const;
 
-/** Stores a drive from Record until its end is settled. Each write is atomic. */
+/** Stores a drive from Record until its end time is final. Each write is atomic. */
 export class DriveRepository {
   constructor(
     private readonly database: Database,

@@ -14,14 +14,14 @@ async function recordTripTo(endM: number) {
   return services;
 }
 
-it('names the destination that the drive ended at, also after the trip was closed', async () => {
+it('is "To Central Station" for a drive that ended at that destination, also after End', async () => {
   const { navigationService, recordingService } = await recordTripTo(1990);
   await navigationService.endTrip();
 
   expect((await recordingService.stopRecording()).drive.title).toBe('To Central Station');
 });
 
-it('is null for a drive that ended short of the destination', async () => {
+it('is null for a drive that ended 1 km before the destination', async () => {
   const { recordingService } = await recordTripTo(1000);
 
   expect((await recordingService.stopRecording()).drive.title).toBeNull();

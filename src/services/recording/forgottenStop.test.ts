@@ -37,13 +37,13 @@ async function stopAfter(speedsKmh: number[]) {
   return { recorder, drive, earlierEnd: await loadEarlierEnd(recorder) };
 }
 
-it('offers the end at the parking space, without the walk', async () => {
+it('sets earlierEnd to the parking position, excluding the walk', async () => {
   expect((await stopAfter([...COMMUTE_KMH, ...WALK_KMH])).earlierEnd).toMatchObject(
     EXPECTED_COMMUTE,
   );
 });
 
-it('stores the whole drive until the driver chooses', async () => {
+it('stores the whole drive until an end is chosen', async () => {
   expect((await stopAfter([...COMMUTE_KMH, ...WALK_KMH])).drive.durationS).toBe(1070);
 });
 
@@ -60,7 +60,7 @@ it('offers no earlier end when the car is driven again', async () => {
   expect((await stopAfter([...COMMUTE_KMH, ...WALK_KMH, ...COMMUTE_KMH])).earlierEnd).toBeNull();
 });
 
-it('offers the last fix as the end when the signal never returns', async () => {
+it('offers the last fix as the end when no later fix arrives', async () => {
   const recorder = await recordDrive(COMMUTE_KMH);
   vi.advanceTimersByTime(900_000);
 
@@ -69,7 +69,7 @@ it('offers the last fix as the end when the signal never returns', async () => {
   expect(await loadEarlierEnd(recorder)).toMatchObject(EXPECTED_COMMUTE);
 });
 
-it('keeps the offer after a kill during the question', async () => {
+it('keeps earlierEnd across a relaunch', async () => {
   const { recorder } = await stopAfter([...COMMUTE_KMH, ...WALK_KMH]);
 
   const relaunchedRecorder = await createTestRecorder(recorder.exportDatabaseFile());
@@ -96,7 +96,7 @@ it('stores the earlier end when it is chosen', async () => {
   ]);
 });
 
-it('offers nothing more once the whole drive is chosen', async () => {
+it('clears earlierEnd once the whole drive is chosen', async () => {
   const { recorder, drive } = await stopAfter([...COMMUTE_KMH, ...WALK_KMH]);
 
   await new DriveLogService(recorder).chooseDriveEnd(drive, drive);

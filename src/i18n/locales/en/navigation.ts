@@ -43,8 +43,8 @@ export const navigation = {
   noSignalBody: 'Your last route stays on the map',
   gpsLost: 'Searching for GPS',
   positionEstimated: 'In a tunnel · position estimated',
-  turnRound: 'Make a U-turn',
-  turnRoundBody: 'Turn round when it’s safe',
+  uTurn: 'Make a U-turn',
+  uTurnBody: 'Turn round when it’s safe',
   arrived: 'You’ve arrived',
   roadEnds: 'The road ends here',
   roadEndsBody: (distance: string, destination: string): string =>
