@@ -5,7 +5,6 @@ import { type ComponentType, Fragment, type PropsWithChildren, type ReactElement
 import { AppRoutes } from './AppRoutes';
 import { AppProviders } from './contexts/AppProviders';
 import { type App, createApp } from './services/createApp';
-import { startApp } from './services/startApp';
 import type { AppDependencies } from './types/dependencies';
 
 /**
@@ -29,7 +28,7 @@ export function registerApp(
   }
 
   void SplashScreen.preventAutoHideAsync();
-  void startApp(app);
+  void app.startupService.startApp();
   registerRootComponent(Root);
   return app;
 }

@@ -10,6 +10,7 @@ import {
 } from '../../src/types/billing';
 import type { AppDependencies } from '../../src/types/dependencies';
 import type { Unsubscribe } from '../../src/types/device';
+import { ListenerSet } from '../../src/utils/listenerSet';
 
 export type BillingOutcome = 'success' | 'pending' | BillingErrorCode;
 
@@ -30,7 +31,7 @@ export class FakeBilling implements Billing {
   outcome: BillingOutcome = 'success';
   latencyMs = 0;
   private pendingPlan: Plan | null = null;
-  private readonly transactionListeners = new Set<() => void>();
+  private readonly transactionListeners = new ListenerSet();
 
   constructor(private readonly dependencies: Pick<AppDependencies, 'clock' | 'keyValueStorage'>) {}
 
@@ -66,15 +67,14 @@ export class FakeBilling implements Billing {
   }
 
   addTransactionListener(listener: () => void): Unsubscribe {
-    this.transactionListeners.add(listener);
-    return () => this.transactionListeners.delete(listener);
+    return this.transactionListeners.addListener(listener);
   }
 
   async completePendingPurchase(): Promise<void> {
     if (this.pendingPlan === null) return;
     await this.activatePlan(this.pendingPlan);
     this.pendingPlan = null;
-    this.transactionListeners.forEach((listener) => listener());
+    this.transactionListeners.emitEvent();
   }
 
   /** Changes the store account without notifying the app, as a lapse or another phone would. */

@@ -5,7 +5,6 @@ import { CarDisplay } from './CarDisplay';
 import { OnScreenCarSurface } from './onScreenCarSurface';
 import { AppContext } from '../../src/contexts/AppContext';
 import { createApp } from '../../src/services/createApp';
-import { startApp } from '../../src/services/startApp';
 import { buildCoordinate, buildFix, START_TIME_MS } from '../../test/builders/fixes';
 import { createFakeDependencies } from '../../test/fakes/createTestApp';
 import {
@@ -28,7 +27,7 @@ async function renderConnectedCar({ isSubscribed = true } = {}) {
   const app = createApp({ ...dependencies, carSurface, MapView: FakeMapView });
   dependencies.network.places = [STATION];
   await dependencies.billing.setSubscribed(isSubscribed);
-  await startApp(app);
+  await app.startupService.startApp();
   render(
     <AppContext value={app}>
       <CarDisplay carSurface={carSurface} width={400} />

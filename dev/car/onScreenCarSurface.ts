@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { CarAction, CarSurface, CarTemplate } from '../../src/types/car';
 import type { Unsubscribe } from '../../src/types/device';
+import { ListenerSet } from '../../src/utils/listenerSet';
 
 interface OnScreenCarState {
   isConnected: boolean;
@@ -12,7 +13,7 @@ interface OnScreenCarState {
 /** The head unit that `CarDisplay` draws. */
 export class OnScreenCarSurface implements CarSurface {
   readonly store = createStore<OnScreenCarState>(() => ({ isConnected: false, template: null }));
-  private readonly actionListeners = new Set<(action: CarAction) => void>();
+  private readonly actionListeners = new ListenerSet<CarAction>();
 
   isConnected(): boolean {
     return this.store.getState().isConnected;
@@ -25,8 +26,7 @@ export class OnScreenCarSurface implements CarSurface {
   }
 
   addActionListener(listener: (action: CarAction) => void): Unsubscribe {
-    this.actionListeners.add(listener);
-    return () => this.actionListeners.delete(listener);
+    return this.actionListeners.addListener(listener);
   }
 
   showTemplate(template: CarTemplate): void {
@@ -38,6 +38,6 @@ export class OnScreenCarSurface implements CarSurface {
   }
 
   dispatchAction(action: CarAction): void {
-    this.actionListeners.forEach((listener) => listener(action));
+    this.actionListeners.emitEvent(action);
   }
 }

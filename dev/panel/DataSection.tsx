@@ -14,8 +14,8 @@ interface ActionResult {
 }
 
 export function DataSection(): ReactElement {
-  const { clock, createId, database, driveLogService } = useApp();
-  const { platform, simulator, world } = useStandIns();
+  const { clock, driveLogService } = useApp();
+  const { database, platform, simulator, world } = useStandIns();
   const { isStorageWorking, usesDeviceGps } = useWorldState();
   const isRecording = useAppStore('recording', (recording) => recording.status !== 'idle');
   const [result, setResult] = useState<ActionResult | null>(null);
@@ -29,9 +29,8 @@ export function DataSection(): ReactElement {
   }
 
   async function addSampleDrives(): Promise<string> {
-    const repository = new SavedDriveRepository(database);
-    const drives = buildSampleDrives(createId, clock.getTimeMs());
-    await repository.insertDrives(drives);
+    const drives = buildSampleDrives(platform.createId, clock.getTimeMs());
+    await new SavedDriveRepository(database).insertDrives(drives);
     await driveLogService.reloadDrives();
     return `Added ${drives.length} drives to the log.`;
   }

@@ -2,11 +2,15 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { StandIns } from './standIns';
+import type { Database } from '../../src/services/database/database';
 import type { WorldState } from '../simulator/world';
 
-export const StandInsContext = createContext<StandIns | null>(null);
+/** The panel writes its sample drives to `database`, which `useApp` does not offer. */
+type PanelContext = StandIns & { database: Database };
 
-export function useStandIns(): StandIns {
+export const StandInsContext = createContext<PanelContext | null>(null);
+
+export function useStandIns(): PanelContext {
   const standIns = useContext(StandInsContext);
   if (standIns === null) throw new Error('useStandIns must be called inside a StandInsContext');
   return standIns;

@@ -5,7 +5,6 @@ import { createWorld, updateAccess } from './world';
 import { getDistanceM } from '../../src/domain/geo';
 import { ApiClient } from '../../src/services/api/apiClient';
 import { createApp } from '../../src/services/createApp';
-import { startApp } from '../../src/services/startApp';
 import {
   buildCoordinate,
   buildFix,
@@ -27,7 +26,7 @@ async function launchApp({ device = undefined, usesDeviceGps = false } = {}) {
   const app = createApp({ ...device, clock, locationProvider });
   const fixes = [];
   app.locationService.addFixListener(async (batch) => void fixes.push(...batch));
-  await Promise.all([startApp(app), simulator.startSimulation(app)]);
+  await Promise.all([app.startupService.startApp(), simulator.startSimulation(app)]);
   await app.locationService.setConsumerActive('map', true);
   return { ...app, autopilot, device, fixes, simulator, world };
 }

@@ -11,7 +11,6 @@ import { ORIGIN } from '../../test/builders/fixes';
 import { nativeLocation } from '../../test/fakes/fakeExpoLocation';
 import { API_URL, TILE_BASE_URL } from '../../test/fakes/fakeNetwork';
 import { createApp } from '../services/createApp';
-import { startApp } from '../services/startApp';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -63,7 +62,7 @@ it('defines the location task without waiting for a screen', () => {
 it('starts the app on the phone adapters', async () => {
   const app = createApp(dependencies);
 
-  await startApp(app);
+  await app.startupService.startApp();
 
   expect(app.stores.startup.getState().status).toBe('ready');
 });
@@ -72,7 +71,7 @@ it('restores a setting in the next launch', async () => {
   await createApp(dependencies).settingsService.updateSetting('routeUnits', 'mi');
   const app = createApp(dependencies);
 
-  await startApp(app);
+  await app.startupService.startApp();
 
   expect(app.stores.settings.getState().routeUnits).toBe('mi');
 });

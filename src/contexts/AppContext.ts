@@ -4,10 +4,38 @@ import type { StoreApi } from 'zustand';
 import type { App } from '../services/createApp';
 import type { StoreStates } from '../stores';
 
-export const AppContext = createContext<App | null>(null);
+/** What React may use. Storage, the network and the other devices are reached through a service. */
+export type AppContextValue = Pick<
+  App,
+  | 'appLifecycle'
+  | 'carSurface'
+  | 'clock'
+  | 'config'
+  | 'logger'
+  | 'MapView'
+  | 'operatingSystem'
+  | 'stores'
+  | 'apiClient'
+  | 'destinationService'
+  | 'driveLogService'
+  | 'exportService'
+  | 'localityService'
+  | 'locationService'
+  | 'navigationService'
+  | 'recentPlacesService'
+  | 'recordingService'
+  | 'restoreService'
+  | 'savedPlacesService'
+  | 'settingsService'
+  | 'startupService'
+  | 'subscriptionService'
+  | 'tileAvailabilityService'
+  | 'toastService'
+>;
 
-/** The services, stores and dependencies that the entry point created. */
-export function useApp(): App {
+export const AppContext = createContext<AppContextValue | null>(null);
+
+export function useApp(): AppContextValue {
   const app = useContext(AppContext);
   if (app === null) throw new Error('useApp must be called inside an AppContext provider');
   return app;

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { AppContext } from './AppContext';
+import { AppContext, type AppContextValue } from './AppContext';
 import { ColorSchemeProvider } from './ColorSchemeContext';
-import type { App } from '../services/createApp';
 
 interface AppProvidersProps {
-  app: App;
+  app: AppContextValue;
   children: ReactNode;
 }
 

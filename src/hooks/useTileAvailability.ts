@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import { useMapTheme } from './useMapTheme';
 import { useApp, useAppStore } from '../contexts/AppContext';
 import { getTileIndex } from '../domain/map/tileIndex';
-import { watchTileAvailability } from '../services/tileAvailability';
 import { getTileUrlTemplate } from '../utils/tileUrl';
 
 /** A tile at this zoom is about 2 km wide. */
@@ -12,7 +11,7 @@ const AREA_ZOOM = 14;
 
 /** False while the tile server does not respond. Checked on focus, and when the theme or area changes. */
 export function useTileAvailability(): boolean {
-  const { clock, config, httpAdapter } = useApp();
+  const { config, tileAvailabilityService } = useApp();
   const isFocused = useIsFocused();
   const urlTemplate = getTileUrlTemplate(config, useMapTheme().styleRef);
   const lastCenter = useAppStore('settings', (settings) => settings.lastCenter);
@@ -23,8 +22,8 @@ export function useTileAvailability(): boolean {
 
   useEffect(() => {
     if (areaKey === null) return;
-    return watchTileAvailability({ clock, httpAdapter }, urlTemplate, setIsAvailable);
-  }, [areaKey, clock, httpAdapter, urlTemplate]);
+    return tileAvailabilityService.watchAvailability(urlTemplate, setIsAvailable);
+  }, [areaKey, tileAvailabilityService, urlTemplate]);
 
   return isAvailable;
 }

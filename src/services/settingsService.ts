@@ -1,7 +1,9 @@
+import type { Coordinate } from '@pacenote/contract';
 import type { z } from 'zod';
 
 import { readStoredValue } from './storedValue';
 import type { ToastService } from './toastService';
+import { getDistanceM } from '../domain/geo';
 import { messages } from '../i18n';
 import type { Stores } from '../stores';
 import { type Settings, settingsSchema } from '../stores/settingsState';
@@ -9,6 +11,7 @@ import type { AppDependencies } from '../types/dependencies';
 
 const SETTING_SCHEMAS: { [Key in keyof Settings]: z.ZodType<Settings[Key]> } = settingsSchema.shape;
 const SETTING_KEYS = Object.keys(SETTING_SCHEMAS) as (keyof Settings)[];
+const MIN_CENTER_CHANGE_M = 1000;
 
 interface Dependencies extends Pick<AppDependencies, 'keyValueStorage' | 'logger'> {
   stores: Stores;
@@ -48,6 +51,14 @@ export class SettingsService {
     const changedKeys = SETTING_KEYS.filter((key) => nextSettings[key] !== currentSettings[key]);
     await Promise.all(changedKeys.map((key) => this.updateSetting(key, nextSettings[key])));
     return changedKeys.length;
+  }
+
+  /** Keeps `lastCenter` within 1 km of the phone, so the next launch opens the map nearby. */
+  async updateLastCenter({ lat, lon }: Coordinate): Promise<void> {
+    const { lastCenter } = this.dependencies.stores.settings.getState();
+    if (getDistanceM(lastCenter, { lat, lon }) >= MIN_CENTER_CHANGE_M) {
+      await this.updateSetting('lastCenter', { lat, lon });
+    }
   }
 
   private async loadSetting<Key extends keyof Settings>(key: Key): Promise<void> {

@@ -20,15 +20,9 @@ export interface RecordingState {
   status: 'idle' | 'starting' | 'recording' | 'saving' | 'saveFailed';
   /** Set from `recording` until the drive is saved or discarded. */
   liveDrive: LiveDrive | null;
-  /** Result of the latest Stop, from the phone or the car. A new object for each Stop. */
-  stopResult: StopResult | null;
-  /** The latest interrupted drive that recovery has saved. */
-  recoveredDriveId: string | null;
 }
 
 export const INITIAL_RECORDING_STATE: RecordingState = {
   status: 'idle',
   liveDrive: null,
-  stopResult: null,
-  recoveredDriveId: null,
 };

@@ -2,7 +2,6 @@ import { createFakeDevice } from './createTestCore';
 import { FakeCarSurface } from './fakeCarSurface';
 import { FakeBilling } from '../../dev/billing/fakeBilling';
 import { createApp } from '../../src/services/createApp';
-import { startApp } from '../../src/services/startApp';
 import type { AppDependencies } from '../../src/types/dependencies';
 
 export async function createFakeDependencies() {
@@ -17,7 +16,7 @@ export type FakeDependencies = Awaited<ReturnType<typeof createFakeDependencies>
 export async function createTestApp(dependencies?: FakeDependencies) {
   const fakeDependencies = dependencies ?? (await createFakeDependencies());
   const app = createApp(fakeDependencies);
-  await startApp(app);
+  await app.startupService.startApp();
   return Object.assign({ ...fakeDependencies }, app);
 }
 

@@ -1,4 +1,5 @@
 import type { CarAction, CarSurface, CarTemplate } from '../../src/types/car';
+import { ListenerSet } from '../../src/utils/listenerSet';
 
 interface Control {
   label?: string;
@@ -20,21 +21,19 @@ export class FakeCarSurface implements CarSurface {
   /** The template on screen. */
   template: CarTemplate | null = null;
   private isCarConnected = false;
-  private readonly connectionListeners = new Set<(isConnected: boolean) => void>();
-  private readonly actionListeners = new Set<(action: CarAction) => void>();
+  private readonly connectionListeners = new ListenerSet<boolean>();
+  private readonly actionListeners = new ListenerSet<CarAction>();
 
   isConnected() {
     return this.isCarConnected;
   }
 
   addConnectionListener(listener: (isConnected: boolean) => void) {
-    this.connectionListeners.add(listener);
-    return () => this.connectionListeners.delete(listener);
+    return this.connectionListeners.addListener(listener);
   }
 
   addActionListener(listener: (action: CarAction) => void) {
-    this.actionListeners.add(listener);
-    return () => this.actionListeners.delete(listener);
+    return this.actionListeners.addListener(listener);
   }
 
   showTemplate(template: CarTemplate) {
@@ -45,11 +44,11 @@ export class FakeCarSurface implements CarSurface {
   setConnected(isConnected: boolean) {
     this.isCarConnected = isConnected;
     this.template = null;
-    this.connectionListeners.forEach((listener) => listener(isConnected));
+    this.connectionListeners.emitEvent(isConnected);
   }
 
   dispatchAction(action: CarAction) {
-    this.actionListeners.forEach((listener) => listener(action));
+    this.actionListeners.emitEvent(action);
   }
 
   /** Returns the template on screen, and throws unless it is of `kind`. */

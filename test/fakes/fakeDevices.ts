@@ -8,6 +8,7 @@ import type {
   SpeechSynthesizer,
 } from '../../src/types/device';
 import type { ColorScheme } from '../../src/types/settings';
+import { ListenerSet } from '../../src/utils/listenerSet';
 
 export class FakeKeyValueStorage implements KeyValueStorage {
   readonly items = new Map<string, string>();
@@ -64,20 +65,19 @@ export class FakeKeepAwake implements KeepAwake {
 
 export class FakeAppLifecycle implements AppLifecycle {
   private isForeground = true;
-  private readonly listeners = new Set<(isInForeground: boolean) => void>();
+  private readonly listeners = new ListenerSet<boolean>();
 
   isInForeground() {
     return this.isForeground;
   }
 
   addChangeListener(listener: (isInForeground: boolean) => void) {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   setInForeground(isInForeground: boolean) {
     this.isForeground = isInForeground;
-    this.listeners.forEach((listener) => listener(isInForeground));
+    this.listeners.emitEvent(isInForeground);
   }
 }
 

@@ -23,7 +23,10 @@ export async function createTestRecorder(databaseFile?: Uint8Array) {
     openSqlConnection: async () => addInterceptor(connection, interceptSql),
   });
   const locationService = new LocationService(core);
-  locationService.startListening();
+  core.locationProvider.setFixHandler((fixes) => locationService.handleFixes(fixes));
+  core.appLifecycle.addChangeListener((isInForeground) =>
+    locationService.handleLifecycleChange(isInForeground),
+  );
   return {
     ...core,
     locationService,

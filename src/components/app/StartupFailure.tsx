@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { FailurePage } from './FailurePage';
 import { useApp } from '../../contexts/AppContext';
 import { messages } from '../../i18n';
-import { repairAndStartApp, startApp } from '../../services/startApp';
 import type { StartupFailureStatus } from '../../stores/startupState';
 
 export function StartupFailure({ status }: { status: StartupFailureStatus }): ReactElement {
-  const app = useApp();
+  const { startupService } = useApp();
   const { databaseDamaged, databaseTooNew, startupFailed } = messages.app;
 
   if (status === 'databaseDamaged') {
@@ -15,7 +14,7 @@ export function StartupFailure({ status }: { status: StartupFailureStatus }): Re
       <FailurePage
         icon="bandage-outline"
         {...databaseDamaged}
-        onRetry={() => void repairAndStartApp(app)}
+        onRetry={() => void startupService.repairAndStartApp()}
       />
     );
   }
@@ -23,7 +22,7 @@ export function StartupFailure({ status }: { status: StartupFailureStatus }): Re
     <FailurePage
       icon={status === 'databaseTooNew' ? 'cloud-download-outline' : 'server-outline'}
       {...(status === 'databaseTooNew' ? databaseTooNew : startupFailed)}
-      onRetry={() => void startApp(app)}
+      onRetry={() => void startupService.startApp()}
     />
   );
 }

@@ -19,19 +19,20 @@ const WINDOW_SIZE = 7;
 
 /** Not a `FlashList`, which measures hidden rows as zero height and so loses its scroll position. */
 export function DriveList({ todayMs }: { todayMs: number }): ReactElement {
-  const { driveLogService } = useApp();
+  const { driveLogService, recordingService } = useApp();
   const drives = useAppStore('driveLog', (state) => state.drives);
-  const stopResult = useAppStore('recording', (state) => state.stopResult);
   const items = useMemo(() => createLogItems(drives), [drives]);
   const listRef = useRef<FlatList<LogItem>>(null);
   const [openDriveId, setOpenDriveId] = useState<string | null>(null);
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    if (stopResult?.outcome === 'saved') {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [stopResult]);
+  useEffect(
+    () =>
+      recordingService.addSaveListener(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      }),
+    [recordingService],
+  );
 
   const handleOpenChange = useCallback((driveId: string, isOpen: boolean) => {
     if (isOpen) setOpenDriveId(driveId);

@@ -56,19 +56,23 @@ export class CarController {
   }
 
   startListening(onTemplate: (template: CarTemplate) => void): void {
-    const { navigationService, stores } = this.dependencies;
-    this.viewModel.startListening();
+    const { navigationService, recordingService, stores } = this.dependencies;
+    const { placeSearch, viewModel } = this;
     const emitTemplate = (): void => onTemplate(buildCarTemplate(this.getSnapshot()));
+    viewModel.handlePlanChange(stores.destination.getState());
     this.subscriptions = [
-      ...CAR_STORE_NAMES.map((name) => stores[name]),
-      this.placeSearch.store,
-      this.viewModel.store,
-    ].map((store) => store.subscribe(emitTemplate));
-    this.subscriptions.push(
-      navigationService.addMilestoneListener((milestone) =>
-        this.viewModel.showMilestone(milestone),
+      // The view model subscribes first, so that no template has an outdated view state.
+      stores.destination.subscribe((state) => viewModel.handlePlanChange(state)),
+      stores.navigation.subscribe((state, previous) => viewModel.handleTripChange(state, previous)),
+      stores.recording.subscribe((state, previous) =>
+        viewModel.handleRecordingChange(state, previous),
       ),
-    );
+      navigationService.addMilestoneListener((milestone) => viewModel.showMilestone(milestone)),
+      recordingService.addStopListener((result) => viewModel.showAlert(result)),
+      viewModel.store.subscribe(emitTemplate),
+      placeSearch.store.subscribe(emitTemplate),
+      ...CAR_STORE_NAMES.map((name) => stores[name].subscribe(emitTemplate)),
+    ];
     this.refreshTimer = setInterval(emitTemplate, REFRESH_INTERVAL_MS);
     emitTemplate();
   }
@@ -76,7 +80,7 @@ export class CarController {
   stopListening(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     clearInterval(this.refreshTimer);
-    this.viewModel.stopListening();
+    this.viewModel.clearTimers();
     this.placeSearch.closeSearch();
   }
 

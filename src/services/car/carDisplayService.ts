@@ -3,7 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { CarController, type CarControllerDependencies } from './carController';
 import { messages } from '../../i18n';
 import { selectSubscriptionStatus, type SubscriptionStatus } from '../../stores/subscriptionState';
-import type { CarTemplate } from '../../types/car';
+import type { CarAction, CarTemplate } from '../../types/car';
 import type { AppDependencies } from '../../types/dependencies';
 import type { LocationService } from '../location/locationService';
 import type { SubscriptionService } from '../subscription/subscriptionService';
@@ -21,7 +21,6 @@ interface Connection {
 
 /** Follows the car's connection and gates the display on the entitlement. */
 export class CarDisplayService {
-  private isListening = false;
   private connection: Connection | null = null;
   /** Null, and nothing is sent, until a car is connected and its entitlement is refreshed. */
   private status: SubscriptionStatus | null = null;
@@ -30,29 +29,26 @@ export class CarDisplayService {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** Also serves a car that is already connected. Later calls do nothing. */
-  startListening(): void {
-    if (this.isListening) return;
-    this.isListening = true;
-    const { carSurface, stores } = this.dependencies;
-    carSurface.addConnectionListener((isConnected) => void this.handleConnection(isConnected));
-    carSurface.addActionListener((action) => void this.controller?.handleAction(action));
-    stores.subscription.subscribe(() => this.updateAccess());
-    void this.handleConnection(carSurface.isConnected());
-  }
-
-  private async handleConnection(isConnected: boolean): Promise<void> {
+  /** A car counts as disconnected until startup has restored the stored state. */
+  async syncConnection(): Promise<void> {
+    const { carSurface, stores, subscriptionService } = this.dependencies;
+    const isConnected = carSurface.isConnected() && stores.startup.getState().status === 'ready';
     const connection = isConnected ? { isEntitlementRefreshed: false, lastTemplate: null } : null;
     this.connection = connection;
     this.updateAccess();
     if (connection === null) return;
 
-    await this.dependencies.subscriptionService.refreshEntitlement();
+    await subscriptionService.refreshEntitlement();
     connection.isEntitlementRefreshed = true;
     this.updateAccess();
   }
 
-  private updateAccess(): void {
+  async handleAction(action: CarAction): Promise<void> {
+    await this.controller?.handleAction(action);
+  }
+
+  /** Creates or removes the controller when the subscription status has changed. */
+  updateAccess(): void {
     const { locationService, stores, subscriptionService } = this.dependencies;
     const status = this.connection?.isEntitlementRefreshed
       ? selectSubscriptionStatus(stores.subscription.getState())

@@ -5,7 +5,6 @@ import type { Stores } from '../../stores';
 import type { DestinationState } from '../../stores/destinationState';
 import type { NavigationState } from '../../stores/navigationState';
 import type { RecordingState } from '../../stores/recordingState';
-import type { Unsubscribe } from '../../types/device';
 import type { Milestone } from '../../types/navigation';
 
 const TRIP_ALERT_TIMEOUT_MS = 15_000;
@@ -14,24 +13,12 @@ const MILESTONE_DURATION_MS = 5000;
 /** Holds the car's view state and synchronizes it with changes made on the phone. */
 export class CarViewModel {
   readonly store = createStore(() => INITIAL_CAR_VIEW_STATE);
-  private subscriptions: Unsubscribe[] = [];
   private alertTimer: ReturnType<typeof setTimeout> | undefined;
   private milestoneTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly stores: Stores) {}
 
-  startListening(): void {
-    const { stores } = this;
-    this.subscriptions = [
-      stores.destination.subscribe((state) => this.handlePlanChange(state)),
-      stores.navigation.subscribe((state, previous) => this.handleTripChange(state, previous)),
-      stores.recording.subscribe((state, previous) => this.handleRecordingChange(state, previous)),
-    ];
-    this.handlePlanChange(stores.destination.getState());
-  }
-
-  stopListening(): void {
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+  clearTimers(): void {
     clearTimeout(this.alertTimer);
     clearTimeout(this.milestoneTimer);
   }
@@ -59,7 +46,7 @@ export class CarViewModel {
   }
 
   /** A destination chosen on the phone opens only on an idle map, where it covers no panel. */
-  private handlePlanChange({ plan }: DestinationState): void {
+  handlePlanChange({ plan }: DestinationState): void {
     const { screen } = this.store.getState();
     const { navigation, recording } = this.stores;
     const isIdle = navigation.getState().trip === null && recording.getState().status === 'idle';
@@ -70,16 +57,13 @@ export class CarViewModel {
     }
   }
 
-  private handleTripChange({ trip }: NavigationState, previous: NavigationState): void {
+  handleTripChange({ trip }: NavigationState, previous: NavigationState): void {
     if (trip !== null && previous.trip === null) this.store.setState(INITIAL_CAR_VIEW_STATE);
     if (trip === null && previous.trip !== null) this.store.setState({ isOverview: false });
   }
 
-  private handleRecordingChange(state: RecordingState, previous: RecordingState): void {
-    const { status, stopResult } = state;
-    if (stopResult !== null && stopResult !== previous.stopResult) {
-      this.showAlert(stopResult);
-    } else if (status !== previous.status && (status === 'starting' || status === 'saving')) {
+  handleRecordingChange({ status }: RecordingState, previous: RecordingState): void {
+    if (status !== previous.status && (status === 'starting' || status === 'saving')) {
       this.dismissAlert();
     }
   }

@@ -6,7 +6,6 @@ import { createFileBackedDependencies } from '../../../test/fakes/createFileBack
 import { createTestApp } from '../../../test/fakes/createTestApp';
 import { createTestRecorder, startTestDrive } from '../../../test/recording/createTestRecorder';
 import { SavedDriveRepository } from '../driveLog/savedDriveRepository';
-import { repairAndStartApp } from '../startApp';
 
 const PAGE_SIZE = 4096;
 const DRIVES = buildDrives(100).map((drive) => ({ ...drive, title: 'To Café Zürich' }));
@@ -44,7 +43,7 @@ async function launchApp(fileBytes: Uint8Array) {
 
 async function launchAndRepair(fileBytes: Uint8Array) {
   const app = await launchApp(fileBytes);
-  await repairAndStartApp(app);
+  await app.startupService.repairAndStartApp();
   return app;
 }
 
@@ -160,11 +159,11 @@ describe('a repair', () => {
     const device = await createFileBackedDependencies(eraseBytes(intactFile, 0, 100));
     const killedApp = await createTestApp(device);
     vi.spyOn(killedApp.database, 'runTransaction').mockRejectedValue(new Error('process killed'));
-    await repairAndStartApp(killedApp);
+    await killedApp.startupService.repairAndStartApp();
     const app = await createTestApp(device);
     expect(app.stores.startup.getState().status).toBe('databaseDamaged');
 
-    await repairAndStartApp(app);
+    await app.startupService.repairAndStartApp();
 
     expect(await listDrives(app)).toEqual(DRIVES);
   });

@@ -54,17 +54,6 @@ export class DriveLogService {
     this.totalsRepository = new DriveTotalsRepository(dependencies.database);
   }
 
-  /** Reloads the log whenever a recording is saved or recovered. */
-  startListening(): void {
-    this.dependencies.stores.recording.subscribe(
-      ({ recoveredDriveId, stopResult }, previousState) => {
-        const isSaved = stopResult !== previousState.stopResult && stopResult?.outcome === 'saved';
-        const isRecovered = recoveredDriveId !== previousState.recoveredDriveId;
-        if (isSaved || isRecovered) void this.reloadDrives();
-      },
-    );
-  }
-
   reloadDrives(): Promise<void> {
     return this.mutex.runExclusive(() => this.refreshStore());
   }

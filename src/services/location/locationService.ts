@@ -39,13 +39,27 @@ export class LocationService {
     this.signalMonitor = new SignalMonitor(dependencies, this.modeController);
   }
 
-  startListening(): void {
-    const { appLifecycle, locationProvider } = this.dependencies;
-    locationProvider.setFixHandler((rawFixes) => this.handleFixes(rawFixes));
-    appLifecycle.addChangeListener((isInForeground) => {
-      this.signalMonitor.checkDeadlines();
-      if (isInForeground) void this.refreshAccess();
-    });
+  async handleFixes(rawFixes: LocationFix[]): Promise<void> {
+    const fixes = normalizeFixes(rawFixes);
+    const previousFix = this.track.recentFixes.at(-1) ?? null;
+    const mappedFixes = this.dependencies.timeline.mapFixes(fixes.filter(isAccurateFix));
+    const { track, confirmedFixes } = advanceTrack(this.track, mappedFixes);
+    this.track = track;
+
+    if (confirmedFixes.length > 0) {
+      this.publishFixes(previousFix, confirmedFixes);
+      await Promise.all(
+        [...this.listeners].map((listener) => this.notifyListener(listener, confirmedFixes)),
+      );
+      return;
+    }
+    const latestFix = fixes.at(-1);
+    if (latestFix && !isAccurateFix(latestFix)) this.publishCoarseFix(latestFix);
+  }
+
+  handleLifecycleChange(isInForeground: boolean): void {
+    this.signalMonitor.checkDeadlines();
+    if (isInForeground) void this.refreshAccess();
   }
 
   /** Also applies the update mode, so the first call stops a task left by a killed process. */
@@ -94,24 +108,6 @@ export class LocationService {
       });
     }
     await this.refreshAccess();
-  }
-
-  private async handleFixes(rawFixes: LocationFix[]): Promise<void> {
-    const fixes = normalizeFixes(rawFixes);
-    const previousFix = this.track.recentFixes.at(-1) ?? null;
-    const mappedFixes = this.dependencies.timeline.mapFixes(fixes.filter(isAccurateFix));
-    const { track, confirmedFixes } = advanceTrack(this.track, mappedFixes);
-    this.track = track;
-
-    if (confirmedFixes.length > 0) {
-      this.publishFixes(previousFix, confirmedFixes);
-      await Promise.all(
-        [...this.listeners].map((listener) => this.notifyListener(listener, confirmedFixes)),
-      );
-      return;
-    }
-    const latestFix = fixes.at(-1);
-    if (latestFix && !isAccurateFix(latestFix)) this.publishCoarseFix(latestFix);
   }
 
   private publishFixes(previousFix: TrackFix | null, fixes: TrackFix[]): void {

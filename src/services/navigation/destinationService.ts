@@ -25,14 +25,11 @@ export class DestinationService {
   constructor(private readonly dependencies: Dependencies) {}
 
   /** An update can send the position to the backend, so a plan on no screen is not updated. */
-  startListening(): void {
-    const { appLifecycle, carSurface, stores } = this.dependencies;
-    stores.location.subscribe(({ lastFix }, previous) => {
-      if (this.planner === null || lastFix === previous.lastFix) return;
-      if (this.isStartPending || appLifecycle.isInForeground() || carSurface.isConnected()) {
-        void this.planner.handlePositionChange();
-      }
-    });
+  async handlePositionChange(): Promise<void> {
+    const { appLifecycle, carSurface } = this.dependencies;
+    if (this.isStartPending || appLifecycle.isInForeground() || carSurface.isConnected()) {
+      await this.planner?.handlePositionChange();
+    }
   }
 
   async selectPlace(place: Place): Promise<void> {

@@ -27,6 +27,7 @@ import type { AppDependencies } from '../../types/dependencies';
 import type { Unsubscribe } from '../../types/device';
 import type { TrackFix } from '../../types/location';
 import type { Milestone } from '../../types/navigation';
+import { ListenerSet } from '../../utils/listenerSet';
 import type { ApiClient } from '../api/apiClient';
 import { LatestRequest } from '../api/latestRequest';
 import type { LocationService } from '../location/locationService';
@@ -43,15 +44,13 @@ interface Dependencies extends RouteStorageDependencies, Pick<AppDependencies, '
   timeline: Timeline;
 }
 
-type MilestoneListener = (milestone: Milestone) => void;
-
 /** Feeds the guidance state machine, publishes its state and carries out its events. */
 export class NavigationService {
   private readonly announcer: Announcer;
   private readonly routeStorage: RouteStorage;
   private readonly rerouteRequest = new LatestRequest();
-  private readonly milestoneListeners = new Set<MilestoneListener>();
-  private readonly tripStartListeners = new Set<() => void>();
+  private readonly milestoneListeners = new ListenerSet<Milestone>();
+  private readonly tripStartListeners = new ListenerSet();
   private deadlineTimer: ReturnType<typeof setTimeout> | undefined;
   private guidance: GuidanceState | null = null;
   private resumable: StoredRoute | null = null;
@@ -61,15 +60,13 @@ export class NavigationService {
     this.routeStorage = new RouteStorage(dependencies);
   }
 
-  addMilestoneListener(listener: MilestoneListener): Unsubscribe {
-    this.milestoneListeners.add(listener);
-    return () => this.milestoneListeners.delete(listener);
+  addMilestoneListener(listener: (milestone: Milestone) => void): Unsubscribe {
+    return this.milestoneListeners.addListener(listener);
   }
 
   /** `listener` runs after Start and Resume, once the store has the trip. */
   addTripStartListener(listener: () => void): Unsubscribe {
-    this.tripStartListeners.add(listener);
-    return () => this.tripStartListeners.delete(listener);
+    return this.tripStartListeners.addListener(listener);
   }
 
   handleFixes(trackFixes: TrackFix[]): void {
@@ -142,7 +139,7 @@ export class NavigationService {
     this.announcer.stopSpeech();
     this.applyUpdate(update);
     this.setResumable(null);
-    for (const listener of this.tripStartListeners) listener();
+    this.tripStartListeners.emitEvent();
     if (!update.state.isFinished) {
       await this.dependencies.locationService.setConsumerActive('navigation', true);
     }
@@ -180,7 +177,7 @@ export class NavigationService {
       case 'discardPendingPrompt':
         return this.announcer.discardPendingPrompt();
       case 'milestone':
-        for (const listener of this.milestoneListeners) listener(event.milestone);
+        this.milestoneListeners.emitEvent(event.milestone);
         return this.announcer.showMilestone(event.milestone);
       case 'wentOffRoute':
         return this.announcer.signalOffRoute();

@@ -98,12 +98,14 @@ describe('a failed recovery', () => {
 
   it('saves the drive on Retry', async () => {
     const recorder = await failRecovery('COMMIT');
+    const onSave = vi.fn();
+    recorder.recordingService.addSaveListener(onSave);
 
     getToast(recorder)?.action?.onPress();
     await vi.advanceTimersByTimeAsync(0);
 
-    const { recoveredDriveId } = recorder.stores.recording.getState();
-    expect(await selectDrives(recorder)).toMatchObject([{ id: recoveredDriveId, status: 'saved' }]);
+    const [savedDrive] = onSave.mock.calls[0];
+    expect(await selectDrives(recorder)).toMatchObject([{ id: savedDrive.id, status: 'saved' }]);
   });
 
   it('offers Retry again when the retry cannot read the database', async () => {

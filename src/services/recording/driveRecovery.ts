@@ -9,12 +9,14 @@ import type { Stores } from '../../stores';
 import type { StopResult } from '../../stores/recordingState';
 import type { Toast } from '../../stores/toastState';
 import type { AppDependencies } from '../../types/dependencies';
+import type { Drive } from '../../types/drive';
 import { formatDistances, formatQuantity } from '../../utils/format';
 import { runInForeground } from '../location/runInForeground';
 import type { ToastService } from '../toastService';
 
 interface Dependencies extends Pick<AppDependencies, 'appLifecycle' | 'logger'> {
   getActiveDriveId: () => string | undefined;
+  onDriveSaved: (drive: Drive) => void;
   repository: DriveRepository;
   stores: Stores;
   toastService: ToastService;
@@ -27,7 +29,7 @@ export class DriveRecovery {
   constructor(private readonly dependencies: Dependencies) {}
 
   recoverDrives(): Promise<void> {
-    const { getActiveDriveId, logger, repository, stores } = this.dependencies;
+    const { getActiveDriveId, logger, onDriveSaved, repository } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       const unfinishedDrives = await repository.selectUnfinishedDrives();
       const interruptedDrives = unfinishedDrives.filter(({ id }) => id !== getActiveDriveId());
@@ -37,8 +39,7 @@ export class DriveRecovery {
           repository,
           logger,
         );
-        if (result.outcome === 'saved')
-          stores.recording.setState({ recoveredDriveId: result.drive.id });
+        if (result.outcome === 'saved') onDriveSaved(result.drive);
         this.showResult(result);
       }
     });

@@ -8,7 +8,9 @@ import { messages } from '../../i18n';
 import type { StopResult } from '../../stores/recordingState';
 import type { AppDependencies } from '../../types/dependencies';
 import type { Unsubscribe } from '../../types/device';
+import type { Drive } from '../../types/drive';
 import type { TrackFix } from '../../types/location';
+import { ListenerSet } from '../../utils/listenerSet';
 import type { Core } from '../createCore';
 import type { LocationService } from '../location/locationService';
 
@@ -30,6 +32,8 @@ interface Recording {
 export class RecordingService {
   private readonly repository: DriveRepository;
   private readonly recovery: DriveRecovery;
+  private readonly stopListeners = new ListenerSet<StopResult>();
+  private readonly saveListeners = new ListenerSet<Drive>();
   private recording: Recording | null = null;
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,7 +43,18 @@ export class RecordingService {
       ...dependencies,
       repository: this.repository,
       getActiveDriveId: () => this.recording?.drive.id,
+      onDriveSaved: (drive) => this.saveListeners.emitEvent(drive),
     });
+  }
+
+  /** `listener` receives the result of each Stop, from the phone or the car. */
+  addStopListener(listener: (result: StopResult) => void): Unsubscribe {
+    return this.stopListeners.addListener(listener);
+  }
+
+  /** `listener` receives each drive that Stop or recovery has saved. */
+  addSaveListener(listener: (drive: Drive) => void): Unsubscribe {
+    return this.saveListeners.addListener(listener);
   }
 
   /** Saves or discards interrupted drives. Rejects only when the database cannot be read. */
@@ -91,7 +106,9 @@ export class RecordingService {
     await drive.writeProgress();
 
     const stopResult = await finalizeDrive(drive.buildResult(), this.repository, logger);
-    this.publishStopResult(drive, stopResult);
+    this.applyStopResult(drive, stopResult);
+    this.stopListeners.emitEvent(stopResult);
+    if (stopResult.outcome === 'saved') this.saveListeners.emitEvent(stopResult.drive);
     // Last, because the system can suspend a backgrounded app once location updates stop.
     await locationService.setConsumerActive('recording', false);
     return stopResult;
@@ -130,19 +147,15 @@ export class RecordingService {
     if (!isEqual(liveDrive, displayedDrive)) store.setState({ liveDrive });
   }
 
-  private publishStopResult(drive: ActiveDrive, stopResult: StopResult): void {
+  private applyStopResult(drive: ActiveDrive, stopResult: StopResult): void {
     const { stores, toastService } = this.dependencies;
     if (stopResult.outcome === 'failed') {
-      stores.recording.setState({
-        status: 'saveFailed',
-        liveDrive: drive.getLiveDrive(null),
-        stopResult,
-      });
+      stores.recording.setState({ status: 'saveFailed', liveDrive: drive.getLiveDrive(null) });
       this.showError(messages.recording.saveFailed);
       return;
     }
     this.recording = null;
-    stores.recording.setState({ status: 'idle', liveDrive: null, stopResult });
+    stores.recording.setState({ status: 'idle', liveDrive: null });
     if (stopResult.outcome === 'discarded') {
       toastService.showToast({ message: messages.recording.discarded[stopResult.cause] });
     }

@@ -1,5 +1,4 @@
 import { messages } from '../../i18n';
-import type { Stores } from '../../stores';
 import type { RecordingState } from '../../stores/recordingState';
 import type { SpeedUnit } from '../../types/settings';
 import { formatDistances, formatQuantity } from '../../utils/format';
@@ -28,16 +27,13 @@ export function getRecordingWarning(
   return isSignalLost ? { kind: 'noSignal', ...noSignal } : null;
 }
 
-/** Announces each warning that begins during a recording, when the screen may be locked. */
-export function announceRecordingWarnings(
-  stores: Stores,
-  announceWarning: (text: string) => void,
-): void {
-  stores.recording.subscribe((state, previousState) => {
-    const { speedUnit } = stores.settings.getState();
-    const warning = state.status === 'recording' ? getRecordingWarning(state, speedUnit) : null;
-    if (warning && warning.kind !== getRecordingWarning(previousState, speedUnit)?.kind) {
-      announceWarning(warning.title);
-    }
-  });
+/** The warning that begins with this state change during a recording, or null. */
+export function getNewRecordingWarning(
+  state: RecordingState,
+  previousState: RecordingState,
+  speedUnit: SpeedUnit,
+): RecordingWarning | null {
+  const warning = state.status === 'recording' ? getRecordingWarning(state, speedUnit) : null;
+  const previousKind = getRecordingWarning(previousState, speedUnit)?.kind;
+  return warning && warning.kind !== previousKind ? warning : null;
 }

@@ -1,6 +1,5 @@
 import { expect, it, vi } from 'vitest';
 
-import { startApp } from './startApp';
 import {
   createSubscriberDependencies,
   driveDistance,
@@ -27,14 +26,14 @@ it('fails when the database cannot be opened', async () => {
 it('becomes ready when a failed startup is retried', async () => {
   const app = await createFailedApp();
 
-  await startApp(app);
+  await app.startupService.startApp();
 
   expect(app.stores.startup.getState().status).toBe('ready');
 });
 
 it('handles each car action once after a double tap on Retry', async () => {
   const app = await createFailedApp();
-  await Promise.all([startApp(app), startApp(app)]);
+  await Promise.all([app.startupService.startApp(), app.startupService.startApp()]);
   await setCarConnected(app, true);
 
   app.carSurface.dispatchAction({ type: 'toggleVoice' });
