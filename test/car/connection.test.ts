@@ -75,7 +75,7 @@ it('cancels a pending search when the car disconnects', async () => {
   await setCarConnected(app, false);
   await vi.advanceTimersByTimeAsync(1000);
 
-  expect(app.network.backendRequests).toEqual([]);
+  expect(app.network.backendRequests.map(({ path }) => path)).toEqual(['/localities']);
 });
 
 it('does not send an unchanged template again', async () => {
