@@ -51,7 +51,7 @@ export function SearchScreen(): ReactElement {
 
   function searchCategory(category: string): void {
     Keyboard.dismiss();
-    void placeSearch.searchFor(category);
+    void placeSearch.submitNewQuery(category);
   }
 
   function submitQuery(): void {

@@ -30,7 +30,7 @@ export class SettingsService {
     await Promise.all(SETTING_KEYS.map((key) => this.loadSetting(key)));
   }
 
-  /** Applies at once. A failed write shows a toast. */
+  /** Updates the store before the write. A failed write shows a toast. */
   async updateSetting<Key extends keyof Settings>(key: Key, value: Settings[Key]): Promise<void> {
     const { keyValueStorage, logger, stores, toastService } = this.dependencies;
     stores.settings.setState({ [key]: value });

@@ -63,12 +63,20 @@ it('ignores fixes after guidance has finished', () => {
   expect(harness.events).toEqual([]);
 });
 
-it.each([1, 2])('finishes immediately on a zero-length route of %i points', (pointCount) => {
-  const harness = startHarness(Array(pointCount).fill([0, 0]), { tracking: true });
+describe.each([1, 2])('a zero-length route of %i points', (pointCount) => {
+  const startTrip = () => startHarness(Array(pointCount).fill([0, 0]), { tracking: true });
 
-  expect(harness.trip).toMatchObject(FINISHED);
-  expect(harness.spokenTexts).toEqual([ARRIVAL]);
-  expect(harness.getEvents('milestone')).toEqual([]);
+  it('finishes immediately', () => {
+    expect(startTrip().trip).toMatchObject(FINISHED);
+  });
+
+  it('speaks only the arrival prompt', () => {
+    expect(startTrip().spokenTexts).toEqual([ARRIVAL]);
+  });
+
+  it('fires no milestone', () => {
+    expect(startTrip().getEvents('milestone')).toEqual([]);
+  });
 });
 
 describe('a destination 20 m away across a divided road', () => {
@@ -85,12 +93,19 @@ describe('a destination 20 m away across a divided road', () => {
     expect(trip.distanceToManeuverM).toBeCloseTo(300);
   });
 
-  it('speaks the remaining turns, and arrival once at the end', () => {
+  it('speaks the remaining turns', () => {
     const harness = passDestination();
 
     harness.driveTo(1420);
 
     expect(harness.spokenTexts).toContain('Turn right, then turn right');
+  });
+
+  it('speaks the arrival prompt only at the end of the route', () => {
+    const harness = passDestination();
+
+    harness.driveTo(1420);
+
     expect(harness.spokenTexts.indexOf(ARRIVAL)).toBe(harness.spokenTexts.length - 1);
   });
 

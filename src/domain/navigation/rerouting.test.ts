@@ -62,12 +62,15 @@ describe('a car parked away from any road', () => {
     return harness;
   }
 
-  it('gets one reroute and one warning', () => {
+  it('stays offRoute after one request', () => {
     const harness = parkAfterReroute();
 
     expect(harness.state.navState.state).toBe('offRoute');
     expect(harness.getEvents('requestRoute')).toHaveLength(1);
-    expect(harness.getEvents('wentOffRoute')).toHaveLength(1);
+  });
+
+  it('gets one wentOffRoute event', () => {
+    expect(parkAfterReroute().getEvents('wentOffRoute')).toHaveLength(1);
   });
 
   it('requests another route after moving 50 m', () => {

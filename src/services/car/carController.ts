@@ -22,7 +22,7 @@ import type { SavedPlacesService } from '../search/savedPlacesService';
 import type { SettingsService } from '../settingsService';
 import type { ToastService } from '../toastService';
 
-/** Keeps the arrival time advancing while no fix arrives. */
+/** Updates the arrival time while there are no fixes. */
 const REFRESH_INTERVAL_MS = 15_000;
 
 export interface CarControllerDependencies extends Pick<
@@ -41,7 +41,7 @@ export interface CarControllerDependencies extends Pick<
   toastService: ToastService;
 }
 
-/** Turns store changes into templates and actions into service calls, for one subscriber's car. */
+/** Maps store changes to templates and actions to service calls, for one subscriber's car. */
 export class CarController {
   private readonly placeSearch: PlaceSearch;
   private readonly viewModel: CarViewModel;
@@ -103,7 +103,7 @@ export class CarController {
       case 'removeLocality':
         return this.placeSearch.removeLocality();
       case 'searchCategory':
-        return this.placeSearch.searchFor(action.category);
+        return this.placeSearch.submitNewQuery(action.category);
       case 'choosePreset':
         return this.placeSearch.setPresetId(action.presetId);
       case 'selectPlace':
@@ -166,7 +166,7 @@ export class CarController {
     await localityRefresh;
   }
 
-  /** After a failed write the whole drive stays saved, and Drive Summary asks again. */
+  /** After a failed write the whole drive stays saved, and Drive Summary shows the choice again. */
   private async chooseDriveEnd(endsEarlier: boolean): Promise<void> {
     const result = this.viewModel.store.getState().recordingResult;
     if (result?.outcome !== 'saved' || result.earlierEnd === null) return;

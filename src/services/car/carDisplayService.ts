@@ -19,12 +19,12 @@ interface Connection {
   lastTemplate: CarTemplate | null;
 }
 
-/** Follows the car's connection and gates the display on the entitlement. */
+/** Observes the car's connection and gates the display on the entitlement. */
 export class CarDisplayService {
   private connection: Connection | null = null;
   /** Null, and nothing is sent, until a car is connected and its entitlement is refreshed. */
   private status: SubscriptionStatus | null = null;
-  /** Exists only while `status` is `subscribed`, so no other car's actions reach a service. */
+  /** Exists only while `status` is `subscribed`, so a non-subscriber's actions call no service. */
   private controller: CarController | null = null;
 
   constructor(private readonly dependencies: Dependencies) {}

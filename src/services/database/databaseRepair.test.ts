@@ -73,7 +73,7 @@ it('a file from a newer release is not reported as damaged', async () => {
   expect(stores.startup.getState().status).toBe('databaseTooNew');
 });
 
-it('a damaged file is unchanged until the driver agrees', async () => {
+it('a damaged file is unchanged until the repair is confirmed', async () => {
   const damagedFile = eraseBytes(intactFile, 0, 100);
 
   const { storage } = await launchApp(damagedFile.slice());
@@ -82,7 +82,7 @@ it('a damaged file is unchanged until the driver agrees', async () => {
 });
 
 describe('a repair', () => {
-  it('recovers every drive, field for field, when the whole first page is erased', async () => {
+  it('recovers every field of each drive when the whole first page is erased', async () => {
     expect(await listDrives(await launchAndRepair(eraseBytes(intactFile, 0, PAGE_SIZE)))).toEqual(
       DRIVES,
     );
@@ -109,13 +109,13 @@ describe('a repair', () => {
     });
   });
 
-  it('starts the app with no drives from a file of noise', async () => {
-    const noise = Uint8Array.from(
+  it('starts the app with no drives from a file of arbitrary bytes', async () => {
+    const fileBytes = Uint8Array.from(
       { length: 20 * PAGE_SIZE },
       (_, index) => (index * index + 13) % 256,
     );
 
-    const { stores } = await launchAndRepair(noise);
+    const { stores } = await launchAndRepair(fileBytes);
 
     expect(stores.startup.getState()).toEqual({ status: 'ready', repairedDriveCount: 0 });
   });

@@ -49,11 +49,11 @@ describe('paging', () => {
     expect(getState().drives).toEqual(drives.slice(0, PAGE_SIZE));
   });
 
-  it('counts unread pages in the totals', () => {
+  it('includes pages that are not loaded in the totals', () => {
     expect(getState().totals?.driveCount).toBe(drives.length);
   });
 
-  it('counts unread drives in the totals of a listed month', () => {
+  it('includes drives that are not loaded in the totals of a listed month', () => {
     expect(getState().monthTotals.get(new Date(2024, 11).getTime())?.driveCount).toBe(31);
   });
 
@@ -95,7 +95,7 @@ describe('reloading', () => {
     expect(getState()).toMatchObject({ status: 'ready', drives: DRIVES, totals: null });
   });
 
-  it('drops outdated totals when their query fails', async () => {
+  it('resets totals to null when their query fails', async () => {
     await launchApp(DRIVES);
     vi.spyOn(DriveTotalsRepository.prototype, 'getTotals').mockRejectedValue(STORAGE_ERROR);
     await service.deleteDrive(DRIVES[0]);
@@ -132,7 +132,7 @@ describe('deleting', () => {
     expect(getState().drives).toEqual(DRIVES);
   });
 
-  it('counts the drives that Undo restores in the toast', async () => {
+  it('shows "2 drives deleted" after two deletions', async () => {
     await Promise.all([service.deleteDrive(DRIVES[0]), service.deleteDrive(DRIVES[1])]);
     expect(getToast()?.message).toBe('2 drives deleted');
   });
@@ -151,7 +151,7 @@ describe('deleting', () => {
     expect(getState().drives).toEqual(DRIVES);
   });
 
-  it('keeps a drive deleted after a kill during the undo time', async () => {
+  it('keeps a drive deleted after a relaunch within the undo window', async () => {
     await service.deleteDrive(DRIVES[0]);
     await launchApp();
     expect(getState().drives).toEqual(DRIVES.slice(1));
@@ -172,7 +172,7 @@ describe('deleting', () => {
     expect(getState().drives).toEqual(DRIVES);
   });
 
-  it('leaves a drive that is recording when the history is cleared', async () => {
+  it('keeps a drive that is recording when the history is cleared', async () => {
     await insertDrives(core, [buildDrive({ id: 'live', status: 'recording' })]);
     await service.clearHistory();
     expect(await core.database.selectRows('SELECT id FROM drives')).toEqual([{ id: 'live' }]);

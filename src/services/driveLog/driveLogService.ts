@@ -116,7 +116,10 @@ export class DriveLogService {
     });
   }
 
-  /** Deletes at once, so the deletion survives a kill. Undo inserts the drive again. */
+  /**
+   * Deletes the row immediately, so the deletion persists if the process is killed. Undo inserts
+   * the drive again.
+   */
   deleteDrive(drive: Drive): Promise<void> {
     const { logger, toastService } = this.dependencies;
     return this.mutex.runExclusive(async () => {
@@ -232,7 +235,7 @@ export class DriveLogService {
 
   /** Publishes `newerDrives` followed by the next `rowCount` rows. */
   private async appendDrives(newerDrives: Drive[], rowCount: number): Promise<void> {
-    // One extra row tells whether another page exists.
+    // One extra row indicates whether another page exists.
     const rows = await this.repository.listDrives(rowCount + 1, newerDrives.at(-1));
     this.dependencies.stores.driveLog.setState({
       status: 'ready',

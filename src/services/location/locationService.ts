@@ -20,7 +20,7 @@ import type { LocationFix, TrackFix } from '../../types/location';
 
 const MAX_RECENT_FIX_AGE_MS = 15_000;
 
-/** The provider's task waits for a returned promise. Calls overlap while one is pending. */
+/** The provider's task awaits a returned promise. Calls overlap while one is pending. */
 type FixListener = (fixes: TrackFix[]) => void | Promise<void>;
 
 interface Dependencies extends UpdateModeDependencies {

@@ -82,7 +82,7 @@ export class Timeline {
     this.laggingBatch = null;
 
     if (isLagging && !(previousBatch && hasSameLag(previousBatch, latestFix.ts, nowMs))) {
-      // A late backlog is not held, because it would be lost if no batch followed it.
+      // A late backlog is not deferred, because it would be lost if no batch followed it.
       const isDeferred = isStale || !this.isCalibrated || fixes.length === 1;
       this.laggingBatch = {
         latestTs: latestFix.ts,

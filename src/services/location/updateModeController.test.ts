@@ -101,10 +101,15 @@ describe('location services switched without a lifecycle event', () => {
     return app;
   }
 
-  it('are reported as off once fixes stop, and the task keeps running', async () => {
-    const { locationProvider, stores } = await disableServicesMidDrive();
+  it('set the blocker servicesOff once fixes stop', async () => {
+    const { stores } = await disableServicesMidDrive();
 
     expect(stores.location.getState().blocker).toBe('servicesOff');
+  });
+
+  it('leave the background task running while they are off', async () => {
+    const { locationProvider } = await disableServicesMidDrive();
+
     expect(locationProvider.updateMode).toBe('background');
   });
 

@@ -24,7 +24,10 @@ export class DestinationService {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** An update can send the position to the backend, so a plan on no screen is not updated. */
+  /**
+   * An update can send the position to the backend, so a plan is updated only while it is displayed
+   * or Start is pending.
+   */
   async handlePositionChange(): Promise<void> {
     const { appLifecycle, carSurface } = this.dependencies;
     if (this.isStartPending || appLifecycle.isInForeground() || carSurface.isConnected()) {
@@ -39,7 +42,7 @@ export class DestinationService {
     ]);
   }
 
-  /** A long press can be accidental, so the pin joins the recent places only when started. */
+  /** A long press can be accidental, so the pin is added to the recent places only at Start. */
   dropPin({ lat, lon }: Coordinate): Promise<void> {
     // A map panned across the antimeridian reports longitudes beyond ±180.
     return this.planRoute(createPinPlace({ lat, lon: wrapDegrees(lon) }));

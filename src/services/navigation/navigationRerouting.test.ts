@@ -18,21 +18,31 @@ async function leaveRoute(networkSettings = {}) {
   return { ...services, firstRouteId };
 }
 
-it('shows recalculating and vibrates while the request is in flight', async () => {
-  const { getTrip, haptics } = await leaveRoute({ latencyMs: 5000 });
+it('is recalculating while the request is in flight', async () => {
+  const { getTrip } = await leaveRoute({ latencyMs: 5000 });
 
   expect(getTrip().navState.state).toBe('recalculating');
+});
+
+it('plays warning feedback on leaving the route', async () => {
+  const { haptics } = await leaveRoute({ latencyMs: 5000 });
+
   expect(haptics.feedbackTypes).toEqual(['warning']);
 });
 
-it('follows a new route from the current position to the same destination', async () => {
+it('navigates a new route from the current position', async () => {
   const { firstRouteId, getTrip } = await leaveRoute();
 
   const { navState, route } = getTrip();
   expect(navState.state).toBe('navigating');
   expect(route.id).not.toBe(firstRouteId);
-  expect(route).toMatchObject({ destLabel: 'Central Station', tracking: true });
   expect(route.geometry[0]).toEqual(toLonLat(buildCoordinate(...OFF_ROUTE)));
+});
+
+it('keeps destLabel and tracking on the new route', async () => {
+  const { getTrip } = await leaveRoute();
+
+  expect(getTrip().route).toMatchObject({ destLabel: 'Central Station', tracking: true });
 });
 
 it.each([

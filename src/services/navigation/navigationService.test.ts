@@ -69,17 +69,33 @@ describe('voice', () => {
   });
 });
 
-it('announces a milestone by voice, toast and vibration', async () => {
-  const { driveTo, haptics, speechSynthesizer, stores } = await startTestTrip();
+describe('the 50% milestone', () => {
+  async function passMilestone() {
+    const services = await startTestTrip();
+    await services.driveTo(1020);
+    return services;
+  }
 
-  await driveTo(1020);
+  it('is spoken', async () => {
+    const { speechSynthesizer } = await passMilestone();
 
-  expect(speechSynthesizer.spokenTexts.at(-1)).toBe('50 percent of the route complete');
-  expect(stores.toast.getState().toast).toMatchObject({
-    message: '50% of the route complete',
-    tone: 'milestone',
+    expect(speechSynthesizer.spokenTexts.at(-1)).toBe('50 percent of the route complete');
   });
-  expect(haptics.feedbackTypes).toEqual(['success']);
+
+  it('shows a toast', async () => {
+    const { stores } = await passMilestone();
+
+    expect(stores.toast.getState().toast).toMatchObject({
+      message: '50% of the route complete',
+      tone: 'milestone',
+    });
+  });
+
+  it('plays success feedback', async () => {
+    const { haptics } = await passMilestone();
+
+    expect(haptics.feedbackTypes).toEqual(['success']);
+  });
 });
 
 it.each([true, false])(

@@ -44,7 +44,7 @@ interface Dependencies extends RouteStorageDependencies, Pick<AppDependencies, '
   timeline: Timeline;
 }
 
-/** Feeds the guidance state machine, publishes its state and carries out its events. */
+/** Dispatches inputs to the guidance state machine, publishes its state and executes its events. */
 export class NavigationService {
   private readonly announcer: Announcer;
   private readonly routeStorage: RouteStorage;
@@ -206,7 +206,10 @@ export class NavigationService {
     );
   }
 
-  /** A locked phone can suspend the app when location updates stop, so they outlast the speech. */
+  /**
+   * A locked phone can suspend the app when location updates stop, so they stop after the speech
+   * ends.
+   */
   private async finishGuidance(): Promise<void> {
     await Promise.all([this.routeStorage.deleteRoute(), this.announcer.waitForSpeechEnd()]);
     if (this.guidance?.isFinished) {

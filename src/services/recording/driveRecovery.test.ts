@@ -32,7 +32,7 @@ async function relaunchAndRecover(killedRecorder: TestRecorder) {
 }
 
 describe('an interrupted drive', () => {
-  it('gets the totals that Stop gives at its last fix', async () => {
+  it('has the same totals as a Stop at its last fix', async () => {
     const stoppedDrive = (await stopTestDrive(await startTestDrive(SPEEDS_KMH)))!;
     vi.setSystemTime(stoppedDrive.startedAt);
     const killedRecorder = await startTestDrive(SPEEDS_KMH);
@@ -43,7 +43,7 @@ describe('an interrupted drive', () => {
     expect(drives).toEqual([{ ...stoppedDrive, id: expect.any(String) }]);
   });
 
-  it('is announced once the app is in the foreground', async () => {
+  it('shows its toast once the app is in the foreground', async () => {
     const recorder = await relaunchApp(await startTestDrive(SPEEDS_KMH));
     recorder.appLifecycle.setInForeground(false);
     await recorder.recordingService.recoverDrives();

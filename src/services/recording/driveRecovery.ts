@@ -45,7 +45,7 @@ export class DriveRecovery {
     });
   }
 
-  /** Returns the drive that Stop would have given at its last stored fix. */
+  /** Returns the same result as a Stop at the last stored fix. */
   private async rebuildDrive(drive: UnfinishedDrive): Promise<DriveResult> {
     const fixes = await this.dependencies.repository.selectTrackPoints(drive.id);
     const accumulator = fixes.reduce(addFix, createDriveAccumulator(Date.parse(drive.startedAt)));

@@ -5,7 +5,7 @@ export type UnfinishedDrive = Pick<Drive, 'id' | 'startedAt' | 'title'>;
 
 export interface DriveResult {
   drive: Drive;
-  /** The alternative to offer when the driver may have forgotten Stop. */
+  /** The totals at the parking time, when recording continued for 15 min or more after it. */
   earlierEnd: FinalDriveStats | null;
 }
 

@@ -64,7 +64,7 @@ describe('when writes fail from 0.26 km to 2.88 km', () => {
   });
 });
 
-it('a failed Stop with every fix stored says that nothing is lost', async () => {
+it('a failed Stop with every fix stored shows "Nothing is lost"', async () => {
   const recorder = await startTestDrive(repeatSpeed(72, 13));
   failStatements(recorder, 'COMMIT');
 
@@ -73,7 +73,7 @@ it('a failed Stop with every fix stored says that nothing is lost', async () => 
   expect(getWarning(recorder).body).toContain('Nothing is lost');
 });
 
-it('Stop without any fix names GPS as the cause', async () => {
+it('Stop without any fix shows the noSignal toast', async () => {
   const recorder = await startTestDrive();
   vi.advanceTimersByTime(60_000);
 

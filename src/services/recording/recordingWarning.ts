@@ -3,7 +3,10 @@ import type { RecordingState } from '../../stores/recordingState';
 import type { SpeedUnit } from '../../types/settings';
 import { formatDistances, formatQuantity } from '../../utils/format';
 
-/** A condition under which the drive is not being kept, for the phone, the car and the voice. */
+/**
+ * A condition under which the drive is not being measured or stored, for the phone, the car and the
+ * voice.
+ */
 export interface RecordingWarning {
   kind: 'saveFailed' | 'notStored' | 'noSignal';
   title: string;

@@ -99,7 +99,7 @@ export class PlaceSearch {
   }
 
   /** Replaces the query and searches without the debounce. */
-  searchFor(query: string): Promise<void> {
+  submitNewQuery(query: string): Promise<void> {
     this.setQuery(query);
     return this.submitQuery();
   }
@@ -107,7 +107,7 @@ export class PlaceSearch {
   /** Removes the chip until the search is opened again. */
   removeLocality(): Promise<void> {
     this.isLocalityEnabled = false;
-    return this.searchFor(this.store.getState().query);
+    return this.submitNewQuery(this.store.getState().query);
   }
 
   /** Starts or, with null, ends the choice of Home or Work. */
