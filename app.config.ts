@@ -91,6 +91,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     // iOS 27 terminates an app without the scene life cycle at launch.

@@ -8,6 +8,8 @@ import releaseConfig from '../../app.config';
 const config: ExpoConfig = {
   ...releaseConfig,
   name: 'Pacenote Dev',
+  // The route types are generated in the repository's root, which has the app/ directory.
+  experiments: { typedRoutes: false },
   ios: {
     ...releaseConfig.ios,
     infoPlist: {
