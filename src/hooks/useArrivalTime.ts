@@ -1,7 +1,8 @@
 import { useEffect, useReducer, useState } from 'react';
 
 import { useApp } from '../contexts/AppContext';
-import { formatClockTime, type Quantity } from '../utils/format';
+import type { Quantity } from '../types/quantity';
+import { formatClockTime } from '../utils/format';
 
 const REFRESH_INTERVAL_MS = 15_000;
 

@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 
 import { useSpeedUnit } from './useSpeedUnit';
 import { useAppStore } from '../contexts/AppContext';
-import { formatSpeed, type Quantity } from '../utils/format';
+import type { Quantity } from '../types/quantity';
+import { formatSpeed } from '../utils/format';
 
 /** Has no value on a hidden screen, so that a fix does not render it. */
 export function useLiveSpeed(): Quantity {

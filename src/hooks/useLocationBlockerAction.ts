@@ -1,7 +1,7 @@
 import { useExternalAction } from './useExternalAction';
 import { useApp } from '../contexts/AppContext';
 import { messages } from '../i18n';
-import type { LocationBlocker } from '../stores/locationState';
+import type { LocationBlocker } from '../types/location';
 
 /** Returns a function that maps a `LocationBlocker` to the action that resolves it. */
 export function useLocationBlockerAction(): (blocker: LocationBlocker) => {

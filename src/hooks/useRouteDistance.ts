@@ -1,5 +1,6 @@
 import { useAppStore } from '../contexts/AppContext';
-import { formatRouteDistance, type Quantity } from '../utils/format';
+import type { Quantity } from '../types/quantity';
+import { formatRouteDistance } from '../utils/format';
 
 /** `distanceM` in the route units chosen in Settings. */
 export function useRouteDistance(distanceM: number): Quantity {

@@ -1,6 +1,7 @@
 import { useSpeedUnit } from './useSpeedUnit';
 import { useAppStore } from '../contexts/AppContext';
-import { getSpeedReading, type SpeedReading } from '../services/navigation/speedReading';
+import { getSpeedReading } from '../services/navigation/speedReading';
+import type { SpeedReading } from '../types/quantity';
 
 export function useSpeedReading(): SpeedReading {
   const speedKmh = useAppStore('location', (state) => state.speedKmh);

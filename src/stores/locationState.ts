@@ -1,7 +1,4 @@
-import type { LocationAccess, LocationFix } from '../types/location';
-
-/** The reason why no usable fixes are delivered. */
-export type LocationBlocker = 'undetermined' | 'denied' | 'servicesOff' | 'approximate';
+import type { LocationAccess, LocationFix , LocationBlocker } from '../types/location';
 
 export interface LocationState {
   /** Null until it has been read from the system. */

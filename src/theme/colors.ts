@@ -1,4 +1,5 @@
 import type { ColorScheme } from '../types/settings';
+import type { Tone } from '../types/tone';
 
 /** Colors that are the same in both schemes. */
 export const fixedColors = {
@@ -75,8 +76,6 @@ const lightColors: Palette = {
 };
 
 export const palettes: Record<ColorScheme, Palette> = { dark: darkColors, light: lightColors };
-
-export type Tone = 'primary' | 'success' | 'warning' | 'error';
 
 export const toneColors: Record<Tone, { container: ColorName; content: ColorName }> = {
   primary: { container: 'primaryContainer', content: 'primaryLabel' },

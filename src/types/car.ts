@@ -1,12 +1,11 @@
 import type { DrivingSide, Lane, Place, RouteStep, ShortcutCategory } from '@pacenote/contract';
 
 import type { Unsubscribe } from './device';
+import type { SpeedReading , RoundedDistance , Quantity } from './quantity';
 import type { RouteSummary } from './routeSummary';
 import type { PresetId } from './savedPlace';
-import type { SpeedReading } from '../services/navigation/speedReading';
-import type { TripStatus } from '../services/navigation/tripStatus';
-import type { Tone } from '../theme';
-import type { Quantity, RoundedDistance } from '../utils/format';
+import type { Tone } from './tone';
+import type { TripStatus } from './tripStatus';
 
 /** A head unit's screen. It draws one template at a time and holds no state of the app. */
 export interface CarSurface {

@@ -47,3 +47,6 @@ export interface LocationProvider {
   requestForegroundPermission(): Promise<void>;
   requestBackgroundPermission(): Promise<void>;
 }
+
+/** The reason why no usable fixes are delivered. */
+export type LocationBlocker = 'undetermined' | 'denied' | 'servicesOff' | 'approximate';

@@ -1,4 +1,4 @@
-import type { Quantity } from '../utils/format';
+import type { Quantity } from './quantity';
 
 /** The texts of one route in a route choice, on the phone and the car. */
 export interface RouteSummary {

@@ -3,17 +3,10 @@ import { format } from 'date-fns/format';
 import { roundToMultiple } from './math';
 import { FEET_PER_METER, MILES_PER_KM } from './units';
 import { messages } from '../i18n';
+import type { Quantity , RoundedDistance } from '../types/quantity';
 import type { RouteUnits, SpeedUnit } from '../types/settings';
 
 const { units, speedUnits, missingValue } = messages.common;
-
-/**
- * A formatted value with its unit, as separate strings so that each can have its own text style.
- */
-export interface Quantity {
-  value: string;
-  unit?: string;
-}
 
 export function formatQuantity({ value, unit }: Quantity): string {
   return unit ? `${value} ${unit}` : value;
@@ -81,11 +74,6 @@ export function formatTravelTime(timeS: number): Quantity {
   if (hours === 0) return { value: String(minutes), unit: units.minutes };
   if (minutes === 0) return { value: String(hours), unit: units.hours };
   return { value: `${hours} ${units.hours} ${minutes}`, unit: units.minutes };
-}
-
-export interface RoundedDistance {
-  amount: number;
-  unit: 'meters' | 'kilometers' | 'feet' | 'miles';
 }
 
 /** Rounds to the precision that a driver reads or hears: 280 m, 3.2 km, 120 km, 350 ft, 0.3 mi. */

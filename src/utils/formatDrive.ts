@@ -1,6 +1,7 @@
-import { formatDistances, type Quantity } from './format';
+import { formatDistances } from './format';
 import { messages } from '../i18n';
 import type { Drive } from '../types/drive';
+import type { Quantity } from '../types/quantity';
 import type { SpeedUnit } from '../types/settings';
 
 /** The stored title, or one that names the time of day in the phone's time zone. */

@@ -6,13 +6,8 @@ import { useAppStore } from '../../contexts/AppContext';
 import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { SCREEN_MARGIN, spacing } from '../../theme';
-import {
-  formatDistances,
-  formatNumber,
-  formatQuantity,
-  formatRunTime,
-  type Quantity,
-} from '../../utils/format';
+import type { Quantity } from '../../types/quantity';
+import { formatDistances, formatNumber, formatQuantity, formatRunTime } from '../../utils/format';
 import { Card, Stat, Text } from '../ui';
 
 const MISSING_QUANTITY: Quantity = { value: messages.common.missingValue };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useLocationBlockerAction } from '../../hooks/useLocationBlockerAction';
 import { messages } from '../../i18n';
-import type { LocationBlocker } from '../../stores/locationState';
+import type { LocationBlocker } from '../../types/location';
 import { Notice } from '../ui';
 
 interface LocationNoticeProps {

@@ -6,8 +6,8 @@ import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { useSpeedReading } from '../../hooks/useSpeedReading';
 import { messages } from '../../i18n';
-import type { SpeedReading } from '../../services/navigation/speedReading';
 import { radius } from '../../theme';
+import type { SpeedReading } from '../../types/quantity';
 import { formatQuantity } from '../../utils/format';
 import { Card, Text } from '../ui';
 

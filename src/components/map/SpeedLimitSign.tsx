@@ -3,7 +3,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { messages } from '../../i18n';
 import { fixedColors, radius } from '../../theme';
-import { formatQuantity, type Quantity } from '../../utils/format';
+import type { Quantity } from '../../types/quantity';
+import { formatQuantity } from '../../utils/format';
 import { Text } from '../ui';
 
 interface SpeedLimitSignProps {

@@ -10,7 +10,8 @@ import { ThenPreview } from './ThenPreview';
 import { useIsCompactLayout, useIsShortLayout } from '../../contexts/CompactLayoutContext';
 import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import { spacing } from '../../theme';
-import { formatQuantity, type Quantity } from '../../utils/format';
+import type { Quantity } from '../../types/quantity';
+import { formatQuantity } from '../../utils/format';
 import { QuantityText, Text } from '../ui';
 
 type BannerStep = Pick<

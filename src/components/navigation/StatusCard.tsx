@@ -4,8 +4,8 @@ import { BannerCard } from './BannerCard';
 import { ManeuverIcon } from './ManeuverIcon';
 import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
-import type { TripStatus } from '../../services/navigation/tripStatus';
 import type { ColorName } from '../../theme';
+import type { TripStatus } from '../../types/tripStatus';
 import { Icon, type IconName, Spinner, Text } from '../ui';
 
 interface StatusCardProps {

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { Tone } from '../../theme';
+import type { Tone } from '../../types/tone';
 import { Card, FadeInView, IconMessage, type IconName } from '../ui';
 
 const ICONS = {

@@ -5,7 +5,8 @@ import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { spacing } from '../../theme';
 import type { Drive } from '../../types/drive';
-import { formatDuration, formatSpeed, formatRunTime, type Quantity } from '../../utils/format';
+import type { Quantity } from '../../types/quantity';
+import { formatDuration, formatSpeed, formatRunTime } from '../../utils/format';
 import { Card, type IconName, Stat } from '../ui';
 
 interface GridStat {

@@ -8,7 +8,8 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { messages } from '../../i18n';
-import { spacing, type Tone } from '../../theme';
+import { spacing } from '../../theme';
+import type { Tone } from '../../types/tone';
 
 interface DialogProps {
   isVisible: boolean;

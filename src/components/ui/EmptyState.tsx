@@ -5,7 +5,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useIsLandscape } from '../../contexts/CompactLayoutContext';
-import { radius, spacing, type Tone, toneColors } from '../../theme';
+import { radius, spacing, toneColors } from '../../theme';
+import type { Tone } from '../../types/tone';
 
 interface EmptyStateProps {
   icon: IconName;

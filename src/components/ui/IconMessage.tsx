@@ -6,7 +6,8 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
-import { spacing, type Tone } from '../../theme';
+import { spacing } from '../../theme';
+import type { Tone } from '../../types/tone';
 
 export interface IconMessageProps {
   icon: IconName;

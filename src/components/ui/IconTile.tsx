@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { usePalette } from '../../contexts/ColorSchemeContext';
-import { radius, type Tone, toneColors } from '../../theme';
+import { radius, toneColors } from '../../theme';
+import type { Tone } from '../../types/tone';
 
 interface IconTileProps {
   icon: IconName;

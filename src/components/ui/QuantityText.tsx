@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Text, type TextProps } from './Text';
 import { type ColorName, type TextVariant, textVariants } from '../../theme';
-import type { Quantity } from '../../utils/format';
+import type { Quantity } from '../../types/quantity';
 
 interface QuantityTextProps extends Omit<TextProps, 'children'> {
   quantity: Quantity;

@@ -5,7 +5,8 @@ import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { QuantityText } from './QuantityText';
 import type { FontWeight, TextVariant } from '../../theme';
-import { formatQuantity, type Quantity } from '../../utils/format';
+import type { Quantity } from '../../types/quantity';
+import { formatQuantity } from '../../utils/format';
 
 interface StatProps {
   label: string;

@@ -1,6 +1,6 @@
 import { messages } from '../../i18n';
-import type { LocationBlocker } from '../../stores/locationState';
 import type { CarNotice } from '../../types/car';
+import type { LocationBlocker } from '../../types/location';
 
 /** States the cause only: CarPlay forbids text that tells the driver to use the phone. */
 export function buildLocationNotice(blocker: LocationBlocker): CarNotice {

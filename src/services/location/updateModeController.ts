@@ -4,9 +4,8 @@ import isEqual from 'fast-deep-equal';
 import { runInForeground } from './runInForeground';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
-import type { LocationBlocker } from '../../stores/locationState';
 import type { AppDependencies } from '../../types/dependencies';
-import type { LocationAccess, LocationUpdateMode } from '../../types/location';
+import type { LocationBlocker , LocationAccess, LocationUpdateMode } from '../../types/location';
 import type { ToastService } from '../toastService';
 
 const SERVICES_POLL_INTERVAL_MS = 3000;

@@ -4,14 +4,10 @@ import { getDestinationGapM } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import type { ReadyPlan } from '../../stores/destinationState';
 import type { ApiFailure } from '../../types/api';
+import type { Quantity } from '../../types/quantity';
 import type { RouteSummary } from '../../types/routeSummary';
 import type { RouteUnits } from '../../types/settings';
-import {
-  formatQuantity,
-  formatRouteDistance,
-  formatTravelTime,
-  type Quantity,
-} from '../../utils/format';
+import { formatQuantity, formatRouteDistance, formatTravelTime } from '../../utils/format';
 
 const texts = messages.destination;
 

@@ -1,13 +1,6 @@
+import type { SpeedReading } from '../../types/quantity';
 import type { SpeedUnit } from '../../types/settings';
-import { convertSpeed, formatSpeed, type Quantity } from '../../utils/format';
-
-/** The live speed and the road's limit, in the driver's unit. */
-export interface SpeedReading {
-  speed: Quantity;
-  /** Null where the map has no limit. */
-  limit: Quantity | null;
-  isOverLimit: boolean;
-}
+import { convertSpeed, formatSpeed } from '../../utils/format';
 
 export function getSpeedReading(
   speedKmh: number | null,

@@ -1,27 +1,9 @@
-import type { ManeuverType } from '@pacenote/contract';
-
 import { isRerouting } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import type { Trip } from '../../stores/navigationState';
 import type { RouteUnits } from '../../types/settings';
+import type { TripStatus } from '../../types/tripStatus';
 import { formatQuantity, formatRouteDistance } from '../../utils/format';
-
-/** A condition that replaces the maneuver banner, on the phone and in the car. */
-export interface TripStatus {
-  kind:
-    | 'recalculating'
-    | 'noSignal'
-    | 'offRoute'
-    | 'rerouteRejected'
-    | 'uTurn'
-    | 'gpsLost'
-    | 'arrived'
-    | 'roadEnds';
-  title: string;
-  body: string;
-  /** The side of the U-turn, for `uTurn`. */
-  maneuverType?: ManeuverType;
-}
 
 /** Null while the next maneuver should be shown. */
 export function getTripStatus(

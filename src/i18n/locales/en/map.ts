@@ -1,4 +1,4 @@
-import type { LocationBlocker } from '../../../stores/locationState';
+import type { LocationBlocker } from '../../../types/location';
 
 const locationBlockers: Record<LocationBlocker, { title: string; body: string; action: string }> = {
   undetermined: {
