@@ -27,11 +27,10 @@ interface ManeuverCardProps {
   distance: Quantity;
 }
 
-/** A longer text takes the `long` variant, so that its last name is not cut off. */
+/** A longer text takes the `long` variant, so that it is not truncated. */
 const MAX_SHORT_LENGTH = { default: 36, shortLayout: 16 };
 const MAX_DESTINATION_COUNT = 3;
 
-// A text over `maxShortLength` uses the `long` variant, so that it is not truncated.
 const REGULAR_SIZES = {
   icon: 56,
   distance: 'display',
