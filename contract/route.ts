@@ -92,14 +92,14 @@ export const routeStepSchema = z.object({
 });
 export type RouteStep = z.infer<typeof routeStepSchema>;
 
-/** Holds from `geometry[fromIndex]` to the next segment, or to the end of the route. */
+/** Applies from `geometry[fromIndex]` to the next segment, or to the end of the route. */
 export const roadSegmentSchema = z.object({
   fromIndex: geometryIndexSchema,
   name: z.string().optional(),
   /** Absent when the map has no limit. */
   speedLimitKmh: z.number().positive().optional(),
   isTunnel: z.boolean().optional(),
-  /** True on a one-way street or one carriageway of a divided road: a car cannot turn round. */
+  /** True on a one-way street or one carriageway of a divided road: a U-turn is not possible. */
   isOneWay: z.boolean().optional(),
 });
 export type RoadSegment = z.infer<typeof roadSegmentSchema>;
@@ -115,7 +115,7 @@ export const routeOptionSchema = z
     roadSegments: z.array(roadSegmentSchema).optional(),
     hasToll: z.boolean().optional(),
     hasFerry: z.boolean().optional(),
-    /** The road that tells this route apart from the others in the response, such as "A12". */
+    /** The road that distinguishes this route from the others in the response, such as "A12". */
     via: z.string().optional(),
   })
   .refine(({ geometry, steps }) => steps.every((step) => step.fromIndex < geometry.length), {

@@ -41,7 +41,7 @@ const limitSchema = z
   .min(1)
   .max(MAX_SEARCH_LIMIT);
 
-/** Leaves other text as it is, so that an error quotes it and not NaN. */
+/** Returns a non-numeric `value` unchanged, so that the error message quotes it instead of NaN. */
 function parseNumericText(value: unknown): unknown {
   return typeof value === 'string' && Number.isFinite(Number(value)) ? Number(value) : value;
 }

@@ -21,7 +21,7 @@ const PLANS: Plan[] = [
   { id: 'car.monthly', title: 'Monthly', price: '€2.99', period: 'month' },
 ];
 
-/** A store that charges nothing. A purchase lasts one period and does not renew. */
+/** A simulated app store. A purchase lasts one period and does not renew. */
 export class FakeBilling implements Billing {
   /**
    * `offline` and `unavailable` reject every request. `cancelled` and `failed` reject only
@@ -77,7 +77,7 @@ export class FakeBilling implements Billing {
     this.transactionListeners.emitEvent();
   }
 
-  /** Changes the store account without notifying the app, as a lapse or another phone would. */
+  /** Changes the store account without notifying the app, like an expiry or a purchase elsewhere. */
   async setSubscribed(isSubscribed: boolean): Promise<void> {
     if (isSubscribed) await this.activatePlan(PLANS[0]);
     else await this.dependencies.keyValueStorage.removeItem(EXPIRY_STORAGE_KEY);

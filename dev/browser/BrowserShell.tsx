@@ -17,7 +17,7 @@ const INITIAL_SCREEN = parsePhoneScreen(
   new URLSearchParams(location.search).get('size') ?? undefined,
 );
 
-/** The framed app beside the panel, or on a narrow window the app alone with the panel folded. */
+/** The framed app beside the panel, or on a narrow window the app alone with the panel collapsed. */
 export function BrowserShell({ children }: PropsWithChildren): ReactElement {
   const palette = usePalette();
   const window = useWindowDimensions();
@@ -40,7 +40,7 @@ export function BrowserShell({ children }: PropsWithChildren): ReactElement {
       </PhoneFrame>
       {isWide ? (
         <View style={[styles.sidebar, { width: sidebarWidth }]}>
-          {/* A short window gets a smaller car display, so that the panel stays within reach. */}
+          {/* `window.height` limits the width, so that the panel stays visible. */}
           <ConnectedCarDisplay width={Math.min(sidebarWidth, window.height)} />
           <ScrollView contentContainerStyle={styles.panel}>
             <DevPanel />

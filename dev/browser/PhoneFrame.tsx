@@ -34,7 +34,7 @@ interface PhoneFrameProps {
   children: ReactNode;
 }
 
-/** What a phone puts around the app: bezel, safe areas and system bars. */
+/** Draws the bezel and system bars around the app, and sets its safe-area insets. */
 export function PhoneFrame({ screen, isFramed, children }: PhoneFrameProps): ReactElement {
   const bezelShape = {
     width: screen.width + 2 * BEZEL_WIDTH,

@@ -1,6 +1,6 @@
 import type { FileAccess } from '../../src/types/files';
 
-/** The browser's file dialog stands in for the picker, and a download for the share sheet. */
+/** `pickFile` opens the browser's file dialog, and `shareFile` downloads the file. */
 export const browserFileAccess: FileAccess = {
   async pickFile() {
     const file = await new Promise<File | undefined>((resolve) => {

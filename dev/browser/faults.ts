@@ -37,7 +37,7 @@ const FAULTS: Record<string, Overrides> = {
   },
 };
 
-/** Returns the dependencies that break the launch for the URL parameter `fault`. */
+/** Returns the dependencies that simulate a startup failure for the URL parameter `fault`. */
 export function getFaultOverrides(fault: string | null): Overrides {
   if (fault === null) return {};
   if (fault in FAULTS) return FAULTS[fault];

@@ -16,19 +16,19 @@ function createDatabaseOpener() {
 }
 
 describe('openPersistentSqlConnection', () => {
-  it('has a statement stored when it resolves', async () => {
+  it('persists a statement before it resolves', async () => {
     const openDatabase = createDatabaseOpener();
     await openDatabase().runStatement(INSERT_NOTE);
     expect(await openDatabase().selectRows('SELECT * FROM notes')).toEqual([{ text: 'first' }]);
   });
 
-  it('has a transaction stored when it resolves', async () => {
+  it('persists a transaction before it resolves', async () => {
     const openDatabase = createDatabaseOpener();
     await openDatabase().runTransaction((connection) => connection.runStatement(INSERT_NOTE));
     expect(await openDatabase().selectRows('SELECT * FROM notes')).toHaveLength(1);
   });
 
-  it('stores nothing of a failed transaction', async () => {
+  it('persists no row of a failed transaction', async () => {
     const openDatabase = createDatabaseOpener();
     const transaction = openDatabase().runTransaction(async (connection) => {
       await connection.runStatement(INSERT_NOTE);

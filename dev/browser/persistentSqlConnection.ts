@@ -23,7 +23,7 @@ export async function openPersistentSqlConnection(
   return {
     close: async () => database.close(),
     async selectRows(sql, parameters) {
-      // A phone's queries run on another thread, so the screen can update between them.
+      // Yields to the event loop, as expo-sqlite does by running queries on another thread.
       await new Promise((resolve) => setTimeout(resolve));
       return connection.selectRows(sql, parameters);
     },

@@ -43,7 +43,7 @@ export function ActionButton({ button, style }: ActionButtonProps): ReactElement
 
   return (
     <Button
-      // A new action makes a new control for the double-tap filter.
+      // A change of `action.type` remounts the button, which the double-tap filter relies on.
       key={action.type}
       {...buttonProps}
       size="large"

@@ -64,7 +64,7 @@ it('draws the route of the selected destination', async () => {
   expect(getDrawnRoute().at(-1)).toEqual([STATION.lon, STATION.lat]);
 });
 
-it('does not end the trip on the second half of a double tap on Go', async () => {
+it('does not end the trip on a double tap on Go', async () => {
   await renderConnectedCar();
   await selectStation();
   await advanceTime(1000);
@@ -74,7 +74,7 @@ it('does not end the trip on the second half of a double tap on Go', async () =>
   expect(screen.getByText('Turn right onto Station Road')).toBeOnTheScreen();
 });
 
-it('does not start the trip on the second half of a double tap on a search row', async () => {
+it('does not start the trip on a double tap on a search row', async () => {
   await renderConnectedCar();
   await searchForStation();
 

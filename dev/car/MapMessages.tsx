@@ -22,7 +22,7 @@ export function NoticeCard({ icon, buttons, ...message }: CarNotice): ReactEleme
 
 interface AlertOverlayProps {
   alert: CarAlert;
-  /** Leaves the left column to the guidance. */
+  /** When true, the alert does not overlap the left column. */
   isBesideGuidance: boolean;
 }
 

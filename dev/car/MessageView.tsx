@@ -5,7 +5,7 @@ import { Text } from '../../src/components/ui';
 import { radius, spacing } from '../../src/theme';
 
 interface MessageViewProps {
-  /** Without it, the view is the head unit's launch screen. */
+  /** When undefined, the view is the head unit's launch screen. */
   text?: string;
 }
 

@@ -24,7 +24,7 @@ const MONOREPO_LICENSE_FILES = [
   { namePattern: /^(expo-router|@expo\/ui)$/, file: 'node_modules/expo/LICENSE' },
 ];
 
-/** Assets whose license differs from that of the package that carries them. */
+/** Assets whose license differs from that of the package that contains them. */
 const ASSET_LICENSE_FILES = [
   {
     name: 'Source Sans 3',

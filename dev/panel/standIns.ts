@@ -13,18 +13,18 @@ import { createWorld, type World } from '../simulator/world';
 
 const BILLING_LATENCY_MS = 400;
 
-/** What a dev entry supplies. The other dependencies are the same in both entries. */
+/** The dependencies that differ between the browser and phone entries. */
 export interface Platform extends Omit<
   AppDependencies,
   'billing' | 'carSurface' | 'clock' | 'locationProvider' | 'speechSynthesizer'
 > {
-  /** The phone's own GPS. */
+  /** The device's location provider, on the phone entry only. */
   locationProvider?: LocationProvider;
-  /** The phone's own voice. */
+  /** The device's speech synthesizer, on the phone entry only. */
   speechSynthesizer?: SpeechSynthesizer;
 }
 
-/** What the panel controls. */
+/** The objects that the panel reads and controls. */
 export interface StandIns {
   billing: FakeBilling;
   carSurface: OnScreenCarSurface;
@@ -40,7 +40,7 @@ export function applyStandIns(platform: Platform): {
 } {
   const { config, httpAdapter, keyValueStorage } = platform;
   const world = createWorld({ usesDeviceGps: platform.locationProvider !== undefined });
-  // Cruising stands in for real roads, so its routes bypass the simulated network.
+  // `routeSource` supplies the simulated roads, so it bypasses `networkCondition`.
   const simulator = new Simulator({ ...platform, routeSource: new ApiClient(platform), world });
   const billing = new FakeBilling({ clock: simulator.clock, keyValueStorage });
   const carSurface = new OnScreenCarSurface();

@@ -1,4 +1,4 @@
-// Exports the production bundles, prints their sizes, and fails if they hold development code.
+// Exports the production bundles, prints their sizes, and fails if they contain development code.
 import {
   findForbiddenSources,
   getDevOnlyPackageNames,

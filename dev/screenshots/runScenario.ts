@@ -11,7 +11,7 @@ import { AppDriver } from '../browser/automation/appDriver';
 import { CONTEXT_OPTIONS } from '../browser/automation/chromium';
 
 const STEP_TIMEOUT_MS = 60_000;
-/** A phone's own screenshots have square corners too. */
+/** Removes the frame's rounded corners, which a device screenshot does not have. */
 const SQUARE_CORNERS_CSS =
   "[data-testid='phone-frame'], [aria-label='Car display'], body > div { border-radius: 0 !important }";
 
@@ -21,7 +21,7 @@ export interface RunOptions extends ScreenshotOptions {
   colorScheme: ColorScheme;
 }
 
-/** On a busy machine, a capture can outlast a toast or another brief state. */
+/** Thrown when `expectedText`, such as a toast, is hidden before the capture completes. */
 export class StateExpiredError extends Error {}
 
 function getExpectedElement(app: AppDriver, { area, expectedText }: Step): Locator {

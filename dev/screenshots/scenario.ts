@@ -3,7 +3,7 @@ import type { AppDriver } from '../browser/automation/appDriver';
 export interface Step {
   /** The file's name, before the color scheme. */
   name: string;
-  /** Leads from the previous step's state to this one. `destination` is a search query. */
+  /** Changes the previous step's state to this one. `destination` is a search query. */
   action?: (app: AppDriver, destination: string) => Promise<unknown>;
   /** Text, or an accessibility label, that shows in this state. */
   expectedText: string | RegExp;
@@ -18,7 +18,7 @@ export interface Scenario {
   steps: Step[];
 }
 
-/** Drops the steps, and whole scenarios, that lead to no name containing `nameFilter`. */
+/** Truncates each scenario after its last step whose name contains `nameFilter`, or omits it. */
 export function filterScenarios(scenarios: Scenario[], nameFilter: string): Scenario[] {
   return scenarios.flatMap((scenario) => {
     const lastIndex = scenario.steps.findLastIndex(({ name }) => name.includes(nameFilter));

@@ -6,7 +6,7 @@ const APP_TEXT_SELECTOR =
 
 /**
  * A browser has no system text size, so this scales the inline styles of the app's text. It also
- * scales text with `allowFontScaling={false}`, which leaves no trace in the DOM.
+ * scales text with `allowFontScaling={false}`, which has no attribute in the DOM.
  */
 export function buildTextScaleCss(textScale: number): string {
   return Object.values(textVariants)

@@ -17,7 +17,7 @@ export interface Pose {
   angle: number;
 }
 
-/** Lets a segment that ends exactly on another one intersect it despite rounding. */
+/** The rounding error allowed in the fraction of a segment that ends exactly on another. */
 const INTERSECTION_TOLERANCE = 1e-6;
 
 export function getDistance(from: Point, to: Point): number {

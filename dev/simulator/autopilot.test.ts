@@ -61,7 +61,7 @@ describe('a new route that starts behind the car', () => {
     [-500, 0],
   ];
 
-  it('is not followed without an instruction to turn round', async () => {
+  it('is not followed unless isUTurnRequired is true', async () => {
     const { autopilot, driveSeconds } = await startDriving();
 
     autopilot.setTrip(buildTrip('second', SOUTHWARDS));

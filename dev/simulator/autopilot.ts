@@ -18,7 +18,7 @@ interface Dependencies extends Pick<AppDependencies, 'logger'> {
 
 interface Leg {
   road: Road;
-  /** What the car does at the end of `road`. With `wait` it stands until the route changes. */
+  /** The action at the end of `road`. With `wait` the car is stationary until the route changes. */
   endAction: 'park' | 'wait' | 'cruise';
 }
 
@@ -31,7 +31,7 @@ export class Autopilot {
   private scriptedSpeedsKmh: number[] = [];
   private pendingLeg: Leg | null = null;
   private endAction: Leg['endAction'] = 'park';
-  /** The road that leaves the route at the turn to miss. The car joins it on its way. */
+  /** The road that leaves the route at the turn to miss. The car joins it once aligned with it. */
   private missedTurnRoad: Road | null = null;
   private roadRequest: Promise<Road | null> | null = null;
 

@@ -9,7 +9,7 @@ import type { ApiClient } from '../../src/services/api/apiClient';
 
 const TARGET_DISTANCE_M = 1200;
 const MIN_ROUTE_DISTANCE_M = 300;
-/** One attempt each. The wider ones lead back from the edge of the region. */
+/** One attempt per sector. At the region's edge, only the wider sectors contain roads. */
 const TARGET_SECTORS_DEG = [120, 240, 360, 360, 360];
 
 export type RouteSource = Pick<ApiClient, 'requestRoute'>;

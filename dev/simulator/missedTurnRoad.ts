@@ -41,14 +41,18 @@ export async function findMissedTurnRoad(
     for (const offsetDeg of TARGET_BEARINGS_DEG) {
       const target = offsetCoordinate(junction, approachDeg + offsetDeg, TARGET_DISTANCE_M);
       const options = await requestForwardRoutes(routeSource, startPose, target);
-      const option = options.find((candidate) => leavesRouteAt(candidate, polyline, junction));
+      const option = options.find((candidate) => divergesAtJunction(candidate, polyline, junction));
       if (option) return createRoad(option);
     }
   }
   return null;
 }
 
-function leavesRouteAt(option: RouteOption, route: RoutePolyline, junction: Coordinate): boolean {
+function divergesAtJunction(
+  option: RouteOption,
+  route: RoutePolyline,
+  junction: Coordinate,
+): boolean {
   const { polyline } = createRoad(option);
   const afterJunction = getPositionAtDistance(polyline, APPROACH_M + BRANCH_LENGTH_M);
   const end = toCoordinate(option.geometry[option.geometry.length - 1]);

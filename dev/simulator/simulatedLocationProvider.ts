@@ -9,7 +9,7 @@ import type {
 
 const APPROXIMATE_ACCURACY_M = 2000;
 
-/** Delivers fixes as a phone would in the `world`, or defers to `deviceProvider`. */
+/** Delivers simulated fixes, or delegates to `deviceProvider` while `usesDeviceGps` is true. */
 export class SimulatedLocationProvider implements LocationProvider {
   private fixHandler: FixHandler | null = null;
   private updateMode: LocationUpdateMode = 'off';

@@ -21,11 +21,14 @@ describe('the simulated network', () => {
     ['offline', { status: 'failed', failure: 'network' }],
     ['serverError', { status: 'failed', failure: 'server' }],
     ['clientError', { status: 'failed', failure: 'rejected' }],
-  ])('gives the app the result of being %s', async (networkCondition, expectedResult) => {
-    expect(await searchPlaces(networkCondition)).toEqual(expectedResult);
-  });
+  ])(
+    'with networkCondition %s resolves a search to %j',
+    async (networkCondition, expectedResult) => {
+      expect(await searchPlaces(networkCondition)).toEqual(expectedResult);
+    },
+  );
 
-  it('delays a request while slow', async () => {
+  it('delays a request by SLOW_LATENCY_MS with networkCondition slow', async () => {
     vi.useFakeTimers({ now: 0 });
     const endTime = searchPlaces('slow').then(() => Date.now());
     await vi.runAllTimersAsync();

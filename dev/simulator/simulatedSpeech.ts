@@ -3,7 +3,7 @@ import type { SpeechSynthesizer } from '../../src/types/device';
 
 const CHARACTERS_PER_SECOND = 15;
 
-/** Makes no sound, but each utterance lasts as long in simulated time as a real one. */
+/** Produces no audio. An utterance advances at `CHARACTERS_PER_SECOND` in simulated time. */
 export class SimulatedSpeechSynthesizer implements SpeechSynthesizer {
   private endUtterance: (() => void) | null = null;
 

@@ -1,23 +1,23 @@
 import type { World } from './world';
 import type { SqlConnection } from '../../src/types/device';
 
-/** Fails reads and writes while the world's storage is not working. A transaction can still end. */
+/** Rejects reads and writes while `isStorageWorking` is false. `executeScript` still succeeds. */
 export function createSimulatedSqlConnection(
   world: World,
   connection: SqlConnection,
 ): SqlConnection {
-  function assertStorageWorks(): void {
+  function assertStorageAvailable(): void {
     if (!world.getState().isStorageWorking) throw new Error('Simulated storage failure');
   }
 
   return {
     ...connection,
     async runStatement(sql, parameters) {
-      assertStorageWorks();
+      assertStorageAvailable();
       await connection.runStatement(sql, parameters);
     },
     async selectRows(sql, parameters) {
-      assertStorageWorks();
+      assertStorageAvailable();
       return connection.selectRows(sql, parameters);
     },
   };

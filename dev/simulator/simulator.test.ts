@@ -171,7 +171,7 @@ describe('cruising', () => {
     expect(getDistanceM(second.body.from, first.body.to)).toBeLessThan(1);
   });
 
-  it('goes straight ahead when routing fails', async () => {
+  it('drives in a straight line when routing fails', async () => {
     const { autopilot, device, fixes } = await launchApp();
     device.network.isOnline = false;
     autopilot.cruiseRoads();
@@ -181,7 +181,7 @@ describe('cruising', () => {
 });
 
 describe('launch', () => {
-  it('gives a valid 0–100 run to a car that was moving', async () => {
+  it('records a 0–100 time of about 7 s when the car was moving', async () => {
     const { autopilot, recordingService } = await launchAppOnTrip();
     await advanceSeconds(10);
     await recordingService.startRecording();
@@ -191,7 +191,7 @@ describe('launch', () => {
     expect(drive.zeroToHundredS).toBeCloseTo(7.1, 0);
   });
 
-  it('gives a top speed of at least 100 km/h', async () => {
+  it('records a top speed of at least 100 km/h', async () => {
     const { autopilot, recordingService } = await launchApp();
     await recordingService.startRecording();
     autopilot.startLaunch();
@@ -222,14 +222,14 @@ describe('location access', () => {
     expect(fixes).toEqual([]);
   });
 
-  it('tells the app when the permission changes', async () => {
+  it('sets the location blocker when the permission changes to denied', async () => {
     const { stores, world } = await launchApp();
     updateAccess(world, { permission: 'denied' });
     await advanceSeconds(0);
     expect(stores.location.getState().blocker).toBe('denied');
   });
 
-  it('grants a permission prompt', async () => {
+  it('resolves a foreground permission request with whileUsing', async () => {
     const { locationService, stores, world } = await launchApp();
     updateAccess(world, { permission: 'undetermined' });
     await locationService.requestForegroundPermission();
@@ -238,7 +238,7 @@ describe('location access', () => {
 });
 
 describe('device GPS', () => {
-  it('passes on only the fixes of the device, shifted by the clock offset', async () => {
+  it('delivers only the fixes of the device, shifted by the clock offset', async () => {
     const { clock, device, fixes } = await launchApp({ usesDeviceGps: true });
     clock.offsetMs = 60_000;
     await advanceSeconds(3);
@@ -246,7 +246,7 @@ describe('device GPS', () => {
     expect(fixes.map((fix) => fix.ts)).toEqual([clock.getTimeMs()]);
   });
 
-  it('is switched off while the simulator is in use', async () => {
+  it('has updateMode off while usesDeviceGps is false', async () => {
     const { device, world } = await launchApp({ usesDeviceGps: true });
     world.setState({ usesDeviceGps: false });
     await advanceSeconds(0);

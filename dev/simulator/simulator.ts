@@ -17,7 +17,7 @@ import type { LocationFix, LocationProvider } from '../../src/types/location';
 
 const FIX_INTERVAL_MS = 1000;
 const TICK_INTERVAL_MS = 200;
-/** Time beyond this, as after the computer has slept, passes without fixes. */
+/** A tick generates fixes for at most this duration, for example after a system suspend. */
 const MAX_CATCH_UP_MS = 120_000;
 const STORAGE_KEY = 'dev.simulator';
 
@@ -36,7 +36,7 @@ const snapshotSchema = z.object({
 interface Dependencies extends Pick<AppDependencies, 'config' | 'keyValueStorage' | 'logger'> {
   world: World;
   routeSource: RouteSource;
-  /** The phone's own GPS. */
+  /** The device's location provider, on the phone entry only. */
   locationProvider?: LocationProvider;
 }
 
@@ -107,7 +107,8 @@ export class Simulator {
     this.clock.offsetMs += TICK_INTERVAL_MS * (timeScale - 1);
     const timeMs = this.clock.getTrueTimeMs();
     const previousFixTimeMs = this.lastFixTimeMs;
-    const fixes = driveMode === 'trace' ? this.takeTraceFixes(timeMs) : this.driveVehicle(timeMs);
+    const fixes =
+      driveMode === 'trace' ? this.dequeueTraceFixes(timeMs) : this.driveVehicle(timeMs);
     if (this.lastFixTimeMs === previousFixTimeMs) return;
     await this.storeSnapshot();
     if (fixes.length > 0) await this.locationProvider.deliverSimulatedFixes(fixes);
@@ -133,7 +134,7 @@ export class Simulator {
     return this.vehicle.getRoadSegment()?.isTunnel === true;
   }
 
-  private takeTraceFixes(untilMs: number): LocationFix[] {
+  private dequeueTraceFixes(untilMs: number): LocationFix[] {
     const nextIndex = this.pendingTraceFixes.findIndex((fix) => fix.ts > untilMs);
     const fixes = this.pendingTraceFixes.splice(0, nextIndex === -1 ? Infinity : nextIndex);
     if (nextIndex === -1) this.autopilot.setMode('parked');

@@ -73,7 +73,7 @@ export function parseTrace(csvText: string): LocationFix[] {
 
 /**
  * Shifts the trace to follow a fix at `previousFixTimeMs`. Its start is repeated at intervals of
- * 1 ms, so the app sees an impossible jump at any distance and adds none of it to a recording.
+ * 1 ms, so the implied speed marks any offset as a jump, which a recording does not count.
  */
 export function rebaseTrace(fixes: LocationFix[], previousFixTimeMs: number): LocationFix[] {
   const leadInFixes = Array.from({ length: LEAD_IN_FIX_COUNT }, (_, index) => ({

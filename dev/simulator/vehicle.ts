@@ -37,7 +37,7 @@ function getApproachSpeedKmh(distanceM: number, finalSpeedMps: number): number {
 export class Vehicle {
   speedKmh = 0;
   private road: Road;
-  /** From the position where the car made for `road` to the end of `road`. */
+  /** From the car's position at the last `setPath` call to the end of `road`. */
   private path: RoutePolyline;
   private progressM = 0;
   /** The length of the turning arc at the start of `path`. */

@@ -15,7 +15,7 @@ export interface WorldState {
   targetSpeedKmh: number;
   /** Simulated seconds per real second. */
   timeScale: number;
-  /** Takes fixes and permissions from the phone itself, and suspends the simulated car. */
+  /** When true, fixes and permissions come from the device, and the simulated car is suspended. */
   usesDeviceGps: boolean;
   hasGpsSignal: boolean;
   /** Added to the timestamp of each simulated fix. */

@@ -17,15 +17,20 @@ it('check 1: a fresh install shows the empty log', async () => {
   expect(listRowDistances()).toEqual([]);
 });
 
-it('check 6: a swipe deletes one drive and Clear history deletes the rest', async () => {
+it('check 6: a swipe and Delete remove one drive', async () => {
   await renderAppWithDrives(buildDrives(3));
 
   await swipeRow(/2\.00 km/);
   await pressButton('Delete');
   expect(listRowDistances()).toEqual(['1.00 km', '3.00 km']);
+});
+
+it('check 6: Clear history deletes every drive', async () => {
+  await renderAppWithDrives(buildDrives(3));
 
   await pressButton('Clear history');
   await pressButton('Delete all drives');
+
   expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
   expect(listRowDistances()).toEqual([]);
 });

@@ -19,7 +19,7 @@ it('check 2: records 120 s at 60 km/h and 60 s at a standstill', async () => {
   expect(screen.getByLabelText('Average: 60 km/h')).toBeOnTheScreen();
 });
 
-it('check 3: times a linear 8 s rise from a standstill to 100 km/h as 8.0 s ± 0.2', async () => {
+it('check 3: times a linear 8 s acceleration from a standstill to 100 km/h as 8.0 s ± 0.2', async () => {
   const app = await renderLocatedApp();
 
   await pressButton('Record');
@@ -29,7 +29,7 @@ it('check 3: times a linear 8 s rise from a standstill to 100 km/h as 8.0 s ± 0
   expect(screen.getByLabelText(/^0–100 km\/h: (7\.[89]|8\.[012]) s$/)).toBeOnTheScreen();
 });
 
-it('check 4: shows no 0–100 time for a climb from a steady 40 km/h', async () => {
+it('check 4: shows no 0–100 time for an acceleration from a constant 40 km/h', async () => {
   const app = await renderLocatedApp();
   await simulateDriving(app, repeatSpeed(40, 3));
 

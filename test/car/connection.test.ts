@@ -14,7 +14,7 @@ import { installFakeTimers } from '../fakes/installFakeTimers';
 
 installFakeTimers();
 
-it('keeps background location updates on only while connected', async () => {
+it('sets updateMode to background on connection and to off on disconnection', async () => {
   const app = await createConnectedApp();
   expect(app.locationProvider.updateMode).toBe('background');
 
@@ -57,7 +57,7 @@ it('sends no template while disconnected', async () => {
   expect(app.carSurface.sentTemplates).toHaveLength(expectedCount);
 });
 
-it('starts each connection on the map', async () => {
+it('shows the map template after a reconnection from Search', async () => {
   const app = await createConnectedApp();
   await pressControl(app, 'Search');
 

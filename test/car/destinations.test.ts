@@ -57,7 +57,7 @@ describe('the destination list', () => {
     });
   });
 
-  it('explains a routing failure and recovers on Retry', async () => {
+  it('shows a notice when routing fails, and Go after a successful Retry', async () => {
     const app = await createConnectedApp();
     await selectStation(app);
     app.network.isOnline = false;
@@ -134,7 +134,7 @@ describe('a destination chosen on the phone', () => {
     expect(app.carSurface.template?.kind).toBe('map');
   });
 
-  it('does not cover guidance', async () => {
+  it('keeps the map template during a trip', async () => {
     const app = await createNavigatingApp();
 
     await app.destinationService.selectPlace(STADIUM);
@@ -142,7 +142,7 @@ describe('a destination chosen on the phone', () => {
     expect(app.carSurface.template?.kind).toBe('map');
   });
 
-  it('does not cover the recording panel', async () => {
+  it('keeps the map template during a recording', async () => {
     const app = await createConnectedApp();
     await pressControl(app, 'Record');
 

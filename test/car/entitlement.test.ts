@@ -48,7 +48,7 @@ describe('a non-subscriber’s car', () => {
     { type: 'selectTheme', themeId: 'ember' },
     { type: 'selectPlace', place: STATION },
     { type: 'toggleVoice' },
-  ])('has its $type action ignored', async (action) => {
+  ])('changes no store with a $type action', async (action) => {
     const app = await createLockedApp();
     const getStates = () => Object.values(app.stores).map((store) => store.getState());
     const expectedStates = getStates();
@@ -129,7 +129,7 @@ describe('a car whose subscription status is unknown', () => {
     return app;
   }
 
-  it('is not asked to subscribe, on the car or the phone', async () => {
+  it('shows the connection message and no upgrade prompt', async () => {
     const app = await connectOfflineWithOldCache();
 
     expect(app.carSurface.getTemplate('message').text).toMatch(/^Waiting for a connection/);
@@ -148,7 +148,7 @@ describe('a car whose subscription status is unknown', () => {
 });
 
 describe('a subscriber’s car', () => {
-  it('gets the map and never the subscribe message when it is connected at launch', async () => {
+  it('receives the map and never the subscribe message when it is connected at launch', async () => {
     const dependencies = await createSubscriberDependencies();
     dependencies.billing.latencyMs = 1000;
     dependencies.carSurface.setConnected(true);
@@ -158,7 +158,7 @@ describe('a subscriber’s car', () => {
     expect(dependencies.carSurface.sentTemplates.map(({ kind }) => kind)).toEqual(['map']);
   });
 
-  it('gets the map from the cached entitlement when the store does not respond', async () => {
+  it('receives the map from the cached entitlement when the store does not respond', async () => {
     const app = await createTestApp(await createSubscriberDependencies());
     app.billing.latencyMs = 60_000;
 
@@ -184,7 +184,7 @@ describe('a subscriber’s car', () => {
     },
   );
 
-  it('gets only the subscribe message when the subscription lapsed after launch', async () => {
+  it('receives only the subscribe message when the subscription expired after launch', async () => {
     const app = await createTestApp(await createSubscriberDependencies());
     await app.billing.setSubscribed(false);
 
@@ -193,7 +193,7 @@ describe('a subscriber’s car', () => {
     expect(app.carSurface.sentTemplates).toEqual([SUBSCRIBE_MESSAGE]);
   });
 
-  it('locks when the subscription lapses while connected', async () => {
+  it('locks when the subscription expires while connected', async () => {
     const app = await createConnectedApp();
 
     await setSubscribed(app, false);
@@ -202,7 +202,7 @@ describe('a subscriber’s car', () => {
     expect(app.carSurface.template).toEqual(SUBSCRIBE_MESSAGE);
   });
 
-  it('stops its location updates when the subscription lapses', async () => {
+  it('stops its location updates when the subscription expires', async () => {
     const app = await createConnectedApp();
 
     await setSubscribed(app, false);
@@ -210,7 +210,7 @@ describe('a subscriber’s car', () => {
     expect(app.locationProvider.updateMode).toBe('off');
   });
 
-  it('leaves the phone’s trip running when the subscription lapses', async () => {
+  it('keeps the phone’s trip active when the subscription expires', async () => {
     const app = await createNavigatingApp();
 
     await setSubscribed(app, false);

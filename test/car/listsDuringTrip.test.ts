@@ -14,7 +14,7 @@ installFakeTimers();
 it.each([
   ['Map theme', 'themes'],
   ['Search', 'search'],
-] as const)('keeps the next turn current while %s is open', async (buttonName, kind) => {
+] as const)('updates the next maneuver while %s is open', async (buttonName, kind) => {
   const app = await createNavigatingApp();
   await pressControl(app, buttonName);
 
@@ -26,7 +26,7 @@ it.each([
   });
 });
 
-it('keeps the next turn beside the destination list', async () => {
+it('shows the next maneuver beside the destination list', async () => {
   const app = await createNavigatingApp();
   await pressControl(app, 'Search');
   await enterQuery(app, 'central');

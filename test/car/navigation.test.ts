@@ -34,7 +34,7 @@ async function createTrackingApp() {
 }
 
 describe('guidance', () => {
-  it('counts down to the next maneuver', async () => {
+  it('shows the remaining 280 m to the next maneuver', async () => {
     const app = await createNavigatingApp();
 
     await driveDistance(app, 720);
@@ -46,7 +46,7 @@ describe('guidance', () => {
     });
   });
 
-  it('includes a maneuver that follows closely', async () => {
+  it('sets thenManeuver when the next two maneuvers are 60 m apart', async () => {
     const app = await createConnectedApp();
     app.network.places = [{ ...STATION, ...buildCoordinate(300, 60) }];
 
@@ -77,7 +77,7 @@ describe('guidance', () => {
     expect(formatStats(getCarTrip(app)?.etaPanel.stats).Arrive).toBe(expectedTime);
   });
 
-  it('gives numeric estimates in the routeUnits setting', async () => {
+  it('converts numeric estimates to the routeUnits setting', async () => {
     const app = await createNavigatingApp();
 
     await app.settingsService.updateSetting('routeUnits', 'mi');
@@ -176,7 +176,7 @@ describe('rerouting', () => {
     expect(getCarTrip(app)?.guidance).toMatchObject({ status: { title: 'Recalculating…' } });
   });
 
-  it('gives the maneuver a new id after a reroute', async () => {
+  it('changes routeId and the maneuver id after a reroute', async () => {
     const app = await createNavigatingApp();
     const previousRouteId = getCarTrip(app)?.routeId;
 
@@ -201,7 +201,7 @@ describe('rerouting', () => {
     expect(getCarTrip(app)?.guidance.kind).toBe('maneuver');
   });
 
-  it('recovers from a refused reroute on Retry', async () => {
+  it('recovers from a reroute rejected with 429 on Retry', async () => {
     const app = await createNavigatingApp();
     app.network.forcedResponse = { status: 429, data: {} };
     await driveDistance(app, 100, WEST_DEG);

@@ -98,7 +98,7 @@ describe('the recording panel', () => {
   });
 });
 
-it('tells a locked phone, on unlock, that Stop on the car saved the drive', async () => {
+it('shows the saved toast on unlock after Stop on the car', async () => {
   const app = await createRecordingApp();
   app.appLifecycle.setInForeground(false);
   await pressControl(app, 'Stop');
@@ -193,7 +193,7 @@ describe('the summary card', () => {
     expect(getAlert(app)?.title).toBe('Drive saved');
   });
 
-  it('leaves Save on the map after a failed save is dismissed', async () => {
+  it('saves with the map’s Save button after the failure alert is dismissed', async () => {
     const app = await createRecordingApp();
     await setDatabaseReadOnly(app, true);
     await pressControl(app, 'Stop');
@@ -219,22 +219,22 @@ it('shows a notice while fixes cannot be stored', async () => {
 });
 
 describe('Stop after 15 minutes parked', () => {
-  async function stopLate() {
+  async function stopAfterParking() {
     const app = await createRecordingApp();
     await vi.advanceTimersByTimeAsync(900_000);
     await pressControl(app, 'Stop');
     return app;
   }
 
-  it('shows both results', async () => {
-    expect(formatStats(getAlert(await stopLate()).stats)).toEqual({
+  it('shows the distance and duration for each end time', async () => {
+    expect(formatStats(getAlert(await stopAfterParking()).stats)).toEqual({
       'End at 9:08': '1.00 km / 1 min',
       'Keep everything': '1.00 km / 16 min',
     });
   });
 
   it('shows the summary of the chosen end', async () => {
-    const app = await stopLate();
+    const app = await stopAfterParking();
 
     await pressControl(app, 'End at 9:08');
 

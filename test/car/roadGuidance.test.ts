@@ -79,7 +79,7 @@ it('keeps the maneuver and marks the position as estimated in a tunnel', async (
   });
 });
 
-it('shows a U-turn while the car faces against the route', async () => {
+it('shows a U-turn while the heading is opposite to the route', async () => {
   const app = await startTrip(buildCornerRoute);
 
   await driveDistance(app, 200, SOUTH_DEG);
@@ -89,7 +89,7 @@ it('shows a U-turn while the car faces against the route', async () => {
   });
 });
 
-it('gives the remaining distance when the road ends short of the destination', async () => {
+it('shows the remaining distance when the route ends 400 m before the destination', async () => {
   const app = await createConnectedApp();
   app.network.places = [{ ...STATION, ...buildCoordinate(1000, 1000) }];
   app.network.calculateRoute = ({ from }) => buildCornerRoute(from, buildCoordinate(1000, 600));

@@ -40,7 +40,7 @@ it('marks the route that was selected on the phone', async () => {
   expect(getTemplate().routeRows.map((row) => row.isSelected)).toEqual([false, true, false]);
 });
 
-it('starts a tracked route on Go when Track route was turned on on the phone', async () => {
+it('starts a tracked route on Go when the phone enabled Track route', async () => {
   const app = await createPlannedApp();
   app.destinationService.setTracking(true);
 
@@ -65,17 +65,20 @@ it('starts from the current position on Go after 2.1 km', async () => {
 it.each([
   [946, 'The road ends 950 m from this place'],
   [90, null],
-])('for a place %i m from the end of the route, notes %s', async (gapM, expectedNote) => {
-  const { getTemplate } = await createPlannedApp({
-    ...AIRPORT,
-    ...offsetCoordinate(AIRPORT, 0, gapM),
-  });
+])(
+  'for a place %i m from the end of the route, sets roadEndNote to %s',
+  async (gapM, expectedNote) => {
+    const { getTemplate } = await createPlannedApp({
+      ...AIRPORT,
+      ...offsetCoordinate(AIRPORT, 0, gapM),
+    });
 
-  expect(getTemplate().roadEndNote).toBe(expectedNote);
-});
+    expect(getTemplate().roadEndNote).toBe(expectedNote);
+  },
+);
 
 it.each(['no_road_near_origin', 'no_road_near_destination', 'no_route'])(
-  'offers no Retry after %s',
+  'disables Go and shows no Retry after %s',
   async (code) => {
     const app = await createConnectedApp();
     app.network.forcedResponse = { status: 422, data: { code, message: '' } };

@@ -19,7 +19,7 @@ async function createSearchingApp() {
   return app;
 }
 
-it('invites a search when there are no recent destinations', async () => {
+it('shows “Find your destination” when there are no recent destinations', async () => {
   const app = await createSearchingApp();
 
   expect(app.carSurface.getTemplate('search').notice?.title).toBe('Find your destination');
@@ -36,7 +36,7 @@ it('lists the phone’s recent destinations while the query is empty', async () 
   });
 });
 
-it('asks for 3 characters when the query is shorter', async () => {
+it('shows the minimum length notice for a query of 2 characters', async () => {
   const app = await createSearchingApp();
   await enterQuery(app, 'cen');
 
@@ -98,7 +98,7 @@ it('replaces earlier results with “Search needs a connection” when offline',
   expect(app.carSurface.getTemplate('search').notice?.title).toBe('Search needs a connection');
 });
 
-it('repeats a search that the server failed on Retry', async () => {
+it('repeats the search on Retry after a 500 response', async () => {
   const app = await createSearchingApp();
   app.network.forcedResponse = { status: 500, data: {} };
   await enterQuery(app, 'central');
@@ -149,7 +149,7 @@ it('keeps two recent destinations in the list when many places are saved', async
   expect(rows.map(({ title }) => title).join('')).toBe('ABCDXY');
 });
 
-it('sends a shortcut with the district chip, and again without it once it is pressed', async () => {
+it('repeats a shortcut query without the locality when the chip is pressed', async () => {
   const app = await createConnectedApp();
   app.network.localities = [{ name: 'Lombok', ...buildCoordinate(300, 0) }];
   await pressControl(app, 'Search');

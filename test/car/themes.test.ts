@@ -15,7 +15,7 @@ it('selects the current theme in the list', async () => {
   expect(rows[selectedIndex].title).toBe('Paper');
 });
 
-it('offers Auto, which a new install has selected', async () => {
+it('selects Auto by default', async () => {
   const app = await createConnectedApp();
 
   await pressControl(app, 'Map theme');

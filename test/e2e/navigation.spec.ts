@@ -14,9 +14,7 @@ test('a long press plans a route to the pin, and Start shows its first maneuver'
   await expect(app.phone.getText(/^Turn (left|right) onto /)).toBeVisible();
 });
 
-test('a car that leaves the route offline is guided again once the network returns', async ({
-  app,
-}) => {
+test('a reroute that fails offline is retried online, and the trip arrives', async ({ app }) => {
   await app.startTrip('General Hospital');
   await app.panel.selectOption('Network', 'Offline');
   await app.setTimeScale(5);
@@ -29,7 +27,7 @@ test('a car that leaves the route offline is guided again once the network retur
   await expect(app.phone.getText('You’ve arrived')).toBeVisible();
 });
 
-test('a car that misses a turn of the chosen toll-free route is guided to the destination', async ({
+test('a missed turn on the toll-free route causes a reroute, and the trip arrives', async ({
   app,
   page,
 }) => {

@@ -53,7 +53,7 @@ export async function createFakeDevice() {
 
 export type FakeDevice = Awaited<ReturnType<typeof createFakeDevice>>;
 
-/** The fakes with real stores, database, toasts and settings: what a service under test takes. */
+/** The dependencies of one service: fake devices with real stores, database, toasts and settings. */
 export async function createTestCore(device?: FakeDevice) {
   const fakeDevice = device ?? (await createFakeDevice());
   return { ...fakeDevice, ...createCore(fakeDevice) };

@@ -62,7 +62,7 @@ export function endPhoneCall() {
   nativeAudio.isSessionActive = true;
 }
 
-/** Follows the installed source, so the engine shuts down unless the patch is applied. */
+/** Shuts the engine down if the installed source has the `OnActivityDestroys` hook (unpatched). */
 export function notifySpeechOfDestroyedActivity() {
   const hasHook = readFileSync(SPEECH_MODULE_PATH, 'utf8').includes('OnActivityDestroys');
   if (Platform.OS === 'android' && hasHook) nativeAudio.isEngineShutDown = true;

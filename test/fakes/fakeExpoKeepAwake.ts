@@ -1,6 +1,6 @@
 // Replaces expo-keep-awake under Jest, following ExpoKeepAwakeManager.kt.
 
-/** The tags outlive the activity. The flag belongs to its window. */
+/** Recreating the activity keeps `tags` and resets `hasWindowFlag`. */
 export const nativeKeepAwake = { tags: new Set<string>(), hasWindowFlag: false };
 
 export const expoKeepAwakeModule = {

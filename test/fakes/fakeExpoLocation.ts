@@ -123,7 +123,7 @@ export async function emitWatchLocation(location: LocationObject) {
   for (const callback of nativeLocation.watchCallbacks.keys()) await callback(location);
 }
 
-/** LocationsStreamer.swift: an error ends the stream. A suspended app may never see the event. */
+/** LocationsStreamer.swift: an error ends the stream. A suspended app may not receive the event. */
 export function endWatches({ isErrorDelivered }: { isErrorDelivered: boolean }) {
   const errorHandlers = [...nativeLocation.watchCallbacks.values()];
   nativeLocation.watchCallbacks.clear();

@@ -9,11 +9,11 @@ import type {
 
 export class FakeLocationProvider implements LocationProvider {
   access: LocationAccess = { permission: 'always', isPrecise: true, isServiceEnabled: true };
-  /** What the user answers in the system's permission prompts. */
-  foregroundAnswer: LocationPermission = 'whileUsing';
-  backgroundAnswer: LocationPermission = 'always';
+  /** The permission that each system prompt results in. */
+  foregroundPromptResult: LocationPermission = 'whileUsing';
+  backgroundPromptResult: LocationPermission = 'always';
   updateMode: LocationUpdateMode = 'off';
-  /** A stalled source delivers nothing until `restartUpdates` is called. */
+  /** While true, `deliverFixes` delivers nothing. `restartUpdates` resets it. */
   isStalled = false;
   restartCount = 0;
   private fixHandler: FixHandler | null = null;
@@ -36,11 +36,11 @@ export class FakeLocationProvider implements LocationProvider {
   }
 
   async requestForegroundPermission() {
-    this.access = { ...this.access, permission: this.foregroundAnswer };
+    this.access = { ...this.access, permission: this.foregroundPromptResult };
   }
 
   async requestBackgroundPermission() {
-    this.access = { ...this.access, permission: this.backgroundAnswer };
+    this.access = { ...this.access, permission: this.backgroundPromptResult };
   }
 
   /** Delivers one batch, unless updates are off or stalled. */

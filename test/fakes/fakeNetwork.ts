@@ -15,13 +15,13 @@ interface BackendRequest {
   sentAtMs: number;
 }
 
-/** An axios adapter that answers as the backend and the tile server do. */
+/** An axios adapter that simulates the backend and the tile server. */
 export class FakeNetwork {
   readonly backendRequests: BackendRequest[] = [];
   readonly tileRequestPaths: string[] = [];
   isOnline = true;
   latencyMs = 0;
-  /** When set, the backend answers every request with it. */
+  /** When set, the response to every backend request. */
   forcedResponse: { status: number; data: unknown } | null = null;
   places: Place[] = [];
   localities: Locality[] = [];
@@ -30,7 +30,7 @@ export class FakeNetwork {
   readonly adapter: AxiosAdapter = async (config) => {
     const url = new URL(axios.getUri(config));
     const { isOnline } = this;
-    let answer: { status: number; data: unknown } = { status: 200, data: '' };
+    let result: { status: number; data: unknown } = { status: 200, data: '' };
     if (url.origin === TILE_BASE_URL) this.tileRequestPaths.push(url.pathname);
     if (url.origin === API_URL) {
       const request = {
@@ -42,15 +42,15 @@ export class FakeNetwork {
         sentAtMs: Date.now(),
       };
       this.backendRequests.push(request);
-      answer = this.forcedResponse ?? this.getResponse(request);
+      result = this.forcedResponse ?? this.getResponse(request);
     }
     if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
     if (!isOnline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
-    const response = { statusText: '', headers: {}, ...answer, config };
-    if (config.validateStatus?.(answer.status) === false) {
+    const response = { statusText: '', headers: {}, ...result, config };
+    if (config.validateStatus?.(result.status) === false) {
       throw new AxiosError(
-        `HTTP ${answer.status}`,
+        `HTTP ${result.status}`,
         AxiosError.ERR_BAD_RESPONSE,
         config,
         null,

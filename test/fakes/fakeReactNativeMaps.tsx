@@ -5,7 +5,7 @@ import type { Camera, MapViewProps, Point } from 'react-native-maps';
 import { offsetCoordinate } from '../../src/domain/geo';
 
 export const MAP_LAYOUT = { x: 0, y: 0, width: 400, height: 800 };
-/** Deliberately unlike the adapter's defaults: a wider field of view, under a status bar. */
+/** These differ from the adapter's defaults, so that a test fails unless the adapter measures them. */
 const FOCAL_LENGTH = 1200;
 const CAMERA_CENTER = { x: 200, y: 430 };
 

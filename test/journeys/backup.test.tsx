@@ -32,7 +32,7 @@ it('reports the drives that a restore added and those already stored', async () 
   expect(screen.getByText('Added 2 drives. 1 drive was already here.')).toBeOnTheScreen();
 });
 
-it('names the cause when a backup is truncated', async () => {
+it('shows the malformed-file message for a truncated backup', async () => {
   const app = await renderAppWithDrives([], '/settings');
   app.fileAccess.pickedContent = BACKUP_TEXT.slice(0, 200);
   await pressButton('Restore from a file');

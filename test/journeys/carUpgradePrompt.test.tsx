@@ -8,12 +8,15 @@ it.each([
   ['Log', () => openTab('Log')],
   ['Settings', () => openTab('Settings')],
   ['the Destination sheet', () => longPressMap(DESTINATION)],
-])('shows on %s when a non-subscriber connects a car', async (_screenName, openScreen) => {
-  const app = await renderLocatedApp();
-  await openScreen();
+])(
+  'shows the upgrade prompt on %s when a non-subscriber connects a car',
+  async (_screenName, openScreen) => {
+    const app = await renderLocatedApp();
+    await openScreen();
 
-  act(() => app.carSurface.setConnected(true));
-  await advanceTime(0);
+    act(() => app.carSurface.setConnected(true));
+    await advanceTime(0);
 
-  expect(screen.getByText('Your car is connected')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Your car is connected')).toBeOnTheScreen();
+  },
+);

@@ -5,7 +5,7 @@ import { repeatSpeed } from '../builders/fixes';
 import { doubleTapButtons, longPressMap, pressButton, simulateDriving } from '../screens/actions';
 import { DESTINATION, renderLocatedApp, startRecording, startTrip } from '../screens/journeys';
 
-it('on Start does not press End', async () => {
+it('a double tap on Start does not press End', async () => {
   const app = await renderLocatedApp();
   await longPressMap(DESTINATION);
 
@@ -14,7 +14,7 @@ it('on Start does not press End', async () => {
   expect(app.stores.navigation.getState().trip).not.toBeNull();
 });
 
-it('on Record does not press Stop', async () => {
+it('a double tap on Record does not press Stop', async () => {
   const app = await renderLocatedApp();
 
   await doubleTapButtons('Record', 'Stop');
@@ -25,7 +25,7 @@ it('on Record does not press Stop', async () => {
 it.each([
   ['End', 'Settings'],
   [/^Minimise/, 'Log'],
-])('on %s does not open the %s tab', async (buttonName, tabName) => {
+])('a double tap on %s does not open the %s tab', async (buttonName, tabName) => {
   await renderLocatedApp();
   await startTrip();
 
@@ -34,7 +34,7 @@ it.each([
   expect(screen).toHavePathname('/');
 });
 
-it('on Done does not open the Settings tab', async () => {
+it('a double tap on Done does not open the Settings tab', async () => {
   const app = await renderLocatedApp();
   await startRecording();
   await simulateDriving(app, repeatSpeed(60, 12));

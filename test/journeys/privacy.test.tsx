@@ -47,7 +47,7 @@ it('sends the backend only the query text, route end points and the locality req
   ]);
 });
 
-it('checks the tile server with one constant tile, wherever the phone is', async () => {
+it('requests the same tile for every availability check while the position changes', async () => {
   const app = await renderLocatedApp();
 
   await simulateDriving(app, repeatSpeed(180, 60));

@@ -37,7 +37,7 @@ export class GuidanceHarness {
   state: GuidanceState;
   events: GuidanceEvent[] = [];
   timeMs = START_TIME_MS;
-  /** When a voice of 15 characters per second would finish every prompt so far. */
+  /** The end time of all prompts so far, at 15 characters per second. */
   speechEndMs = START_TIME_MS;
 
   constructor({ state, events }: GuidanceUpdate) {
@@ -104,7 +104,7 @@ export class GuidanceHarness {
     }
   }
 
-  /** Lets `durationS` pass without a fix. */
+  /** Advances `timeMs` by `durationS` without a fix, and dispatches each deadline. */
   waitFor(durationS: number) {
     const endMs = this.timeMs + durationS * 1000;
     let deadlineMs = getDeadlineMs(this.state);
@@ -136,11 +136,14 @@ export class GuidanceHarness {
 }
 
 /** Starts guidance with the car at rest on the first point of `response`. */
-export function startHarnessOn(response: RouteResponse, options: Partial<TripOptions> = {}) {
+export function startHarnessWithResponse(
+  response: RouteResponse,
+  options: Partial<TripOptions> = {},
+) {
   const fix = buildFix(toCoordinate(response.geometry[0]));
   return new GuidanceHarness(startGuidance(buildRoute(response, options), fix, GUIDANCE_CONTEXT));
 }
 
 export function startHarness(offsets = CORNER, options: Partial<TripOptions> = {}) {
-  return startHarnessOn(buildResponse(offsets), options);
+  return startHarnessWithResponse(buildResponse(offsets), options);
 }

@@ -48,7 +48,7 @@ describe('arrival', () => {
 });
 
 describe('a speech failure', () => {
-  it('in the background is shown on return to the foreground', async () => {
+  it('shows its toast on return to the foreground when it occurred in the background', async () => {
     const { appLifecycle, driveTo, speechSynthesizer, stores } = await startTestTrip();
     vi.spyOn(speechSynthesizer, 'speakText').mockRejectedValue(new Error('No voice installed'));
     appLifecycle.setInForeground(false);
@@ -59,7 +59,7 @@ describe('a speech failure', () => {
     expect(stores.toast.getState().toast?.message).toMatch(/voice/i);
   });
 
-  it('after a successful utterance is shown again', async () => {
+  it('shows a second toast when it follows a successful utterance', async () => {
     const { driveTo, speechSynthesizer, toastService } = await startTestTrip();
     const showToast = vi.spyOn(toastService, 'showToast');
     vi.spyOn(speechSynthesizer, 'speakText')

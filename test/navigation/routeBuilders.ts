@@ -49,7 +49,7 @@ export function buildResponse(offsets: Offset[]): RouteResponse {
   return buildResponseForGeometry(buildGeometry(offsets));
 }
 
-export function withStep(
+export function overrideStep(
   response: RouteResponse,
   stepIndex: number,
   overrides: Partial<RouteStep>,

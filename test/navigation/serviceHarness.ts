@@ -18,7 +18,7 @@ export const STATION = {
   ...buildCoordinate(1000, 1000),
 };
 
-/** The app's services on a fake device, with helpers that drive. Needs fake timers. */
+/** The app's services on a fake device, with functions that deliver fixes. Requires fake timers. */
 export async function createNavigationServices(existingDevice?: FakeDependencies) {
   const device = existingDevice ?? (await createFakeDependencies());
   const app = await createTestApp(device);
@@ -26,7 +26,7 @@ export async function createNavigationServices(existingDevice?: FakeDependencies
 
   const getTrip = () => app.stores.navigation.getState().trip;
 
-  /** Delivers a fix, lets its effects settle, and waits 1 s. */
+  /** Delivers a fix and advances the timers by 1 s. */
   async function sendFix(overrides: Partial<LocationFix>) {
     await app.locationProvider.deliverFixes([buildFix({ ts: Date.now(), ...overrides })]);
     await vi.advanceTimersByTimeAsync(1000);

@@ -41,7 +41,7 @@ describe('the position on Map', () => {
 });
 
 describe('with the phone locked', () => {
-  it('speaks the turns', async () => {
+  it('speaks the maneuver prompts', async () => {
     await launchPhoneApp();
     await startTrip();
 
@@ -65,7 +65,7 @@ describe('with the phone locked', () => {
     expect(nativeAudio.spokenTexts.at(-1)).toMatch(/arrived/);
   });
 
-  it('restarts a silent source without stopping the task', async () => {
+  it('restarts the location task after 120 s without a fix, and never unregisters it', async () => {
     await launchPhoneApp();
     await startRecording();
     await driveNorth(2);
@@ -80,7 +80,7 @@ describe('with the phone locked', () => {
 });
 
 describe('a recreated activity', () => {
-  it('keeps the recording', async () => {
+  it('continues the recording', async () => {
     const app = await launchPhoneApp();
     await startRecording();
     await driveNorth(5);
@@ -91,7 +91,7 @@ describe('a recreated activity', () => {
     expect(screen.getByText('0.20 km')).toBeOnTheScreen();
   });
 
-  it('keeps the screen awake', async () => {
+  it('sets the keep-awake flag on the new window', async () => {
     const app = await launchPhoneApp();
     await startRecording();
 
@@ -100,7 +100,7 @@ describe('a recreated activity', () => {
     expect(nativeKeepAwake.hasWindowFlag).toBe(true);
   });
 
-  it('keeps the voice', async () => {
+  it('speaks later prompts', async () => {
     const app = await launchPhoneApp();
     await startTrip();
 

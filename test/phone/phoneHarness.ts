@@ -66,7 +66,7 @@ async function setAppState(state: AppStateStatus) {
   await advanceTime(0);
 }
 
-/** Sends one location to whichever source is running. A watch pauses in the background. */
+/** Sends one location to the active watch or task. A watch pauses in the background. */
 async function emitLocation(speedKmh: number) {
   const fix = buildFix({ ...buildCoordinate(northM, 0), ts: Date.now(), speedKmh, headingDeg: 0 });
   const location = toLocationObject(fix);
@@ -74,7 +74,7 @@ async function emitLocation(speedKmh: number) {
   await executeTasks({ locations: [location] });
 }
 
-/** Opens Map with the car standing at the origin. Storage, network, store and car are fakes. */
+/** Opens Map with a stationary fix at the origin. Storage, network, store and car are fakes. */
 export async function launchPhoneApp() {
   const fakes = await createFakeDependencies();
   const { appLifecycle, keepAwake, locationProvider, speechSynthesizer } = createPhoneDependencies(

@@ -71,7 +71,7 @@ export async function replayFixes(recorder: TestRecorder, fixes: LocationFix[]) 
   }
 }
 
-/** Drives on from the last position, one second per entry of `speedsKmh`. */
+/** Delivers fixes from the last position, one second per entry of `speedsKmh`. */
 export async function replaySpeeds(recorder: TestRecorder, speedsKmh: number[]) {
   const start = buildFix({ ...recorder.stores.location.getState().lastFix, ts: Date.now() });
   await replayFixes(recorder, buildFixSequence(start, speedsKmh));

@@ -40,12 +40,12 @@ export async function longPressMap(coordinate: Coordinate) {
   await advanceTime(0);
 }
 
-/** Delivers one fix with the current time. By default the car stands at `ORIGIN`. */
+/** Delivers one fix with the current time. The default is a stationary fix at `ORIGIN`. */
 export async function deliverFix(app: TestApp, overrides: Partial<LocationFix> = {}) {
   await act(() => app.locationProvider.deliverFixes([buildFix({ ...overrides, ts: Date.now() })]));
 }
 
-/** Drives on from the last position in a straight line, one second per entry of `speedsKmh`. */
+/** Delivers fixes from the last position in a straight line, one second per entry of `speedsKmh`. */
 export async function simulateDriving(app: TestApp, speedsKmh: number[], headingDeg = 0) {
   const start = buildFix({ ...app.stores.location.getState().lastFix, ts: Date.now() });
   await act(async () => {

@@ -17,7 +17,7 @@ export async function renderAppWithAccess(access: Partial<LocationAccess>) {
   return renderApp({ dependencies });
 }
 
-/** Opens Map with the car standing at `ORIGIN`. */
+/** Opens Map with a stationary fix at `ORIGIN`. */
 export async function renderLocatedApp() {
   const app = await renderApp();
   app.network.places = [STATION];
@@ -48,7 +48,7 @@ export async function leaveRoute(app: TestApp) {
   }
 }
 
-/** Changes location access in the system's settings and comes back to the app. */
+/** Changes location access in the system's settings and returns to the foreground. */
 export async function changeAccessInSystemSettings(app: TestApp, access: Partial<LocationAccess>) {
   app.appLifecycle.setInForeground(false);
   app.locationProvider.access = { ...app.locationProvider.access, ...access };

@@ -28,7 +28,7 @@ export function listRowDistances() {
     .map((row) => /[\d.]+ km/.exec(row.props.accessibilityLabel)?.[0]);
 }
 
-/** Drags a row to the left and waits for it to settle. */
+/** Drags a row to the left and advances the timers past its animation. */
 export async function swipeRow(name: RegExp) {
   let row = screen.getByRole('button', { name });
   while (row.type !== ReanimatedSwipeable) row = row.parent!;

@@ -1,11 +1,11 @@
-// Jest set-up for the UI libraries whose native half does not exist under Node.
+// Jest setup for the UI libraries whose native module does not exist under Node.
 import { jest } from '@jest/globals';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
-// expo-router's test library installs this mock. The stock one breaks the bottom sheet.
+// expo-router's test library installs this mock. The default mock breaks the bottom sheet.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual<object>('react-native-reanimated'),
   __esModule: true,

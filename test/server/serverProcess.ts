@@ -30,7 +30,7 @@ export function spawnScript(
   return { child, result: once(child, 'close').then(([exitCode]) => ({ exitCode, ...output })) };
 }
 
-/** Starts the production entry point on a free loopback port, with the rate limit out of reach. */
+/** Starts the production entry point on a free loopback port, with a rate limit that no test reaches. */
 export async function startServerProcess(regionDirectory: string): Promise<ServerProcess> {
   const { child, result } = spawnScript(SERVER_SCRIPT, [], {
     REGION_DIR: regionDirectory,

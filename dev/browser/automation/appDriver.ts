@@ -9,7 +9,7 @@ type ScreenFraction = [x: number, y: number];
 
 const lastTapTimesMs = new WeakMap<Page, number>();
 
-/** Waits until the app would not take the tap for the second half of a double tap. */
+/** Clicks `control` at least `DOUBLE_TAP_INTERVAL_MS` after the previous click. */
 async function tapControl(control: Locator): Promise<void> {
   const lastTapTimeMs = lastTapTimesMs.get(control.page()) ?? 0;
   await sleep(Math.max(lastTapTimeMs + DOUBLE_TAP_INTERVAL_MS - Date.now(), 0));
@@ -85,7 +85,7 @@ export class AppDriver {
     page.on('pageerror', (error) => this.pageErrors.push(error));
   }
 
-  /** Also kills a running app: only what it has stored remains. */
+  /** Reloads the page, which discards all state that is not persisted. */
   async launchApp(relativeUrl = '/'): Promise<void> {
     const url = new URL(relativeUrl, this.appUrl);
     new URL(this.appUrl).searchParams.forEach((value, name) => url.searchParams.set(name, value));
@@ -132,7 +132,7 @@ export class AppDriver {
     await this.panel.selectOption('Time scale', `${timeScale}×`);
   }
 
-  /** Speeds time up until `element` shows. */
+  /** Runs at time scale 5 until `element` is visible. */
   async fastForwardUntil(element: Locator): Promise<void> {
     await this.setTimeScale(5);
     await element.waitFor();

@@ -17,7 +17,7 @@ export function Camera({ map, transition }: CameraProps): null {
     function runTransition(): void {
       map.easeTo({
         ...toCameraOptions(transition.camera),
-        // Fixes arrive faster at a higher time scale, and the camera must keep up with them.
+        // The interval between fixes is also divided by `timeScale`.
         duration: transition.durationMs / world.getState().timeScale,
         easing: (progress) => progress,
       });

@@ -27,7 +27,7 @@ export function createMap(container: HTMLElement, camera: MapCamera): MapLibreMa
   });
   map.touchZoomRotate.disableRotation();
 
-  // A hidden screen has no size. The map keeps its last one, and with it its tiles.
+  // `clientWidth` is 0 on a hidden screen, and a resize to 0 would discard the loaded tiles.
   const resizeObserver = new ResizeObserver(() => {
     if (container.clientWidth > 0) map.resize();
   });

@@ -20,7 +20,7 @@ const steps: Step[] = [
     name: 'car-idle-map',
     action: async (app) => {
       await app.panel.setSwitch('Has subscription', true);
-      // The position marker is the only drawing on this screen.
+      // The position marker is the only SVG on this screen.
       await app.car.root.locator('svg').first().waitFor();
     },
     expectedText: recordingControls.record,
@@ -118,6 +118,6 @@ const steps: Step[] = [
 ];
 
 export const carScenarios: Scenario[] = [
-  // A phone screen without a map halves the drawing.
+  // `/log` has no map, so only the car's map is rendered.
   { initialUrl: '/log', steps: steps.map((step) => ({ ...step, area: 'car' })) },
 ];

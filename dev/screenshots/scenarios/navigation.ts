@@ -65,7 +65,7 @@ const failureSteps: Step[] = [
     expectedText: navigation.gpsLost,
   },
   {
-    name: 'navigation-reroute-refused',
+    name: 'navigation-reroute-rejected',
     action: async (app) => {
       await app.panel.setSwitch('GPS signal', true);
       await app.panel.selectOption('Network', '4xx');

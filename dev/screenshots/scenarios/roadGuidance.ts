@@ -8,7 +8,7 @@ const { car, common, map, navigation, recordingControls } = messages;
 const LANES_LABEL = /^Use lane/;
 const EXIT_BADGE = /^Exit \d/;
 
-/** Parking holds the state for as long as the capture takes. */
+/** Parks the car once `text` is visible, so that the state lasts until the capture. */
 async function driveUntil(app: AppDriver, area: 'phone' | 'car', text: RegExp): Promise<void> {
   await app.panel.pressButton('Drive the route');
   await app.fastForwardUntil(app[area].getText(text));

@@ -20,7 +20,7 @@ import { getDistanceM, toLonLat } from '../../../src/domain/geo/spherical';
 import { type Landmark, LANDMARKS } from '../sampleTown/landmarks';
 import { SETTLEMENTS } from '../sampleTown/places';
 
-const SPEED_M_PER_S = 40 / 3.6;
+const SPEED_MPS = 40 / 3.6;
 
 function createPlace(
   { name, coordinate }: Landmark,
@@ -30,7 +30,7 @@ function createPlace(
   return { name, address, ...coordinate, category, matchRank: 0 };
 }
 
-const CANNED_PLACES = [
+const FIXTURE_PLACES = [
   createPlace(LANDMARKS.centralStation, 'Station Road, Wrenford', 'transit'),
   createPlace(LANDMARKS.marketHall, 'Market Street, Wrenford', 'shop'),
   createPlace(LANDMARKS.marketSquare, 'Wrenford', 'street'),
@@ -49,11 +49,11 @@ const LOCALITIES: Locality[] = SETTLEMENTS.map(([{ name, coordinate }]) => ({
   ...coordinate,
 }));
 
-/** All matches are equally good, so the client orders them and the locality changes nothing. */
+/** Every result has `matchRank` 0, so the client orders them and the locality in `q` is ignored. */
 function searchPlaces({ q, limit }: SearchRequest): Place[] {
   const queryTokens = tokenizeText(q.replace(/ near .+$/, ''));
   if (queryTokens.length === 0) return [];
-  return CANNED_PLACES.filter(({ name, address, category }) => {
+  return FIXTURE_PLACES.filter(({ name, address, category }) => {
     const text = tokenizeText(`${name} ${address} ${category}`).join(' ');
     return queryTokens.every((token) => text.includes(token));
   }).slice(0, limit);
@@ -61,7 +61,7 @@ function searchPlaces({ q, limit }: SearchRequest): Place[] {
 
 function createStraightRoute({ from, to }: RouteRequest): RouteResponse {
   const distanceM = Math.round(getDistanceM(from, to));
-  const timeS = Math.round(distanceM / SPEED_M_PER_S);
+  const timeS = Math.round(distanceM / SPEED_MPS);
   return {
     distanceM,
     timeS,
@@ -85,7 +85,7 @@ function createStraightRoute({ from, to }: RouteRequest): RouteResponse {
   };
 }
 
-/** Builds a backend that needs no region: canned search results and straight-line routes. */
+/** Builds a backend that needs no region: fixed search results and straight-line routes. */
 export function buildFakeServer(): FastifyInstance {
   const server = fastify();
   server.setErrorHandler(createErrorHandler(writeLog));

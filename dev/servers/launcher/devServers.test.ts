@@ -44,7 +44,7 @@ describe('startDevServers with the fake backend and no Valhalla', () => {
     expect(await fetchAllowedOrigin('http://localhost.example')).toBeNull();
   });
 
-  it('points the app at Mapbox when there is a token', async () => {
+  it('sets the tile base URL to Mapbox when mapboxToken is set', async () => {
     const { expoEnvironment, close } = await startDevServers({
       ...FAKE_OPTIONS,
       mapboxToken: 'pk.a',
@@ -57,7 +57,7 @@ describe('startDevServers with the fake backend and no Valhalla', () => {
     });
   });
 
-  it('names a busy port and its variable', async () => {
+  it('rejects with the port and TILE_PORT when the port is in use', async () => {
     const tilePort = Number(new URL(servers.tileBaseUrl).port);
 
     await expect(startDevServers({ ...FAKE_OPTIONS, tilePort })).rejects.toThrow(

@@ -28,7 +28,7 @@ export interface DevServerOptions {
   /** 0 selects a free port. */
   apiPort: number;
   tilePort: number;
-  /** Points the app at Mapbox instead of the local tile server. */
+  /** When set, the tile base URL is Mapbox's instead of the local tile server's. */
   mapboxToken?: string;
   onProgress?: (message: string) => void;
   /** Aborts the import of the sample town. */
@@ -39,7 +39,7 @@ export interface DevServers {
   apiUrl: string;
   tileBaseUrl: string;
   defaultCenter: Coordinate;
-  /** The variables that point the app at these servers. */
+  /** The `EXPO_PUBLIC_*` variables that configure the app for these servers. */
   expoEnvironment: Record<string, string>;
   close(): Promise<void>;
 }

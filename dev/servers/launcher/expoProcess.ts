@@ -23,7 +23,7 @@ const CLI_ENVIRONMENT = {
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
-/** Resolves to false when `expo` exits before it answers at `statusUrl`. */
+/** Resolves to false when `expo` exits before it responds at `statusUrl`. */
 async function waitUntilReady(expo: ChildProcess, statusUrl: string): Promise<boolean> {
   while (expo.exitCode === null && expo.signalCode === null) {
     const [{ status }] = await Promise.allSettled([fetch(statusUrl, { method: 'HEAD' })]);

@@ -5,7 +5,7 @@ import { parseLaunchOptions } from './launchOptions';
 const BROWSER_ARGS = ['--entry', 'browser'];
 
 describe('parseLaunchOptions', () => {
-  it('keeps the browser entry on loopback', () => {
+  it('binds the browser entry to 127.0.0.1 when LAN_HOST is set', () => {
     expect(parseLaunchOptions(BROWSER_ARGS, { LAN_HOST: '192.168.1.20' }).host).toBe('127.0.0.1');
   });
 
@@ -27,11 +27,14 @@ describe('parseLaunchOptions', () => {
     );
   });
 
-  it.each(['abc', '0', '70000', '80.5'])('rejects TILE_PORT=%s by name', (value) => {
-    expect(() => parseLaunchOptions(BROWSER_ARGS, { TILE_PORT: value })).toThrow(
-      `TILE_PORT must be an integer from 1 to 65535, received "${value}"`,
-    );
-  });
+  it.each(['abc', '0', '70000', '80.5'])(
+    'rejects TILE_PORT=%s with the variable and its value',
+    (value) => {
+      expect(() => parseLaunchOptions(BROWSER_ARGS, { TILE_PORT: value })).toThrow(
+        `TILE_PORT must be an integer from 1 to 65535, received "${value}"`,
+      );
+    },
+  );
 
   it('rejects two servers on one port', () => {
     expect(() => parseLaunchOptions(BROWSER_ARGS, { API_PORT: '8788' })).toThrow('must differ');

@@ -32,13 +32,13 @@ async function runLauncher(signal: AbortSignal): Promise<number> {
   }
 }
 
-// One Ctrl-C can arrive several times, from the terminal and from npm, so the listeners stay on.
+// The terminal and npm can each send SIGINT for one Ctrl-C, so these use `on` instead of `once`.
 const shutdown = new AbortController();
 for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signalName, () => shutdown.abort());
 }
 
-// npm forwards SIGTERM to its shell, and some shells exit without passing it on.
+// npm forwards SIGTERM to its shell, and some shells exit without forwarding it.
 const initialParentPid = process.ppid;
 setInterval(() => {
   if (process.ppid !== initialParentPid) shutdown.abort();

@@ -5,7 +5,7 @@ import { findLanAddress } from './network';
 const LOOPBACK = { family: 'IPv4', address: '127.0.0.1', internal: true };
 
 describe('findLanAddress', () => {
-  it('prefers a home network to a container bridge and a VPN', () => {
+  it('prefers a 192.168/16 address to 172.16/12 and 10/8', () => {
     const address = findLanAddress({
       lo: [LOOPBACK],
       docker0: [{ family: 'IPv4', address: '172.17.0.1', internal: false }],
@@ -16,7 +16,7 @@ describe('findLanAddress', () => {
     expect(address).toBe('192.168.1.20');
   });
 
-  it('names LAN_HOST when there is only loopback', () => {
+  it('throws an error that names LAN_HOST when there is only loopback', () => {
     expect(() => findLanAddress({ lo: [LOOPBACK] })).toThrow('LAN_HOST');
   });
 });

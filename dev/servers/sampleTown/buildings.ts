@@ -39,7 +39,7 @@ interface Lot {
 }
 
 /** `gapM` grows with the distance from the center: terraces first, then detached houses. */
-function chooseLot([x, y]: Point, getRandom: RandomInRange): Lot {
+function generateLot([x, y]: Point, getRandom: RandomInRange): Lot {
   const radiusM = Math.hypot(x, y * 1.15) + getRandom(-120, 120);
   if (radiusM < 900) {
     return { widthM: getRandom(10, 24), depthM: getRandom(15, 25), setbackM: 7, gapM: 0.7 };
@@ -61,7 +61,7 @@ function generateRow(
   const extraSetbackM = rowIndex * ROW_SPACING_M + (isArterial ? 3.5 : 0);
   const footprints: Point[][] = [];
   for (let startM = STREET_CLEARANCE_M + 1; startM < line.length - 10;) {
-    const lot = chooseLot(line.getPose(startM).point, getRandom);
+    const lot = generateLot(line.getPose(startM).point, getRandom);
     const plan = HOUSE_PLANS[Math.floor(getRandom(0, HOUSE_PLANS.length))];
     const footprint = plan.map(([x, y]) => {
       const { point, angle } = line.getPose(startM + x * lot.widthM);
@@ -80,7 +80,7 @@ function createBuilding(footprint: Point[], tags?: Feature['tags']): Feature {
   return { tags: { building: 'yes', ...tags }, points: [...footprint, footprint[0]] };
 }
 
-/** Lines each street with numbered buildings, odd on the left, and adds them to `obstacles`. */
+/** Generates numbered buildings along each street, odd on the left, and adds them to `obstacles`. */
 export function generateBuildings(
   streets: Feature[],
   streetIndex: SegmentIndex,

@@ -48,11 +48,11 @@ describe('generateSampleTown', () => {
     expect(encodeOsmPbf(generateSampleTown()).equals(encodeOsmPbf(town))).toBe(true);
   });
 
-  it('lets a car reach every street from the ring road', () => {
+  it('has a drivable path from the ring road to every street', () => {
     expect(findUnreachableStreetNames(getDrivableEdges())).toEqual([]);
   });
 
-  it('lets a car reach the ring road from every street', () => {
+  it('has a drivable path from every street to the ring road', () => {
     expect(findUnreachableStreetNames(reverseEdges(getDrivableEdges()))).toEqual([]);
   });
 
@@ -62,11 +62,11 @@ describe('generateSampleTown', () => {
     expect(new Set(bridgeTags)).toEqual(new Set(['yes']));
   });
 
-  it('puts no building in water', () => {
+  it('has no building vertex inside water', () => {
     expect(buildings.filter(isOverWater)).toEqual([]);
   });
 
-  it('puts no building across a street', () => {
+  it('has no building wall that intersects a street', () => {
     // The index has a tolerance in meters, so degrees are scaled to about that unit.
     const getScaledPoints = (way) => getPoints(way).map(([lon, lat]) => [lon * 1e5, lat * 1e5]);
     const surfaceStreets = streets.filter(({ tags }) => !tags.tunnel);
@@ -76,7 +76,7 @@ describe('generateSampleTown', () => {
     expect(walls.flatMap((wall) => streetIndex.findIntersections(wall))).toEqual([]);
   });
 
-  it('gives each numbered building its own address', () => {
+  it('assigns a unique address to each numbered building', () => {
     const addresses = buildings
       .filter(({ tags }) => tags['addr:housenumber'])
       .map(({ tags }) => `${tags['addr:housenumber']} ${tags['addr:street']}`);
@@ -94,14 +94,14 @@ describe('generateSampleTown', () => {
     expect([toWay.tags.name, toWay.refs[0]]).toEqual(['Bridge Street', via]);
   });
 
-  it('gives a place the address of its street', () => {
+  it('assigns a place the addr:street of the nearest building', () => {
     const station = town.nodes.find(({ tags }) => tags?.name === LANDMARKS.centralStation.name);
 
     expect(station.tags['addr:street']).toBe('Station Road');
   });
 });
 
-it('gives every tag a value', () => {
+it('has no tag with an undefined value', () => {
   const tagValues = [...town.nodes, ...town.ways].flatMap(({ tags = {} }) => Object.values(tags));
   expect(tagValues).not.toContain(undefined);
 });

@@ -76,7 +76,7 @@ const ARTERIALS: Feature[] = [
 
 const arterialIndex = new SegmentIndex(ARTERIALS.map(({ points }) => points));
 
-/** The control points overshoot an arterial at each end, and the street is cut off there. */
+/** Clips the spline of `controlPoints` to its first and last intersections with an arterial. */
 function createSideStreet(name: string, ...controlPoints: Point[]): Feature {
   const line = createSpline(...controlPoints);
   const junctions = getSegments(line).map((segment) => arterialIndex.findIntersections(segment)[0]);

@@ -60,7 +60,7 @@ export const PLACES: TaggedLandmark[] = [
   [createLandmark('Beacon Viewpoint', -700, 1420), { tourism: 'viewpoint' }],
 ];
 
-/** Stops for drivers that have no name or address, as many in OpenStreetMap do. */
+/** Amenities without a name or address, which are common in OpenStreetMap. */
 export const UNNAMED_PLACES: [point: Point, tags: Record<string, string>][] = [
   [[540, 690], { amenity: 'fuel', brand: 'Northstar' }],
   [[260, -690], { amenity: 'fuel' }],

@@ -1,6 +1,6 @@
 import type { OsmTags } from '../../../server/src/osm/pbfReader';
 
-/** Maps a class to the tags that select it. The first matching class wins. */
+/** Maps a class to the tags that select it. The first matching class is used. */
 type TagRules<Class extends string> = Record<Class, Record<string, RegExp>>;
 
 const AREA_RULES = {

@@ -25,7 +25,7 @@ function getTexts(labels) {
 }
 
 describe('LabelLayout', () => {
-  it('keeps the more important of two colliding labels', () => {
+  it('keeps the higher-priority label of two that collide', () => {
     const labels = placeLabels([
       createSource('business', 'Café Zoë', 200, 200),
       createSource('landmark', 'Central Station', 210, 205),
@@ -34,7 +34,7 @@ describe('LabelLayout', () => {
     expect(getTexts(labels)).toEqual(['Central Station']);
   });
 
-  it('gives each tile the labels that the whole map has there', () => {
+  it('returns for each tile the labels of the whole map that intersect it', () => {
     const sources = Array.from({ length: 33 }, (_, index) =>
       createSource('landmark', `Station ${index}`, 30 * index, 100),
     );
@@ -49,7 +49,7 @@ describe('LabelLayout', () => {
     }
   });
 
-  it('writes the name of a westbound street from left to right', () => {
+  it('orders the glyphs of a westbound street from left to right', () => {
     const [{ runs }] = placeLabels([createSource('major', 'High Street', 300, 100, 50, 100)]);
 
     const leftToRight = [...runs].sort((first, second) => first.point[0] - second.point[0]);
@@ -69,7 +69,7 @@ describe('LabelLayout', () => {
     expect(placeLabels([createSource('minor', 'Hawthorn Terrace', 50, 100, 90, 100)])).toEqual([]);
   });
 
-  it('omits a name that would bend around a corner', () => {
+  it('omits a name that would span a 90° corner', () => {
     const corner = createSource('minor', 'Hawthorn Terrace', 50, 100, 110, 100, 110, 160);
 
     expect(placeLabels([corner])).toEqual([]);

@@ -1,8 +1,8 @@
 import {
   type LabelShape,
-  MAX_LABEL_REACH_PX,
-  shapeLineLabels,
-  shapePointLabel,
+  MAX_LABEL_OFFSET_PX,
+  createLineLabelShapes,
+  createPointLabelShape,
 } from './labelShapes';
 import { LABEL_STYLES, type LabelStyle } from './labelStyles';
 import type { LabelSource, MapData } from './mapData';
@@ -16,7 +16,7 @@ export interface Label extends LabelShape {
   source: LabelSource;
   style: LabelStyle;
   bounds: BoundingBox;
-  /** Compared element by element; the lower rank wins a collision. */
+  /** Compared element by element; in a collision, the label with the lower rank is visible. */
   rank: number[];
   isVisible?: boolean;
 }
@@ -49,8 +49,8 @@ function hasPriority(first: Label, second: Label): boolean {
 
 /**
  * Places the labels of one zoom level. A label is visible unless it conflicts with a visible label
- * of higher priority. That is resolved on demand and does not depend on the tile that asks, so
- * adjacent tiles agree on a label that spans their edge.
+ * of higher priority. That is resolved on demand and does not depend on the requested tile, so
+ * a label that spans a tile edge has the same visibility in both tiles.
  */
 export class LabelLayout {
   private readonly candidatesBySource = new Map<LabelSource, Label[]>();
@@ -68,7 +68,7 @@ export class LabelLayout {
   }
 
   private findSources(box: BoundingBox, marginPx: number): LabelSource[] {
-    return this.sources.search(toMercatorBox(box, this.zoom, marginPx + MAX_LABEL_REACH_PX));
+    return this.sources.search(toMercatorBox(box, this.zoom, marginPx + MAX_LABEL_OFFSET_PX));
   }
 
   private resolveVisibility(label: Label): boolean {
@@ -107,11 +107,11 @@ export class LabelLayout {
   private createShapes(source: LabelSource, style: LabelStyle): LabelShape[] {
     const worldSizePx = getWorldSizePx(this.zoom);
     const toPixel = ([x, y]: Point): Point => [x * worldSizePx, y * worldSizePx];
-    if (source.line) return shapeLineLabels(source.text, style, source.line.map(toPixel));
+    if (source.line) return createLineLabelShapes(source.text, style, source.line.map(toPixel));
 
     const extentPx = getExtentPx(source, this.zoom);
     if (!source.icon && extentPx > 0 && extentPx < MIN_LABELED_AREA_EXTENT_PX) return [];
     const center = toPixel([(source.minX + source.maxX) / 2, (source.minY + source.maxY) / 2]);
-    return [shapePointLabel(source.text, style, center, source.icon !== undefined)];
+    return [createPointLabelShape(source.text, style, center, source.icon !== undefined)];
   }
 }

@@ -18,7 +18,7 @@ const MAX_GLYPH_TURN_RADIANS = 0.22;
 const SMOOTHING_DISTANCE_PX = 9;
 
 /** No part of a label is further than this from its source. */
-export const MAX_LABEL_REACH_PX = 120;
+export const MAX_LABEL_OFFSET_PX = 120;
 
 /** A candidate position of a label, in world pixels. */
 export interface LabelShape {
@@ -39,7 +39,7 @@ function wrapText(text: string): string[] {
 }
 
 /** Horizontal rows of text, centered on `center` or below an icon there. */
-export function shapePointLabel(
+export function createPointLabelShape(
   text: string,
   style: LabelStyle,
   center: Point,
@@ -94,7 +94,11 @@ function isSmooth(glyphs: Pose[]): boolean {
 }
 
 /** Glyphs that follow `points` and read left to right. The preferred positions come first. */
-export function shapeLineLabels(text: string, style: LabelStyle, points: Point[]): LabelShape[] {
+export function createLineLabelShapes(
+  text: string,
+  style: LabelStyle,
+  points: Point[],
+): LabelShape[] {
   const line = new MeasuredLine(points);
   const widthPx = measureTextWidth(text, style);
   if (widthPx > Math.min(MAX_LINE_LABEL_WIDTH_PX, line.length)) return [];

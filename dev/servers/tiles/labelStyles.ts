@@ -28,7 +28,7 @@ export interface LabelStyle {
   paddingPx: number;
 }
 
-/** In order of priority: where two labels collide, the earlier kind stays. */
+/** In order of priority: where two labels collide, the earlier kind is visible. */
 // prettier-ignore
 export const LABEL_STYLES: LabelStyle[] = [
   { kind: 'town', minZoom: 3, maxZoom: 14, sizePx: 17, color: 'strongLabel', paddingPx: 4 },

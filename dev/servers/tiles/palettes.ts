@@ -5,7 +5,7 @@ export interface Palette {
   wood: string;
   water: string;
   paved: string;
-  /** Buildings take these colors in turn. */
+  /** Indexed by the building's `id` modulo the length. */
   buildings: string[];
   buildingOutline: string;
   path: string;

@@ -79,7 +79,7 @@ describe('tile server', () => {
     ['256/3/4/2@2x', 512],
     ['512/3/4/2', 512],
     ['512/3/4/2@2x', 1024],
-  ])('answers %s with a %i px image', async (tilePath, expectedWidth) => {
+  ])('responds to %s with a %i px image', async (tilePath, expectedWidth) => {
     expect((await fetchImage(`${TILES_PATH}/${tilePath}`)).width).toBe(expectedWidth);
   });
 
@@ -87,7 +87,7 @@ describe('tile server', () => {
     expect((await server.inject(getAppTileUrl(STYLE_REF, 'pk.example'))).statusCode).toBe(200);
   });
 
-  it('answers HEAD with cache and CORS headers', async () => {
+  it('responds to HEAD with cache and CORS headers', async () => {
     const { headers } = await server.inject({ method: 'HEAD', url: getAppTileUrl() });
 
     expect(headers).toMatchObject({
@@ -98,13 +98,13 @@ describe('tile server', () => {
   });
 
   it.each(['256/3/8/0', '256/40/0/0', '256/3/-1/0', '9999/3/0/0'])(
-    'rejects %s',
+    'responds to %s with 422',
     async (tilePath) => {
       expect((await server.inject(`${TILES_PATH}/${tilePath}`)).statusCode).toBe(422);
     },
   );
 
-  it('names a style that has no palette', async () => {
+  it('responds with 404 and the style name when the style has no palette', async () => {
     const response = await server.inject(getAppTileUrl('acme/custom'));
 
     expect(response.statusCode).toBe(404);

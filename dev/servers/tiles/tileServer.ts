@@ -30,14 +30,14 @@ const tileParamsSchema = z
 /** Builds a stand-in for Mapbox's Static Tiles API that draws the `.osm.pbf` at `sourcePath`. */
 export async function buildTileServer(sourcePath: string): Promise<FastifyInstance> {
   const renderer = new TileRenderer(await loadMapData(sourcePath));
-  let nextTurn = Promise.resolve();
+  let renderQueue = Promise.resolve();
   const cache = new LRUCache<string, Buffer, TileRequest>({
     maxSize: CACHE_SIZE_BYTES,
     sizeCalculation: (image) => image.length,
     fetchMethod: async (_key, _staleImage, { context }) => {
-      // One tile per turn of the event loop, which the backend shares.
-      nextTurn = nextTurn.then(() => setImmediate());
-      await nextTurn;
+      // Renders one tile per event loop iteration, because the backend runs in the same process.
+      renderQueue = renderQueue.then(() => setImmediate());
+      await renderQueue;
       return renderer.renderTile(context).encode('jpeg', JPEG_QUALITY);
     },
   });

@@ -8,9 +8,9 @@ import {
   GUIDANCE_CONTEXT,
   GuidanceHarness,
   startHarness,
-  startHarnessOn,
+  startHarnessWithResponse,
 } from '../../../test/navigation/guidanceHarness';
-import { buildResponse, buildRoute, withStep } from '../../../test/navigation/routeBuilders';
+import { buildResponse, buildRoute, overrideStep } from '../../../test/navigation/routeBuilders';
 
 const SIGNPOSTED_FORK = {
   maneuverType: 'keep-right',
@@ -26,7 +26,7 @@ function startBeforeFork(lengthM, speedKmh) {
     [lengthM, 0],
     [lengthM + 3000, 500],
   ]);
-  const route = buildRoute(withStep(response, 1, SIGNPOSTED_FORK));
+  const route = buildRoute(overrideStep(response, 1, SIGNPOSTED_FORK));
   const fix = buildFix({ speedKmh, headingDeg: 0 });
   return new GuidanceHarness(startGuidance(route, fix, GUIDANCE_CONTEXT));
 }
@@ -199,7 +199,7 @@ it('announces the next maneuver at the first fix of a resumed trip', () => {
 });
 
 it('speaks the side of the destination on the approach and at arrival', () => {
-  const harness = startHarnessOn(withStep(buildResponse(CORNER), 2, { arrivalSide: 'left' }));
+  const harness = startHarnessWithResponse(overrideStep(buildResponse(CORNER), 2, { arrivalSide: 'left' }));
 
   harness.driveTo(2000);
 
@@ -225,7 +225,7 @@ describe('a 172 m passage through a roundabout', () => {
       roundaboutExit: 4,
       roundaboutExitIndex: 2,
     };
-    return startHarnessOn({ ...response, steps: [depart, roundabout, arrive] });
+    return startHarnessWithResponse({ ...response, steps: [depart, roundabout, arrive] });
   }
 
   it('stays the next step, with the distance to its exit', () => {

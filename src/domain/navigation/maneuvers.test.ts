@@ -1,14 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildDoubleTurn } from '../../../test/navigation/geometries';
-import { CORNER, startHarness, startHarnessOn } from '../../../test/navigation/guidanceHarness';
+import {
+  CORNER,
+  startHarness,
+  startHarnessWithResponse,
+} from '../../../test/navigation/guidanceHarness';
 import { buildResponse } from '../../../test/navigation/routeBuilders';
 
 const response = buildResponse(CORNER);
 const [depart, turn, arrive] = response.steps;
 
 function startWithResponse(overrides) {
-  return startHarnessOn({ ...response, ...overrides });
+  return startHarnessWithResponse({ ...response, ...overrides });
 }
 
 describe('the next step', () => {

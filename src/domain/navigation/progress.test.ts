@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { CORNER, startHarness, startHarnessOn } from '../../../test/navigation/guidanceHarness';
+import {
+  CORNER,
+  startHarness,
+  startHarnessWithResponse,
+} from '../../../test/navigation/guidanceHarness';
 import { buildResponse } from '../../../test/navigation/routeBuilders';
 
 function getMilestones(harness) {
@@ -23,7 +27,7 @@ describe('percent', () => {
   it.each([0, 1500, 2000, 8200])(
     'is the floored fraction of the geometry when distanceM is %i',
     (distanceM) => {
-      const harness = startHarnessOn({ ...buildResponse(CORNER), distanceM });
+      const harness = startHarnessWithResponse({ ...buildResponse(CORNER), distanceM });
 
       harness.driveTo(519);
 

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { getDeadlineMs } from './guidance';
 import { buildCoordinate } from '../../../test/builders/fixes';
 import { buildLoop } from '../../../test/navigation/geometries';
-import { startHarnessOn } from '../../../test/navigation/guidanceHarness';
+import { startHarnessWithResponse } from '../../../test/navigation/guidanceHarness';
 import { buildResponse } from '../../../test/navigation/routeBuilders';
 
 /** A 2 km route with a right turn at 1 km, and one tunnel for each range of distances. */
@@ -19,7 +19,7 @@ function startWithTunnels(...rangesM) {
     { fromIndex: endM / 50 },
   ]);
   const steps = [0, 20, 40].map((index) => response.steps[index]);
-  return startHarnessOn(
+  return startHarnessWithResponse(
     { ...response, steps, roadSegments: [{ fromIndex: 0 }, ...roadSegments] },
     { tracking: true },
   );
@@ -122,7 +122,7 @@ it('holds the position of a car that was stopped at its last fix', () => {
 it('matches the surface road, not the tunnel below it, when fixes return', () => {
   const response = buildResponse([...buildLoop(200), [400, 0]]);
   const roadSegments = [{ fromIndex: 0, isTunnel: true }, { fromIndex: 4 }];
-  const harness = startHarnessOn({ ...response, roadSegments });
+  const harness = startHarnessWithResponse({ ...response, roadSegments });
   harness.driveTo(10, 9);
   harness.waitFor(60);
 

@@ -1,8 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildCoordinate } from '../../../test/builders/fixes';
-import { CORNER, startHarness, startHarnessOn } from '../../../test/navigation/guidanceHarness';
-import { buildResponse, withStep } from '../../../test/navigation/routeBuilders';
+import {
+  CORNER,
+  startHarness,
+  startHarnessWithResponse,
+} from '../../../test/navigation/guidanceHarness';
+import { buildResponse, overrideStep } from '../../../test/navigation/routeBuilders';
 import { getDistanceM, toCoordinate } from '../../domain/geo';
 
 const LANES = [
@@ -16,7 +20,7 @@ describe('the current road', () => {
       { fromIndex: 0, name: 'Mill Lane', speedLimitKmh: 50 },
       { fromIndex: 1, name: 'Street 1' },
     ];
-    return startHarnessOn({ ...buildResponse(CORNER), roadSegments });
+    return startHarnessWithResponse({ ...buildResponse(CORNER), roadSegments });
   }
 
   it.each([
@@ -46,8 +50,8 @@ it.each([
   { maneuverType: 'roundabout', progressM: 1020, expected: null },
 ])('selects the lanes of a $maneuverType at $progressM m of 1 km', (testCase) => {
   const { maneuverType, progressM, expected } = testCase;
-  const harness = startHarnessOn(
-    withStep(buildResponse(CORNER), 1, { maneuverType, lanes: LANES }),
+  const harness = startHarnessWithResponse(
+    overrideStep(buildResponse(CORNER), 1, { maneuverType, lanes: LANES }),
   );
 
   harness.driveTo(progressM);
