@@ -36,7 +36,7 @@ describe('parseConfig', () => {
     ['HOST', 'http://localhost', 'a host name or an IP address'],
     ['RATE_LIMIT_PER_MINUTE', '0', 'a positive integer'],
     ['TRUSTED_PROXIES', 'true', 'a comma-separated list of IP addresses or CIDR ranges'],
-  ])('rejects %s=%s by name', (name, value, expected) => {
+  ])('rejects %s=%s with the variable and its value', (name, value, expected) => {
     expect(() => parseConfig({ [name]: value })).toThrow(
       `${name} must be ${expected}, received "${value}"`,
     );

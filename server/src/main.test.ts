@@ -37,7 +37,7 @@ function copyRegion() {
   return copyDirectory;
 }
 
-describe('server process', { timeout: 90_000 }, () => {
+describe('server process', () => {
   it('exits 1 and names an invalid variable', async () => {
     const { exitCode, stderr } = await spawnScript(SERVER_SCRIPT, [], { PORT: 'http' }).result;
     expect([exitCode, stderr]).toEqual([1, expect.stringContaining('PORT must be')]);
@@ -89,7 +89,7 @@ describe('server process', { timeout: 90_000 }, () => {
     expect(getModificationTimes()).toEqual(expectedTimes);
   });
 
-  it('keeps serving its region after an import replaces the directory', async () => {
+  it('continues to serve its region after an import replaces the directory', async () => {
     const outputDirectory = copyRegion();
     const { url } = await startServer(outputDirectory);
     const { data } = new ExtractBuilder();

@@ -4,7 +4,7 @@ import type { Coordinate } from '@pacenote/contract';
 
 export type CodeRange = [first: number, last: number];
 
-/** Codes have 52 bits, which a double holds exactly, and resolve 0.6 m. */
+/** Codes have 52 bits, which a double represents exactly, and resolve 0.6 m. */
 const UNITS_PER_AXIS = 2 ** 26;
 const UNITS_PER_DEGREE = UNITS_PER_AXIS / 360;
 export const METERS_PER_DEGREE = 111_195;
@@ -69,7 +69,7 @@ function listCellStarts(center: number, radius: number, cellSize: number): numbe
   );
 }
 
-/** Returns at most 9 ascending ranges that hold the code of every point in a circle. */
+/** Returns at most 9 ascending ranges that contain the code of every point in a circle. */
 export function coverCircle(center: Coordinate, radiusM: number): CodeRange[] {
   const radiusY = radiusM / METERS_PER_UNIT + 1;
   const radiusX = Math.min(radiusY / Math.cos((center.lat * Math.PI) / 180), UNITS_PER_AXIS);

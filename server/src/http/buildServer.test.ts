@@ -36,7 +36,7 @@ function createRouteRequest(payload: object | string = trip, headers = {}): Inje
 }
 
 describe('endpoints', () => {
-  it('answers GET /search with places', async () => {
+  it('responds to GET /search with places', async () => {
     const response = await server.inject('/search?q=cafe+zoe&limit=1');
     expect(searchResponseSchema.parse(response.json())).toEqual([
       {
@@ -51,12 +51,12 @@ describe('endpoints', () => {
     ]);
   });
 
-  it('answers POST /route with a route and the driving side', async () => {
+  it('responds to POST /route with a route and the driving side', async () => {
     const response = await server.inject(createRouteRequest());
     expect(routeResponseSchema.parse(response.json()).drivingSide).toBe('right');
   });
 
-  it('answers GET /health', async () => {
+  it('responds to GET /health with status ok', async () => {
     expect((await server.inject('/health')).json()).toMatchObject({ status: 'ok' });
   });
 
@@ -66,7 +66,7 @@ describe('endpoints', () => {
     expect(gunzipSync(compressed.rawPayload).toString()).toBe(plain.body);
   });
 
-  it('forbids caching of a search', async () => {
+  it('sets cache-control to no-store on a search', async () => {
     expect((await server.inject(searchRequest)).headers['cache-control']).toBe('no-store');
   });
 });
@@ -90,7 +90,7 @@ describe('errors', () => {
     [413, 'payload_too_large', '1024 bytes', createRouteRequest(' '.repeat(1025))],
     [422, 'no_road_near_origin', 'from has', createRouteRequest({ ...trip, from: farPoint })],
     [422, 'no_road_near_destination', 'to has', createRouteRequest({ ...trip, to: farPoint })],
-  ])('answers %i %s: %s', async (statusCode, code, messagePart, request) => {
+  ])('responds with %i %s: %s', async (statusCode, code, messagePart, request) => {
     const response = await server.inject(request);
     expect([response.statusCode, response.json()]).toEqual([
       statusCode,
@@ -98,7 +98,7 @@ describe('errors', () => {
     ]);
   });
 
-  it('keeps the query and client address out of the log and body of a 500', async () => {
+  it('omits the query and client address from the log and body of a 500', async () => {
     const writeLog = vi.fn();
     const failingServer = await buildCustomServer({ writeLog });
     failingServer.addHook('preHandler', async ({ url, ip }) => {
@@ -126,7 +126,7 @@ describe('rate limit', () => {
     return statusCodes;
   }
 
-  it('answers 429 with Retry-After above the limit, across endpoints', async () => {
+  it('responds with 429 and Retry-After above the limit, across endpoints', async () => {
     const limitedServer = await buildCustomServer({ rateLimitPerMinute: 1 });
     await limitedServer.inject(searchRequest);
     const response = await limitedServer.inject(createRouteRequest());
@@ -160,13 +160,13 @@ describe.each([
     return { busyServer, responses };
   }
 
-  it('answers 503 with Retry-After beyond maxPendingRequests', async () => {
+  it('responds with 503 and Retry-After beyond maxPendingRequests', async () => {
     const { responses } = await overloadServer();
     expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 200, 503]);
     expect(responses[2].headers).toHaveProperty('retry-after');
   });
 
-  it('accepts requests again once the backlog clears', async () => {
+  it('accepts requests again after the pending requests complete', async () => {
     const { busyServer } = await overloadServer();
     expect((await busyServer.inject(request)).statusCode).toBe(200);
   });

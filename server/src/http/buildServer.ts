@@ -86,7 +86,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   server.removeContentTypeParser('text/plain');
   server.setErrorHandler(handleError);
   server.addHook('onRequest', async (_request, reply) => {
-    // Keeps queries and routes out of the caches of proxies and phones.
+    // Prevents proxies and clients from caching queries and routes.
     reply.header('cache-control', 'no-store');
   });
   server.addHook('onClose', () => region.searchThread.close());

@@ -43,7 +43,7 @@ describe('client address', () => {
     },
   );
 
-  it('is the address of a public peer, whatever its header says', async () => {
+  it('is the address of a public peer and ignores X-Forwarded-For', async () => {
     expect(await getClientAddress('203.0.113.9', '198.51.100.1')).toBe('203.0.113.9');
   });
 

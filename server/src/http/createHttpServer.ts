@@ -23,7 +23,7 @@ interface HttpServerOptions extends Pick<FastifyServerOptions, 'bodyLimit' | 'fr
   timeoutMs?: number;
 }
 
-/** A server without routes, which identifies clients, drops stalled ones and closes promptly. */
+/** Returns a server without routes, with proxy trust, request timeouts and connection draining. */
 export function createHttpServer({
   trustedProxies,
   timeoutMs = REQUEST_TIMEOUT_MS,
@@ -31,11 +31,11 @@ export function createHttpServer({
 }: HttpServerOptions): FastifyInstance {
   const server = fastify({
     ...fastifyOptions,
-    // Fastify and its plugins log URLs and client addresses, so their logger stays off.
+    // Fastify and its plugins log URLs and client addresses, so the logger is disabled.
     logger: false,
     trustProxy: trustedProxies ?? isPrivateProxy,
     requestTimeout: timeoutMs,
-    // Drops a client that stops reading its response.
+    // Closes the connection of a client that stops reading its response.
     connectionTimeout: timeoutMs,
     // Node swaps requestTimeout with a longer headersTimeout, whose default is 60 s.
     http: {

@@ -43,7 +43,7 @@ function convertToApiError(error: HttpError, request: FastifyRequest): ApiError 
   return new ApiError('internal_error', 'internal server error');
 }
 
-/** Answers every failure with `{ code, message }`, and logs only the unexpected ones. */
+/** Responds to every error with `{ code, message }`, and logs only `internal_error`. */
 export function createErrorHandler(writeLog: LogWriter): ErrorHandler {
   return (error, request, reply) => {
     const { code, message } = convertToApiError(error, request);

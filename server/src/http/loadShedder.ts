@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { ApiError } from '../apiError';
 
-/** Refuses work beyond a fixed backlog, so that accepted requests finish before clients time out. */
+/** Rejects tasks beyond `maxPendingCount`, so that accepted ones finish before clients time out. */
 export class LoadShedder {
   private pendingCount = 0;
 
@@ -14,7 +14,7 @@ export class LoadShedder {
     }
     this.pendingCount++;
     try {
-      // Lets every waiting request be counted first; a synchronous task would hide the backlog.
+      // Yields so that `pendingCount` includes every received request before a synchronous task runs.
       await yieldToEventLoop();
       return await task();
     } finally {

@@ -19,18 +19,18 @@ describe('GET /localities', () => {
     expect((await requestLocalities()).json()).toEqual(LOCALITIES);
   });
 
-  it('compresses them for a client that accepts gzip', async () => {
+  it('compresses the body for a client that accepts gzip', async () => {
     const { rawPayload } = await requestLocalities({ 'accept-encoding': 'br, gzip' });
     expect(JSON.parse(gunzipSync(rawPayload).toString())).toEqual(LOCALITIES);
   });
 
-  it('answers 304 to the ETag of another replica of the region', async () => {
+  it('responds with 304 to the ETag of another replica of the region', async () => {
     const { etag } = (await requestLocalities()).headers;
     const { statusCode, body } = await requestLocalities({ 'if-none-match': etag });
     expect([statusCode, body]).toEqual([304, '']);
   });
 
-  it('answers 200 to the ETag of another list', async () => {
+  it('responds with 200 to the ETag of another list', async () => {
     const { etag } = (await requestLocalities({}, [])).headers;
     expect((await requestLocalities({ 'if-none-match': etag })).statusCode).toBe(200);
   });

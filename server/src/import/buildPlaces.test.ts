@@ -29,12 +29,12 @@ async function findAddresses(builder: ExtractBuilder, name: string) {
 }
 
 describe('place selection', () => {
-  it('puts a named way at its center', async () => {
+  it('positions a named way at its center', async () => {
     const [place] = await findPlaces(createTwoTowns().addSquare([200, 300], 80, cafe), 'Central');
     expect(getDistanceM(place, toCoordinate([200, 300]))).toBeLessThan(1);
   });
 
-  it('puts a named multipolygon at its center', async () => {
+  it('positions a named multipolygon at its center', async () => {
     const tags = { type: 'multipolygon', leisure: 'park', name: 'Lindapark' };
     const builder = createTwoTowns().addSquareRelation([200, 300], 80, tags);
     const [place] = await findPlaces(builder, 'Lindapark');
@@ -46,13 +46,13 @@ describe('place selection', () => {
     expect(await findPlaces(builder, 'Avia')).toMatchObject([{ category: 'fuel' }]);
   });
 
-  it('classifies a shop with a cash machine as the shop', async () => {
+  it('classifies a supermarket with amenity=atm as groceries', async () => {
     const tags = { shop: 'supermarket', amenity: 'atm', name: 'Coop' };
     const builder = createTwoTowns().addNode([100, 20], tags);
     expect(await findPlaces(builder, 'Coop')).toMatchObject([{ category: 'groceries' }]);
   });
 
-  it('skips a named element that is no destination', async () => {
+  it('skips a named element that matches no rule', async () => {
     const builder = createTwoTowns().addNode([100, 20], { power: 'pole', name: 'Pole 7' });
     expect(await findPlaces(builder, 'Pole 7')).toEqual([]);
   });
@@ -77,7 +77,7 @@ describe('addresses', () => {
     expect(await findAddresses(builder, 'Central')).toEqual(['Landstrasse 12, 14, Schaan']);
   });
 
-  it('uses the nearest street and settlement where tags give none', async () => {
+  it('uses the nearest street and settlement when address tags are absent', async () => {
     const builder = createTwoTowns().addNode([250, 20], cafe);
     expect(await findAddresses(builder, 'Central')).toEqual(['Landstrasse, Schaan']);
   });
@@ -102,7 +102,7 @@ describe('addresses', () => {
     expect(await findAddresses(builder, 'Central')).toEqual(['Wien']);
   });
 
-  it('gives coordinates when no street or settlement is near', async () => {
+  it('uses the coordinates when no street or settlement is near', async () => {
     const builder = new ExtractBuilder().addNode([0, 2000], cafe);
     expect(await findAddresses(builder, 'Central')).toEqual(['47.0180, 2.0000']);
   });
@@ -120,27 +120,27 @@ describe('addresses', () => {
   });
 });
 
-describe('stops without a name', () => {
+describe('unnamed driver stops', () => {
   const carPark = { amenity: 'parking' };
 
-  it('names one after its kind', async () => {
+  it('uses the kind label as the name', async () => {
     const builder = createTwoTowns().addSquare([100, 40], 30, carPark);
     expect(await findAddresses(builder, 'Car park')).toEqual(['Landstrasse, Schaan']);
   });
 
-  it('skips a private one', async () => {
+  it('skips a car park with access=private', async () => {
     const builder = createTwoTowns().addNode([100, 20], { ...carPark, access: 'private' });
     expect(await findPlaces(builder, 'Car park')).toEqual([]);
   });
 
-  it('skips the outline of one that is also mapped with a name', async () => {
+  it('skips an unnamed outline that duplicates a named node', async () => {
     const builder = createTwoTowns()
       .addSquare([100, 40], 30, carPark)
       .addNode([105, 40], { ...carPark, name: 'Rathaus' });
     expect(await findPlaces(builder, 'Car park')).toEqual([]);
   });
 
-  it('tells two in one street apart by their neighbors', async () => {
+  it('distinguishes two car parks in one street by their nearest landmarks', async () => {
     const builder = createTwoTowns()
       .addNode([100, 20], carPark)
       .addNode([110, 20], addressTags)
@@ -152,7 +152,7 @@ describe('stops without a name', () => {
     ]);
   });
 
-  it('tells two with one neighbor apart by their direction', async () => {
+  it('distinguishes two car parks with one landmark by distance and direction', async () => {
     const builder = createTwoTowns()
       .addNode([200, 20], carPark)
       .addNode([260, 20], cafe)
@@ -165,12 +165,12 @@ describe('stops without a name', () => {
 });
 
 describe('search text', () => {
-  it('has the kind of a place', async () => {
+  it('sets kindIds from the tags', async () => {
     const builder = createTwoTowns().addNode([100, 20], { tourism: 'hotel', name: 'Engel' });
     expect(await findPlaces(builder, 'Engel')).toMatchObject([{ kindIds: ['tourism/hotel'] }]);
   });
 
-  it('has the country of an address', async () => {
+  it('includes the country in the context of an address', async () => {
     const builder = createTwoTowns()
       .addNode([0, 9000], { place: 'country', name: 'Liechtenstein' })
       .addNode([100, 20], addressTags);
@@ -212,7 +212,7 @@ describe('duplicates', () => {
     expect(await findPlaces(builder, 'Central')).toHaveLength(2);
   });
 
-  it('lists an address once for all of its tenants', async () => {
+  it('lists an address once when two elements have it', async () => {
     const builder = createTwoTowns()
       .addNode([100, 20], { ...cafe, ...addressTags })
       .addNode([110, 20], addressTags);

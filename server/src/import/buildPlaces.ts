@@ -149,7 +149,7 @@ class PlaceBuilder {
   }
 }
 
-/** Turns the features of `extract` into search results. Fills their missing fields in place. */
+/** Converts the features of `extract` to places. Sets their missing fields in place. */
 export function buildPlaces(extract: Extract): IndexedPlace[] {
   const features = extract.features.concat(inferSettlements(extract));
   const gazetteer = new Gazetteer(features, extract.streetPoints, extract.countryNames);

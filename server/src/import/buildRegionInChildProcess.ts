@@ -26,7 +26,7 @@ function describeFailure(sourcePath: string, stderr: string, signalName: string 
 
 /**
  * Runs `buildRegion` in a child process, whose progress goes to this process's stdout. Node aborts
- * a process that exhausts its heap, so only a parent can name that cause and remove its files.
+ * a process that exhausts its heap, so only a parent can report that cause and remove its files.
  */
 export async function buildRegionInChildProcess({
   signal,

@@ -17,7 +17,7 @@ type Rule = [key: string, values: RegExp, category: PlaceCategory, importance: n
 const ANY_VALUE = /^(?!no$)/;
 const RESTRICTED_ACCESS = /^(no|private|permit|residents|employees)$/;
 const WIKIDATA_BONUS = 0.12;
-/** More than any population gives, and less than the step from a town to a city. */
+/** Above the maximum population bonus, and below the difference between a town and a city. */
 const CAPITAL_BONUS = 0.09;
 /** Other values are the `admin_level` of a state or a district. */
 const NATIONAL_CAPITAL_VALUE = /^(yes|2)$/;
@@ -83,7 +83,7 @@ function getProminenceBonus(tags: OsmTags, category: PlaceCategory): number {
   return population > 1 ? Math.log10(population) / 100 : 0;
 }
 
-/** Returns undefined for an element that nobody drives to, such as a power line. */
+/** Returns undefined when no rule matches `tags`, as for a power line. */
 export function classifyTags(tags: OsmTags): FeatureClass | undefined {
   for (const [key, values, category, importance] of RULES) {
     const kind = tags[key];
@@ -104,7 +104,7 @@ export function isDrivableRoad(tags: OsmTags): boolean {
   );
 }
 
-/** Whether any driver may stop here, unlike at a staff car park or a charger for bicycles. */
+/** False for restricted access, as at a staff car park, and for a bicycle charging station. */
 export function isOpenToDrivers(tags: OsmTags): boolean {
   const isForBicycles =
     tags.amenity === 'charging_station' && /^(yes|designated)$/.test(tags.bicycle ?? '');

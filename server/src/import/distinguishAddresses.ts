@@ -44,25 +44,28 @@ const ADDRESS_FORMATTERS: AddressFormatter[] = [
   ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
 ];
 
-function findLookalikes(places: IndexedPlace[]): IndexedPlace[] {
+function findAmbiguousPlaces(places: IndexedPlace[]): IndexedPlace[] {
   const groups = groupBy(places, ({ name, address }) => `${name}\n${address}`.toLowerCase());
   return [...groups.values()].filter((group) => group.length > 1).flat();
 }
 
-/** Rewrites the `address` of places that share their name and address, so that no two read the same. */
+/** Rewrites the `address` of places that share their name and address, so that each pair is unique. */
 export function distinguishAddresses(places: IndexedPlace[]): void {
-  const lookalikes = findLookalikes(places);
-  const lookalikeSet = new Set(lookalikes);
+  const ambiguousPlaces = findAmbiguousPlaces(places);
+  const ambiguousSet = new Set(ambiguousPlaces);
   const landmarkIndex = new PointIndex(
     places.filter(
-      (place) => !lookalikeSet.has(place) && !place.isUnnamed && place.category !== 'street',
+      (place) => !ambiguousSet.has(place) && !place.isUnnamed && place.category !== 'street',
     ),
   );
   const landmarks = new Map(
-    lookalikes.map((place) => [place, landmarkIndex.findNearest(place, MAX_LANDMARK_DISTANCE_M)]),
+    ambiguousPlaces.map((place) => [
+      place,
+      landmarkIndex.findNearest(place, MAX_LANDMARK_DISTANCE_M),
+    ]),
   );
   for (const formatAddress of ADDRESS_FORMATTERS) {
-    for (const place of findLookalikes(lookalikes)) {
+    for (const place of findAmbiguousPlaces(ambiguousPlaces)) {
       place.address = formatAddress(place, landmarks.get(place));
     }
   }

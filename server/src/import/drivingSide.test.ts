@@ -7,17 +7,17 @@ const enclave: Country = { drivingSide: 'left', west: 0, south: 0, east: 1, nort
 const country: Country = { ...enclave, drivingSide: 'right', east: 4 };
 
 describe('resolveDrivingSide', () => {
-  it('takes the side of the country that holds most roads', () => {
+  it('returns the side of the country that contains most road points', () => {
     expect(resolveDrivingSide([enclave, country], roadPoints, undefined)).toBe('right');
   });
 
-  it('does not let an enclave decide', () => {
+  it('throws when the only country contains 25% of the road points', () => {
     expect(() => resolveDrivingSide([enclave], roadPoints, undefined)).toThrow(
       'Pass --driving-side left or --driving-side right',
     );
   });
 
-  it('takes requestedSide when no country decides', () => {
+  it('returns requestedSide when countries is empty', () => {
     expect(resolveDrivingSide([], roadPoints, 'left')).toBe('left');
   });
 

@@ -7,7 +7,7 @@ export interface Country extends Bounds {
   drivingSide: DrivingSide;
 }
 
-/** Keeps an enclave, such as Hong Kong in a Guangdong extract, from deciding for the region. */
+/** A side must cover more than this share of `roadPoints`, which excludes an enclave. */
 const MIN_ROAD_SHARE = 0.5;
 
 function detectDrivingSide(
@@ -24,7 +24,7 @@ function detectDrivingSide(
   return sides.length === 1 ? sides[0] : undefined;
 }
 
-/** Throws when neither the extract nor `requestedSide` gives a side, or when they disagree. */
+/** Throws when no side is detected and `requestedSide` is undefined, or when the two differ. */
 export function resolveDrivingSide(
   countries: Country[],
   roadPoints: Coordinate[],

@@ -10,7 +10,7 @@ export interface Feature extends Coordinate, FeatureClass {
   name: string;
   aliases: string[];
   kindIds: string[];
-  /** A stop for drivers without a `name` tag or a brand. `name` is its operator or its kind. */
+  /** A driver stop without a `name` tag or a brand. `name` is its operator or its kind. */
   isUnnamed?: boolean;
   operator?: string;
   street?: string;
@@ -25,7 +25,7 @@ const TRANSLATION_KEY = /^name:[a-z]{2,3}([-_]\w+)?$/;
 const MAX_TRANSLATION_COUNT = 5;
 
 const ADDRESS_IMPORTANCE = 0.1;
-/** Unnamed stops follow the named ones of their kind. */
+/** Subtracted from `importance`, so that an unnamed stop ranks below a named one of its kind. */
 const UNNAMED_PENALTY = 0.05;
 
 function getAliases(tags: OsmTags): string[] {
@@ -88,7 +88,7 @@ function createPlaceFeatures(tags: OsmTags, coordinate: Coordinate): Feature[] {
   feature.kindIds = findKindIds(tags, category).filter(
     (kindId) => !isDriverStop(kindId) || isOpenToDrivers(tags),
   );
-  // Drivers know a station or a charger by who runs it, as they know a shop by its brand.
+  // The operator and network of a driver stop are aliases, like the brand of a shop.
   if (isStop) feature.aliases.push(...[tags.operator ?? [], tags.network ?? []].flat());
   else feature.operator = tags.operator;
   if (!name) {
@@ -101,7 +101,7 @@ function createPlaceFeatures(tags: OsmTags, coordinate: Coordinate): Feature[] {
 function createAddressFeatures(tags: OsmTags, coordinate: Coordinate): Feature[] {
   const houseNumber = tags['addr:housenumber'];
   if (!houseNumber) return [];
-  // Shorter numbers rank first, so the prefix "1" reaches number 1 before 100 to 199.
+  // Shorter numbers rank first, so the prefix "1" returns number 1 before 100 to 199.
   const importance = ADDRESS_IMPORTANCE / houseNumber.length;
   return [
     createFeature(tags, coordinate, { category: 'address', kindKey: '', kind: '', importance }),

@@ -6,7 +6,7 @@ import type { NamedPoint } from './readExtract';
 import { getDistanceM } from '../geo/geometry';
 import { PointIndex } from '../geo/pointIndex';
 
-/** Typical radius by kind, so that a point on the edge of a city is not given to a hamlet. */
+/** Typical radius by kind, so that a point on the edge of a city is not assigned to a hamlet. */
 const SETTLEMENT_RADII_M = {
   city: 4000,
   town: 1500,
@@ -19,7 +19,7 @@ const MAX_NEIGHBOR_DISTANCE_M = 250;
 const MAX_DISTRICT_DISTANCE_M = 1500;
 const MAX_STREET_DISTANCE_M = 100;
 
-/** Answers which settlement, district and street a coordinate belongs to. */
+/** Finds the settlement, district and street of a coordinate. */
 export class Gazetteer {
   private readonly settlementsByName: Map<string, Feature[]>;
   private readonly settlementIndexes: { index: PointIndex<Feature>; radiusM: number }[];
@@ -56,7 +56,7 @@ export class Gazetteer {
     this.streetIndex = new PointIndex(streetPoints);
   }
 
-  /** Prefers a neighbor's `addr:city`, which follows borders as distance to a center cannot. */
+  /** Prefers a neighbor's `addr:city`, which reflects boundaries, to the nearest center. */
   findSettlementName(point: Coordinate): string | undefined {
     const neighbor = this.neighborIndex.findNearest(point, MAX_NEIGHBOR_DISTANCE_M);
     if (neighbor) return neighbor.city;

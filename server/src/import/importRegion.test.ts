@@ -19,7 +19,7 @@ function createOptions({ data }: ExtractBuilder) {
   return { sourcePath: directory.writeExtract(data), outputDirectory: directory.createPath() };
 }
 
-/** Asks Valhalla itself, for the road that runs east at `y`. */
+/** Returns Valhalla's `driving_side` for the eastbound road at `y`. */
 async function readGraphDrivingSide(regionDirectory: string, y = 0) {
   const { routes } = await createValhallaActor(getRegionPaths(regionDirectory).routingGraph).route({
     locations: [toCoordinate([50, y]), toCoordinate([450, y])],
@@ -29,11 +29,14 @@ async function readGraphDrivingSide(regionDirectory: string, y = 0) {
   return routes[0].legs[0].steps[0].driving_side;
 }
 
-describe('importRegion', { timeout: 90_000 }, () => {
-  it.each(['left', 'right'] as const)('builds a %s-hand graph on request', async (drivingSide) => {
-    const regionDirectory = await directory.createRegion(new ExtractBuilder().data, drivingSide);
-    expect(await readGraphDrivingSide(regionDirectory)).toBe(drivingSide);
-  });
+describe('importRegion', () => {
+  it.each(['left', 'right'] as const)(
+    'builds a %s-hand graph from the drivingSide option',
+    async (drivingSide) => {
+      const regionDirectory = await directory.createRegion(new ExtractBuilder().data, drivingSide);
+      expect(await readGraphDrivingSide(regionDirectory)).toBe(drivingSide);
+    },
+  );
 
   it('reads the driving side from a complete country boundary', async () => {
     const options = createOptions(new ExtractBuilder().addCountry('Malta', 4000));
@@ -51,7 +54,7 @@ describe('importRegion', { timeout: 90_000 }, () => {
     expect(await readGraphDrivingSide(options.outputDirectory, 5000)).toBe('right');
   });
 
-  it('gives each country its own side in an extract that spans both', async () => {
+  it('uses the side of each country in an extract that spans both', async () => {
     const londonY = 500_000;
     const options = createOptions(
       new ExtractBuilder()

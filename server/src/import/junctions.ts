@@ -17,7 +17,7 @@ export interface Junction extends Coordinate {
   streets: [string, string];
 }
 
-/** A vertex of a named street that another way has too. */
+/** A vertex of a named street that is shared with another way. */
 interface SharedVertex extends Coordinate {
   name: string;
   code: number;
@@ -27,7 +27,7 @@ const MAX_ROUNDABOUT_WIDTH_M = 100;
 /** Two divided roads cross at four vertices, which are one junction. */
 const MAX_JUNCTION_WIDTH_M = 200;
 
-/** Returns nothing for a way that is no part of a junction between named streets. */
+/** Returns an empty array for an unnamed way that is not a roundabout. */
 export function createStreetWays(tags: OsmTags, line: Coordinate[]): StreetWay[] {
   const isRoundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
   if (!tags.name && !isRoundabout) return [];
@@ -52,7 +52,7 @@ function pairVertex({ name, lat, lon }: SharedVertex, others: SharedVertex[]): J
   );
 }
 
-/** Returns each place where two streets share a vertex or a roundabout. */
+/** Returns each point where two streets share a vertex or a roundabout. */
 export function findJunctions(ways: StreetWay[]): Junction[] {
   const vertices = findSharedVertices(ways);
   const crossings = [...groupBy(vertices, ({ code }) => code).values()].flatMap((group) =>

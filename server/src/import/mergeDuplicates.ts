@@ -20,7 +20,7 @@ const MERGE_DISTANCES_M: Partial<Record<PlaceCategory, number>> = {
   shop: 50,
 };
 const DEFAULT_MERGE_DISTANCE_M = 150;
-/** Without a name, only distance tells that two features are one place. */
+/** Applies when `isUnnamed` is true, since the name then does not identify the place. */
 const UNNAMED_MERGE_DISTANCE_M = 40;
 
 /** Points of interest merge across categories, since a shop and its building often share a name. */
@@ -38,7 +38,7 @@ function getMergeDistanceM({ category, isUnnamed }: Feature): number {
 
 function isSamePlace(first: Feature, second: Feature): boolean {
   const pair = [first, second];
-  // A hotel and its car park share a name, but drivers search for each by itself.
+  // A driver stop is not merged with another category, such as a hotel of the same name.
   const areDistinctKinds =
     first.category !== second.category && pair.every(({ kindIds }) => kindIds.length > 0);
   if (areDistinctKinds && pair.some(({ kindIds }) => kindIds.some(isDriverStop))) return false;

@@ -23,7 +23,7 @@ export interface NamedPoint extends Coordinate {
   name: string;
 }
 
-/** What the importer keeps of an extract. */
+/** The data that the importer reads from an extract. */
 export interface Extract {
   features: Feature[];
   /** Points along named streets, for places that have no `addr:street`. */
@@ -56,7 +56,7 @@ class ExtractCollector {
     countryNames: [],
     counts: { nodes: 0, ways: 0, relations: 0 },
   };
-  /** How many nodes the roads refer to, and how many of those the file holds. */
+  /** The number of node references in roads, and of those that are present in the file. */
   readonly roadNodeCounts = { referenced: 0, found: 0 };
   private readonly nodeCoordinates = new CoordinateTable();
   private readonly wayCenters = new CoordinateTable();
@@ -76,7 +76,7 @@ class ExtractCollector {
     const { extract } = this;
     extract.counts.ways++;
     const isRoad = isDrivableRoad(tags);
-    // Any way can be a relation member, and two opposite vertices locate it well enough for that.
+    // Any way can be a relation member, for which two opposite vertices approximate its center.
     const nodeIds = isRoad || isSearchable(tags) ? refs : [refs[0], refs[refs.length >> 1]];
     const line = this.nodeCoordinates.getCoordinates(nodeIds);
     if (isRoad) {
@@ -111,7 +111,7 @@ class ExtractCollector {
     const isAdministrative = tags.boundary === 'administrative';
     if (isAdministrative && tags.name) this.extract.areaTags.set(tags.name, tags);
 
-    // The outline of a municipality says little about where its town is; its center node does.
+    // An administrative area uses its node members, because its outline's center can be rural.
     const points = members
       .filter(({ type, role }) => (isAdministrative ? type === 'node' : role !== 'inner'))
       .flatMap(({ type, ref }) => {

@@ -63,14 +63,14 @@ describe('replaceRegionDirectory', () => {
     expect(readdirSync(path.dirname(outputDirectory))).toEqual(['region']);
   });
 
-  it('refuses a directory without a manifest, even if its files are named like a region', async () => {
+  it('rejects a directory without a manifest, even if its files are named like a region', async () => {
     mkdirSync(outputDirectory, { recursive: true });
     writeFileSync(getRegionPaths(outputDirectory).sourceExtract, '');
     await expect(writeRegion('new')).rejects.toThrow('not part of a region');
     expect(readdirSync(outputDirectory)).toEqual(['source.osm.pbf']);
   });
 
-  it('refuses a region to which a file was added during the build', async () => {
+  it('rejects a region to which a file was added during the build', async () => {
     await writeRegion('old');
     const build = replaceRegionDirectory(outputDirectory, async () =>
       writeFileSync(path.join(outputDirectory, 'notes.txt'), ''),
@@ -79,7 +79,7 @@ describe('replaceRegionDirectory', () => {
     expect(readdirSync(outputDirectory)).toContain('notes.txt');
   });
 
-  it('refuses a file as the output', async () => {
+  it('rejects a file as the output', async () => {
     await expect(writeRegion('new', directory.writeFile(''))).rejects.toThrow('not a directory');
   });
 });

@@ -25,7 +25,7 @@ async function assertReplaceable(directory: string): Promise<void> {
 
 /**
  * Calls `buildRegion` with an empty directory on the same file system and, once it resolves,
- * renames that to `outputDirectory`. On any failure `outputDirectory` is left as it was.
+ * renames that to `outputDirectory`. On any failure `outputDirectory` is unchanged.
  */
 export async function replaceRegionDirectory<Result>(
   outputDirectory: string,

@@ -52,7 +52,7 @@ export class RoutingGraphBuilder {
   }
 
   /**
-   * Valhalla obeys a timed restriction only at nodes that have a time zone, which it reads from a
+   * Valhalla applies a timed restriction only at nodes that have a time zone, which it reads from a
    * SpatiaLite table. The fallback boundaries supply that table's polygons and spatial index.
    */
   private addTimeZoneTable(): void {

@@ -21,7 +21,7 @@ describe('findTimeZoneAreas', () => {
     expect(findTimeZoneAreas(points, computeBounds(points))).toHaveLength(1);
   });
 
-  it('gives each road its own canonical time zone', () => {
+  it('assigns each road point its canonical time zone', () => {
     expect(findAreaOfEach([VADUZ, LONDON, ELVAS, BADAJOZ]).map(({ timeZone }) => timeZone)).toEqual(
       ['Europe/Zurich', 'Europe/London', 'Europe/Lisbon', 'Europe/Madrid'],
     );

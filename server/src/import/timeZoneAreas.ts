@@ -7,7 +7,7 @@ import { type Bounds, computeBounds } from '../geo/geometry';
 interface TimeZoneProperties {
   /** A canonical IANA name. Valhalla rejects an alias such as Europe/Vaduz. */
   timeZone: string;
-  /** That of the time zone's country. Absent on the high seas. */
+  /** The side of the time zone's country. Undefined in international waters. */
   drivingSide?: DrivingSide;
 }
 
@@ -50,7 +50,7 @@ function sampleTimeZones(roadPoints: Coordinate[]): TimeZoneSample[] {
   return [...pointsByCell.values()].map(createSample);
 }
 
-/** Bisects `bounds` until the samples in each part agree. */
+/** Bisects `bounds` until each part has one `timeZone` and one `drivingSide`. */
 function partitionBounds(bounds: Bounds, samples: TimeZoneSample[]): TimeZoneArea[] {
   const [{ timeZone, drivingSide }] = samples;
   if (samples.every((other) => other.timeZone === timeZone && other.drivingSide === drivingSide)) {

@@ -46,7 +46,7 @@ describe('readOsmElements', () => {
     expect(await readAllElements(await rewriteBlocks(RAW_FIELD))).toEqual(expectedElements);
   });
 
-  it('names a compression that it cannot read', async () => {
+  it('rejects an LZ4 block with the name of the compression', async () => {
     await expect(readAllElements(await rewriteBlocks(LZ4_FIELD))).rejects.toThrow(
       'has LZ4 compression',
     );

@@ -16,7 +16,7 @@ const manifestSchema = versionedSchema.extend({
   bounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
   /** A point on a drivable road in the most important settlement. */
   center: coordinateSchema,
-  /** That of most roads. A route has the side of the road that it starts on. */
+  /** The side of most roads. A route has the side of the road that it starts on. */
   drivingSide: drivingSideSchema,
   counts: z.object({
     nodes: z.number(),
@@ -24,7 +24,7 @@ const manifestSchema = versionedSchema.extend({
     relations: z.number(),
     places: z.number(),
   }),
-  /** Result of `measureServedBytes` at import. It reveals an incomplete copy of the region. */
+  /** Result of `measureServedBytes` at import. A mismatch indicates an incomplete copy of the region. */
   servedBytes: z.number(),
 });
 export type RegionManifest = z.infer<typeof manifestSchema>;
@@ -46,7 +46,7 @@ export async function measureServedBytes(regionDirectory: string): Promise<numbe
   return (await stat(searchIndex)).size + (await stat(routingGraph)).size;
 }
 
-/** Rejects when `regionDirectory` holds no region, or one of another format version. */
+/** Rejects when `regionDirectory` contains no region, or one of another format version. */
 export async function readRegionManifest(regionDirectory: string): Promise<RegionManifest> {
   const paths = getRegionPaths(regionDirectory);
   const throwInvalidManifest = (cause: unknown): never => {

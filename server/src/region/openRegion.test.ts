@@ -21,16 +21,16 @@ beforeEach(() => {
 afterAll(() => directory.remove());
 
 describe('openRegion', () => {
-  it('names the import command when the directory is not a region', async () => {
+  it('rejects with the import command when the directory is not a region', async () => {
     await expect(openRegion(directory.createPath())).rejects.toThrow('npm run import-region');
   });
 
-  it('names the extract to import again when formatVersion differs', async () => {
+  it('rejects with the source extract’s path when formatVersion differs', async () => {
     writeFileSync(getRegionPaths(regionDirectory).manifest, '{"formatVersion":0}');
     await expect(openRegion(regionDirectory)).rejects.toThrow(/formatVersion 0.*source\.osm\.pbf/);
   });
 
-  it('names the manifest when it lacks a field', async () => {
+  it('rejects with the manifest’s file name when a field is missing', async () => {
     const manifest = JSON.stringify({ formatVersion: REGION_FORMAT_VERSION });
     writeFileSync(getRegionPaths(regionDirectory).manifest, manifest);
     await expect(openRegion(regionDirectory)).rejects.toThrow(

@@ -23,7 +23,7 @@ export async function openRegion(regionDirectory: string): Promise<Region> {
   try {
     const servedBytes = await measureServedBytes(regionDirectory);
     if (servedBytes !== manifest.servedBytes) {
-      throw new Error(`its files hold ${servedBytes} bytes, expected ${manifest.servedBytes}`);
+      throw new Error(`its files have ${servedBytes} bytes, expected ${manifest.servedBytes}`);
     }
     const router = new Router(paths.routingGraph, manifest.drivingSide);
     await router.warmUp(manifest.center);
@@ -31,7 +31,7 @@ export async function openRegion(regionDirectory: string): Promise<Region> {
     await searchThread.findPlaces({ q: 'warm up', limit: 1 });
     return { manifest, searchThread, localities: await searchThread.listLocalities(), router };
   } catch (cause) {
-    // An SQLite error loses its class and message on the way from the search thread.
+    // An SQLite error loses its class and message when it is serialized from the search thread.
     const reason = cause instanceof Error ? cause.message : JSON.stringify(cause);
     throw new Error(`${regionDirectory} is damaged (${reason}). Copy or import it again`, {
       cause,

@@ -77,7 +77,7 @@ describe('buildSteps', () => {
     },
   );
 
-  it("gives a roundabout its exit's signpost", () => {
+  it("uses the exit's signpost for a roundabout step", () => {
     const exit = createManeuver(ValhallaType.RoundaboutExit, { sign });
     expect(buildSteps([start, enterRoundabout, exit])[1].towards).toEqual(['Maarssen', 'Vleuten']);
   });
@@ -120,7 +120,7 @@ describe('buildSteps', () => {
       ValhallaType.ExitRight,
       { street_names: ['High Street'] },
     ],
-  ])('words an instruction as: %s', (expectedInstruction, type, fields) => {
+  ])('formats the instruction: %s', (expectedInstruction, type, fields) => {
     const [, step] = buildSteps([start, createManeuver(type, fields)]);
     expect(step.instruction).toBe(expectedInstruction);
   });

@@ -69,7 +69,7 @@ function buildStep(
   const leadsOntoRoad = maneuverType !== 'arrive' && maneuverType !== 'ferry' && !endsOnRoundabout;
   const { exitNumber, roadRefs, towards } = sign && previous ? buildSignpost(sign) : {};
   const roadName = leadsOntoRoad ? getStreetName(maneuver) : undefined;
-  // A slip road often bears the name of the motorway that it leaves.
+  // A slip road often has the name of the motorway that it leaves.
   const isSameRoad =
     previous &&
     roadName &&

@@ -19,7 +19,7 @@ function formatAction(phrase: string, { roundaboutExit, exitNumber }: StepFields
   return phrase.replace(/the (exit|ramp)/, () => `exit ${exitNumber}`);
 }
 
-/** At a signposted junction, drivers look for the road number on the sign. */
+/** Prefers `roadRefs` to `roadName`, because the signpost shows the road number. */
 function formatRoad({ roadRefs, roadName, isSameRoad }: StepFields): string {
   const road = roadRefs?.[0] ?? roadName;
   if (!road) return '';

@@ -20,7 +20,7 @@ describe('buildLanes', () => {
     expect(lanes.map(({ isValid }) => isValid)).toEqual([true, true, false]);
   });
 
-  it('gives an unmarked lane the direction straight', () => {
+  it('returns the direction straight for an unmarked lane', () => {
     const lanes = buildLanes([{ directions: NONE }, { directions: RIGHT, active: RIGHT }]);
     expect(lanes[0].directions).toEqual(['straight']);
   });

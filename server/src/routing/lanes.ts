@@ -1,10 +1,10 @@
 import { type Lane, LANE_DIRECTIONS, type LaneDirection } from '@pacenote/contract';
 
-/** Each field is a mask of `DIRECTION_MASKS`. A lane that serves the maneuver has one of the last two. */
+/** Each field is a mask of `DIRECTION_MASKS`. A valid lane has `valid` or `active`. */
 export interface ValhallaLane {
   directions: number;
   valid?: number;
-  /** Replaces `valid` on a lane that also suits the following maneuver. */
+  /** Replaces `valid` on a lane that is also valid for the following maneuver. */
   active?: number;
 }
 
@@ -22,7 +22,7 @@ const DIRECTION_MASKS: Record<LaneDirection, number> = {
   'merge-right': 1 << 10,
 };
 
-/** A lane without a painted arrow goes straight. */
+/** Returns `['straight']` for a `mask` without a direction bit. */
 function decodeDirections(mask: number): LaneDirection[] {
   const directions = LANE_DIRECTIONS.filter((direction) => mask & DIRECTION_MASKS[direction]);
   return directions.length > 0 ? directions : ['straight'];

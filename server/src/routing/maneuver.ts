@@ -13,7 +13,7 @@ export interface ValhallaManeuver {
   time: number;
   begin_shape_index: number;
   bearing_after?: number;
-  /** Names that hold along the whole maneuver. */
+  /** Names that apply along the whole maneuver. */
   street_names?: string[];
   /** Names at the junction, where they differ from `street_names`. */
   begin_street_names?: string[];
@@ -29,7 +29,7 @@ export interface MergedManeuver extends ValhallaManeuver {
   roundaboutExitIndex?: number;
 }
 
-/** The values of `DirectionsLeg.Maneuver.Type` in Valhalla's directions.proto that cars get. */
+/** The values of `DirectionsLeg.Maneuver.Type` in Valhalla's directions.proto for car routes. */
 export const ValhallaType = {
   Start: 1,
   StartRight: 2,
@@ -100,7 +100,7 @@ const DEFINITIONS: Record<number, ManeuverDefinition> = {
   [ValhallaType.MergeLeft]: ['merge', 'Merge left'],
 };
 
-/** Transit and indoor maneuvers, which a car route never has, read as "continue". */
+/** Transit and indoor maneuvers, which a car route never has, map to `Continue`. */
 export function getManeuverDefinition({ type }: ValhallaManeuver): ManeuverDefinition {
   return DEFINITIONS[type] ?? DEFINITIONS[ValhallaType.Continue];
 }

@@ -7,7 +7,7 @@ import { OsmBuilder } from '../../../dev/servers/sampleTown/osmBuilder';
 import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
 import { openRegion } from '../region/openRegion';
 
-/** An import is slow, so all road networks share one region, out of each other's reach. */
+/** An import is slow, so all road networks share one region, disconnected and this far apart. */
 const NETWORK_SPACING_M = 10_000;
 const MOTORWAY = { highway: 'motorway', oneway: 'yes' };
 
@@ -62,7 +62,7 @@ describe('the opposite direction', () => {
     [{ name: 'East Road' }, [2000, 0], [2000, 24]],
   );
 
-  it('is offered on a two-way road, however long it is', async () => {
+  it('is returned on a two-way road although it is a 9 km detour', async () => {
     expect(getDepartures(await findBlockRoutes([200, 0], [900, 0]))).toEqual([
       'Head east on High Street',
       'Head west on High Street',
@@ -76,13 +76,13 @@ describe('the opposite direction', () => {
     ]);
   });
 
-  it('is not offered on a one-way street', async () => {
+  it('is not returned on a one-way street', async () => {
     expect(getDepartures(await findOneWayRoutes([200, 0], [900, 0]))).toEqual([
       'Head east on Quay',
     ]);
   });
 
-  it('is told apart by isOneWay on a divided road', async () => {
+  it('has isOneWay on a divided road and not on a two-way road', async () => {
     const [[dividedRoute], [twoWayRoute]] = await Promise.all([
       findMotorwayRoutes([1000, 14], [0, 250]),
       findBlockRoutes([200, 0], [900, 0]),
@@ -108,7 +108,7 @@ describe('a toll-free route', () => {
     [{}, [600, 0], [1000, 0]],
   );
 
-  it('is offered in each direction, however long it is', async () => {
+  it('is returned in each direction although it is an 8 km detour', async () => {
     const routes = await findRoutes([200, 0], [900, 0]);
     expect(getDepartures(routes.filter(({ hasToll }) => !hasToll))).toEqual([
       'Head east on High Street',
@@ -116,7 +116,7 @@ describe('a toll-free route', () => {
     ]);
   });
 
-  it('is absent when every way has a toll', async () => {
+  it('is absent when every path has a toll', async () => {
     expect(await findIslandRoutes([200, 0], [900, 0])).toMatchObject([{ hasToll: true }]);
   });
 });
@@ -140,7 +140,7 @@ describe('a timed restriction', () => {
   it.each([
     ['origin', [200, 0], [900, 0]],
     ['destination', [900, 0], [200, 0]],
-  ])('is obeyed by every route at its local time, near the %s', async (_title, from, to) => {
+  ])('applies to every route at its local time, near the %s', async (_title, from, to) => {
     const routes = await findClosedRoutes(from, to);
     expect(Math.min(...routes.map(({ distanceM }) => distanceM))).toBeGreaterThan(9000);
   });

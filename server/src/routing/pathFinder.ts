@@ -40,9 +40,9 @@ const ORDINARY_ROAD = { max_road_class: 'trunk', exclude_ramp: true, exclude_fer
 /** A destination above a tunnel is not reached through it. */
 const SURFACE_ROAD = { ...ORDINARY_ROAD, exclude_tunnel: true };
 /**
- * Ways to snap the endpoints, cheapest first. The nearest road is the most exact and the cheapest to
- * find, but a gate or the edge of the region can cut it off. `minimum_reachability` then asks for a
- * road that leads to that many junctions, and `radius` admits every road within that many meters.
+ * Snapping options in order of cost. The nearest road is the most exact and the fastest to find,
+ * but a gate or the region's edge can disconnect it. `minimum_reachability` then requires a road
+ * that leads to that many junctions, and `radius` includes every road within that many meters.
  */
 const SNAP_ATTEMPTS = [
   { snap: { minimum_reachability: 0 }, destinationFilter: SURFACE_ROAD },
@@ -52,7 +52,7 @@ const SNAP_ATTEMPTS = [
   { snap: { minimum_reachability: 500, radius: 200 }, destinationFilter: {} },
 ];
 
-/** How far from the origin the other carriageway of a divided road is looked for. */
+/** The search radius around the origin for the other carriageway of a divided road. */
 const OPPOSITE_ROAD_RADIUS_M = 40;
 const HEADING_TOLERANCE_DEG = 60;
 
@@ -155,7 +155,7 @@ async function findDirectedPath(
   if (!departurePoint) return undefined;
   const endpoints = { origin: departurePoint, destination };
   const [path] = await requestPaths(actor, endpoints);
-  // Valhalla drops `heading` when no path satisfies it.
+  // Valhalla ignores `heading` when no path satisfies it.
   return path && departsTowards(path, bearingDeg) ? { endpoints, path } : undefined;
 }
 
@@ -188,7 +188,7 @@ export async function findBestPaths(
 }
 
 /**
- * The request has no heading and no preference, so this returns what `bestPaths` lacks: the best
+ * The request has no heading and no preference, so this adds to `bestPaths`: the best
  * path in the opposite direction, and a toll-free path for each direction that has none.
  */
 export async function findAdditionalPaths(
@@ -205,7 +205,7 @@ export async function findAdditionalPaths(
 
   const paths = [...bestPaths, ...tollFreePaths];
   if (opposite) paths.push(opposite.path);
-  // A search that fails is the slowest kind, so it is not repeated when the toll is unavoidable.
+  // A failed search is the slowest, so it is skipped when no path in `paths` is toll-free.
   if (opposite && paths.some(isTollFree)) {
     paths.push(...(await findTollFreePaths(actor, opposite.endpoints, oppositeDeg, paths)));
   }

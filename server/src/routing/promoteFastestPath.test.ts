@@ -4,7 +4,7 @@ import { promoteFastestPath } from './promoteFastestPath';
 
 describe('promoteFastestPath', () => {
   it.each([
-    ['moves a clearly faster alternate first', [707, 800, 571], [571, 707, 800]],
+    ['moves an alternate that saves 136 s of 707 s to the front', [707, 800, 571], [571, 707, 800]],
     ['keeps the order for a saving under a minute', [345, 299], [345, 299]],
     ['keeps the order for a saving under 10%', [3600, 3400], [3600, 3400]],
   ])('%s', (_title, timesS, expectedTimesS) => {

@@ -2,8 +2,8 @@ const MIN_SAVING_S = 60;
 const MIN_SAVING_SHARE = 0.1;
 
 /**
- * Valhalla ranks by a cost that also penalizes turns and small streets. Drivers compare times, so a
- * clearly faster alternate moves to the front.
+ * Valhalla ranks by a cost that also penalizes turns and small streets. The fastest path moves
+ * to the front when it saves at least `MIN_SAVING_S` and `MIN_SAVING_SHARE` of the first's time.
  */
 export function promoteFastestPath<Path extends { summary: { time: number } }>(
   paths: Path[],

@@ -2,7 +2,7 @@ import type { RoadSegment } from '@pacenote/contract';
 
 import type { Edge } from './traceEdges';
 
-/** False flags are left out of the response. */
+/** False flags are omitted from the response. */
 function createSegment({ fromIndex, name, speedLimitKmh, isTunnel, isOneWay }: Edge): RoadSegment {
   return {
     fromIndex,

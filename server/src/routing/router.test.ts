@@ -83,7 +83,7 @@ describe('Router in the sample town', () => {
       route = await findRoute(townCenter, LANDMARKS.hospital.coordinate);
     });
 
-    it('shows the signpost of the exit to the tunnel', () => {
+    it('returns the signpost of the exit to the tunnel', () => {
       expect(route.steps.find(({ exitNumber }) => exitNumber)).toMatchObject({
         exitNumber: '4',
         roadRefs: ['B12'],
@@ -91,11 +91,11 @@ describe('Router in the sample town', () => {
       });
     });
 
-    it('shows the lanes of the first turn', () => {
+    it('returns the lanes of the first turn', () => {
       expect(route.steps[1].lanes.map(({ isValid }) => isValid)).toEqual([false, false, true]);
     });
 
-    it('gives each road its name and speed limit', () => {
+    it('returns the name and speed limit of each road', () => {
       const namedSegments = route.roadSegments.filter(({ name }) => name);
       expect(namedSegments.map(({ name, speedLimitKmh }) => [name, speedLimitKmh])).toEqual([
         ['High Street', 50],
@@ -114,7 +114,7 @@ describe('Router in the sample town', () => {
       expect(getLineLengthM(tunnelLine)).toBeCloseTo(462, -1);
     });
 
-    it('offers the toll tunnel and a toll-free route', () => {
+    it('returns the toll tunnel and a toll-free route', () => {
       expect(route).toMatchObject({ via: 'Jubilee Tunnel', hasToll: true, hasFerry: false });
       expect(route.alternatives[0]).toMatchObject({ via: 'Infirmary Road', hasToll: false });
     });

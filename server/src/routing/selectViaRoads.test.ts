@@ -7,7 +7,7 @@ function createEdges(lengthsKm: Record<string, number>) {
 }
 
 describe('selectViaRoads', () => {
-  it('names the longest road of a single route', () => {
+  it('returns the longest road of a single route', () => {
     expect(selectViaRoads([createEdges({ Quay: 1, A2: 9 })])).toEqual(['A2']);
   });
 

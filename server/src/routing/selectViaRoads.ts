@@ -11,8 +11,8 @@ function sumLengthsByRoad(edges: RouteEdges): Map<string, number> {
 }
 
 /**
- * Returns a road name for each route: the road that it follows for the longest beyond what the
- * route with the least of it does. No name is repeated while a route has another.
+ * Returns a road name for each route: the road with the greatest length on that route, minus its
+ * minimum length on any route. A name is repeated only when a route has no other.
  */
 export function selectViaRoads(routes: RouteEdges[]): (string | undefined)[] {
   const routeLengthsKm = routes.map(sumLengthsByRoad);
@@ -22,8 +22,11 @@ export function selectViaRoads(routes: RouteEdges[]): (string | undefined)[] {
   const viaRoads: (string | undefined)[] = [];
   for (const lengthsKm of routeLengthsKm) {
     const names = [...lengthsKm]
-      .map(([name, lengthKm]) => ({ name, lengthKm, ownKm: lengthKm - getSharedKm(name) }))
-      .sort((first, second) => second.ownKm - first.ownKm || second.lengthKm - first.lengthKm)
+      .map(([name, lengthKm]) => ({ name, lengthKm, exclusiveKm: lengthKm - getSharedKm(name) }))
+      .sort(
+        (first, second) =>
+          second.exclusiveKm - first.exclusiveKm || second.lengthKm - first.lengthKm,
+      )
       .map(({ name }) => name);
     viaRoads.push(names.find((name) => !viaRoads.includes(name)) ?? names[0]);
   }

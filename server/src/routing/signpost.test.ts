@@ -14,7 +14,7 @@ describe('buildSignpost', () => {
     expect(buildSignpost({ exit_branch_elements: [{ text }] })).toEqual({ towards: [text] });
   });
 
-  it("shows the junction's name when the sign has no destination", () => {
+  it("lists the junction's name in towards when the sign has no destination", () => {
     expect(buildSignpost({ exit_name_elements: [{ text: 'De Meern' }] }).towards).toEqual([
       'De Meern',
     ]);

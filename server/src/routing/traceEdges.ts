@@ -10,7 +10,7 @@ import { decodeShape, type Geometry } from './shape';
 import type { SignElement, ValhallaSign } from './signpost';
 import { VALHALLA_PACKAGE_DIRECTORY } from './valhallaPackage';
 
-/** A stretch of a path between two junctions. */
+/** A section of a path between two junctions. */
 export interface Edge {
   fromIndex: number;
   lengthKm: number;
@@ -115,7 +115,7 @@ export async function traceEdges(actor: Actor, { shape, geometry }: Path): Promi
     const edges = leg.node.slice(0, -1).map(({ edge }) => createEdge(edge));
     return leg.shape === shape ? edges : alignEdges(edges, decodeShape(leg.shape), geometry);
   } catch (error) {
-    // A route without road attributes is still worth returning.
+    // A failed trace removes only the road attributes, so the route is still returned.
     if ((error as Error).name === 'ValhallaError') return [];
     throw error;
   }

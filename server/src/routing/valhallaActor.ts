@@ -25,7 +25,7 @@ const SERVICE_CONFIG = {
       mvt_cache_min_zoom: 11,
     },
   },
-  // A trace is refused when its points are further apart, as those of a ferry crossing can be.
+  // A trace is rejected when its points are further apart, as those of a ferry crossing can be.
   meili: { default: { breakage_distance: 500_000 } },
   service_limits: {
     auto: {

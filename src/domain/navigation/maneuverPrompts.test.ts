@@ -199,7 +199,9 @@ it('announces the next maneuver at the first fix of a resumed trip', () => {
 });
 
 it('speaks the side of the destination on the approach and at arrival', () => {
-  const harness = startHarnessWithResponse(overrideStep(buildResponse(CORNER), 2, { arrivalSide: 'left' }));
+  const harness = startHarnessWithResponse(
+    overrideStep(buildResponse(CORNER), 2, { arrivalSide: 'left' }),
+  );
 
   harness.driveTo(2000);
 
