@@ -21,8 +21,7 @@ async function driveToDestination(app: AppDriver) {
 
 async function selectThemeFromCar({ car }: AppDriver, themeName: string) {
   await car.pressButton('Map theme');
-  await car.selectOption('Map theme', themeName);
-  await car.pressButton('Back');
+  await car.root.getByRole('radio', { name: themeName }).click();
 }
 
 test.describe('with a subscription', () => {
