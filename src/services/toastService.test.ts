@@ -25,11 +25,11 @@ it('restarts the 5 s timer when a toast is replaced', async () => {
   expect(stores.toast.getState().toast?.message).toBe('second');
 });
 
-describe('a milestone during a toast with an action', () => {
+describe('a deferrable toast during a toast with an action', () => {
   async function showMilestoneDuringUndo() {
     const { stores, toastService } = await createTestCore();
     toastService.showToast({ message: 'deleted', action: { label: 'Undo', onPress: vi.fn() } });
-    toastService.showToast({ message: 'halfway', tone: 'milestone' });
+    toastService.showToast({ message: 'halfway', isDeferrable: true });
     return stores.toast;
   }
 

@@ -12,8 +12,7 @@ export class ToastService {
   constructor(private readonly dependencies: { stores: Stores }) {}
 
   showToast(toast: Toast): void {
-    // A milestone toast is deferred while the current toast has an `action`, such as Undo.
-    if (toast.tone === 'milestone' && this.dependencies.stores.toast.getState().toast?.action) {
+    if (toast.isDeferrable && this.dependencies.stores.toast.getState().toast?.action) {
       this.deferredToast = toast;
       return;
     }

@@ -45,6 +45,7 @@ export class Announcer {
     toastService.showToast({
       message: messages.navigation.milestoneToast(milestone),
       tone: 'milestone',
+      isDeferrable: true,
     });
     this.playFeedback('success');
   }

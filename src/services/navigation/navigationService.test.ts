@@ -88,6 +88,7 @@ describe('the 50% milestone', () => {
     expect(stores.toast.getState().toast).toMatchObject({
       message: '50% of the route complete',
       tone: 'milestone',
+      isDeferrable: true,
     });
   });
 
