@@ -1,3 +1,5 @@
+import { autoMapThemes, mapThemes } from '../../../src/theme/mapThemes';
+
 export interface Palette {
   land: string;
   field: string;
@@ -24,7 +26,7 @@ export interface Palette {
 
 /** Approximations of Mapbox's styles, keyed by `styleRef`. */
 // prettier-ignore
-export const PALETTES = new Map<string, Palette>([
+const PALETTES = new Map<string, Palette>([
   ['mapbox/navigation-night-v1', {
     land: '#0f1122', field: '#0f1622', park: '#10261f', wood: '#0f221d', water: '#16224a', paved: '#1b1e38',
     buildings: ['#181b32', '#1a1d36', '#171a30'], buildingOutline: '#1e223d', path: '#22333a', railway: '#2e3254',
@@ -62,3 +64,10 @@ export const PALETTES = new Map<string, Palette>([
     label: '#f1f1e8', strongLabel: '#ffffff', placeLabel: '#f3e3bd', parkLabel: '#b5dba0', waterLabel: '#8fc3d6', halo: '#1a1e15',
   }],
 ]);
+
+/** A theme that has no palette of its own is drawn with that of the Auto theme. */
+export function findPalette(styleRef: string): Palette | undefined {
+  const theme = Object.values(mapThemes).find((candidate) => candidate.styleRef === styleRef);
+  if (theme === undefined) return undefined;
+  return PALETTES.get(styleRef) ?? PALETTES.get(autoMapThemes[theme.colorScheme].styleRef);
+}

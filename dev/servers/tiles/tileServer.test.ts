@@ -1,7 +1,7 @@
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { describe, expect, it } from 'vitest';
 
-import { PALETTES } from './palettes';
+import { findPalette } from './palettes';
 import { buildTileServer } from './tileServer';
 import { encodeOsmPbf } from '../../../server/src/osm/pbfEncoder';
 import { unprojectPoint } from '../../../src/domain/geo';
@@ -13,7 +13,7 @@ const TILE = { z: 16, x: 33_000, y: 23_000 };
 const STYLE_REF = 'mapbox/outdoors-v12';
 const TILES_PATH = `/styles/v1/${STYLE_REF}/tiles`;
 const JPEG_TOLERANCE = 8;
-const palette = PALETTES.get(STYLE_REF);
+const palette = findPalette(STYLE_REF);
 
 /** A lake of two open ways with an island, and a road south of it, in pixels of `TILE`. */
 // prettier-ignore
@@ -59,7 +59,7 @@ async function expectColorAt(x: number, y: number, expectedColor: string, styleR
 
 describe('tile server', () => {
   it.each(Object.values(mapThemes))('draws the $name theme', async ({ styleRef }) => {
-    await expectColorAt(220, 100, PALETTES.get(styleRef).land, styleRef);
+    await expectColorAt(220, 100, findPalette(styleRef).land, styleRef);
   });
 
   it('fills a water multipolygon that is made of open ways', async () => {

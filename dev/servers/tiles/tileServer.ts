@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 import { loadMapData } from './mapData';
-import { PALETTES } from './palettes';
+import { findPalette } from './palettes';
 import { TileRenderer, type TileRequest } from './tileRenderer';
 
 const MAX_ZOOM = 20;
@@ -54,7 +54,7 @@ export async function buildTileServer(sourcePath: string): Promise<FastifyInstan
       if (error) return reply.code(422).send({ message: z.prettifyError(error) });
 
       const { owner, style, size, ...tileIndex } = data;
-      const palette = PALETTES.get(`${owner}/${style}`);
+      const palette = findPalette(`${owner}/${style}`);
       if (!palette) return reply.code(404).send({ message: `No palette for ${owner}/${style}` });
 
       const image = await cache.fetch(JSON.stringify([data, pixelRatio]), {
