@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { openPersistentSqlConnection } from './persistentSqlConnection';
 import { Database } from '../../src/services/database/database';
+import { FakeLogger } from '../../test/fakes/fakeDevices';
 import { FakeFileStorage } from '../../test/fakes/fakeFileStorage';
 
 const INSERT_NOTE = "INSERT INTO notes VALUES ('first')";
@@ -10,7 +11,10 @@ function createDatabaseOpener() {
   const storage = new FakeFileStorage();
   return () =>
     new Database(
-      (fileName) => openPersistentSqlConnection(storage, fileName),
+      {
+        logger: new FakeLogger(),
+        openSqlConnection: (fileName) => openPersistentSqlConnection(storage, fileName),
+      },
       ['CREATE TABLE notes (text);'],
     );
 }

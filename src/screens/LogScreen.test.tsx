@@ -12,7 +12,7 @@ import {
   simulateDriving,
 } from '../../test/screens/actions';
 import { listRowDistances, renderAppWithDrives, swipeRow } from '../../test/screens/logActions';
-import { PAGE_SIZE } from '../services/driveLog/driveLogService';
+import { PAGE_SIZE } from '../services/driveLog/driveLogLoader';
 import { SavedDriveRepository } from '../services/driveLog/savedDriveRepository';
 
 const DAY_MS = 24 * 3_600_000;

@@ -30,7 +30,7 @@ export interface Core {
 export function createCore(dependencies: Dependencies): Core {
   const stores = createStores(getDefaultSettings(dependencies));
   const toastService = new ToastService({ stores });
-  const database = new Database(dependencies.openSqlConnection);
+  const database = new Database(dependencies);
   return {
     stores,
     database,

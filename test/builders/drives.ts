@@ -39,9 +39,9 @@ export function buildDrives(driveCount: number): Drive[] {
 
 /** Writes to the device's database, as an earlier launch would have. */
 export async function insertDrives(
-  device: Pick<AppDependencies, 'openSqlConnection'>,
+  device: Pick<AppDependencies, 'logger' | 'openSqlConnection'>,
   drives: Drive[],
 ): Promise<void> {
-  const repository = new SavedDriveRepository(new Database(device.openSqlConnection));
+  const repository = new SavedDriveRepository(new Database(device));
   await repository.insertDrives(drives);
 }

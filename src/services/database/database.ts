@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { classifyOpenError, DatabaseDamagedError, DatabaseTooNewError } from './databaseErrors';
 import { MIGRATIONS } from './migrations';
+import type { AppDependencies } from '../../types/dependencies';
 import type { SqlConnection, SqlValue } from '../../types/device';
 
 /** Holds every user's drives: a different name would open an empty database. */
@@ -26,7 +27,7 @@ export class Database {
   private connection: SqlConnection | null = null;
 
   constructor(
-    private readonly openConnection: (fileName: string) => Promise<SqlConnection>,
+    private readonly dependencies: Pick<AppDependencies, 'logger' | 'openSqlConnection'>,
     private readonly migrations: string[] = MIGRATIONS,
   ) {}
 
@@ -43,9 +44,16 @@ export class Database {
     return this.runExclusive((connection) => runInTransaction(connection, operation));
   }
 
-  /** Call after deleting coordinates: `secure_delete` does not erase copies in the write-ahead log. */
+  /**
+   * Call after deleting private data: `secure_delete` does not erase copies in the write-ahead log.
+   * The deletion is already committed, so a failure is logged and does not reject.
+   */
   async truncateWriteAheadLog(): Promise<void> {
-    await this.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
+    try {
+      await this.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
+    } catch (error) {
+      this.dependencies.logger.logError('Failed to truncate the write-ahead log', error);
+    }
   }
 
   private runExclusive<Result>(
@@ -58,7 +66,7 @@ export class Database {
   }
 
   private async openAndMigrate(): Promise<SqlConnection> {
-    const connection = await this.openConnection(DATABASE_FILE_NAME);
+    const connection = await this.dependencies.openSqlConnection(DATABASE_FILE_NAME);
     try {
       await connection.executeScript(CONNECTION_PRAGMAS);
       await this.migrateSchema(connection, await readVerifiedVersion(connection));

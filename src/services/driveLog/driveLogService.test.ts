@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { DriveLogService, PAGE_SIZE } from './driveLogService';
+import { PAGE_SIZE } from './driveLogLoader';
+import { DriveLogService } from './driveLogService';
 import { DriveTotalsRepository } from './driveTotalsRepository';
 import { buildDrive, buildDrives, insertDrives } from '../../../test/builders/drives';
 import { createTestCore } from '../../../test/fakes/createTestCore';

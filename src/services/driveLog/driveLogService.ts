@@ -1,20 +1,14 @@
 import { Mutex } from 'async-mutex';
 
-import { DriveTotalsRepository } from './driveTotalsRepository';
+import { DriveLogLoader, type DriveLogLoaderDependencies } from './driveLogLoader';
 import { type PersonalBests, SavedDriveRepository } from './savedDriveRepository';
 import { messages } from '../../i18n';
-import type { Stores } from '../../stores';
-import type { MonthTotals } from '../../stores/driveLogState';
 import type { Toast } from '../../stores/toastState';
-import type { Clock, Logger } from '../../types/device';
 import type { Drive, FinalDriveStats } from '../../types/drive';
-import { getMonthStartMs, listRecentMonthStartsMs } from '../../utils/months';
-import type { Database } from '../database/database';
 import type { Timeline } from '../location/timeline';
 import { DriveRepository } from '../recording/driveRepository';
 import type { ToastService } from '../toastService';
 
-export const PAGE_SIZE = 30;
 export const MAX_TITLE_LENGTH = 60;
 /** A deletion within this time of the previous one shares its Undo. */
 const UNDO_WINDOW_MS = 5000;
@@ -28,20 +22,16 @@ type DriveSummaryResult =
   | ({ status: 'ready'; earlierEnd: FinalDriveStats | null } & DriveSummary)
   | { status: 'notFound' | 'failed' };
 
-interface Dependencies {
-  clock: Clock;
-  database: Database;
-  logger: Logger;
-  stores: Stores;
+interface Dependencies extends DriveLogLoaderDependencies {
   timeline: Timeline;
   toastService: ToastService;
 }
 
-/** Keeps the `driveLog` store equal to the saved drives in the database. */
+/** Changes saved drives, and reloads the `driveLog` store after each change. */
 export class DriveLogService {
   private readonly repository: SavedDriveRepository;
   private readonly recordingRepository: DriveRepository;
-  private readonly totalsRepository: DriveTotalsRepository;
+  private readonly loader: DriveLogLoader;
   /** Serializes operations, so `drives` cannot change while a page is being read. */
   private readonly mutex = new Mutex();
   /** The drives that Undo inserts again, by `id`. */
@@ -50,28 +40,16 @@ export class DriveLogService {
 
   constructor(private readonly dependencies: Dependencies) {
     this.repository = new SavedDriveRepository(dependencies.database);
-    this.recordingRepository = new DriveRepository(dependencies.database, dependencies.logger);
-    this.totalsRepository = new DriveTotalsRepository(dependencies.database);
+    this.recordingRepository = new DriveRepository(dependencies.database);
+    this.loader = new DriveLogLoader(dependencies);
   }
 
   reloadDrives(): Promise<void> {
-    return this.mutex.runExclusive(() => this.refreshStore());
+    return this.mutex.runExclusive(() => this.loader.reloadDrives());
   }
 
   loadNextPage(): Promise<void> {
-    const { logger, stores } = this.dependencies;
-    return this.mutex.runExclusive(async () => {
-      const { drives, nextPageStatus } = stores.driveLog.getState();
-      if (nextPageStatus === 'none') return;
-      try {
-        await this.appendDrives(drives, PAGE_SIZE);
-      } catch (error) {
-        logger.logError(`Failed to read the drives after row ${drives.length}`, error);
-        stores.driveLog.setState({ nextPageStatus: 'failed' });
-        return;
-      }
-      await this.loadTotals(stores.driveLog.getState().monthTotals);
-    });
+    return this.mutex.runExclusive(() => this.loader.loadNextPage());
   }
 
   async loadDriveSummary(driveId: string): Promise<DriveSummaryResult> {
@@ -96,7 +74,7 @@ export class DriveLogService {
         this.dependencies.logger.logError(`Failed to update the end of drive ${drive.id}`, error);
         return false;
       }
-      await this.refreshStore();
+      await this.loader.reloadDrives();
       return true;
     });
   }
@@ -111,7 +89,7 @@ export class DriveLogService {
         this.dependencies.logger.logError(`Failed to update the title of drive ${drive.id}`, error);
         return null;
       }
-      await this.refreshStoreAndTruncateWal();
+      await this.reloadAndTruncateWal();
       return { ...drive, title };
     });
   }
@@ -135,7 +113,7 @@ export class DriveLogService {
         message: messages.log.deleted(this.deletedDrives.size),
         action: this.createUndoAction(messages.log.undo),
       });
-      await this.refreshStoreAndTruncateWal();
+      await this.reloadAndTruncateWal();
     });
   }
 
@@ -151,7 +129,7 @@ export class DriveLogService {
       }
       this.deletedDrives.clear();
       toastService.showToast({ message: messages.log.cleared, tone: 'success' });
-      await this.refreshStoreAndTruncateWal();
+      await this.reloadAndTruncateWal();
     });
   }
 
@@ -182,65 +160,13 @@ export class DriveLogService {
         return;
       }
       this.deletedDrives.clear();
-      await this.refreshStore();
+      await this.loader.reloadDrives();
     });
   }
 
   /** Runs after a drive or a title is removed, which must not remain in the write-ahead log. */
-  private async refreshStoreAndTruncateWal(): Promise<void> {
-    const { database, logger } = this.dependencies;
-    await this.refreshStore();
-    try {
-      await database.truncateWriteAheadLog();
-    } catch (error) {
-      logger.logError('Failed to truncate the write-ahead log after changing drives', error);
-    }
-  }
-
-  /** Reads the loaded rows again, plus one for an added drive, and only then the totals. */
-  private async refreshStore(): Promise<void> {
-    const { logger, stores } = this.dependencies;
-    try {
-      await this.appendDrives(
-        [],
-        Math.max(PAGE_SIZE, stores.driveLog.getState().drives.length + 1),
-      );
-    } catch (error) {
-      logger.logError('Failed to read the saved drives', error);
-      stores.driveLog.setState({ status: 'failed' });
-      return;
-    }
-    await this.loadTotals(new Map());
-  }
-
-  /** Reads the overall totals, and those of each displayed month that `cachedMonthTotals` lacks. */
-  private async loadTotals(cachedMonthTotals: ReadonlyMap<number, MonthTotals>): Promise<void> {
-    const { clock, logger, stores } = this.dependencies;
-    const monthStartsMs = [
-      ...listRecentMonthStartsMs(clock.getTimeMs()),
-      ...stores.driveLog.getState().drives.map((drive) => getMonthStartMs(drive.startedAt)),
-    ];
-    try {
-      const monthTotals = new Map(cachedMonthTotals);
-      for (const monthStartMs of monthStartsMs) {
-        if (monthTotals.has(monthStartMs)) continue;
-        monthTotals.set(monthStartMs, await this.totalsRepository.getMonthTotals(monthStartMs));
-      }
-      stores.driveLog.setState({ totals: await this.totalsRepository.getTotals(), monthTotals });
-    } catch (error) {
-      logger.logError('Failed to read the drive totals', error);
-      stores.driveLog.setState({ totals: null, monthTotals: new Map() });
-    }
-  }
-
-  /** Publishes `newerDrives` followed by the next `rowCount` rows. */
-  private async appendDrives(newerDrives: Drive[], rowCount: number): Promise<void> {
-    // One extra row indicates whether another page exists.
-    const rows = await this.repository.listDrives(rowCount + 1, newerDrives.at(-1));
-    this.dependencies.stores.driveLog.setState({
-      status: 'ready',
-      drives: newerDrives.concat(rows.slice(0, rowCount)),
-      nextPageStatus: rows.length > rowCount ? 'available' : 'none',
-    });
+  private async reloadAndTruncateWal(): Promise<void> {
+    await this.loader.reloadDrives();
+    await this.dependencies.database.truncateWriteAheadLog();
   }
 }

@@ -1,6 +1,6 @@
 import { type DriveResult, getEndedAt, type UnfinishedDrive } from './driveResult';
 import { filterFixes } from '../../domain/location';
-import type { Logger, SqlConnection } from '../../types/device';
+import type { SqlConnection } from '../../types/device';
 import type { Drive, FinalDriveStats } from '../../types/drive';
 import type { LocationFix, TrackFix } from '../../types/location';
 import type { Database } from '../database/database';
@@ -24,10 +24,7 @@ const STAT_COLUMNS = [
 
 /** Stores a drive from Record until its end time is final. Each write is atomic. */
 export class DriveRepository {
-  constructor(
-    private readonly database: Database,
-    private readonly logger: Logger,
-  ) {}
+  constructor(private readonly database: Database) {}
 
   insertUnfinishedDrive({ id, startedAt }: Pick<Drive, 'id' | 'startedAt'>): Promise<void> {
     return this.database.runStatement(
@@ -95,7 +92,7 @@ export class DriveRepository {
         JSON.stringify(earlierEnd),
       ]);
     });
-    await this.eraseDeletedCoordinates();
+    await this.database.truncateWriteAheadLog();
   }
 
   async findEarlierEnd(driveId: string): Promise<FinalDriveStats | null> {
@@ -117,16 +114,7 @@ export class DriveRepository {
   /** The foreign key deletes the drive's track points with it. */
   async deleteDrive(driveId: string): Promise<void> {
     await this.database.runStatement('DELETE FROM drives WHERE id = ?', [driveId]);
-    await this.eraseDeletedCoordinates();
-  }
-
-  /** The preceding write is already committed, so a failure here is not reported as its failure. */
-  private async eraseDeletedCoordinates(): Promise<void> {
-    try {
-      await this.database.truncateWriteAheadLog();
-    } catch (error) {
-      this.logger.logError('Failed to truncate the write-ahead log', error);
-    }
+    await this.database.truncateWriteAheadLog();
   }
 }
 

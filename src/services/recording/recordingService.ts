@@ -38,7 +38,7 @@ export class RecordingService {
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.repository = new DriveRepository(dependencies.database, dependencies.logger);
+    this.repository = new DriveRepository(dependencies.database);
     this.recovery = new DriveRecovery({
       ...dependencies,
       repository: this.repository,
