@@ -4,7 +4,9 @@ import type { StoreApi } from 'zustand';
 import type { App } from '../services/createApp';
 import type { StoreStates } from '../stores';
 
-/** What React may use. Storage, the network and the other devices are reached through a service. */
+/**
+ * The members of `App` available to React. Storage, network and device access go through a service.
+ */
 export type AppContextValue = Pick<
   App,
   | 'appLifecycle'

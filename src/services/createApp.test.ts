@@ -17,7 +17,7 @@ async function startRecordingApp(dependencies?) {
 it.each([
   [900, ORIGIN],
   [1100, buildCoordinate(1100)],
-])('moves lastCenter only beyond 1 km (fix at %d m)', async (northM, expectedCenter) => {
+])('updates lastCenter only beyond 1 km (fix at %d m)', async (northM, expectedCenter) => {
   const { stores } = await createTestApp();
 
   stores.location.setState({ lastFix: buildFix(buildCoordinate(northM)) });

@@ -43,7 +43,9 @@ export class StartupService {
     ]);
   }
 
-  /** Replaces a damaged database, once the driver has agreed, and starts the app on the new one. */
+  /**
+   * Replaces a damaged database, after the user's confirmation, and starts the app on the new one.
+   */
   async repairAndStartApp(): Promise<void> {
     const { databaseRepair, logger, stores } = this.dependencies;
     if (stores.startup.getState().status !== 'databaseDamaged') return;

@@ -22,7 +22,7 @@ export class TileAvailabilityService {
       const [result] = await Promise.allSettled([
         axios.head(getTileUrl(urlTemplate, PROBE_TILE), {
           adapter: httpAdapter,
-          // A unique URL keeps an HTTP cache from responding while the phone is offline.
+          // A unique URL bypasses HTTP caches, which would respond while the phone is offline.
           params: { t: clock.getTimeMs() },
           timeout: PROBE_TIMEOUT_MS,
           signal: controller.signal,

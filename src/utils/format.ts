@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { roundToMultiple } from './math';
 import { FEET_PER_METER, MILES_PER_KM } from './units';
 import { messages } from '../i18n';
-import type { Quantity , RoundedDistance } from '../types/quantity';
+import type { Quantity, RoundedDistance } from '../types/quantity';
 import type { RouteUnits, SpeedUnit } from '../types/settings';
 
 const { units, speedUnits, missingValue } = messages.common;
@@ -76,7 +76,7 @@ export function formatTravelTime(timeS: number): Quantity {
   return { value: `${hours} ${units.hours} ${minutes}`, unit: units.minutes };
 }
 
-/** Rounds to the precision that a driver reads or hears: 280 m, 3.2 km, 120 km, 350 ft, 0.3 mi. */
+/** Rounds to the displayed precision: 280 m, 3.2 km, 120 km, 350 ft, 0.3 mi. */
 export function roundRouteDistance(distanceM: number, routeUnits: RouteUnits): RoundedDistance {
   if (routeUnits === 'mi') {
     const feet = roundToMultiple(distanceM * FEET_PER_METER, 50);

@@ -18,7 +18,7 @@ function hasRefreshFailed({ entitlementStatus }: SubscriptionState): boolean {
   return entitlementStatus === 'cached' || entitlementStatus === 'unknown';
 }
 
-/** Refreshes the entitlement whenever the last result may be out of date. */
+/** Refreshes the entitlement whenever the last result may be stale. */
 export class EntitlementScheduler {
   private timer: ReturnType<typeof setTimeout> | undefined;
 
