@@ -12,7 +12,7 @@ export interface LiveDrive {
   zeroToHundredPhase: 'unarmed' | 'ready' | 'timing';
   /** While writes fail, the distance that is stored. Null while every fix is. */
   storedDistanceM: number | null;
-  /** No fix has arrived for two minutes. */
+  /** No fix has arrived for two minutes, outside a tunnel of the route. */
   isSignalLost: boolean;
 }
 

@@ -74,11 +74,12 @@ export class ActiveDrive {
   getLiveDrive(displayedDrive: LiveDrive | null): LiveDrive {
     const { accumulator } = this;
     const nowMs = this.getTimeMs();
+    const isInTunnel = this.dependencies.stores.navigation.getState().trip?.isPositionEstimated;
     return {
       stats: getLiveDriveStats(accumulator, nowMs, displayedDrive?.stats ?? null),
       zeroToHundredPhase: getLiveTimerPhase(accumulator, nowMs),
       storedDistanceM: this.hasWriteFailed ? this.storedDistanceM : null,
-      isSignalLost: nowMs - accumulator.countedUntilMs >= SIGNAL_WARNING_DELAY_MS,
+      isSignalLost: !isInTunnel && nowMs - accumulator.countedUntilMs >= SIGNAL_WARNING_DELAY_MS,
     };
   }
 

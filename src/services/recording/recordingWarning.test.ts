@@ -73,6 +73,15 @@ it('a failed Stop with every fix stored shows "Nothing is lost"', async () => {
   expect(getWarning(recorder).body).toContain('Nothing is lost');
 });
 
+it('two minutes without a fix in a tunnel of the route give no warning', async () => {
+  const recorder = await startTestDrive(repeatSpeed(72, 13));
+  recorder.stores.navigation.setState({ trip: { isPositionEstimated: true } });
+
+  await vi.advanceTimersByTimeAsync(180_000);
+
+  expect(getWarning(recorder)).toBeNull();
+});
+
 it('Stop without any fix shows the noSignal toast', async () => {
   const recorder = await startTestDrive();
   vi.advanceTimersByTime(60_000);
