@@ -21,7 +21,7 @@ export const about = {
     title: 'Privacy',
     summary: {
       title: 'Your drives are yours',
-      body: 'Pacenote has no accounts, adverts or analytics, and never uploads a drive.',
+      body: 'Pacenote has no accounts, adverts, analytics or crash reporting, and never uploads a drive.',
     },
     sections: [
       {
@@ -37,7 +37,11 @@ export const about = {
           },
           {
             title: 'Settings',
-            body: 'Your preferences, where the map last was, recently shown map images, and whether your subscription is active.',
+            body: 'Your preferences, where the map last was, recently shown map images, the region’s list of districts, and whether your subscription is active.',
+          },
+          {
+            title: 'Copies',
+            body: 'A copy of each file you export stays until Pacenote next starts. If your drive log is ever damaged, the damaged file is kept aside with the drives, places and positions it held, until you remove the app.',
           },
         ],
       },
@@ -50,11 +54,15 @@ export const about = {
           },
           {
             title: 'Routes',
-            body: 'To calculate or recalculate a route, the server receives two points: where you are and where you’re going. It keeps no record of searches, points or IP addresses.',
+            body: 'To calculate a route, and again as you move with a planned route on screen or leave your route, the server receives two points: where you are and where you’re going. It keeps no record of searches, points or IP addresses.',
           },
           {
             title: 'Map requests',
             body: 'Maps come from Mapbox and are shown in your phone’s own map view, made by Apple or Google. These companies can see your IP address and the area on screen, under their own privacy policies.',
+          },
+          {
+            title: 'Spoken directions',
+            body: 'Your phone’s own speech engine reads them out. On Android you choose that engine, and some use an online voice.',
           },
           {
             title: 'Purchases',
@@ -66,7 +74,7 @@ export const about = {
           },
           {
             title: 'Your phone’s backups',
-            body: 'On iPhone, your iCloud or computer backup includes your drives, your saved places, and any route or recording in progress. On Android, Pacenote is left out of cloud backups.',
+            body: 'On iPhone, your iCloud or computer backup includes your drives, your saved places, any route or recording in progress, and any damaged file. On Android, Pacenote is left out of cloud backups.',
           },
         ],
       },
