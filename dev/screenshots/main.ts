@@ -6,6 +6,7 @@ import { filterScenarios, type Scenario } from './scenario';
 import { appScenarios } from './scenarios/app';
 import { backupScenarios } from './scenarios/backup';
 import { carScenarios } from './scenarios/car';
+import { carRecordingScenarios } from './scenarios/carRecording';
 import { destinationScenarios } from './scenarios/destination';
 import { logScenarios } from './scenarios/log';
 import { mapScenarios } from './scenarios/map';
@@ -32,6 +33,7 @@ const SCENARIOS = [
   ...backupScenarios,
   ...subscriptionScenarios,
   ...carScenarios,
+  ...carRecordingScenarios,
   ...appScenarios,
 ];
 

@@ -139,6 +139,14 @@ export class AppDriver {
     await this.setTimeScale(1);
   }
 
+  /** Requires the expanded recording panel, which shows the stoppage time. */
+  async parkForOver15Minutes(): Promise<void> {
+    await this.panel.pressButton('Park the car');
+    await this.setTimeScale(50);
+    await this.phone.root.getByLabel(/^Stopped: (1[6-9]|[2-5]\d):/).waitFor();
+    await this.setTimeScale(1);
+  }
+
   async zoomMapOut(levelCount: number): Promise<void> {
     const map = this.phone.root.locator('canvas').filter({ visible: true });
     for (let level = 0; level < levelCount; level++) {

@@ -94,6 +94,12 @@ const pinSteps: Step[] = [
   },
 ];
 
+const oneRouteStep: Step = {
+  name: 'destination-one-route',
+  action: (app) => app.selectDestination('Market Square'),
+  expectedText: new RegExp(`^${navigation.arrive}$`),
+};
+
 const carStep: Step = {
   name: 'car-destination-routes',
   area: 'car',
@@ -108,5 +114,6 @@ const carStep: Step = {
 
 export const destinationScenarios: Scenario[] = [
   { steps: [...routeSteps, ...pinSteps] },
+  { steps: [oneRouteStep] },
   { initialUrl: '/log', steps: [carStep] },
 ];

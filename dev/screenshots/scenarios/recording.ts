@@ -85,13 +85,19 @@ const forgottenStopSteps: Step[] = [
     expectedText: recordingControls.recording,
   },
   {
-    name: 'recording-forgotten-stop',
+    name: 'recording-on-log',
     action: async (app) => {
       await app.phone.pressButton(common.cancel);
-      await app.panel.pressButton('Park the car');
-      await app.setTimeScale(50);
-      await app.phone.root.getByLabel(/^Stopped: (1[6-9]|[2-5]\d):/).waitFor();
-      await app.setTimeScale(1);
+      await app.panel.pressButton('Add sample drives');
+      await app.openTab('Log');
+    },
+    expectedText: messages.log.stats.topSpeed,
+  },
+  {
+    name: 'recording-forgotten-stop',
+    action: async (app) => {
+      await app.openTab('Map');
+      await app.parkForOver15Minutes();
       await app.phone.pressButton(recordingControls.stop);
     },
     expectedText: recording.earlierEnd.title,

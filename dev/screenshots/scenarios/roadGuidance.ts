@@ -18,9 +18,13 @@ async function driveUntil(app: AppDriver, area: 'phone' | 'car', text: RegExp): 
 // These states follow the sample town's first trip: lanes, a roundabout, an exit and a tunnel.
 const phoneSteps: Step[] = [
   {
+    name: 'destination-toll',
+    action: (app, destination) => app.selectDestination(destination),
+    expectedText: messages.destination.toll,
+  },
+  {
     name: 'navigation-lanes',
-    action: async (app, destination) => {
-      await app.selectDestination(destination);
+    action: async (app) => {
       await app.phone.setSwitch(navigation.trackRoute, true);
       await app.phone.pressButton(navigation.start);
     },
@@ -116,13 +120,19 @@ const roadEndsStep: Step = {
 
 const carSteps: Step[] = [
   {
-    name: 'car-signpost',
+    name: 'car-lanes-and-turn-arrow',
     action: async (app, destination) => {
       await app.panel.setSwitch('Has subscription', true);
       await app.panel.setSwitch('Connect car', true);
       await app.car.pressButton(car.search.open);
       await app.car.selectPlace(destination);
       await app.car.pressButton(car.go);
+    },
+    expectedText: LANES_LABEL,
+  },
+  {
+    name: 'car-signpost',
+    action: async (app) => {
       await app.car.pressButton(recordingControls.record);
       await driveUntil(app, 'car', EXIT_BADGE);
     },

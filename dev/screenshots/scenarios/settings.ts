@@ -24,6 +24,12 @@ const settingsSteps: Step[] = [
     expectedText: settings.sections.mapTheme,
   },
   {
+    name: 'settings-preferences',
+    action: ({ phone }) =>
+      phone.getText(settings.speedUnit).evaluate((row) => row.scrollIntoView({ block: 'center' })),
+    expectedText: settings.searchNearby.title,
+  },
+  {
     name: 'settings-about',
     action: (app) => app.phone.pressButton(about.title),
     expectedText: about.story,
