@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, CAR_ICON_NAMES } from './CarControls';
-import { CAR_MARGIN, SIDE_PANEL_WIDTH } from './carLayout';
+import { CAR_BOTTOM_MARGIN, CAR_MARGIN, SIDE_PANEL_WIDTH } from './carLayout';
 import { StatRow } from './StatRow';
 import { Card, FadeInView, Icon, IconMessage, Text } from '../../src/components/ui';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
@@ -22,7 +22,7 @@ export function NoticeCard({ icon, buttons, ...message }: CarNotice): ReactEleme
 
 interface AlertOverlayProps {
   alert: CarAlert;
-  /** When true, the alert does not overlap the left column. */
+  /** When true, the alert does not overlap the left column or the speed badge. */
   isBesideGuidance: boolean;
 }
 
@@ -77,7 +77,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   notice: { gap: spacing.md, padding: spacing.md },
   scrim: { alignItems: 'center', justifyContent: 'center', padding: CAR_MARGIN },
-  besideGuidance: { paddingLeft: SIDE_PANEL_WIDTH + 2 * CAR_MARGIN },
+  besideGuidance: {
+    justifyContent: 'flex-end',
+    paddingLeft: SIDE_PANEL_WIDTH + 2 * CAR_MARGIN,
+    paddingBottom: CAR_BOTTOM_MARGIN,
+  },
   alertFrame: { width: '100%', maxWidth: 480 },
   alert: { gap: spacing.xl, padding: spacing.xl },
   header: { flexDirection: 'row', gap: spacing.md },

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp } from '../../contexts/AppContext';
-import { useIsLandscape } from '../../contexts/CompactLayoutContext';
+import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { messages } from '../../i18n';
 import { getEndedAt } from '../../services/recording/driveResult';
@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 import type { Drive, FinalDriveStats } from '../../types/drive';
 import { formatDistances, formatQuantity, formatSpeed, formatTravelTime } from '../../utils/format';
 import { formatTimeOfDay } from '../../utils/formatDate';
-import { Button, Card, QuantityText, Text, Touchable } from '../ui';
+import { Button, Card, Icon, IconTile, QuantityText, Text, Touchable } from '../ui';
 import { DialogFrame } from '../ui/DialogFrame';
 
 interface EarlierEndDialogProps {
@@ -31,6 +31,7 @@ export function EarlierEndDialog({
   onChosen,
 }: EarlierEndDialogProps): ReactElement {
   const { driveLogService, operatingSystem } = useApp();
+  const isCompact = useIsCompactLayout();
   const isLandscape = useIsLandscape();
   const [isVisible, setIsVisible] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);
@@ -46,11 +47,15 @@ export function EarlierEndDialog({
 
   return (
     <DialogFrame isVisible={isVisible} onRequestClose={() => setIsVisible(false)}>
+      {!isCompact && <IconTile icon="local-parking" />}
       <View style={styles.group}>
         <Text variant="title" role="heading">
           {texts.title}
         </Text>
-        <Text color={hasFailed ? 'error' : 'onSurfaceVariant'}>
+        <Text
+          variant={isCompact ? 'caption' : 'body'}
+          color={hasFailed ? 'error' : 'onSurfaceVariant'}
+        >
           {hasFailed ? texts.failed : texts.body(parkedAt)}
         </Text>
       </View>
@@ -90,9 +95,12 @@ function EndOption({ label, stats, variant, onChoose }: EndOptionProps): ReactEl
   return (
     <Touchable onPress={() => void onChoose(stats)} style={styles.option}>
       <Card variant={variant} style={styles.card}>
-        <Text weight="semibold" color={variant === 'accent' ? 'primaryLabel' : 'onSurface'}>
-          {label}
-        </Text>
+        <View style={styles.heading}>
+          <Text weight="semibold" color="primaryLabel" style={styles.label}>
+            {label}
+          </Text>
+          <Icon name="chevron-forward" size={18} color="primaryLabel" />
+        </View>
         <View style={styles.quantities}>
           <QuantityText quantity={duration} />
           <QuantityText quantity={distance} />
@@ -110,5 +118,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   option: { flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, padding: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexGrow: 1, flexShrink: 1 },
   quantities: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });

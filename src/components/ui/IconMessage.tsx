@@ -6,7 +6,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
-import { spacing } from '../../theme';
+import { spacing, toneColors } from '../../theme';
 import type { Tone } from '../../types/tone';
 
 export interface IconMessageProps {
@@ -16,16 +16,24 @@ export interface IconMessageProps {
   body?: string;
 }
 
+/** Where the layout omits the icon, the title's color shows `tone`. */
 export function IconMessage({ icon, tone, title, body }: IconMessageProps): ReactElement {
   const isCompact = useIsCompactLayout();
   const isLandscape = useIsLandscape();
   const isCondensed = useAreControlsCondensed();
+  const hasIcon = !isLandscape && !isCondensed;
+  const titleColor = tone && !hasIcon ? toneColors[tone].content : 'onSurface';
 
   return (
     <View style={styles.message} aria-live="polite">
-      {!isLandscape && !isCondensed && <IconTile icon={icon} tone={tone} />}
+      {hasIcon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text variant={isCompact ? 'body' : 'subtitle'} weight="semibold" role="heading">
+        <Text
+          variant={isCompact ? 'body' : 'subtitle'}
+          weight="semibold"
+          color={titleColor}
+          role="heading"
+        >
           {title}
         </Text>
         {body !== undefined && (
