@@ -46,6 +46,15 @@ describe('fitRouteToCar, for a car 300 m after the first turn', () => {
   });
 });
 
+it.each([5, 20])(
+  'sets entry to missed for a car %i m straight past the first turn',
+  (distanceM) => {
+    const fix = { ...NORTHBOUND, ...buildCoordinate(1000 + distanceM) };
+
+    expect(fitRouteToCar(buildResponse(CORNER), fix).entry).toBe('missed');
+  },
+);
+
 it('skips the start of a route that leaves on the other carriageway and returns', () => {
   const option = buildResponse([
     [0, -15],

@@ -20,6 +20,11 @@ import { MAX_ACCURACY_M } from '../location/fixValidation';
 export const REACTION_TIME_S = 3;
 /** A route that starts in line with the car, within this driving time, is extended to it. */
 const MAX_LEAD_IN_S = 15;
+/**
+ * A car that drove straight past a turn projects onto the turn's point. The route is trimmed this
+ * far before the projection, so that it keeps the turn and counts as `missed`.
+ */
+const TRIM_MARGIN_M = 0.1;
 
 export interface RouteCandidate {
   /** Starts where the car is, when the car is on it or in line with it. */
@@ -45,7 +50,9 @@ export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): Rou
 
   const positionM = findAlignedPositionM(routePolyline, fix, headingDeg);
   if (positionM !== null) {
-    return createForwardCandidate(trimRouteStart(option, routePolyline, positionM), fix);
+    const isAtTurn = !isAligned(getRouteBearingDeg(routePolyline, positionM), headingDeg);
+    const startM = isAtTurn ? positionM - TRIM_MARGIN_M : positionM;
+    return createForwardCandidate(trimRouteStart(option, routePolyline, startM), fix);
   }
 
   const start = toCoordinate(option.geometry[0]);
