@@ -14,6 +14,12 @@ describe('buildSignpost', () => {
     expect(buildSignpost({ exit_branch_elements: [{ text }] })).toEqual({ towards: [text] });
   });
 
+  it('removes the hyphen before a district that continues another line', () => {
+    expect(buildSignpost({ exit_toward_elements: [{ text: '-Centrum' }] }).towards).toEqual([
+      'Centrum',
+    ]);
+  });
+
   it("lists the junction's name in towards when the sign has no destination", () => {
     expect(buildSignpost({ exit_name_elements: [{ text: 'De Meern' }] }).towards).toEqual([
       'De Meern',

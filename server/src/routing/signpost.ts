@@ -19,8 +19,11 @@ type Signpost = Pick<RouteStep, 'exitNumber' | 'roadRefs' | 'towards'>;
 /** Matches "N230", "28", "M-30" and "I 95 North", but not "4th Street" or "Pier 4". */
 const ROAD_REF = /^(\p{Lu}\p{L}{0,2}[ -]?)?\d+\p{L}?\b/u;
 
+/** A sign shortens "Utrecht-Centrum" to "-Centrum" under another district, and Valhalla reorders it. */
+const CONTINUATION_HYPHEN = /^-\s*/;
+
 function getTexts(elements: SignElement[] = []): string[] {
-  return elements.map(({ text }) => text);
+  return elements.map(({ text }) => text.replace(CONTINUATION_HYPHEN, ''));
 }
 
 function omitIfEmpty(texts: string[]): string[] | undefined {
