@@ -63,6 +63,10 @@ function estimateHouse(
   const streetName = street.place.name;
   const isNumberFirst = place.name.startsWith(String(nearest.number));
   const name = isNumberFirst ? `${typedNumber} ${streetName}` : `${streetName} ${typedNumber}`;
+  const mappedHouse = houses.find(
+    ({ candidate }) => candidate.place.name.toLowerCase() === name.toLowerCase(),
+  );
+  if (mappedHouse) return mappedHouse.candidate;
   return {
     ...nearest.candidate,
     // The house is not in the index, so it takes an id that no place has.

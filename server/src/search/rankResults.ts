@@ -36,12 +36,18 @@ function removeDuplicates(results: Result[]): Result[] {
   });
 }
 
+/** A cash machine or a bicycle rack, which often has the name of the shop that it belongs to. */
+function isFacility({ candidate: { place, importance }, source }: Result): boolean {
+  return source === 'name' && place.category === 'other' && importance < MAX_MINOR_IMPORTANCE;
+}
+
 /** When the best result is a branch of a chain, "Spar Express" matches as well as "Spar" does. */
 function findBranches(results: Result[]): Set<Result> {
-  const [best] = results;
+  const best = results.find((result) => !isFacility(result));
   if (best?.source !== 'name' || !isPointOfInterest(best) || isUnfinishedWord(best)) {
     return new Set();
   }
+  if (best.match.inexactWordCount > results[0].match.inexactWordCount) return new Set();
   const peers = results.filter(
     (result) =>
       isPointOfInterest(result) &&
@@ -50,11 +56,12 @@ function findBranches(results: Result[]): Set<Result> {
       result.match.queryQuality > best.match.queryQuality - QUALITY_TOLERANCE,
   );
   const namesakes = peers.filter(({ match }) => match.nameCoverage === 1);
-  const sameKindCount = peers.filter(
-    ({ candidate }) => candidate.place.kind === best.candidate.place.kind,
+  const { kind, name } = best.candidate.place;
+  const similarCount = peers.filter(
+    ({ candidate: { place } }) => place.kind === kind || place.name === name,
   ).length;
   const isProminent = best.candidate.importance >= MIN_PROMINENT_IMPORTANCE;
-  const isChain = namesakes.length > 1 || (sameKindCount >= MIN_BRANCH_COUNT && !isProminent);
+  const isChain = namesakes.length > 1 || (similarCount >= MIN_BRANCH_COUNT && !isProminent);
   if (!isChain) return new Set();
   const categories = new Set([best, ...namesakes].map(({ candidate }) => candidate.place.category));
   return new Set(peers.filter(({ candidate }) => categories.has(candidate.place.category)));
@@ -86,8 +93,8 @@ function getMatchClass(result: Result, resultIndex: number): string {
 }
 
 /**
- * Groups the results that match equally well, in the order of each group's best score. A group is
- * ordered by distance from `center`, or by score without one.
+ * Groups the results that match equally well, in the order of each group's best score, with the
+ * branches of a chain first. A group is ordered by distance from `center`, or by score without one.
  */
 export function rankResults(
   results: Result[],
@@ -101,7 +108,10 @@ export function rankResults(
     matchClass: branches.has(result) ? 'branch' : getMatchClass(result, resultIndex),
     distanceM: center ? getDistanceM(center, result.candidate.place) : 0,
   }));
-  return [...groupBy(entries, ({ matchClass }) => matchClass).values()]
+  const groups = groupBy(entries, ({ matchClass }) => matchClass);
+  const branchGroup = groups.get('branch');
+  groups.delete('branch');
+  return [...(branchGroup ? [branchGroup] : []), ...groups.values()]
     .flatMap((group, matchRank) =>
       group
         .sort((first, second) => first.distanceM - second.distanceM)

@@ -176,6 +176,12 @@ describe('unmapped house numbers', () => {
     expect(searchFirst('999 Long Road').isApproximate).toBeUndefined();
   });
 
+  it('lists a mapped house once when the query has a postcode that the map lacks', () => {
+    const places = searchPlaces(index, '10 fleet st, EC4Y 1AU', 10);
+
+    expect(places.filter(({ name }) => name === '10 Fleet Street')).toHaveLength(1);
+  });
+
   it('returns the street where no mapped number is close', () => {
     expect(searchFirst('500 Long Road').name).toBe('Long Road');
   });

@@ -35,6 +35,10 @@ beforeAll(async () => {
     .addNode([60, 180], { shop: 'convenience', name: 'Spar Express' })
     .addNode([3000, 180], { shop: 'supermarket', name: 'Spar' })
     .addNode([9000, 180], { shop: 'supermarket', name: 'Spar' })
+    .addNode([80, 400], { amenity: 'atm', name: 'Denner' })
+    .addNode([90, 500], { shop: 'convenience', name: 'Denner Express' })
+    .addNode([3000, 500], { shop: 'convenience', name: 'Denner Express' })
+    .addNode([9000, 500], { shop: 'supermarket', name: 'Denner Express' })
     .addNode([70, 210], { amenity: 'bank', name: 'Sparkasse' });
   for (let x = 0; x <= 9000; x += 60) {
     builder.addNode([x, -300], { shop: 'kiosk', name: `Kiosk ${x}` });
@@ -112,6 +116,10 @@ describe('near a locality', () => {
 
   it('gives the branches of a chain one rank, above longer words', () => {
     expect(searchBestNames('spar near Schaan')).toEqual(['Spar Express', 'Spar', 'Spar']);
+  });
+
+  it('ranks the branches of a chain above a cash machine with its exact name', () => {
+    expect(searchBestNames('denner near Schaan')).toEqual(Array(3).fill('Denner Express'));
   });
 
   it.each(['innsbruck', 'innsb'])('ranks a distant city above a nearby match of %s', (text) => {
