@@ -2,6 +2,8 @@ import type { DrivingSide, LonLat, RoadSegment, RouteStep } from '@pacenote/cont
 
 export interface Step extends RouteStep {
   index: number;
+  /** Set on the last step when the route ends over 100 m from the destination. */
+  isRoadEnd?: boolean;
 }
 
 export type Milestone = 50 | 80;

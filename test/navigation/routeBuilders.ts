@@ -65,7 +65,12 @@ function buildTripOptions({ geometry }: RouteResponse): TripOptions {
 }
 
 export function buildRouteMetadata(id: string): RouteMetadata {
-  return { id, createdAt: new Date(START_TIME_MS).toISOString(), arrivalInstruction: 'Arrive' };
+  return {
+    id,
+    createdAt: new Date(START_TIME_MS).toISOString(),
+    arrivalInstruction: 'Arrive',
+    roadEndInstruction: 'The route ends',
+  };
 }
 
 export function buildRoute(response: RouteResponse, options: Partial<TripOptions> = {}): Route {

@@ -137,6 +137,18 @@ describe('a place 946 m from the end of the route', () => {
     expect(startTowards(1946, 1000).trip.destinationGapM).toBeCloseTo(946, 0);
   });
 
+  it('announces the end of the route instead of the destination', () => {
+    const harness = startTowards(1946, 1000);
+
+    harness.driveTo(2000);
+
+    expect(harness.spokenTexts).toContain('In 100 metres, the route ends');
+  });
+
+  it('has roadEndInstruction as its last instruction', () => {
+    expect(startTowards(1946, 1000).trip.route.steps.at(-1)?.instruction).toBe('The route ends');
+  });
+
   it('gets a prompt with the remaining distance instead of the arrival prompt', () => {
     const harness = startTowards(1946, 1000);
 

@@ -1,5 +1,6 @@
 import type { RouteOption, RouteStep } from '@pacenote/contract';
 
+import { getDestinationGapM } from './destination';
 import { createRoutePolyline } from './routePolyline';
 import type { Route, Step } from '../../types/navigation';
 
@@ -9,10 +10,14 @@ export type TripOptions = Pick<Route, 'destLabel' | 'destLat' | 'destLon' | 'tra
 export interface RouteMetadata extends Pick<Route, 'id' | 'createdAt'> {
   /** Instruction of the final step when `option` has no `arrive` step. */
   arrivalInstruction: string;
+  /** Instruction of the final step when the route ends over 100 m from the destination. */
+  roadEndInstruction: string;
 }
 
 export function createRoute(option: RouteOption, fields: TripOptions & RouteMetadata): Route {
   const { id, createdAt, destLabel, destLat, destLon, tracking, avoidsTolls = false } = fields;
+  const steps = createSteps(option, fields.arrivalInstruction);
+  const gapM = getDestinationGapM(option.geometry, { lat: destLat, lon: destLon });
   return {
     id,
     createdAt,
@@ -25,7 +30,7 @@ export function createRoute(option: RouteOption, fields: TripOptions & RouteMeta
     // Progress is measured on the geometry, so `option.distanceM` would never give exactly 100%.
     totalDistanceM: createRoutePolyline(option.geometry).lengthM,
     totalTimeS: Math.round(option.timeS),
-    steps: createSteps(option, fields.arrivalInstruction),
+    steps: gapM === null ? steps : markRoadEnd(steps, fields.roadEndInstruction),
     roadSegments: option.roadSegments ?? [],
     drivingSide: option.drivingSide ?? 'right',
     milestonesFired: [],
@@ -48,6 +53,12 @@ function createSteps({ geometry, steps }: RouteOption, arrivalInstruction: strin
     });
   }
   return orderedSteps.map((step, index) => ({ ...step, index }));
+}
+
+function markRoadEnd(steps: Step[], instruction: string): Step[] {
+  return steps.map((step) =>
+    step.maneuverType === 'arrive' ? { ...step, instruction, isRoadEnd: true } : step,
+  );
 }
 
 /** Some routers add the side of the road, as in `arrive-left`. */

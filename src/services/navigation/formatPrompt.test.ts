@@ -15,6 +15,7 @@ function formatManeuver(step, overrides = {}) {
 
 it.each([
   [{}, 'Turn left onto Mill Lane'],
+  [{ towards: ['Mill Lane'] }, 'Turn left onto Mill Lane'],
   [{ isSameRoad: true }, 'Turn left to stay on Mill Lane'],
   [ROUNDABOUT, 'At the roundabout, take the second exit onto Mill Lane'],
   [{ ...ROUNDABOUT, roundaboutExit: 10 }, 'At the roundabout, take exit 10 onto Mill Lane'],

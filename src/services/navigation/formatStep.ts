@@ -14,6 +14,7 @@ type StepForm = 'detailed' | 'short' | 'then';
 /** The clause that speaks `step`. It is `instruction` when the other fields cannot describe it. */
 export function formatStep(step: Step, form: StepForm): string {
   const { arrivalSide, instruction, maneuverType, roundaboutExit } = step;
+  if (step.isRoadEnd) return voice.roadEndAhead;
   if (maneuverType === 'arrive') {
     return arrivalSide && form === 'detailed'
       ? voice.destinationSide(arrivalSide)
@@ -52,5 +53,6 @@ function appendRoad(action: string, { isSameRoad, roadName, roadRefs, towards }:
   const road = roadRefs?.[0] ?? roadName;
   const joinRoad = isSameRoad && road === roadName ? voice.stayOn : voice.onto;
   const clause = road === undefined ? action : joinRoad(action, road);
-  return towards ? voice.towards(clause, towards.slice(0, MAX_SPOKEN_DESTINATIONS)) : clause;
+  const destinations = towards?.filter((text) => text !== road).slice(0, MAX_SPOKEN_DESTINATIONS);
+  return destinations?.length ? voice.towards(clause, destinations) : clause;
 }

@@ -235,6 +235,7 @@ export class NavigationService {
       id: createId(),
       createdAt: new Date(clock.getTimeMs()).toISOString(),
       arrivalInstruction: messages.voice.arrivalInstruction,
+      roadEndInstruction: messages.voice.roadEndInstruction,
     };
   }
 }

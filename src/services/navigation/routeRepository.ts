@@ -19,6 +19,8 @@ export interface StoredRoute {
 
 const jsonColumnSchema = z.string().transform((json): unknown => JSON.parse(json));
 
+const stepSchema = routeStepSchema.extend({ index: z.number(), isRoadEnd: z.boolean().optional() });
+
 const rowSchema = z.object({
   id: z.string(),
   destLabel: z.string(),
@@ -31,7 +33,7 @@ const rowSchema = z.object({
   avoidsTolls: z.number().transform(Boolean),
   completedDistanceM: z.number(),
   createdAt: z.string(),
-  steps: jsonColumnSchema.pipe(z.array(routeStepSchema.extend({ index: z.number() })).min(1)),
+  steps: jsonColumnSchema.pipe(z.array(stepSchema).min(1)),
   geometry: jsonColumnSchema.pipe(z.array(lonLatSchema).min(1)),
   roadSegments: jsonColumnSchema.pipe(z.array(roadSegmentSchema)),
   savedAt: z.string(),

@@ -65,6 +65,9 @@ export const voice = {
 
   /** Shown for the last step when the backend sends no instruction for it. */
   arrivalInstruction: 'Arrive at your destination',
+  /** Shown for the last step when the route ends far from the destination. */
+  roadEndInstruction: 'The route ends short of your destination',
+  roadEndAhead: 'the route ends',
   arrivalAhead: 'you will arrive',
   destinationSide: (side: Side): string => `your destination is on the ${side}`,
   arrived: 'you have arrived at your destination',
