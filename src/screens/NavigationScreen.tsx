@@ -13,7 +13,7 @@ import { DrivingControls } from '../components/recording/DrivingControls';
 import { RecordingNotices } from '../components/recording/RecordingNotices';
 import { Button } from '../components/ui';
 import { useAppStore } from '../contexts/AppContext';
-import { useIsShortLayout } from '../contexts/CompactLayoutContext';
+import { useIsLandscape, useIsShortLayout } from '../contexts/CompactLayoutContext';
 import { useCameraControls } from '../hooks/useCameraControls';
 import { useRecordingPanel } from '../hooks/useRecordingPanel';
 import { messages } from '../i18n';
@@ -23,6 +23,7 @@ import { radius, spacing } from '../theme';
 export function NavigationScreen(): ReactElement {
   const router = useRouter();
   const isFocused = useIsFocused();
+  const isLandscape = useIsLandscape();
   const isShort = useIsShortLayout();
   const trip = useAppStore('navigation', (state) => state.trip);
   const camera = useCameraControls({ isDriving: true });
@@ -45,6 +46,8 @@ export function NavigationScreen(): ReactElement {
 
   // A short screen fits the recording panel or the trip bar, not both.
   const isTripBarVisible = !(isShort && recordingPanel.isExpanded);
+  // In portrait, the step list would cover a part of the buttons.
+  const areButtonsVisible = isLandscape || !isStepListOpen;
 
   return (
     <View style={styles.screen}>
@@ -59,7 +62,7 @@ export function NavigationScreen(): ReactElement {
             <CarUpgradePrompt />
           </>
         }
-        buttons={trip && <NavigationButtons camera={camera} />}
+        buttons={trip && areButtonsVisible && <NavigationButtons camera={camera} />}
         bottomControls={<DrivingControls panel={recordingPanel} />}
         footer={
           trip &&

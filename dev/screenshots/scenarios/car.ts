@@ -112,7 +112,11 @@ const steps: Step[] = [
   },
   {
     name: 'car-no-signal',
-    action: (app) => app.panel.selectOption('Network', 'Offline'),
+    action: async ({ panel }) => {
+      await panel.selectOption('Network', 'Offline');
+      // The slow reroute may have succeeded during the previous capture.
+      await panel.pressButton('Leave the route');
+    },
     expectedText: navigation.noSignal,
   },
 ];

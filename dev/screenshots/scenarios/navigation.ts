@@ -84,7 +84,11 @@ const failureSteps: Step[] = [
   },
   {
     name: 'navigation-no-signal',
-    action: (app) => app.panel.selectOption('Network', 'Offline'),
+    action: async ({ panel }) => {
+      await panel.selectOption('Network', 'Offline');
+      // The slow reroute may have succeeded during the previous capture.
+      await panel.pressButton('Leave the route');
+    },
     expectedText: navigation.noSignal,
   },
 ];

@@ -60,6 +60,7 @@ export function DrivingMap({
   const vehicleMarker = getVehicleMarker(scene, transition.camera.bearingDeg);
   const [zoom, setZoom] = useMapZoom(transition);
   const { route, turn } = scene;
+  const isTurnArrowVisible = cameraMode !== 'overview' && zoom >= MIN_TURN_ARROW_ZOOM;
   const alternativeLines = route?.alternativeLines;
   const alternativeRoutes = useMemo(
     () => alternativeLines?.map((line) => buildAlternativeRoute(line, mapTheme)) ?? [],
@@ -86,7 +87,7 @@ export function DrivingMap({
         cameraTransition={transition}
         route={route && buildMapRoute(route.line, route.isStale, mapTheme)}
         alternativeRoutes={alternativeRoutes}
-        turnArrow={turn && zoom >= MIN_TURN_ARROW_ZOOM ? buildMapArrow(turn, zoom) : null}
+        turnArrow={turn && isTurnArrowVisible ? buildMapArrow(turn, zoom) : null}
         markers={markers}
         onPress={handlePress}
         onZoomChange={setZoom}
