@@ -96,7 +96,7 @@ const pinSteps: Step[] = [
 
 const oneRouteStep: Step = {
   name: 'destination-one-route',
-  action: (app) => app.selectDestination('Market Square'),
+  action: (app) => app.selectDestination('Café Zoë'),
   expectedText: new RegExp(`^${navigation.arrive}$`),
 };
 

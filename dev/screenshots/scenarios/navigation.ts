@@ -1,7 +1,18 @@
 import { messages } from '../../../src/i18n';
+import { TOAST_DURATION_MS } from '../../../src/services/toastService';
+import type { AppDriver } from '../../browser/automation/appDriver';
 import type { Scenario, Step } from '../scenario';
 
 const { common, map, navigation, recordingControls } = messages;
+
+/** A capture of a moving map can take longer than `TOAST_DURATION_MS`. */
+async function disableToastTimeout({ page }: AppDriver): Promise<void> {
+  await page.evaluate(`{
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs === ${TOAST_DURATION_MS} ? 0 : startTimer(callback, delayMs, ...args);
+  }`);
+}
 
 const guidanceSteps: Step[] = [
   {
@@ -122,28 +133,34 @@ const trackingSteps: Step[] = [
     name: 'navigation-milestone-toast',
     action: async (app) => {
       await app.phone.pressButton(recordingControls.collapse);
-      await app.fastForwardUntil(app.phone.getText(/^(7[2-9]|8\d)%$/));
+      await disableToastTimeout(app);
+      await app.fastForwardUntil(app.phone.getText(navigation.milestoneToast(50)));
     },
-    expectedText: navigation.milestoneToast(80),
+    expectedText: navigation.milestoneToast(50),
+  },
+];
+
+const northUpSteps: Step[] = [
+  {
+    name: 'navigation-north-up',
+    action: async (app, destination) => {
+      await app.startTrip(destination);
+      await app.phone.pressButton(map.showNorthUp);
+    },
+    expectedText: map.showHeadingUp,
   },
   {
     name: 'navigation-arrived',
-    action: (app) => app.fastForwardUntil(app.phone.getText(navigation.arrived)),
+    action: async (app) => {
+      await app.panel.pressButton('Drive the route');
+      await app.setTimeScale(20);
+    },
     expectedText: navigation.arrived,
   },
 ];
 
-const northUpStep: Step = {
-  name: 'navigation-north-up',
-  action: async (app, destination) => {
-    await app.startTrip(destination);
-    await app.phone.pressButton(map.showNorthUp);
-  },
-  expectedText: map.showHeadingUp,
-};
-
 export const navigationScenarios: Scenario[] = [
   { steps: [...guidanceSteps, ...failureSteps] },
   { steps: trackingSteps },
-  { steps: [northUpStep] },
+  { steps: northUpSteps },
 ];

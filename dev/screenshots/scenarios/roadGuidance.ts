@@ -10,9 +10,13 @@ const EXIT_BADGE = /^Exit \d/;
 
 /** Parks the car once `text` is visible, so that the state lasts until the capture. */
 async function driveUntil(app: AppDriver, area: 'phone' | 'car', text: RegExp): Promise<void> {
+  await app.panel.selectOption('Speed, km/h', '30');
   await app.panel.pressButton('Drive the route');
-  await app.fastForwardUntil(app[area].getText(text));
-  await app.panel.pressButton('Park the car');
+  await app.setTimeScale(5);
+  await app[area].waitForText(text);
+  // `pressButton` waits for stable frames, during which the vehicle can pass the maneuver.
+  await app.panel.getButton('Park the car').dispatchEvent('click');
+  await app.setTimeScale(1);
 }
 
 // These states follow the sample town's first trip: lanes, a roundabout, an exit and a tunnel.
@@ -46,19 +50,8 @@ const phoneSteps: Step[] = [
     expectedText: map.speedLimitExceeded,
   },
   {
-    name: 'navigation-roundabout-with-toast',
-    action: async (app) => {
-      await app.panel.selectOption('Speed, km/h', '30');
-      await app.fastForwardUntil(app.phone.getText(/^4[4-9]%$/));
-    },
-    expectedText: navigation.milestoneToast(50),
-  },
-  {
     name: 'navigation-signpost',
-    action: async (app) => {
-      await app.panel.selectOption('Speed, km/h', '50');
-      await driveUntil(app, 'phone', EXIT_BADGE);
-    },
+    action: (app) => driveUntil(app, 'phone', EXIT_BADGE),
     expectedText: EXIT_BADGE,
   },
   {
