@@ -6,7 +6,7 @@ import * as italian from 'n2words/it-IT';
 import * as dutch from 'n2words/nl-NL';
 import * as portuguese from 'n2words/pt-PT';
 
-import { foldWord, WORD } from './tokenize';
+import { foldWord, splitWords, WORD } from './tokenize';
 
 const MAX_NUMBER = 199;
 /** Smaller cardinals are often articles or other words: "un", "dos", "Otto". */
@@ -25,9 +25,13 @@ function listSpellings(number: number): string[] {
   });
 }
 
-const NUMBERS_BY_KEY = new Map(
+/** `wordCount` keeps "de cima" from matching the one word "décima". */
+const SPELLINGS_BY_KEY = new Map(
   Array.from({ length: MAX_NUMBER }, (_, index) => index + 1).flatMap((number) =>
-    listSpellings(number).map((spelling) => [foldWord(spelling), number] as const),
+    listSpellings(number).map(
+      (spelling) =>
+        [foldWord(spelling), { number, wordCount: splitWords(spelling).length }] as const,
+    ),
   ),
 );
 
@@ -40,10 +44,10 @@ export function normalizeNumbers(text: string): string {
   for (const [wordIndex, { index: startOffset }] of words.entries()) {
     if (startOffset < copiedLength) continue;
     for (let count = Math.min(MAX_WORD_COUNT, words.length - wordIndex); count > 0; count--) {
-      const number = NUMBERS_BY_KEY.get(terms.slice(wordIndex, wordIndex + count).join(''));
-      if (number === undefined) continue;
+      const spelling = SPELLINGS_BY_KEY.get(terms.slice(wordIndex, wordIndex + count).join(''));
+      if (!spelling || count > spelling.wordCount) continue;
       const lastWord = words[wordIndex + count - 1];
-      result += text.slice(copiedLength, startOffset) + number;
+      result += text.slice(copiedLength, startOffset) + spelling.number;
       copiedLength = lastWord.index + lastWord[0].length;
       break;
     }
