@@ -14,6 +14,7 @@ export interface SearchScope {
 }
 
 export const CANDIDATE_LIMIT = 64;
+export const PROMINENT_CANDIDATE_LIMIT = 12;
 /** The nearest candidate is not always the best match, so a small `limit` still reads this many. */
 export const MIN_NEAREST_COUNT = 20;
 
@@ -35,7 +36,8 @@ function buildTokenClause({ expansions }: QueryToken, fields: SearchField[]): st
 export function buildTokenClauses(tokens: QueryToken[], fields: SearchField[]): string[] {
   const required = tokens.filter(({ isOptional }) => !isOptional);
   if (required.some(({ expansions }) => expansions.length === 0)) return [];
-  return [...new Set(required.map((token) => buildTokenClause(token, fields)))];
+  // Sorted, so that the same words in another order give the same lookup.
+  return [...new Set(required.map((token) => buildTokenClause(token, fields)))].sort();
 }
 
 /** Returns the most important places that satisfy all `clauses`. */
@@ -52,6 +54,9 @@ export function findCandidates(
   { index, center, limit }: SearchScope,
   clauses: string[],
 ): Candidate[] {
-  if (!center || clauses.length === 0) return findMostImportant(index, clauses);
+  if (!center) return findMostImportant(index, clauses);
+  // Rare matches cost less to list in full than to find by distance.
+  const prominent = findMostImportant(index, clauses, PROMINENT_CANDIDATE_LIMIT);
+  if (prominent.length < PROMINENT_CANDIDATE_LIMIT) return prominent;
   return findNearest(index, clauses.join(' AND '), center, Math.max(limit, MIN_NEAREST_COUNT));
 }

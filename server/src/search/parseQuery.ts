@@ -17,7 +17,7 @@ export interface QueryToken {
   term: string;
   isLast: boolean;
   isOptional: boolean;
-  /** Empty when the index has nothing like the word. */
+  /** Empty when no indexed term matches the word. */
   expansions: Expansion[];
 }
 
@@ -83,7 +83,7 @@ function expandSpellings(index: SearchIndex, term: string, allowPrefix: boolean)
     });
 }
 
-/** Reads "burgerking" as "burger king". */
+/** Parses "burgerking" as "burger king". */
 function expandCompound(index: SearchIndex, term: string): Expansion[] {
   const pairs = Array.from(term.slice(1), (_, offset) => [
     term.slice(0, offset + 1),
@@ -99,7 +99,7 @@ function isNumber(term: string): boolean {
   return /^\d+$/.test(term);
 }
 
-/** Reads "land strasse" as "landstrasse". Returns the terms joined with each neighbor. */
+/** Parses "land strasse" as "landstrasse". Returns the terms joined with each neighbor. */
 function joinNeighbors(terms: string[], wordIndex: number): string[] {
   return [
     terms.slice(Math.max(wordIndex - 1, 0), wordIndex + 1),
@@ -109,7 +109,7 @@ function joinNeighbors(terms: string[], wordIndex: number): string[] {
     .map((pair) => pair.join(''));
 }
 
-/** Reads "kerkpln" as "kerkplein". */
+/** Parses "kerkpln" as "kerkplein". */
 function listSuffixSynonyms(term: string): string[] {
   const minHeadLength = Math.max(MIN_COMPOUND_HEAD_LENGTH, term.length - MAX_ABBREVIATION_LENGTH);
   const variants: string[] = [];
@@ -123,13 +123,13 @@ function listSuffixSynonyms(term: string): string[] {
 
 /** Covers the languages without a list of abbreviations, through the region's own street names. */
 function listStreetTypes(index: SearchIndex, term: string, isLast: boolean): string[] {
-  // A last word with a vowel, such as "pa", is more likely unfinished than short for "place".
+  // A last word with a vowel, such as "pa", is more likely a prefix than an abbreviation of "place".
   if (isLast && /.[aeiou]/.test(term)) return [];
   if (term.length < 2 || term.length > MAX_ABBREVIATION_LENGTH || isStopWord(term)) return [];
   return index.streetTypes.filter((streetType) => isContraction(term, streetType));
 }
 
-/** Reads "nw" and "northwest" as "north west". */
+/** Parses "nw" and "northwest" as "north west". */
 function expandSplitDirections(index: SearchIndex, terms: string[]): Expansion[] {
   return terms
     .map((term) => /^(north|south)(east|west)$/.exec(term)?.slice(1) ?? [])
@@ -193,7 +193,7 @@ function expandTypos(index: SearchIndex, token: QueryToken): Expansion[] {
     return isLast || isSyllable(word) ? [] : expandPrefix(index, term, 1);
   }
 
-  const variants = generateTypoVariants(word);
+  const variants = generateTypoVariants(word).filter((variant) => variant !== term);
   const corrections = expandExact(index, variants, TYPO_QUALITY);
   const isUnknown = corrections.length === 0 && expansions.length === 0;
   if (!isUnknown || !isLast || word.length < MIN_TYPO_PREFIX_LENGTH) return corrections;
@@ -203,7 +203,7 @@ function expandTypos(index: SearchIndex, token: QueryToken): Expansion[] {
     .slice(0, MAX_EXPANSION_COUNT);
 }
 
-/** Returns `query` with each word also matching the terms that are one typo away. */
+/** Returns `query` with each word also matching the terms that are at edit distance 1. */
 export function addTypoExpansions(index: SearchIndex, query: Query): Query {
   const unknownTokens = query.tokens.filter(({ expansions }) => expansions.length === 0);
   if (unknownTokens.length > MAX_UNKNOWN_WORD_COUNT) return query;

@@ -81,16 +81,16 @@ function removeTrailingUnits(text: string): string[] {
   return variants.slice(1);
 }
 
-/** Returns the readings of `text` without a flat, floor or building name, most likely first. */
+/** Returns the variants of `text` without a flat, floor or building name, most likely first. */
 export function listVariantsWithoutUnit(text: string): string[] {
-  const tails = Array.from(text.matchAll(ADDRESS_START), ({ index }) => text.slice(index)).slice(
+  const suffixes = Array.from(text.matchAll(ADDRESS_START), ({ index }) => text.slice(index)).slice(
     0,
     MAX_UNIT_COUNT,
   );
-  return [...new Set([...tails, ...[text, ...tails].flatMap(removeTrailingUnits)])];
+  return [...new Set([...suffixes, ...[text, ...suffixes].flatMap(removeTrailingUnits)])];
 }
 
-/** Returns each way to read `text` as "SUBJECT near LOCATION", longest location first. */
+/** Returns each split of `text` into "SUBJECT near LOCATION", longest location first. */
 export function splitAtNear(text: string): { subject: string; location: string }[] {
   return Array.from(text.matchAll(NEAR_KEYWORD), ({ 0: keyword, index }) => ({
     subject: text.slice(0, index),

@@ -21,7 +21,7 @@ function isPointOfInterest({ candidate: { place, importance } }: Result): boolea
 }
 
 /** "alb" covers the one word of "Alba", but is as likely to start "Albert Heijn". */
-function isUnfinishedWord({ candidate, match }: Result): boolean {
+function isSingleWordPrefix({ candidate, match }: Result): boolean {
   return match.inexactWordCount > 0 && !match.usesContext && candidate.terms.names[0]?.length === 1;
 }
 
@@ -44,7 +44,7 @@ function isFacility({ candidate: { place, importance }, source }: Result): boole
 /** When the best result is a branch of a chain, "Spar Express" matches as well as "Spar" does. */
 function findBranches(results: Result[]): Set<Result> {
   const best = results.find((result) => !isFacility(result));
-  if (best?.source !== 'name' || !isPointOfInterest(best) || isUnfinishedWord(best)) {
+  if (best?.source !== 'name' || !isPointOfInterest(best) || isSingleWordPrefix(best)) {
     return new Set();
   }
   if (best.match.inexactWordCount > results[0].match.inexactWordCount) return new Set();
@@ -55,15 +55,17 @@ function findBranches(results: Result[]): Set<Result> {
       result.match.nameCoverage > 0 &&
       result.match.queryQuality > best.match.queryQuality - QUALITY_TOLERANCE,
   );
-  const namesakes = peers.filter(({ match }) => match.nameCoverage === 1);
+  const wholeNamePeers = peers.filter(({ match }) => match.nameCoverage === 1);
   const { kind, name } = best.candidate.place;
   const similarCount = peers.filter(
     ({ candidate: { place } }) => place.kind === kind || place.name === name,
   ).length;
   const isProminent = best.candidate.importance >= MIN_PROMINENT_IMPORTANCE;
-  const isChain = namesakes.length > 1 || (similarCount >= MIN_BRANCH_COUNT && !isProminent);
+  const isChain = wholeNamePeers.length > 1 || (similarCount >= MIN_BRANCH_COUNT && !isProminent);
   if (!isChain) return new Set();
-  const categories = new Set([best, ...namesakes].map(({ candidate }) => candidate.place.category));
+  const categories = new Set(
+    [best, ...wholeNamePeers].map(({ candidate }) => candidate.place.category),
+  );
   return new Set(peers.filter(({ candidate }) => categories.has(candidate.place.category)));
 }
 
@@ -73,20 +75,20 @@ function getMatchClass(result: Result, resultIndex: number): string {
   if (source === 'kind' || source === 'relatedKind') return source;
 
   const { importance, place } = candidate;
-  const isUnfinished = match.inexactWordCount > 0;
-  const isWholeName = match.nameCoverage === 1 && !isUnfinishedWord(result);
+  const isInexact = match.inexactWordCount > 0;
+  const isWholeName = match.nameCoverage === 1 && !isSingleWordPrefix(result);
   const isProminent =
     place.category !== 'street' &&
-    importance >= (isUnfinished && !isWholeName ? MIN_TOWN_IMPORTANCE : MIN_PROMINENT_IMPORTANCE) &&
+    importance >= (isInexact && !isWholeName ? MIN_TOWN_IMPORTANCE : MIN_PROMINENT_IMPORTANCE) &&
     (isExactMatch(result) || resultIndex < MAX_PROMINENT_COUNT);
   const prominence = isProminent ? Math.floor(importance * 10) : importance < MAX_MINOR_IMPORTANCE;
-  const startsUnfinishedName = isUnfinished && result.isNamePrefix === true;
+  const isInexactNamePrefix = isInexact && result.isNamePrefix === true;
   const usesContext = match.usesContext === true;
   return [
     source,
     match.inexactWordCount,
     isWholeName,
-    startsUnfinishedName,
+    isInexactNamePrefix,
     usesContext,
     prominence,
   ].join();

@@ -17,7 +17,7 @@ export interface NameMatch {
 
 export interface Result {
   candidate: Candidate;
-  /** What found the place: its name, its name one typo away, a part of the query, or its kind. */
+  /** What found the place: its name, its name at edit distance 1, a part of the query, or its kind. */
   source: 'name' | 'mistypedName' | 'partialQuery' | 'kind' | 'relatedKind';
   match: NameMatch;
   /** The name starts with the query. */
@@ -63,7 +63,7 @@ function sumTermWeights(terms: string[]): number {
 }
 
 /** In "5 5 avenue" the street has one of the numbers, so the other one is still unmatched. */
-function isSurplusNumber({ tokens }: Query, tokenIndex: number, nameTerms: string[]): boolean {
+function isExcessNumber({ tokens }: Query, tokenIndex: number, nameTerms: string[]): boolean {
   const { term } = tokens[tokenIndex];
   if (!/^\d/.test(term)) return false;
   const earlierCount = tokens.slice(0, tokenIndex).filter((token) => token.term === term).length;
@@ -80,7 +80,7 @@ function matchName(query: Query, nameTerms: string[], contextQualities: number[]
   let inexactWordCount = 0;
   let usesContext = false;
   for (const [tokenIndex, token] of query.tokens.entries()) {
-    const match = matchToken(token, isSurplusNumber(query, tokenIndex, nameTerms) ? [] : nameTerms);
+    const match = matchToken(token, isExcessNumber(query, tokenIndex, nameTerms) ? [] : nameTerms);
     const weight = token.isOptional ? STOP_WORD_WEIGHT : 1;
     matchedTerms.push(...match.terms);
     const contextQuality = contextQualities[tokenIndex] * CONTEXT_FACTOR;

@@ -54,7 +54,8 @@ const QUERIES = {
   ),
   phrasesByKeys: selectJsonArray(
     'phrase_json',
-    'kind_phrases WHERE key IN (SELECT value FROM json_each(?1))',
+    `(SELECT DISTINCT phrase_json FROM json_each(?1) CROSS JOIN kind_phrases
+      ON kind_phrases.key = value ORDER BY kind_phrases.key)`,
   ),
   phrasesByPrefix: selectJsonArray(
     'phrase_json',
@@ -82,6 +83,8 @@ export class SearchIndex {
   readonly streetTypes: string[];
   private readonly database: Database.Database;
   private readonly statements: Record<string, Database.Statement>;
+  /** The JSON result of each lookup in the running `runWithCache` call. */
+  private resultCache?: Map<string, string>;
 
   constructor(databasePath: string) {
     // libsql ignores its `readonly` option. `immutable` also skips file locks.
@@ -91,6 +94,19 @@ export class SearchIndex {
       Object.entries(QUERIES).map(([name, sql]) => [name, this.database.prepare(sql).raw()]),
     );
     this.streetTypes = this.runQuery('streetTypes', []);
+  }
+
+  /**
+   * Calls the synchronous `search`, and runs each distinct lookup in it once. The variants of one
+   * text repeat most lookups, and one for common terms that rarely co-occur scans their whole lists.
+   */
+  runWithCache<Value>(search: () => Value): Value {
+    this.resultCache = new Map();
+    try {
+      return search();
+    } finally {
+      this.resultCache = undefined;
+    }
   }
 
   /** Returns the `limit` most important matches of an FTS5 expression. */
@@ -159,7 +175,7 @@ export class SearchIndex {
   }
 
   filterKnownTerms(terms: string[]): string[] {
-    return this.runQuery('knownTerms', [JSON.stringify(terms)]);
+    return terms.length > 0 ? this.runQuery('knownTerms', [JSON.stringify(terms)]) : [];
   }
 
   filterKnownPrefixes(prefixes: string[]): string[] {
@@ -175,7 +191,10 @@ export class SearchIndex {
     name: keyof typeof QUERIES,
     parameters: (string | number | bigint)[],
   ): Row[] {
-    const [json] = this.statements[name].get(parameters) as [string];
+    const cacheKey = [name, ...parameters].join('\n');
+    const json =
+      this.resultCache?.get(cacheKey) ?? (this.statements[name].get(parameters) as [string])[0];
+    this.resultCache?.set(cacheKey, json);
     return JSON.parse(json);
   }
 }

@@ -9,7 +9,7 @@ const LEADING_PHRASE = /^\s*(?:(?:corner|junction|intersection) of|corner|cnr\.?
 const MAX_SEPARATOR_COUNT = 2;
 const MAX_UNSEPARATED_WORD_COUNT = 4;
 const MIN_UNSEPARATED_COVERAGE = 0.8;
-/** Puts a junction above the places that only lie in one of its streets. */
+/** Puts a junction above the places that are only located in one of its streets. */
 const JUNCTION_BONUS = 0.6;
 /** Below this, a word of the query is missing from the street. */
 const MIN_STREET_QUALITY = 0.7;

@@ -17,21 +17,21 @@ import { generateTypoVariants } from './spelling';
 import { getPhraseKey } from './tokenize';
 import { isStopWord } from './vocabulary';
 
-/** A query read as a kind of place and, as in "shell petrol vaduz", the words that narrow it. */
-interface KindReading {
+/** A query parsed as a kind of place and, as in "shell petrol vaduz", the words that narrow it. */
+interface KindQuery {
   phrases: KindPhrase[];
   /** How closely the query has the phrases, from 0 to 1. */
   quality: number;
   otherTokens: QueryToken[];
 }
 
-const MAX_READING_COUNT = 2;
+const MAX_KIND_QUERY_COUNT = 2;
 const MIN_PREFIX_LENGTH = 4;
 const MAX_COMPLETION_COUNT = 200;
 const MIN_TYPO_LENGTH = 5;
 const MAX_TYPO_LENGTH = 32;
 
-// These stand for the name coverage and bonus of `scoreCandidate`, which total 1.4 for an exact
+// These replace the name coverage and bonus of `scoreCandidate`, which total 1.4 for an exact
 // name. "fuel" lists fuel stations above a café named Fuel, but "library" lists a bar so named first.
 const DRIVER_STOP_SCORE = 1.65;
 const KIND_SCORE = 1.1;
@@ -40,7 +40,7 @@ const NARROWING_NAME_WEIGHT = 0.2;
 const WEAK_KIND_SCORE = 0.3;
 
 /** Returns the longest phrases that start or end the query. */
-function readWholePhrases({ index }: SearchScope, { tokens }: Query): KindReading[] {
+function parseWholePhrases({ index }: SearchScope, { tokens }: Query): KindQuery[] {
   const spans = tokens.flatMap((_, otherCount) => {
     const phraseTokens = [tokens.slice(otherCount), tokens.slice(0, tokens.length - otherCount)];
     return phraseTokens.slice(0, otherCount === 0 ? 1 : 2).map((spanTokens) => ({
@@ -49,7 +49,7 @@ function readWholePhrases({ index }: SearchScope, { tokens }: Query): KindReadin
     }));
   });
   const knownPhrases = index.findPhrasesByKeys(spans.map(({ key }) => key));
-  const readings = spans
+  const kindQueries = spans
     .map(({ key, otherTokens }) => {
       return {
         phrases: knownPhrases.filter((phrase) => phrase.key === key),
@@ -58,14 +58,14 @@ function readWholePhrases({ index }: SearchScope, { tokens }: Query): KindReadin
       };
     })
     .filter(({ phrases }) => phrases.length > 0);
-  return readings.slice(0, readings[0]?.otherTokens.length === 0 ? 1 : MAX_READING_COUNT);
+  return kindQueries.slice(0, kindQueries[0]?.otherTokens.length === 0 ? 1 : MAX_KIND_QUERY_COUNT);
 }
 
-function readUnfinishedPhrase(
+function parsePhrasePrefix(
   { index }: SearchScope,
   { key }: Query,
   isAccepted: (phrase: KindPhrase) => boolean,
-): KindReading[] {
+): KindQuery[] {
   if (key.length < MIN_PREFIX_LENGTH) return [];
   const phrases = index.findPhrasesByPrefix(key, MAX_COMPLETION_COUNT).filter(isAccepted);
   if (phrases.length === 0) return [];
@@ -76,7 +76,7 @@ function readUnfinishedPhrase(
   return [{ phrases, quality, otherTokens: [] }];
 }
 
-function scoreKind({ phrases, quality }: KindReading, candidate: Candidate): Result {
+function scoreKind({ phrases, quality }: KindQuery, candidate: Candidate): Result {
   const [{ isName, isDriverStop }] = phrases;
   if (quality < 1) {
     const match = { queryQuality: quality, nameCoverage: 0, inexactWordCount: 1 };
@@ -93,7 +93,7 @@ function scoreKind({ phrases, quality }: KindReading, candidate: Candidate): Res
 }
 
 /** The kind and the other words count equally for the quality of the match. */
-function scoreNarrowedKind({ phrases, otherTokens }: KindReading, candidate: Candidate): Result {
+function scoreNarrowedKind({ phrases, otherTokens }: KindQuery, candidate: Candidate): Result {
   const otherQuery = createQuery(otherTokens);
   const contextMatch = matchContext(otherQuery, candidate);
   // In "fuel vaduz", "Avia Vaduz" matches no better than the other stations of that town.
@@ -115,39 +115,39 @@ function scoreNarrowedKind({ phrases, otherTokens }: KindReading, candidate: Can
   };
 }
 
-function searchReading(scope: SearchScope, reading: KindReading): Result[] {
-  const kindTerms = new Set(reading.phrases.flatMap((phrase) => phrase.kindTerms));
+function searchKindQuery(scope: SearchScope, kindQuery: KindQuery): Result[] {
+  const kindTerms = new Set(kindQuery.phrases.flatMap((phrase) => phrase.kindTerms));
   const kindClause = buildTermsClause([...kindTerms], 'kind');
-  if (reading.otherTokens.length === 0) {
-    return findCandidates(scope, [kindClause]).map((candidate) => scoreKind(reading, candidate));
+  if (kindQuery.otherTokens.length === 0) {
+    return findCandidates(scope, [kindClause]).map((candidate) => scoreKind(kindQuery, candidate));
   }
-  const otherClauses = buildTokenClauses(reading.otherTokens, ['name', 'context']);
+  const otherClauses = buildTokenClauses(kindQuery.otherTokens, ['name', 'context']);
   // "farmácia da" is the start of a name.
-  const isUnfinished = reading.otherTokens.every(({ term }) => isStopWord(term));
-  if (otherClauses.length === 0 || isUnfinished) return [];
+  const isNamePrefix = kindQuery.otherTokens.every(({ term }) => isStopWord(term));
+  if (otherClauses.length === 0 || isNamePrefix) return [];
   return findCandidates(scope, [kindClause, ...otherClauses]).map((candidate) =>
-    scoreNarrowedKind(reading, candidate),
+    scoreNarrowedKind(kindQuery, candidate),
   );
 }
 
 /** Finds the places of a kind that `query` names in any language, or starts to name in English. */
 export function searchKinds(scope: SearchScope, query: Query): Result[] {
-  const readings = readWholePhrases(scope, query);
-  if (readings[0]?.otherTokens.length !== 0) {
-    readings.push(
-      ...readUnfinishedPhrase(scope, query, ({ isName, isEnglish }) => isName && isEnglish),
+  const kindQueries = parseWholePhrases(scope, query);
+  if (kindQueries[0]?.otherTokens.length !== 0) {
+    kindQueries.push(
+      ...parsePhrasePrefix(scope, query, ({ isName, isEnglish }) => isName && isEnglish),
     );
   }
-  return readings.flatMap((reading) => searchReading(scope, reading));
+  return kindQueries.flatMap((kindQuery) => searchKindQuery(scope, kindQuery));
 }
 
 /** Finds the places of a kind whose name, in any language, `query` starts or has with one typo. */
 export function searchMistypedKind(scope: SearchScope, query: Query): Result[] {
   if (query.key.length < MIN_TYPO_LENGTH || query.key.length > MAX_TYPO_LENGTH) return [];
-  const readings = readUnfinishedPhrase(scope, query, ({ isName }) => isName);
+  const kindQueries = parsePhrasePrefix(scope, query, ({ isName }) => isName);
   const phrases = scope.index
     .findPhrasesByKeys(generateTypoVariants(query.text))
     .filter(({ isName }) => isName);
-  if (phrases.length > 0) readings.push({ phrases, quality: TYPO_QUALITY, otherTokens: [] });
-  return readings.flatMap((reading) => searchReading(scope, reading));
+  if (phrases.length > 0) kindQueries.push({ phrases, quality: TYPO_QUALITY, otherTokens: [] });
+  return kindQueries.flatMap((kindQuery) => searchKindQuery(scope, kindQuery));
 }

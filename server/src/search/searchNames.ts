@@ -4,6 +4,7 @@ import {
   findCandidates,
   findMostImportant,
   MIN_NEAREST_COUNT,
+  PROMINENT_CANDIDATE_LIMIT,
   type SearchScope,
 } from './findCandidates';
 import type { Candidate } from './indexSchema';
@@ -20,14 +21,13 @@ import { generateTypoVariants } from './spelling';
 import { isSyllable } from './tokenize';
 
 const KEY_CANDIDATE_LIMIT = 20;
-const PROMINENT_CANDIDATE_LIMIT = 12;
 const MIN_NAME_TYPO_LENGTH = 2;
 const MAX_NAME_TYPO_LENGTH = 48;
 const MAX_NAME_TYPO_KEY_LENGTH = 96;
 const MIN_PARTIAL_MATCH_COVERAGE = 0.65;
 const HOUSE_NUMBER_PART = /\d|^(.|no|nr|bis|ter)$/;
 
-/** Drops places that only lie in the queried street or town, and houses without a queried number. */
+/** Excludes places that match only in their context, and houses if `query` has no number. */
 function scoreCandidates(query: Query, candidates: Candidate[]): Result[] {
   const hasNumber = /\d/.test(query.key);
   const distinctCandidates = new Map(candidates.map((candidate) => [candidate.id, candidate]));
@@ -42,7 +42,7 @@ function scoreCandidates(query: Query, candidates: Candidate[]): Result[] {
   });
 }
 
-/** Leaves out the many places that only lie in a queried street or town. */
+/** Excludes the many places that are only located in a queried street or town. */
 function buildPartlyNamedClauses(tokens: QueryToken[]): string[] {
   const nameClauses = buildTokenClauses(tokens, ['name']);
   if (nameClauses.length <= 1) return nameClauses;
@@ -60,19 +60,30 @@ function buildNumberedClauses(tokens: QueryToken[]): string[] | undefined {
   ];
 }
 
+/** Returns every place that has all `tokens`, or undefined when they are too many to score. */
+function findAllMatches(scope: SearchScope, tokens: QueryToken[]): Candidate[] | undefined {
+  const limit = scope.center ? PROMINENT_CANDIDATE_LIMIT : CANDIDATE_LIMIT;
+  const clauses = buildTokenClauses(tokens, ['name', 'context']);
+  const candidates = findMostImportant(scope.index, clauses, limit);
+  return candidates.length < limit ? candidates : undefined;
+}
+
 function findByImportance(index: SearchIndex, { tokens }: Query): Candidate[] {
   const candidates = findMostImportant(index, buildTokenClauses(tokens, ['name', 'context']));
   if (candidates.length < CANDIDATE_LIMIT) return candidates;
-  // The places that lie in a town or street can fill the limit before those named after it.
+  // The places located in a town or street can fill the limit before those named after it.
   return candidates.concat(findMostImportant(index, buildTokenClauses(tokens, ['name'])));
 }
 
-/** Returns the nearest matches, and the few important ones that can outrank them from afar. */
+/** Returns the nearest matches, and a few important ones that can outrank them at any distance. */
 function findByDistance(scope: SearchScope, { tokens }: Query): Candidate[] {
+  const allMatches = findAllMatches(scope, tokens);
+  if (allMatches) return allMatches;
+
   const clauses = buildNumberedClauses(tokens) ?? buildPartlyNamedClauses(tokens);
   const prominent = findMostImportant(scope.index, clauses, PROMINENT_CANDIDATE_LIMIT);
   if (prominent.length === PROMINENT_CANDIDATE_LIMIT) {
-    // A match costs more with each word, and the places that have several lie far apart anyway.
+    // A match costs more with each word, and the places that have several words are sparse.
     const limit = clauses.length > 1 ? MIN_NEAREST_COUNT : scope.limit;
     return prominent.concat(findCandidates({ ...scope, limit }, clauses));
   }
@@ -91,7 +102,7 @@ export function searchAllWords(scope: SearchScope, query: Query): Result[] {
   ]);
 }
 
-/** Finds whole names one typo away, including a typo at a space or one that forms a real word. */
+/** Finds whole names at edit distance 1, also if the typo is at a space or forms a real word. */
 export function searchMistypedName({ index }: SearchScope, query: Query): Result[] {
   const { length } = query.text;
   if (length < MIN_NAME_TYPO_LENGTH || length > MAX_NAME_TYPO_LENGTH) return [];
@@ -112,7 +123,7 @@ function searchWithoutTokens(
 ): Result[] {
   const candidates = ignoredGroups.flatMap((ignoredTokens) => {
     const tokens = query.tokens.filter((token) => !ignoredTokens.includes(token));
-    return findCandidates(scope, buildPartlyNamedClauses(tokens));
+    return findAllMatches(scope, tokens) ?? findCandidates(scope, buildPartlyNamedClauses(tokens));
   });
   return scoreCandidates(query, candidates)
     .filter(({ candidate, match }) => {

@@ -144,7 +144,7 @@ describe('near a locality', () => {
     expect(searchBestNames(`fuel ${phrase} near Vaduz`)).toEqual(['Rheinblick', 'Avia Nord']);
   });
 
-  it('ignores a locality that the region lacks', () => {
+  it('ignores a locality that is not in the index', () => {
     expect(searchBestNames('fuel near Lost Atlantis')).toEqual(['Avia Nord', 'Rheinblick']);
   });
 });

@@ -16,7 +16,7 @@ interface LocatedText {
 
 const MAX_LOCATION_WORD_COUNT = 3;
 
-/** Reads "fuel near Lombok". */
+/** Parses "fuel near Lombok". */
 function splitNearLocality(index: SearchIndex, text: string): LocatedText | undefined {
   return splitAtNear(text).flatMap(({ subject, location }) => {
     const center = index.findLocality(getNameKey(location));
@@ -32,14 +32,14 @@ function findPlace(
   return rankResults(searchText(scope, text).filter(isAccepted), scope.center, 1)[0];
 }
 
-/** Reads "parking near Central Station". */
+/** Parses "parking near Central Station". */
 function splitNearPlace(scope: SearchScope, text: string): LocatedText | undefined {
   const [parts] = splitAtNear(text);
   const center = parts && findPlace(scope, parts.location, hasEveryWord);
   return center && { subject: parts.subject, center };
 }
 
-/** Reads "spar lombok", and "fuel biltstraat" where that street has no fuel station. */
+/** Parses "spar lombok", and "fuel biltstraat" where that street has no fuel station. */
 function splitTrailingLocation(scope: SearchScope, text: string): LocatedText | undefined {
   // With a house number, the same street in another town would be wrong.
   if (/\d/.test(text)) return undefined;
@@ -72,8 +72,7 @@ function hasEveryWord({ source }: Result): boolean {
   return source !== 'partialQuery';
 }
 
-/** Returns up to `limit` places for `query` as a person typed it, best first. */
-export function searchPlaces(index: SearchIndex, query: string, limit: number): Place[] {
+function searchQuery(index: SearchIndex, query: string, limit: number): Place[] {
   const { subject = query, center } = splitNearLocality(index, query) ?? {};
   const text = removeProximityPhrase(subject);
   const typedLocality = splitNearLocality(index, text);
@@ -91,4 +90,9 @@ export function searchPlaces(index: SearchIndex, query: string, limit: number): 
   const [unknownLocation] = results.length === 0 ? splitAtNear(text).slice(-1) : [];
   if (unknownLocation) results.push(...searchText(scope, unknownLocation.subject));
   return rankResults(results, center, limit);
+}
+
+/** Returns up to `limit` places for `query` as a person typed it, best first. */
+export function searchPlaces(index: SearchIndex, query: string, limit: number): Place[] {
+  return index.runWithCache(() => searchQuery(index, query, limit));
 }

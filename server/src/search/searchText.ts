@@ -18,11 +18,11 @@ import {
   searchWithoutWord,
 } from './searchNames';
 
-type ReadingSearcher = (text: string) => Result[];
+type VariantSearcher = (text: string) => Result[];
 
-// These bound the work for a text whose commas, numbers and units multiply its readings.
-const MAX_TOLERANT_READING_COUNT = 6;
-const MAX_UNIT_READING_COUNT = 12;
+// These bound the work for a text whose commas, numbers and units multiply its variants.
+const MAX_FUZZY_VARIANT_COUNT = 6;
+const MAX_UNIT_VARIANT_COUNT = 12;
 /** A text with this many matches as typed is not searched for typos. */
 const SUFFICIENT_MATCH_COUNT = 10;
 const MIN_STREET_COVERAGE = 0.65;
@@ -63,8 +63,8 @@ function searchNamesAndKinds(scope: SearchScope, query: Query): Result[] {
   return [...nameResults, ...kindResults];
 }
 
-/** Each looser interpretation of `text` runs only when the stricter ones found too little. */
-function searchTolerantly(scope: SearchScope, text: string): Result[] {
+/** Each fallback pass runs only when the stricter passes return too few results. */
+function searchWithFallbacks(scope: SearchScope, text: string): Result[] {
   const query = parseQuery(scope.index, text);
   if (query.tokens.length === 0) return [];
 
@@ -105,18 +105,18 @@ function searchStreetAddress(scope: SearchScope, text: string): Result[] {
   return [...results, ...(houses.length > 0 ? houses : partialResults.filter(isStreetOrHouse))];
 }
 
-function limitCalls(maxCallCount: number, searchOnce: ReadingSearcher): ReadingSearcher {
+function limitCalls(maxCallCount: number, searchVariant: VariantSearcher): VariantSearcher {
   let callCount = 0;
-  return (text) => (++callCount > maxCallCount ? [] : searchOnce(text));
+  return (text) => (++callCount > maxCallCount ? [] : searchVariant(text));
 }
 
 /** A postal address has parts that the index often lacks: a postcode, a state, a country. */
-function searchPostalAddress(searchOnce: ReadingSearcher, address: string): Result[] {
+function searchPostalAddress(searchVariant: VariantSearcher, address: string): Result[] {
   for (const text of listAddressPrefixes(removeCountry(address))) {
-    const results = searchOnce(text);
+    const results = searchVariant(text);
     const textWithoutPostcode = removePostcode(text);
     if (textWithoutPostcode !== text && !results.some(isWholeNameMatch)) {
-      results.push(...searchOnce(textWithoutPostcode));
+      results.push(...searchVariant(textWithoutPostcode));
     }
     if (results.length > 0) return results;
   }
@@ -124,12 +124,12 @@ function searchPostalAddress(searchOnce: ReadingSearcher, address: string): Resu
 }
 
 /** The index has each numbered street under its mapped name and under that name in digits. */
-function searchNumberForms(searchOnce: ReadingSearcher, text: string): Result[] {
-  const results = searchPostalAddress(searchOnce, text);
+function searchNumberForms(searchVariant: VariantSearcher, text: string): Result[] {
+  const results = searchPostalAddress(searchVariant, text);
   const textInDigits = normalizeNumbers(text);
   // A lone number would match every house.
   if (textInDigits === text || !/\p{L}/u.test(textInDigits)) return results;
-  const digitResults = searchPostalAddress(searchOnce, textInDigits).filter(
+  const digitResults = searchPostalAddress(searchVariant, textInDigits).filter(
     ({ candidate: { place }, match }) => place.category === 'street' || match.nameCoverage === 1,
   );
   return [...results, ...digitResults];
@@ -137,17 +137,17 @@ function searchNumberForms(searchOnce: ReadingSearcher, text: string): Result[] 
 
 /** Returns the places that match `text`, unordered and with duplicates. */
 export function searchText(scope: SearchScope, text: string): Result[] {
-  const searchReading = limitCalls(MAX_TOLERANT_READING_COUNT, (reading) =>
-    searchTolerantly(scope, reading),
+  const searchVariant = limitCalls(MAX_FUZZY_VARIANT_COUNT, (variant) =>
+    searchWithFallbacks(scope, variant),
   );
-  const results = searchNumberForms(searchReading, text);
+  const results = searchNumberForms(searchVariant, text);
 
-  const searchUnitReading = limitCalls(MAX_UNIT_READING_COUNT, (reading) =>
-    searchStreetAddress(scope, reading),
+  const searchUnitVariant = limitCalls(MAX_UNIT_VARIANT_COUNT, (variant) =>
+    searchStreetAddress(scope, variant),
   );
   for (const variant of listVariantsWithoutUnit(text)) {
     if (results.some(isWholeNameMatch)) break;
-    const addresses = searchNumberForms(searchUnitReading, variant);
+    const addresses = searchNumberForms(searchUnitVariant, variant);
     if (addresses.some(isWholeNameMatch)) return addresses;
     results.push(...addresses);
   }

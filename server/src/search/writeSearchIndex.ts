@@ -84,7 +84,7 @@ function insertPlaces(database: Database.Database, places: IndexedPlace[], first
     firstId + index,
     formatPlaceTokens(place, candidates[index]),
   ]);
-  // Addresses get no name key: a number one typo away is another house.
+  // Addresses get no name key: a number at edit distance 1 is another house.
   const keyRows = candidates
     .filter(({ place }, index) => place.category !== 'address' && !places[index].junctionStreets)
     .flatMap(({ id, terms }) => terms.names.map((nameTerms) => [nameTerms.join(''), id]));
@@ -102,7 +102,7 @@ function insertPlaces(database: Database.Database, places: IndexedPlace[], first
   insertRows(database, 'terms', termRows);
 }
 
-/** FTS5 starts a new segment whenever a rowid is lower than the last, so rows go in by code. */
+/** FTS5 starts a new segment whenever a rowid is lower than the last, so rows are inserted in code order. */
 function insertSpatialTokens(database: Database.Database, places: Place[]): void {
   const zCodes = Float64Array.from(places, encodeZCode);
   const placeIndexes = Uint32Array.from(places.keys()).sort(
