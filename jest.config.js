@@ -10,6 +10,7 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/screens/mockNativeModules.ts',
     ],
+    setupFilesAfterEnv: ['<rootDir>/test/screens/limitStackTraces.ts'],
     // Metro bundles these packages from source. Their CommonJS builds break worklet closures and
     // give each entry point its own gesture registry.
     moduleNameMapper: {
@@ -28,5 +29,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 120_000,
+  maxWorkers: '100%',
+  testTimeout: 30_000,
 };

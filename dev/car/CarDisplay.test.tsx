@@ -53,7 +53,7 @@ it('draws the subscribe message without a map', async () => {
   await renderConnectedCar({ isSubscribed: false });
 
   expect(screen.getByText('Subscribe on your phone to use the car display')).toBeOnTheScreen();
-  expect(screen.queryByTestId('map')).toBeNull();
+  expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
 });
 
 it('draws the route of the selected destination', async () => {

@@ -56,7 +56,7 @@ describe('statistics', () => {
 
   it('shows no chip when the log has one drive', async () => {
     await renderSummary();
-    expect(screen.queryByText(/Longest|Quickest/)).toBeNull();
+    expect(screen.queryByText(/Longest|Quickest/)).not.toBeOnTheScreen();
   });
 });
 
@@ -68,7 +68,7 @@ describe('time without GPS', () => {
 
   it('is not shown at 60 s', async () => {
     await renderSummary({ noSignalS: 60 });
-    expect(screen.queryByText(/No GPS/)).toBeNull();
+    expect(screen.queryByText(/No GPS/)).not.toBeOnTheScreen();
   });
 });
 

@@ -155,7 +155,7 @@ describe('deleting', () => {
     await renderAppWithDrives(buildDrives(2));
     await swipeRow(/1\.00 km/);
     await doubleTapButtons('Delete', /2\.00 km/);
-    expect(screen.queryByText('Drive summary')).toBeNull();
+    expect(screen.queryByText('Drive summary')).not.toBeOnTheScreen();
   });
 
   it('opens a row that is tapped a second after Delete', async () => {
@@ -184,7 +184,7 @@ describe('deleting', () => {
     await renderAppWithDrives(buildDrives(2));
     await deleteByScreenReader(/1\.00 km/);
     await advanceTime(5000);
-    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   });
 
   it('keeps the drives when Clear history is cancelled', async () => {

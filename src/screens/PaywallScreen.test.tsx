@@ -32,7 +32,7 @@ describe('plans', () => {
     await openPaywall();
     const intro = within(screen.UNSAFE_getAllByType(ScrollView).at(-1));
     expect(intro.getByText('Turn-by-turn on your themed map')).toBeOnTheScreen();
-    expect(intro.queryAllByRole('radio')).toEqual([]);
+    expect(intro.queryByRole('radio')).not.toBeOnTheScreen();
   });
 
   it('shows the active status when the refresh finds a subscription', async () => {
@@ -107,7 +107,7 @@ describe('purchase', () => {
     jest.spyOn(app.billing, 'getEntitlement').mockRejectedValueOnce(new Error('connection reset'));
     await pressButton('Subscribe');
     expect(screen.getByText('Checking your subscription')).toBeOnTheScreen();
-    expect(screen.queryAllByRole('radio')).toEqual([]);
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
     await advanceTime(10_000);
     expect(screen.getByText('Pacenote Car is active')).toBeOnTheScreen();
   });

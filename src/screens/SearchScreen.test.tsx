@@ -141,7 +141,7 @@ it('removes the locality chip when it is pressed', async () => {
 
   await pressButton('Remove “near Lombok” from the search');
 
-  expect(screen.queryByText('near Lombok')).toBeNull();
+  expect(screen.queryByText('near Lombok')).not.toBeOnTheScreen();
 });
 
 it('opens the destination sheet for a geo: link received on another tab', async () => {

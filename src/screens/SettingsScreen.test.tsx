@@ -34,7 +34,7 @@ describe('map theme', () => {
   it('requests a failed preview tile again when Settings is reopened', async () => {
     await renderSettings();
     fireEvent(screen.getByTestId('preview-tile-paper'), 'error');
-    expect(screen.queryByTestId('preview-tile-paper')).toBeNull();
+    expect(screen.queryByTestId('preview-tile-paper')).not.toBeOnTheScreen();
     await openTab('Log');
     await openTab('Settings');
     expect(screen.getByTestId('preview-tile-paper')).toBeOnTheScreen();

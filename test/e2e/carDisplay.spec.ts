@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { test } from './appTest';
+import { AFTER_DRIVING, test } from './appTest';
 import type { AppDriver } from '../../dev/browser/automation/appDriver';
 
 const FIRST_INSTRUCTION = /^Turn right onto Bridge Street/;
@@ -15,7 +15,7 @@ async function startTripFromCar({ car }: AppDriver) {
 async function driveToDestination(app: AppDriver) {
   await app.panel.pressButton('Drive the route');
   await app.setTimeScale(20);
-  await app.car.waitForText('You’ve arrived');
+  await expect(app.car.getText('You’ve arrived')).toBeVisible(AFTER_DRIVING);
   await app.setTimeScale(1);
 }
 

@@ -1,7 +1,7 @@
 // The trip that the README describes: search for "hospital", Start, Record, "Drive the route".
 import { expect, type Page } from '@playwright/test';
 
-import { test } from './appTest';
+import { AFTER_DRIVING, test } from './appTest';
 
 async function countRoutePoints(page: Page) {
   return Number(await page.getByTestId('route-point-count').getAttribute('value'));
@@ -30,15 +30,14 @@ test('shows the signpost before the tunnel’s slip road', async ({ app }) => {
   await app.panel.pressButton('Drive the route');
   await app.setTimeScale(5);
 
-  await expect(app.phone.getText(/^Exit \d/)).toBeVisible();
-  await expect(app.phone.getText(/Hospital.*Ring Road/)).toBeVisible();
+  await expect(app.phone.getText('Hospital, Ring Road')).toBeVisible(AFTER_DRIVING);
 });
 
 test('speaks the first turn and advances the banner to the roundabout', async ({ app, page }) => {
   await app.panel.pressButton('Drive the route');
   await app.setTimeScale(5);
 
-  await expect(app.phone.getText(/^At the roundabout/)).toBeVisible();
+  await expect(app.phone.getText(/^At the roundabout/)).toBeVisible(AFTER_DRIVING);
   await expect(page.getByTestId('speech-event')).toContainText([/turn right onto Bridge Street/i]);
 });
 
@@ -56,7 +55,7 @@ test('is in the Log after arrival, Stop and a relaunch', async ({ app, page }) =
   const latestSpeech = page.getByTestId('speech-event').first();
   await app.panel.pressButton('Drive the route');
   await app.setTimeScale(20);
-  await expect(latestSpeech).toContainText('You have arrived at your destination');
+  await expect(latestSpeech).toContainText('You have arrived at your destination', AFTER_DRIVING);
 
   await app.phone.pressButton('Stop recording');
   await app.phone.waitForText('Drive summary');

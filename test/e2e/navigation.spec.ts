@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { test } from './appTest';
+import { AFTER_DRIVING, test } from './appTest';
 
 test('a long press plans a route to the pin, and Start shows its first maneuver', async ({
   app,
@@ -24,7 +24,7 @@ test('a reroute that fails offline is retried online, and the trip arrives', asy
   await app.panel.selectOption('Network', 'Online');
   await app.setTimeScale(20);
 
-  await expect(app.phone.getText('You’ve arrived')).toBeVisible();
+  await expect(app.phone.getText('You’ve arrived')).toBeVisible(AFTER_DRIVING);
 });
 
 test('a missed turn on the toll-free route causes a reroute, and the trip arrives', async ({
@@ -37,8 +37,8 @@ test('a missed turn on the toll-free route causes a reroute, and the trip arrive
 
   await app.panel.pressButton('Miss the next turn');
   await app.setTimeScale(5);
-  await expect(page.getByTestId('speech-event')).toContainText([/recalculating/i]);
+  await expect(page.getByTestId('speech-event')).toContainText([/recalculating/i], AFTER_DRIVING);
   await app.setTimeScale(20);
 
-  await expect(app.phone.getText('You’ve arrived')).toBeVisible();
+  await expect(app.phone.getText('You’ve arrived')).toBeVisible(AFTER_DRIVING);
 });

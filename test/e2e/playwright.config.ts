@@ -8,19 +8,19 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   workers: 1,
-  timeout: 90_000,
-  expect: { timeout: 30_000 },
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
   use: {
     ...CONTEXT_OPTIONS,
     launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
-    actionTimeout: 30_000,
+    actionTimeout: 20_000,
   },
   webServer: {
     command: 'node --import tsx startPreview.ts',
     // Playwright stores the named group in process.env.PREVIEW_URL.
     wait: { stdout: /Preview at (?<preview_url>\S+)/ },
-    timeout: 600_000,
+    timeout: 300_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
   },
 });

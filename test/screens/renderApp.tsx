@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, jest } from '@jest/globals';
+import { afterEach, beforeAll, beforeEach, jest } from '@jest/globals';
 import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
@@ -22,6 +22,10 @@ interface RenderAppOptions {
   /** Components that replace route files, by route name. */
   routeOverrides?: Record<string, () => ReactElement>;
 }
+
+// With a cold cache, transforming the screens takes longer than `testTimeout`. A synchronous hook
+// cannot time out.
+beforeAll(() => void loadRouteModules());
 
 beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME_MS });

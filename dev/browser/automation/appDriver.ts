@@ -7,6 +7,9 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/hooks/useDoubleTapFilter';
 /** A position on the phone's screen, as fractions of its width and height. */
 type ScreenFraction = [x: number, y: number];
 
+/** The maximum wait for the simulated car to drive part of a route. */
+export const DRIVING_TIMEOUT_MS = 90_000;
+
 const lastTapTimesMs = new WeakMap<Page, number>();
 
 /** Clicks `control` at least `DOUBLE_TAP_INTERVAL_MS` after the previous click. */
@@ -135,7 +138,7 @@ export class AppDriver {
   /** Runs at time scale 5 until `element` is visible. */
   async fastForwardUntil(element: Locator): Promise<void> {
     await this.setTimeScale(5);
-    await element.waitFor();
+    await element.waitFor({ timeout: DRIVING_TIMEOUT_MS });
     await this.setTimeScale(1);
   }
 

@@ -7,8 +7,6 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vites
 import { prepareDefaultRegion } from './defaultRegion';
 import { getRegionPaths, readRegionManifest } from '../../../server/src/region/manifest';
 
-const IMPORT_TIMEOUT_MS = 120_000;
-
 const rootDirectory = await mkdtemp(path.join(tmpdir(), 'pacenote-'));
 const templateDirectory = path.join(rootDirectory, 'template');
 let projectDirectory: string;
@@ -26,7 +24,7 @@ beforeEach(async () => {
 
 afterAll(() => rm(rootDirectory, { recursive: true }));
 
-describe('prepareDefaultRegion', { timeout: IMPORT_TIMEOUT_MS }, () => {
+describe('prepareDefaultRegion', () => {
   it('prefers data/region to the sample town', async () => {
     const importedDirectory = path.join(projectDirectory, 'data/region');
     await mkdir(importedDirectory);

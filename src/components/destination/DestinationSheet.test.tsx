@@ -73,7 +73,7 @@ it('shows "No road nearby" without Retry for no_road_near_destination', async ()
   await longPressMap(DESTINATION);
 
   expect(screen.getByText('No road nearby')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
 
 it('calculates the route only after the first fix', async () => {
