@@ -206,3 +206,9 @@ describe('deleting', () => {
     expect(listRowDistances()).toEqual(['0.50 km']);
   });
 });
+
+it('shares a CSV file on Export', async () => {
+  const app = await renderAppWithDrives(buildDrives(3));
+  await pressButton('Export as a spreadsheet');
+  expect(app.fileAccess.sharedFiles).toMatchObject([{ mimeType: 'text/csv' }]);
+});

@@ -1,6 +1,7 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildDrives } from '../../test/builders/drives';
 import {
   createFakeDependencies,
   createTestApp,
@@ -8,7 +9,9 @@ import {
 } from '../../test/fakes/createTestApp';
 import { advanceTime, pressButton, openTab, pressControl } from '../../test/screens/actions';
 import { getMapProps } from '../../test/screens/fakeMapView';
+import { renderAppWithDrives } from '../../test/screens/logActions';
 import { renderApp } from '../../test/screens/renderApp';
+import { serializeBackup } from '../services/backup/backupFormat';
 
 function renderSettings(dependencies?: FakeDependencies) {
   return renderApp({ dependencies, initialUrl: '/settings' });
@@ -128,5 +131,34 @@ describe('information', () => {
     await renderApp({ initialUrl: '/licenses' });
     await pressButton('axios, MIT');
     expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
+  });
+});
+
+describe('backup', () => {
+  const DRIVES = buildDrives(3);
+  const BACKUP_TEXT = serializeBackup(
+    { settings: {}, savedPlaces: [], drives: DRIVES },
+    '2025-01-10T12:00:00.000Z',
+  );
+
+  it('shows progress while a backup is being shared', async () => {
+    const app = await renderAppWithDrives(DRIVES, '/settings');
+    jest.spyOn(app.fileAccess, 'shareFile').mockReturnValue(new Promise(() => {}));
+    await pressButton('Back up to a file');
+    expect(screen.getByRole('progressbar', { name: 'Backing up' })).toBeOnTheScreen();
+  });
+
+  it('reports the drives that a restore added and those already stored', async () => {
+    const app = await renderAppWithDrives(DRIVES.slice(2), '/settings');
+    app.fileAccess.pickedContent = BACKUP_TEXT;
+    await pressButton('Restore from a file');
+    expect(screen.getByText('Added 2 drives. 1 drive was already here.')).toBeOnTheScreen();
+  });
+
+  it('shows the malformed-file message for a truncated backup', async () => {
+    const app = await renderAppWithDrives([], '/settings');
+    app.fileAccess.pickedContent = BACKUP_TEXT.slice(0, 200);
+    await pressButton('Restore from a file');
+    expect(screen.getByText('That backup is cut short or damaged')).toBeOnTheScreen();
   });
 });
