@@ -29,8 +29,8 @@ export function Camera({ map, transition }: CameraProps): null {
 
     // easeTo resets MapLibre's gesture handlers, which would drop a pan that is about to begin.
     if (map.getCanvas().matches(':active') && matchMedia('(pointer: fine)').matches) {
-      map.once('mouseup', runTransition);
-      map.once('dragstart', cancelTransition);
+      void map.once('mouseup', runTransition);
+      void map.once('dragstart', cancelTransition);
     } else {
       runTransition();
     }
