@@ -50,7 +50,7 @@ describe('import-region command', () => {
 
   it("rebuilds a format 1 region in place, keeping its drivingSide, with the changelog's command", async () => {
     const regionDirectory = createFormat1Region();
-    const [, argumentText] = readFileSync('CHANGELOG.md', 'utf8').match(/import-region -- (.*)/);
+    const [, argumentText] = readFileSync('CHANGELOG.md', 'utf8').match(/import-region -- ([^`]*)/);
     const args = argumentText.split(' ').map((text) => text.replace('DIR', regionDirectory));
 
     await spawnScript(IMPORT_SCRIPT, args).result;
