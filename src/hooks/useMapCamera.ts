@@ -11,6 +11,7 @@ import {
   fitBounds,
   getCenterAnchor,
   getLookAheadAnchor,
+  getLookAheadZoomOffset,
   getZoomForSpeed,
   type ScreenPoint,
   STREET_ZOOM,
@@ -88,7 +89,9 @@ function getCameraTarget(
   const camera = {
     center: vehicle.coordinate,
     // Off the route, `zoom` is at most `STREET_ZOOM`, so that the route stays in the viewport.
-    zoom: isOnRoute ? speedZoom : Math.min(speedZoom, STREET_ZOOM),
+    zoom: isOnRoute
+      ? speedZoom + getLookAheadZoomOffset(vehicleAnchor, viewport)
+      : Math.min(speedZoom, STREET_ZOOM),
     bearingDeg: isHeadingUp ? (vehicle.headingDeg ?? 0) : 0,
   };
   return { mode, camera: anchorCamera(camera, vehicleAnchor, viewport), vehicleAnchor };

@@ -10,7 +10,7 @@ const EXIT_BADGE = /^Exit \d/;
 
 /** Parks the car once `text` is visible, so that the state lasts until the capture. */
 async function driveUntil(app: AppDriver, area: 'phone' | 'car', text: RegExp): Promise<void> {
-  await app.panel.selectOption('Speed, km/h', '30');
+  await app.panel.selectOption('Speed, km/h', '50');
   await app.panel.pressButton('Drive the route');
   await app.setTimeScale(5);
   await app[area].waitForText(text);

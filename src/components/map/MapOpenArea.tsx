@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme';
 import { FLOATING_BUTTON_SIZE, ToastHost } from '../ui';
@@ -28,10 +29,12 @@ export function MapOpenArea({
 }: MapOpenAreaProps): ReactElement {
   const [size, handleLayout] = useLayoutSize({ width: 0, height: Infinity });
   const isRow = size.height < Math.max(buttonsSize.width, buttonsSize.height);
+  const isCompact = useIsCompactLayout();
+  const isBesideButtons = Boolean(buttons) && (buttonsEdge === 'top' || isCompact);
 
   return (
     <View style={styles.area} onLayout={handleLayout}>
-      <View style={[styles.messages, Boolean(buttons) && styles.besideButtons]}>
+      <View style={[styles.messages, isBesideButtons && styles.besideButtons]}>
         {children}
         <ToastHost />
       </View>

@@ -19,7 +19,7 @@ export function RecordingBar(): ReactElement {
     <Touchable
       accessibilityHint={messages.recordingControls.openMapHint}
       onPress={() => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/'))}
-      style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.outline }]}
+      style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.error }]}
     >
       <RecordingStatus />
       <QuantityText quantity={speed} variant="subtitle" weight="bold" />

@@ -6,6 +6,7 @@ import {
   fitBounds,
   getBounds,
   getLookAheadAnchor,
+  getLookAheadZoomOffset,
   getZoomForSpeed,
   STREET_ZOOM,
 } from './camera';
@@ -27,6 +28,19 @@ it('returns a lower zoom at 100 km/h than at 30 km/h', () => {
 it('anchors the marker 70% down the view while navigating', () => {
   expect(getLookAheadAnchor(viewport)).toEqual({ x: 195, y: 560 });
 });
+
+it.each([
+  { visibleHeight: 460, expectedOffset: 0 },
+  { visibleHeight: 120, expectedOffset: -1 },
+  { visibleHeight: 0, expectedOffset: -1 },
+])(
+  'offsets the zoom by $expectedOffset with $visibleHeight pt visible above the marker',
+  ({ visibleHeight, expectedOffset }) => {
+    const anchor = { x: 195, y: viewport.insets.top + visibleHeight };
+
+    expect(getLookAheadZoomOffset(anchor, viewport)).toBe(expectedOffset);
+  },
+);
 
 it('raises the anchor above tall bottom controls', () => {
   const anchor = getLookAheadAnchor({ ...viewport, insets: { ...viewport.insets, bottom: 400 } });

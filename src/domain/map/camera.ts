@@ -17,6 +17,8 @@ const MOTORWAY_ZOOM = 15.2;
 const MOTORWAY_SPEED_KMH = 120;
 /** Fraction of the height above the marker while navigating, which shows the road ahead. */
 const LOOK_AHEAD_FRACTION = 0.7;
+/** The visible height above the marker that `getZoomForSpeed` assumes, in points. */
+const FULL_LOOK_AHEAD_HEIGHT = 240;
 /** The margin around a marker or a fitted route, in points. */
 const CONTENT_MARGIN = 48;
 /** The margin under the marker for the road name while navigating, in points. */
@@ -69,6 +71,14 @@ export function getLookAheadAnchor(viewport: Viewport): ScreenPoint {
     x: center.x,
     y: Math.max(center.y, Math.min(viewport.height * LOOK_AHEAD_FRACTION, lowestY)),
   };
+}
+
+/**
+ * From -1 to 0. Where controls leave less than `FULL_LOOK_AHEAD_HEIGHT` above `anchor`, the lower
+ * zoom keeps the same length of road visible.
+ */
+export function getLookAheadZoomOffset(anchor: ScreenPoint, { insets }: Viewport): number {
+  return Math.log2(clamp((anchor.y - insets.top) / FULL_LOOK_AHEAD_HEIGHT, 0.5, 1));
 }
 
 /** Moves `camera` so that the coordinate at its center is drawn at `anchor` instead. */
