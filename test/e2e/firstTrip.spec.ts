@@ -10,7 +10,7 @@ async function countRoutePoints(page: Page) {
 test.beforeEach(async ({ app }) => {
   await app.phone.pressButton('Where to?');
   await app.phone.typeQuery('hospital');
-  await app.phone.pressButton(/^General Hospital/);
+  await app.phone.pressButton(/^Wrenford General Hospital/);
   await app.phone.pressButton('Start');
   await app.startRecording();
 });
