@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { usePalette } from '../../contexts/ColorSchemeContext';
+import { CompactLayoutProvider } from '../../contexts/CompactLayoutContext';
 import { messages } from '../../i18n';
 import { Button, EmptyState, type IconName } from '../ui';
 
@@ -15,7 +16,7 @@ interface FailurePageProps {
   onRetry: () => void;
 }
 
-/** Replaces the whole app, so it uses no navigator. */
+/** Replaces the whole app, so it uses no navigator and measures the window itself. */
 export function FailurePage({
   action = messages.common.retry,
   onRetry,
@@ -24,11 +25,13 @@ export function FailurePage({
   const palette = usePalette();
 
   return (
-    <SafeAreaView style={[styles.page, { backgroundColor: palette.background }]}>
-      <EmptyState tone="error" {...messageProps}>
-        <Button label={action} icon="refresh" size="large" onPress={onRetry} />
-      </EmptyState>
-    </SafeAreaView>
+    <CompactLayoutProvider>
+      <SafeAreaView style={[styles.page, { backgroundColor: palette.background }]}>
+        <EmptyState tone="error" {...messageProps}>
+          <Button label={action} icon="refresh" size="large" onPress={onRetry} />
+        </EmptyState>
+      </SafeAreaView>
+    </CompactLayoutProvider>
   );
 }
 
