@@ -1,4 +1,4 @@
-import type { LocationAccess, LocationFix , LocationBlocker } from '../types/location';
+import type { LocationAccess, LocationFix, LocationBlocker } from '../types/location';
 
 export interface LocationState {
   /** Null until it has been read from the system. */

@@ -1,7 +1,7 @@
 import type { DrivingSide, Lane, Place, RouteStep, ShortcutCategory } from '@pacenote/contract';
 
 import type { Unsubscribe } from './device';
-import type { SpeedReading , RoundedDistance , Quantity } from './quantity';
+import type { SpeedReading, RoundedDistance, Quantity } from './quantity';
 import type { RouteSummary } from './routeSummary';
 import type { PresetId } from './savedPlace';
 import type { Tone } from './tone';

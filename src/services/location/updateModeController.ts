@@ -5,7 +5,7 @@ import { runInForeground } from './runInForeground';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { AppDependencies } from '../../types/dependencies';
-import type { LocationBlocker , LocationAccess, LocationUpdateMode } from '../../types/location';
+import type { LocationBlocker, LocationAccess, LocationUpdateMode } from '../../types/location';
 import type { ToastService } from '../toastService';
 
 const SERVICES_POLL_INTERVAL_MS = 3000;
