@@ -24,6 +24,7 @@ export class SavedPlaceRepository {
       label,
       placeId,
     ]);
+    await this.database.truncateWriteAheadLog();
   }
 
   async deletePlace(placeId: string): Promise<void> {
