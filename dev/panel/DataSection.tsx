@@ -4,7 +4,7 @@ import { ControlRow, RowButton, Section, SwitchRow } from './controls';
 import { useStandIns, useWorldState } from './StandInsContext';
 import { Text } from '../../src/components/ui';
 import { useApp, useAppStore } from '../../src/contexts/AppContext';
-import { SavedDriveRepository } from '../../src/services/driveLog/savedDriveRepository';
+import { mergeDrives } from '../../src/services/driveLog/savedDriveRepository';
 import { buildSampleDrives } from '../simulator/sampleDrives';
 import { parseTrace } from '../simulator/trace';
 
@@ -30,7 +30,9 @@ export function DataSection(): ReactElement {
 
   async function addSampleDrives(): Promise<string> {
     const drives = buildSampleDrives(platform.createId, clock.getTimeMs());
-    await new SavedDriveRepository(database).insertDrives(drives);
+    await database.runTransaction(async (connection) => {
+      await mergeDrives(connection, drives);
+    });
     await driveLogService.reloadDrives();
     return `Added ${drives.length} drives to the log.`;
   }

@@ -1,5 +1,5 @@
 import { Database } from '../../src/services/database/database';
-import { SavedDriveRepository } from '../../src/services/driveLog/savedDriveRepository';
+import { mergeDrives } from '../../src/services/driveLog/savedDriveRepository';
 import type { AppDependencies } from '../../src/types/dependencies';
 import type { Drive } from '../../src/types/drive';
 
@@ -42,6 +42,7 @@ export async function insertDrives(
   device: Pick<AppDependencies, 'logger' | 'openSqlConnection'>,
   drives: Drive[],
 ): Promise<void> {
-  const repository = new SavedDriveRepository(new Database(device));
-  await repository.insertDrives(drives);
+  await new Database(device.openSqlConnection).runTransaction(async (connection) => {
+    await mergeDrives(connection, drives);
+  });
 }

@@ -7,6 +7,7 @@ import type { Toast } from '../../stores/toastState';
 import type { Drive, FinalDriveStats } from '../../types/drive';
 import type { Timeline } from '../location/timeline';
 import { DriveRepository } from '../recording/driveRepository';
+import type { DriveResult } from '../recording/driveResult';
 import type { ToastService } from '../toastService';
 
 export const MAX_TITLE_LENGTH = 60;
@@ -35,7 +36,7 @@ export class DriveLogService {
   /** Serializes operations, so `drives` cannot change while a page is being read. */
   private readonly mutex = new Mutex();
   /** The drives that Undo inserts again, by `id`. */
-  private readonly deletedDrives = new Map<string, Drive>();
+  private readonly deletedDrives = new Map<string, DriveResult>();
   private lastDeletionTimeMs = -Infinity;
 
   constructor(private readonly dependencies: Dependencies) {
@@ -102,13 +103,14 @@ export class DriveLogService {
     const { logger, toastService } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       try {
+        const earlierEnd = await this.recordingRepository.findEarlierEnd(drive.id);
         await this.repository.deleteDrive(drive.id);
+        this.addDeletedDrive({ drive, earlierEnd });
       } catch (error) {
         logger.logError(`Failed to delete drive ${drive.id}`, error);
         toastService.showToast({ message: messages.log.deleteFailed, tone: 'error' });
         return;
       }
-      this.addDeletedDrive(drive);
       toastService.showToast({
         message: messages.log.deleted(this.deletedDrives.size),
         action: this.createUndoAction(messages.log.undo),
@@ -133,10 +135,10 @@ export class DriveLogService {
     });
   }
 
-  private addDeletedDrive(drive: Drive): void {
+  private addDeletedDrive(result: DriveResult): void {
     const timeMs = this.dependencies.timeline.getTimeMs();
     if (timeMs - this.lastDeletionTimeMs >= UNDO_WINDOW_MS) this.deletedDrives.clear();
-    this.deletedDrives.set(drive.id, drive);
+    this.deletedDrives.set(result.drive.id, result);
     this.lastDeletionTimeMs = timeMs;
   }
 
@@ -149,7 +151,7 @@ export class DriveLogService {
     return this.mutex.runExclusive(async () => {
       const drives = [...this.deletedDrives.values()];
       try {
-        await this.repository.insertDrives(drives);
+        await this.repository.restoreDrives(drives);
       } catch (error) {
         logger.logError(`Failed to insert ${drives.length} deleted drives again`, error);
         toastService.showToast({

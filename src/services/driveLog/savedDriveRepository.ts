@@ -2,6 +2,8 @@ import { DRIVE_COLUMNS, type DriveRow, getColumnValues, parseDriveRow } from './
 import type { SqlConnection } from '../../types/device';
 import type { Drive } from '../../types/drive';
 import type { Database } from '../database/database';
+import { insertEarlierEnd } from '../recording/driveRepository';
+import type { DriveResult } from '../recording/driveResult';
 
 export interface PersonalBests {
   isLongest: boolean;
@@ -65,10 +67,14 @@ export class SavedDriveRepository {
     };
   }
 
-  /** Inserts, in one transaction, each drive whose `id` is not stored. */
-  insertDrives(drives: Drive[]): Promise<void> {
+  /** Inserts deleted drives again, each with its earlier end. */
+  restoreDrives(results: DriveResult[]): Promise<void> {
     return this.database.runTransaction(async (connection) => {
-      await mergeDrives(connection, drives);
+      await mergeDrives(
+        connection,
+        results.map(({ drive }) => drive),
+      );
+      for (const result of results) await insertEarlierEnd(connection, result);
     });
   }
 

@@ -86,11 +86,7 @@ export class DriveRepository {
       ]);
       await updateTotals(connection, drive, drive);
       await connection.runStatement('DELETE FROM trackPoints WHERE driveId = ?', [drive.id]);
-      if (earlierEnd === null) return;
-      await connection.runStatement('INSERT INTO earlierEnds (driveId, totals) VALUES (?, ?)', [
-        drive.id,
-        JSON.stringify(earlierEnd),
-      ]);
+      await insertEarlierEnd(connection, { drive, earlierEnd });
     });
     await this.database.truncateWriteAheadLog();
   }
@@ -116,6 +112,18 @@ export class DriveRepository {
     await this.database.runStatement('DELETE FROM drives WHERE id = ?', [driveId]);
     await this.database.truncateWriteAheadLog();
   }
+}
+
+/** Does nothing when `earlierEnd` is null. */
+export async function insertEarlierEnd(
+  connection: SqlConnection,
+  { drive, earlierEnd }: DriveResult,
+): Promise<void> {
+  if (earlierEnd === null) return;
+  await connection.runStatement('REPLACE INTO earlierEnds (driveId, totals) VALUES (?, ?)', [
+    drive.id,
+    JSON.stringify(earlierEnd),
+  ]);
 }
 
 function updateTotals(

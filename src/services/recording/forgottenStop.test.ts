@@ -86,6 +86,16 @@ it('offers an earlier end for a recovered drive', async () => {
   expect(await loadEarlierEnd(recorder)).toMatchObject(EXPECTED_COMMUTE);
 });
 
+it('keeps the offer after Delete and Undo', async () => {
+  const { recorder, drive } = await stopAfter([...COMMUTE_KMH, ...WALK_KMH]);
+  await new DriveLogService(recorder).deleteDrive(drive);
+
+  recorder.stores.toast.getState().toast.action.onPress();
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(await loadEarlierEnd(recorder)).toMatchObject(EXPECTED_COMMUTE);
+});
+
 it('stores the earlier end when it is chosen', async () => {
   const { recorder, drive, earlierEnd } = await stopAfter([...COMMUTE_KMH, ...WALK_KMH]);
 
