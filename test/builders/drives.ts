@@ -42,7 +42,7 @@ export async function insertDrives(
   device: Pick<AppDependencies, 'logger' | 'openSqlConnection'>,
   drives: Drive[],
 ): Promise<void> {
-  await new Database(device.openSqlConnection).runTransaction(async (connection) => {
+  await new Database(device).runTransaction(async (connection) => {
     await mergeDrives(connection, drives);
   });
 }
