@@ -101,6 +101,19 @@ it('shows one toast for consecutive engine failures', async () => {
   expect(toastService.showToast).toHaveBeenCalledOnce();
 });
 
+it('shows one toast for two engine failures with a successful stop between them', async () => {
+  const { finishAllUtterances, queue, speechSynthesizer, toastService } = createBusyQueue();
+  vi.spyOn(speechSynthesizer, 'speakText').mockRejectedValue(new Error('No voice installed'));
+  queue.enqueueText('turn', 'Fails');
+  await finishAllUtterances();
+
+  queue.stopSpeech();
+  queue.enqueueText('turn', 'Fails too');
+  await finishAllUtterances();
+
+  expect(toastService.showToast).toHaveBeenCalledOnce();
+});
+
 it.each([
   { priority: 'turn', stopCount: 0 },
   { priority: 'offRoute', stopCount: 1 },

@@ -71,10 +71,11 @@ export class SpeechQueue {
   }
 
   private async awaitEngineCall(call: Promise<void>): Promise<void> {
+    const isUtterance = this.activePriority !== null;
     this.activeCall = call;
     try {
       await call;
-      this.hasReportedFailure = false;
+      if (isUtterance) this.hasReportedFailure = false;
     } catch (error) {
       this.reportFailure(error);
     }
