@@ -15,6 +15,7 @@ import { ListenerSet } from '../../src/utils/listenerSet';
 export type BillingOutcome = 'success' | 'pending' | BillingErrorCode;
 
 const EXPIRY_STORAGE_KEY = 'fakeBilling.expiresAt';
+const PENDING_PLAN_STORAGE_KEY = 'fakeBilling.pendingPlanId';
 const PERIOD_MONTHS: Record<Plan['period'], number> = { month: 1, year: 12 };
 const PLANS: Plan[] = [
   { id: 'car.yearly', title: 'Yearly', price: '€19.99', period: 'year' },
@@ -30,7 +31,6 @@ export class FakeBilling implements Billing {
    */
   outcome: BillingOutcome = 'success';
   latencyMs = 0;
-  private pendingPlan: Plan | null = null;
   private readonly transactionListeners = new ListenerSet();
 
   constructor(private readonly dependencies: Pick<AppDependencies, 'clock' | 'keyValueStorage'>) {}
@@ -45,7 +45,7 @@ export class FakeBilling implements Billing {
     const plan = PLANS.find(({ id }) => id === planId);
     if (plan === undefined) throw new BillingError('failed');
     if (this.outcome === 'pending') {
-      this.pendingPlan = plan;
+      await this.dependencies.keyValueStorage.setItem(PENDING_PLAN_STORAGE_KEY, plan.id);
       return 'pending';
     }
     await this.activatePlan(plan);
@@ -71,9 +71,12 @@ export class FakeBilling implements Billing {
   }
 
   async completePendingPurchase(): Promise<void> {
-    if (this.pendingPlan === null) return;
-    await this.activatePlan(this.pendingPlan);
-    this.pendingPlan = null;
+    const { keyValueStorage } = this.dependencies;
+    const planId = await keyValueStorage.getItem(PENDING_PLAN_STORAGE_KEY);
+    const plan = PLANS.find(({ id }) => id === planId);
+    if (plan === undefined) return;
+    await this.activatePlan(plan);
+    await keyValueStorage.removeItem(PENDING_PLAN_STORAGE_KEY);
     this.transactionListeners.emitEvent();
   }
 

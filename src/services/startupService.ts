@@ -65,6 +65,7 @@ export class StartupService {
     await Promise.all([
       services.settingsService.loadSettings(),
       services.recentPlacesService.loadPlaces(),
+      services.subscriptionService.loadPendingPurchase(),
       services.locationService.refreshAccess(),
     ]);
     await services.databaseRepair.checkDatabase();

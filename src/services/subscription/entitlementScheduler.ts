@@ -51,8 +51,9 @@ export class EntitlementScheduler {
   /** Null when no refresh is due before the next event. */
   private getRefreshDelayMs(state: SubscriptionState): number | null {
     if (state.unfulfilledPurchase === 'accepted') return RETRY_DELAY_MS;
-    if (hasRefreshFailed(state) && this.dependencies.carSurface.isConnected())
+    if (hasRefreshFailed(state) && this.dependencies.carSurface.isConnected()) {
       return RETRY_DELAY_MS;
+    }
     const timeToExpiryMs = this.getTimeToExpiryMs(state);
     if (!Number.isFinite(timeToExpiryMs)) return null;
     return timeToExpiryMs > 0 ? Math.min(timeToExpiryMs, MAX_DELAY_MS) : GRACE_PERIOD_DELAY_MS;

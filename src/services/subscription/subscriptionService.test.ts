@@ -8,6 +8,7 @@ import {
   createTestCore,
   type FakeDevice,
 } from '../../../test/fakes/createTestCore';
+import { selectSubscriptionStatus } from '../../stores/subscriptionState';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 const createPendingPromise = () => new Promise<never>(() => {});
@@ -23,6 +24,7 @@ const getToastMessage = () => core.stores.toast.getState().toast?.message;
 async function launchApp() {
   core = await createTestCore(device);
   service = new SubscriptionService({ ...core, billing });
+  await service.loadPendingPurchase();
   await service.refreshEntitlement();
 }
 
@@ -163,6 +165,38 @@ describe('purchasePlan', () => {
     await Promise.all([service.purchasePlan('car.yearly'), vi.runAllTimersAsync()]);
     await service.purchasePlan('car.yearly');
     expect(getState().carActive).toBe(true);
+  });
+});
+
+describe('a pending purchase', () => {
+  const getStatus = () => selectSubscriptionStatus(getState());
+
+  async function relaunchApp(elapsedMs: number) {
+    vi.setSystemTime(Date.now() + elapsedMs);
+    await launchApp();
+  }
+
+  beforeEach(async () => {
+    billing.outcome = 'pending';
+    await service.purchasePlan('car.monthly');
+  });
+
+  it('is still pending after a relaunch', async () => {
+    await relaunchApp(WEEK_MS);
+    expect(getStatus()).toBe('purchasePending');
+  });
+
+  it('is not pending after a relaunch more than 7 days later', async () => {
+    await relaunchApp(WEEK_MS + 1);
+    expect(getStatus()).toBe('notSubscribed');
+  });
+
+  it('is not pending again after its subscription has ended', async () => {
+    await billing.completePendingPurchase();
+    await relaunchApp(0);
+    await billing.setSubscribed(false);
+    await relaunchApp(0);
+    expect(getStatus()).toBe('notSubscribed');
   });
 });
 

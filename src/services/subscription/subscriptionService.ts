@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
 
 import { EntitlementRepository } from './entitlementRepository';
+import { PendingPurchaseStorage } from './pendingPurchaseStorage';
 import { isCacheTrusted } from '../../domain/entitlement';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
@@ -39,7 +40,10 @@ function applyTimeout<Result>(request: Promise<Result>, milliseconds: number): P
   return pTimeout(request, { milliseconds, message: new BillingError('offline') });
 }
 
-interface Dependencies extends Pick<AppDependencies, 'billing' | 'clock' | 'logger'> {
+interface Dependencies extends Pick<
+  AppDependencies,
+  'billing' | 'clock' | 'keyValueStorage' | 'logger'
+> {
   database: Database;
   stores: Stores;
   toastService: ToastService;
@@ -47,12 +51,21 @@ interface Dependencies extends Pick<AppDependencies, 'billing' | 'clock' | 'logg
 
 export class SubscriptionService {
   private readonly repository: EntitlementRepository;
+  private readonly pendingPurchaseStorage: PendingPurchaseStorage;
   private refreshCount = 0;
   /** The newest response since launch. It is newer than the database's copy after a failed write. */
   private latestResponse: { refreshId: number; entitlement: Entitlement } | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     this.repository = new EntitlementRepository(dependencies.database);
+    this.pendingPurchaseStorage = new PendingPurchaseStorage(dependencies);
+  }
+
+  /** Restores a purchase that was pending when the previous process ended. */
+  async loadPendingPurchase(): Promise<void> {
+    if (await this.pendingPurchaseStorage.hasPendingPurchase()) {
+      this.dependencies.stores.subscription.setState({ unfulfilledPurchase: 'pending' });
+    }
   }
 
   /** Queries the store, and uses the cache only when that fails. */
@@ -89,6 +102,7 @@ export class SubscriptionService {
     return this.runTransaction('purchase', async () => {
       const status = await applyTimeout(billing.purchase(planId), TRANSACTION_TIMEOUT_MS);
       stores.subscription.setState({ unfulfilledPurchase: status });
+      await this.pendingPurchaseStorage.setPending(status === 'pending');
       if (status === 'accepted') await this.clearCache();
       await this.refreshEntitlement();
       return status;
@@ -143,6 +157,7 @@ export class SubscriptionService {
     } catch (error) {
       this.dependencies.logger.logError('Failed to write the entitlement cache', error);
     }
+    if (entitlement.carActive) await this.pendingPurchaseStorage.setPending(false);
   }
 
   private async applyCache(refreshId: number): Promise<void> {
