@@ -18,7 +18,7 @@ export interface Backup {
 }
 
 export type BackupRejection =
-  | { cause: 'notBackup' | 'empty' | 'malformed' | 'newerVersion' | 'tooLarge' }
+  | { cause: 'notBackup' | 'notUtf8' | 'empty' | 'malformed' | 'newerVersion' | 'tooLarge' }
   /** `path` locates the first invalid value, such as `drives[3].distanceM`. */
   | { cause: 'invalidValue'; path: string };
 
@@ -66,9 +66,7 @@ export function parseBackup(fileText: string): { backup: Backup } | { rejection:
   try {
     json = JSON.parse(text);
   } catch {
-    const hasFormatName = text.includes(`"${FORMAT_NAME}"`);
-    const isHeaderPrefix = `{"format":"${FORMAT_NAME}"`.startsWith(text);
-    return { rejection: { cause: hasFormatName || isHeaderPrefix ? 'malformed' : 'notBackup' } };
+    return { rejection: { cause: getSyntaxErrorCause(text) } };
   }
 
   const header = headerSchema.safeParse(json);
@@ -79,6 +77,13 @@ export function parseBackup(fileText: string): { backup: Backup } | { rejection:
   if (result.success) return { backup: result.data };
   const path = z.core.toDotPath(result.error.issues[0].path);
   return { rejection: { cause: 'invalidValue', path } };
+}
+
+function getSyntaxErrorCause(text: string): 'malformed' | 'notUtf8' | 'notBackup' {
+  const quotedName = `"${FORMAT_NAME}"`;
+  if (text.includes(quotedName) || `{"format":${quotedName}`.startsWith(text)) return 'malformed';
+  // UTF-16 that is decoded as UTF-8 has a NUL between its ASCII characters.
+  return text.includes([...quotedName].join('\0')) ? 'notUtf8' : 'notBackup';
 }
 
 /** Drops device settings, and any key or value that this release does not have. */

@@ -40,7 +40,11 @@ export const backup = {
   failures: {
     notBackup: {
       title: 'That isn’t a Pacenote backup',
-      body: `Choose the .json file that “Back up to a file” made. If you edited it, save it as UTF-8. ${NOTHING_CHANGED}`,
+      body: `Choose the .json file that “Back up to a file” made. ${NOTHING_CHANGED}`,
+    },
+    notUtf8: {
+      title: 'That backup was saved as UTF-16',
+      body: `Use the original file, or save it again as UTF-8. ${NOTHING_CHANGED}`,
     },
     empty: {
       title: 'That file is empty',
