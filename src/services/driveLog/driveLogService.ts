@@ -85,7 +85,7 @@ export class DriveLogService {
     const title = text.replace(/\s+/g, ' ').trim() || null;
     return this.mutex.runExclusive(async () => {
       try {
-        await this.repository.updateTitle(drive.id, title);
+        await this.recordingRepository.updateTitle(drive.id, title);
       } catch (error) {
         this.dependencies.logger.logError(`Failed to update the title of drive ${drive.id}`, error);
         return null;

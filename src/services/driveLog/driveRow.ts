@@ -25,10 +25,9 @@ const FALLBACK_DRIVE: Drive = {
   speedProfileKmh: [],
 };
 
-/** The values of `DRIVE_COLUMNS`, in order. */
-export function getColumnValues(drive: Drive): SqlValue[] {
+export function getColumnValues(drive: Drive, columns: (keyof Drive)[]): SqlValue[] {
   const row: DriveRow = { ...drive, speedProfileKmh: JSON.stringify(drive.speedProfileKmh) };
-  return DRIVE_COLUMNS.map((column) => row[column]);
+  return columns.map((column) => row[column]);
 }
 
 /**

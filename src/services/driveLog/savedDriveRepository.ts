@@ -78,13 +78,6 @@ export class SavedDriveRepository {
     });
   }
 
-  async updateTitle(driveId: string, title: string | null): Promise<void> {
-    await this.database.runStatement(
-      "UPDATE drives SET title = ? WHERE status = 'saved' AND id = ?",
-      [title, driveId],
-    );
-  }
-
   async deleteDrive(driveId: string): Promise<void> {
     await this.database.runStatement(`DELETE FROM ${SAVED_DRIVES} AND id = ?`, [driveId]);
   }
@@ -109,7 +102,7 @@ export async function mergeDrives(
     await connection.runStatement(
       `INSERT INTO drives (${DRIVE_COLUMNS.join(', ')})
        VALUES ${batch.map(() => ROW_PLACEHOLDERS).join(', ')} ON CONFLICT (id) DO NOTHING`,
-      batch.flatMap(getColumnValues),
+      batch.flatMap((drive) => getColumnValues(drive, DRIVE_COLUMNS)),
     );
     const [{ rowCount }] = await connection.selectRows<{ rowCount: number }>(
       'SELECT changes() AS rowCount',

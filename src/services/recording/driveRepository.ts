@@ -4,23 +4,15 @@ import type { SqlConnection } from '../../types/device';
 import type { Drive, FinalDriveStats } from '../../types/drive';
 import type { LocationFix, TrackFix } from '../../types/location';
 import type { Database } from '../database/database';
+import { DRIVE_COLUMNS, getColumnValues } from '../driveLog/driveRow';
 
 interface TrackPointRow extends LocationFix {
   isSpeedDerived: number | null;
   isSegmentStart: number | null;
 }
 
-const STAT_COLUMNS = [
-  'distanceM',
-  'topSpeedKmh',
-  'avgSpeedKmh',
-  'movingS',
-  'stoppedS',
-  'durationS',
-  'noSignalS',
-  'zeroToHundredS',
-  'zeroToSixtyMphS',
-] as const;
+/** The title is excluded because it can change after a `Drive` object was read. */
+const RESULT_COLUMNS = DRIVE_COLUMNS.filter((column) => column !== 'id' && column !== 'title');
 
 /** Stores a drive from Record until its end time is final. Each write is atomic. */
 export class DriveRepository {
@@ -80,11 +72,7 @@ export class DriveRepository {
   /** Writes the totals and deletes the track points in one transaction. */
   async saveDrive({ drive, earlierEnd }: DriveResult): Promise<void> {
     await this.database.runTransaction(async (connection) => {
-      await connection.runStatement("UPDATE drives SET status = 'saved', title = ? WHERE id = ?", [
-        drive.title,
-        drive.id,
-      ]);
-      await updateTotals(connection, drive, drive);
+      await updateColumns(connection, drive, [...RESULT_COLUMNS, 'title']);
       await connection.runStatement('DELETE FROM trackPoints WHERE driveId = ?', [drive.id]);
       await insertEarlierEnd(connection, { drive, earlierEnd });
     });
@@ -102,7 +90,8 @@ export class DriveRepository {
   /** Stores the chosen `totals` and deletes the drive's earlier end, in one transaction. */
   chooseEnd(drive: Drive, totals: FinalDriveStats): Promise<void> {
     return this.database.runTransaction(async (connection) => {
-      await updateTotals(connection, drive, totals);
+      const endedAt = getEndedAt(drive.startedAt, totals);
+      await updateColumns(connection, { ...drive, ...totals, endedAt }, RESULT_COLUMNS);
       await connection.runStatement('DELETE FROM earlierEnds WHERE driveId = ?', [drive.id]);
     });
   }
@@ -126,20 +115,13 @@ export async function insertEarlierEnd(
   ]);
 }
 
-function updateTotals(
+function updateColumns(
   connection: SqlConnection,
   drive: Drive,
-  totals: FinalDriveStats,
+  columns: (keyof Drive)[],
 ): Promise<void> {
   return connection.runStatement(
-    `UPDATE drives SET endedAt = ?, speedProfileKmh = ?,
-       ${STAT_COLUMNS.map((column) => `${column} = ?`).join(', ')}
-     WHERE id = ?`,
-    [
-      getEndedAt(drive.startedAt, totals),
-      JSON.stringify(totals.speedProfileKmh),
-      ...STAT_COLUMNS.map((column) => totals[column]),
-      drive.id,
-    ],
+    `UPDATE drives SET ${columns.map((column) => `${column} = ?`).join(', ')} WHERE id = ?`,
+    [...getColumnValues(drive, columns), drive.id],
   );
 }
