@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { AFTER_DRIVING, test } from './appTest';
+import { test } from './appTest';
 import type { AppDriver } from '../../dev/browser/automation/appDriver';
 
 const FIRST_INSTRUCTION = /^Turn right onto Bridge Street/;
@@ -10,13 +10,6 @@ async function startTripFromCar({ car }: AppDriver) {
   await car.pressButton('Search');
   await car.selectPlace('General Hospital');
   await car.pressButton('Go');
-}
-
-async function driveToDestination(app: AppDriver) {
-  await app.panel.pressButton('Drive the route');
-  await app.setTimeScale(20);
-  await expect(app.car.getText('You’ve arrived')).toBeVisible(AFTER_DRIVING);
-  await app.setTimeScale(1);
 }
 
 async function selectThemeFromCar({ car }: AppDriver, themeName: string) {
@@ -60,11 +53,12 @@ test.describe('with a subscription', () => {
     await expect(app.phone.getButton(/recording details$/)).toBeVisible();
   });
 
-  test('a trip started on the car shows the arrival on the phone', async ({ app }) => {
+  test('a trip started on the car shows the arrival on the car and the phone', async ({ app }) => {
     await startTripFromCar(app);
 
-    await driveToDestination(app);
+    await app.driveToDestination();
 
+    await expect(app.car.getText('You’ve arrived')).toBeVisible();
     await expect(app.phone.getText('You’ve arrived')).toBeVisible();
   });
 
@@ -72,14 +66,14 @@ test.describe('with a subscription', () => {
     test.beforeEach(async ({ app }) => {
       await startTripFromCar(app);
       await app.car.pressButton('Record');
-      await driveToDestination(app);
+      await app.driveToDestination();
       await app.car.pressButton('Done');
       await app.car.pressButton('Stop');
     });
 
     test('shows the summary card on the car', async ({ app: { car } }) => {
       await expect(car.getText('Drive saved')).toBeVisible();
-      await expect(car.root.getByLabel(/^Distance: (1\.9|2\.0)\d km$/)).toBeVisible();
+      await expect(car.root.getByLabel('Distance: 1.91 km')).toBeVisible();
       await expect(car.root.getByLabel('Top speed: 50 km/h')).toBeVisible();
     });
 

@@ -52,14 +52,14 @@ test('removes the driven part of the route line', async ({ app, page }) => {
 });
 
 test('is in the Log after arrival, Stop and a relaunch', async ({ app, page }) => {
-  const latestSpeech = page.getByTestId('speech-event').first();
-  await app.panel.pressButton('Drive the route');
-  await app.setTimeScale(20);
-  await expect(latestSpeech).toContainText('You have arrived at your destination', AFTER_DRIVING);
+  await app.driveToDestination();
+  await expect(page.getByTestId('speech-event').first()).toContainText(
+    'You have arrived at your destination',
+  );
 
   await app.phone.pressButton('Stop recording');
   await app.phone.waitForText('Drive summary');
   await app.launchApp('/log');
 
-  await expect(app.phone.getButton(/, (1\.9|2\.0)\d km, .*Top speed 50 km\/h/)).toBeVisible();
+  await expect(app.phone.getButton(/, 1\.91 km, .*Top speed 50 km\/h/)).toBeVisible();
 });

@@ -179,6 +179,15 @@ export class AppDriver {
     await this.page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps });
   }
 
+  /** Arrival is shown and spoken while the car still moves, so this waits until it has parked. */
+  async driveToDestination(): Promise<void> {
+    await this.panel.pressButton('Drive the route');
+    await this.setTimeScale(20);
+    await this.phone.getText('You’ve arrived').waitFor({ timeout: DRIVING_TIMEOUT_MS });
+    await this.phone.root.getByLabel('Speed: 0 km/h').filter({ visible: true }).waitFor();
+    await this.setTimeScale(1);
+  }
+
   /** Waits until the speed badge shows a number. */
   async waitForFix(): Promise<void> {
     await this.phone.root
