@@ -1,11 +1,13 @@
 import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { VALHALLA_PACKAGE_DIRECTORY } from '../routing/valhallaPackage';
-
+const PACKAGE_DIRECTORY = path.dirname(
+  createRequire(import.meta.url).resolve('@valhallajs/valhallajs'),
+);
 // The package's own launcher exits 0 when a builder aborts, so the builders are spawned directly.
-const TOOL_DIRECTORY = path.join(VALHALLA_PACKAGE_DIRECTORY, process.platform, process.arch);
+const TOOL_DIRECTORY = path.join(PACKAGE_DIRECTORY, process.platform, process.arch);
 const REPORTED_LOG_LINE_COUNT = 5;
 
 /** `graphConfig` is the `mjolnir` section of Valhalla's configuration. */

@@ -1,91 +1,97 @@
 import type { RouteStep } from '@pacenote/contract';
 
+import type { Edge } from './decodeTrace';
 import { formatInstruction } from './formatInstruction';
 import { buildLanes } from './lanes';
 import {
   getManeuverDefinition,
   getStreetName,
   isSameStreet,
-  type MergedManeuver,
   type ValhallaManeuver,
   ValhallaType,
 } from './maneuver';
 import { buildSignpost, type ValhallaSign } from './signpost';
-import type { Edge } from './traceEdges';
 
 const ARRIVAL_SIDES: Record<number, RouteStep['arrivalSide']> = {
   [ValhallaType.DestinationLeft]: 'left',
   [ValhallaType.DestinationRight]: 'right',
 };
 
+/** A maneuver and the redundant ones after it, which together become one step. */
+interface ManeuverGroup {
+  maneuver: ValhallaManeuver;
+  /** The maneuver that enters the step's road: a roundabout's exit, otherwise `maneuver`. */
+  roadEntry: ValhallaManeuver;
+  lengthKm: number;
+  timeS: number;
+}
+
 /** Whether `maneuver` needs no driver action beyond the instruction of `previous`. */
-function isRedundant(previous: ValhallaManeuver, maneuver: ValhallaManeuver): boolean {
+function isRedundant(previous: ManeuverGroup, maneuver: ValhallaManeuver): boolean {
   switch (maneuver.type) {
     case ValhallaType.Becomes:
       return true;
     case ValhallaType.Continue:
       if (maneuver.sign) return false;
-      return getStreetName(maneuver) === undefined || isSameStreet(previous, maneuver);
+      return getStreetName(maneuver) === undefined || isSameStreet(previous.roadEntry, maneuver);
     case ValhallaType.RoundaboutExit:
-      return previous.type === ValhallaType.RoundaboutEnter;
+      return previous.maneuver.type === ValhallaType.RoundaboutEnter;
     default:
       return false;
   }
 }
 
-function mergeManeuvers(previous: MergedManeuver, next: ValhallaManeuver): MergedManeuver {
-  const merged = {
-    ...previous,
-    length: previous.length + next.length,
-    time: previous.time + next.time,
-  };
-  if (next.type !== ValhallaType.RoundaboutExit) return merged;
-  const { street_names, begin_street_names, sign } = next;
-  return {
-    ...merged,
-    street_names,
-    begin_street_names,
-    sign,
-    roundaboutExit: previous.roundabout_exit_count || undefined,
-    roundaboutExitIndex: next.begin_shape_index,
-  };
+function groupManeuvers(maneuvers: ValhallaManeuver[]): ManeuverGroup[] {
+  const groups: ManeuverGroup[] = [];
+  for (const maneuver of maneuvers) {
+    const previous = groups.at(-1);
+    if (previous && isRedundant(previous, maneuver)) {
+      previous.lengthKm += maneuver.length;
+      previous.timeS += maneuver.time;
+      if (maneuver.type === ValhallaType.RoundaboutExit) previous.roadEntry = maneuver;
+    } else {
+      const { length: lengthKm, time: timeS } = maneuver;
+      groups.push({ maneuver, roadEntry: maneuver, lengthKm, timeS });
+    }
+  }
+  return groups;
 }
 
 /** Returns the sign of `maneuver`, completed by the guide sign of the edge that it leads onto. */
-function getSign(maneuver: MergedManeuver, signedEdges: Edge[]): ValhallaSign | undefined {
-  const exitIndex = maneuver.roundaboutExitIndex ?? maneuver.begin_shape_index;
-  const guideSign = signedEdges.find(({ fromIndex }) => fromIndex === exitIndex)?.guideSign;
-  return guideSign ? { ...guideSign, ...maneuver.sign } : maneuver.sign;
+function getSign(maneuver: ValhallaManeuver, signedEdges: Edge[]): ValhallaSign | undefined {
+  const edge = signedEdges.find(({ fromIndex }) => fromIndex === maneuver.begin_shape_index);
+  return edge ? { ...edge.guideSign, ...maneuver.sign } : maneuver.sign;
 }
 
 function buildStep(
-  maneuver: MergedManeuver,
-  previous: MergedManeuver | undefined,
+  { maneuver, roadEntry, lengthKm, timeS }: ManeuverGroup,
+  previous: ManeuverGroup | undefined,
   sign: ValhallaSign | undefined,
 ): RouteStep {
   const [maneuverType] = getManeuverDefinition(maneuver);
-  const endsOnRoundabout =
-    maneuver.type === ValhallaType.RoundaboutEnter && !maneuver.roundaboutExit;
+  const hasExit = roadEntry !== maneuver;
+  const roundaboutExit = (hasExit && maneuver.roundabout_exit_count) || undefined;
+  const endsOnRoundabout = maneuver.type === ValhallaType.RoundaboutEnter && !roundaboutExit;
   const leadsOntoRoad = maneuverType !== 'arrive' && maneuverType !== 'ferry' && !endsOnRoundabout;
   const { exitNumber, roadRefs, towards } = sign && previous ? buildSignpost(sign) : {};
-  const roadName = leadsOntoRoad ? getStreetName(maneuver) : undefined;
+  const roadName = leadsOntoRoad ? getStreetName(roadEntry) : undefined;
   // A slip road often has the name of the motorway that it leaves.
   const isSameRoad =
     previous &&
     roadName &&
     !/^(exit|ramp|roundabout)/.test(maneuverType) &&
     (roadRefs?.[0] ?? roadName) === roadName &&
-    isSameStreet(previous, maneuver);
+    isSameStreet(previous.roadEntry, roadEntry);
   const step: RouteStep = {
     instruction: '',
     maneuverType,
-    distanceM: Math.round(maneuver.length * 1000),
-    timeS: Math.round(maneuver.time),
+    distanceM: Math.round(lengthKm * 1000),
+    timeS: Math.round(timeS),
     fromIndex: maneuver.begin_shape_index,
     roadName,
     isSameRoad: isSameRoad || undefined,
-    roundaboutExit: maneuver.roundaboutExit,
-    roundaboutExitIndex: maneuver.roundaboutExitIndex,
+    roundaboutExit,
+    roundaboutExitIndex: hasExit ? roadEntry.begin_shape_index : undefined,
     arrivalSide: ARRIVAL_SIDES[maneuver.type],
     exitNumber,
     roadRefs,
@@ -97,18 +103,13 @@ function buildStep(
 }
 
 /** Converts Valhalla's maneuvers to steps, one for each decision that the driver makes. */
-export function buildSteps(allManeuvers: ValhallaManeuver[], edges: Edge[] = []): RouteStep[] {
-  const maneuvers: MergedManeuver[] = [];
-  for (const maneuver of allManeuvers) {
-    const previous = maneuvers.at(-1);
-    if (previous && isRedundant(previous, maneuver)) {
-      maneuvers[maneuvers.length - 1] = mergeManeuvers(previous, maneuver);
-    } else {
-      maneuvers.push(maneuver);
-    }
-  }
+export function buildSteps(maneuvers: ValhallaManeuver[], edges: Edge[] = []): RouteStep[] {
   const signedEdges = edges.filter(({ guideSign }) => guideSign);
-  return maneuvers.map((maneuver, index) =>
-    buildStep(maneuver, maneuvers[index - 1], getSign(maneuver, signedEdges)),
+  return groupManeuvers(maneuvers).map((group, index, groups) =>
+    buildStep(
+      group,
+      index > 0 ? groups[index - 1] : undefined,
+      getSign(group.roadEntry, signedEdges),
+    ),
   );
 }

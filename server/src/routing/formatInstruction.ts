@@ -5,15 +5,14 @@ import { getManeuverDefinition, type ValhallaManeuver } from './maneuver';
 type StepFields = Omit<RouteStep, 'instruction'>;
 
 const COMPASS_POINTS = 'north northeast east southeast south southwest west northwest'.split(' ');
-const ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
+const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
 
-const ordinalRules = new Intl.PluralRules('en', { type: 'ordinal' });
+function formatOrdinal(count: number): string {
+  return `${count}${ORDINAL_SUFFIXES[count < 20 ? count : count % 10] ?? 'th'}`;
+}
 
 function formatAction(phrase: string, { roundaboutExit, exitNumber }: StepFields): string {
-  if (roundaboutExit) {
-    const ordinal = `${roundaboutExit}${ORDINAL_SUFFIXES[ordinalRules.select(roundaboutExit)]}`;
-    return `At the roundabout, take the ${ordinal} exit`;
-  }
+  if (roundaboutExit) return `At the roundabout, take the ${formatOrdinal(roundaboutExit)} exit`;
   if (!exitNumber) return phrase;
   if (!phrase.startsWith('Take the')) return `${phrase} to take exit ${exitNumber}`;
   return phrase.replace(/the (exit|ramp)/, () => `exit ${exitNumber}`);

@@ -22,13 +22,6 @@ export interface ValhallaManeuver {
   lanes?: ValhallaLane[];
 }
 
-/** A maneuver merged with the redundant ones after it. */
-export interface MergedManeuver extends ValhallaManeuver {
-  /** Absent when the route starts or ends on the roundabout. */
-  roundaboutExit?: number;
-  roundaboutExitIndex?: number;
-}
-
 /** The values of `DirectionsLeg.Maneuver.Type` in Valhalla's directions.proto for car routes. */
 export const ValhallaType = {
   Start: 1,

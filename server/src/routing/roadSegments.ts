@@ -1,6 +1,6 @@
 import type { RoadSegment } from '@pacenote/contract';
 
-import type { Edge } from './traceEdges';
+import type { Edge } from './decodeTrace';
 
 /** False flags are omitted from the response. */
 function createSegment({ fromIndex, name, speedLimitKmh, isTunnel, isOneWay }: Edge): RoadSegment {

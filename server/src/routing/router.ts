@@ -8,14 +8,16 @@ import type {
 import type { Actor } from '@valhallajs/valhallajs';
 
 import { buildSteps } from './buildSteps';
+import type { Edge } from './decodeTrace';
 import { findAdditionalPaths, findBestPaths, type Path, requestPaths } from './pathFinder';
 import { buildRoadSegments } from './roadSegments';
 import { selectViaRoads } from './selectViaRoads';
-import { type Edge, traceEdges } from './traceEdges';
+import { traceEdges } from './traceEdges';
 import { createValhallaActor } from './valhallaActor';
 import { getDistanceM } from '../geo/geometry';
 
-interface TracedPath extends Path {
+interface TracedPath {
+  path: Path;
   edges: Edge[];
 }
 
@@ -29,9 +31,7 @@ const SHORT_TRIP_SEARCH_CONFIG = { bidirectional_astar: { threshold_delta: 180 }
 const WARM_UP_CALL_COUNT = 16;
 
 function tracePaths(actor: Actor, paths: Path[]): Promise<TracedPath[]> {
-  return Promise.all(
-    paths.map(async (path) => ({ ...path, edges: await traceEdges(actor, path) })),
-  );
+  return Promise.all(paths.map(async (path) => ({ path, edges: await traceEdges(actor, path) })));
 }
 
 export class Router {
@@ -70,14 +70,14 @@ export class Router {
 
     const paths = pathGroups.flat();
     const viaRoads = selectViaRoads(paths.map(({ edges }) => edges));
-    const [route, ...alternatives] = paths.map((path, index) => ({
-      ...this.buildRoute(path),
-      via: viaRoads[index],
-    }));
-    return { ...route, alternatives };
+    const [route, ...alternatives] = paths.map((path, index) =>
+      this.buildRoute(path, viaRoads[index]),
+    );
+    return Object.assign(route, { alternatives });
   }
 
-  private buildRoute({ geometry, maneuvers, summary, edges }: TracedPath): RouteOption {
+  private buildRoute({ path, edges }: TracedPath, via: string | undefined): RouteOption {
+    const { geometry, maneuvers, summary } = path;
     const steps = buildSteps(maneuvers, edges);
     return {
       distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
@@ -88,6 +88,7 @@ export class Router {
       roadSegments: buildRoadSegments(edges),
       hasToll: summary.has_toll,
       hasFerry: summary.has_ferry,
+      via,
     };
   }
 }

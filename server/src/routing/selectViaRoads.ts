@@ -1,4 +1,4 @@
-import type { Edge } from './traceEdges';
+import type { Edge } from './decodeTrace';
 
 type RouteEdges = Pick<Edge, 'name' | 'lengthKm'>[];
 

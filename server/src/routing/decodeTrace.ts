@@ -1,0 +1,122 @@
+// Reads only the fields that `traceEdges` requests, in half the time that decoding by Valhalla's
+// whole schema takes. The field numbers are those of its api.proto, trip.proto and sign.proto.
+import type { DrivingSide } from '@pacenote/contract';
+import { PbfReader } from 'pbf';
+
+import { selectRoadName } from './roadName';
+import type { SignElement, ValhallaSign } from './signpost';
+
+/** A section of a path between two junctions. */
+export interface Edge {
+  fromIndex: number;
+  lengthKm: number;
+  name?: string;
+  speedLimitKmh?: number;
+  isTunnel: boolean;
+  isOneWay: boolean;
+  drivingSide: DrivingSide;
+  /** The sign to this edge at an ordinary junction or a turning lane. Maneuvers omit these. */
+  guideSign?: ValhallaSign;
+}
+
+interface Trace {
+  /** Polyline with 6 decimals, latitude first. `Edge.fromIndex` is an index into it. */
+  shape: string;
+  edges: Edge[];
+}
+
+const ApiField = { Trip: 2 };
+const TripField = { Route: 1 };
+const RouteField = { Leg: 1 };
+const LegField = { Node: 6, Shape: 8 };
+const NodeField = { Edge: 1 };
+const EdgeField = {
+  Name: 1,
+  LengthKm: 2,
+  BeginShapeIndex: 7,
+  Traversability: 9,
+  Tunnel: 13,
+  DriveOnLeft: 17,
+  Sign: 19,
+  SpeedLimit: 36,
+};
+const SignField = { GuideOntoStreet: 5, GuideTowardLocation: 6 };
+/** The text of both `StreetName` and `TripSignElement`. */
+const TEXT_FIELD = 1;
+
+const SPEED_LIMIT_UNLIMITED = 255;
+const TRAVERSABILITY_BOTH = 3;
+
+function readText(reader: PbfReader): string {
+  let text = '';
+  reader.readMessage((field) => {
+    if (field === TEXT_FIELD) text = reader.readString();
+  }, null);
+  return text;
+}
+
+function readGuideSign(reader: PbfReader): ValhallaSign {
+  const branches: SignElement[] = [];
+  const destinations: SignElement[] = [];
+  reader.readMessage((field) => {
+    if (field === SignField.GuideOntoStreet) branches.push({ text: readText(reader) });
+    if (field === SignField.GuideTowardLocation) destinations.push({ text: readText(reader) });
+  }, null);
+  return { exit_branch_elements: branches, exit_toward_elements: destinations };
+}
+
+function readEdge(reader: PbfReader): Edge {
+  const names: string[] = [];
+  // Protocol Buffers omit a field whose value is 0 or false.
+  const edge: Edge = {
+    fromIndex: 0,
+    lengthKm: 0,
+    name: undefined,
+    speedLimitKmh: undefined,
+    isTunnel: false,
+    isOneWay: true,
+    drivingSide: 'right',
+    guideSign: undefined,
+  };
+  reader.readMessage((field) => {
+    if (field === EdgeField.Name) names.push(readText(reader));
+    if (field === EdgeField.LengthKm) edge.lengthKm = reader.readFloat();
+    if (field === EdgeField.BeginShapeIndex) edge.fromIndex = reader.readVarint();
+    if (field === EdgeField.Traversability) {
+      edge.isOneWay = reader.readVarint() !== TRAVERSABILITY_BOTH;
+    }
+    if (field === EdgeField.Tunnel) edge.isTunnel = true;
+    if (field === EdgeField.DriveOnLeft) edge.drivingSide = 'left';
+    if (field === EdgeField.Sign) edge.guideSign = readGuideSign(reader);
+    if (field === EdgeField.SpeedLimit) edge.speedLimitKmh = reader.readVarint();
+  }, null);
+  edge.name = selectRoadName(names);
+  if (edge.speedLimitKmh === SPEED_LIMIT_UNLIMITED) edge.speedLimitKmh = undefined;
+  return edge;
+}
+
+function readNodeField(field: number, trace: Trace, reader: PbfReader): void {
+  if (field === NodeField.Edge) trace.edges.push(readEdge(reader));
+}
+
+function readLegField(field: number, trace: Trace, reader: PbfReader): void {
+  if (field === LegField.Node) reader.readMessage(readNodeField, trace);
+  if (field === LegField.Shape) trace.shape = reader.readString();
+}
+
+function readRouteField(field: number, trace: Trace, reader: PbfReader): void {
+  if (field === RouteField.Leg) reader.readMessage(readLegField, trace);
+}
+
+function readTripField(field: number, trace: Trace, reader: PbfReader): void {
+  if (field === TripField.Route) reader.readMessage(readRouteField, trace);
+}
+
+function readApiField(field: number, trace: Trace, reader: PbfReader): void {
+  if (field === ApiField.Trip) reader.readMessage(readTripField, trace);
+}
+
+/** Decodes a `trace_attributes` response in the `pbf` format, which has one route with one leg. */
+export function decodeTrace(bytes: Buffer): Trace {
+  return new PbfReader(bytes).readFields<Trace>(readApiField, { shape: '', edges: [] });
+}
