@@ -7,6 +7,7 @@ import { touchTarget } from '../../src/theme';
 import type { CarAction, CarButton, CarIcon, CarMapButton } from '../../src/types/car';
 
 export const CAR_ICON_NAMES: Record<CarIcon, IconName> = {
+  edit: 'pencil',
   error: 'alert-circle',
   follow: 'navigate',
   information: 'information-circle',

@@ -10,6 +10,7 @@ import { MapOverlay } from './MapOverlay';
 import { GuidancePanel } from './MapPanels';
 import { MessageView } from './MessageView';
 import type { OnScreenCarSurface } from './onScreenCarSurface';
+import { PlaceEditorView } from './PlaceEditorView';
 import { SearchView } from './SearchView';
 import { ThemesView } from './ThemesView';
 import { usePalette } from '../../src/contexts/ColorSchemeContext';
@@ -59,8 +60,9 @@ function SubscriberView({ template }: { template: CarTemplate }): ReactElement {
       {template.kind === 'map' && <MapOverlay {...template} />}
       {template.kind === 'search' && <SearchView {...template} />}
       {template.kind === 'destinations' && <DestinationsView {...template} />}
+      {template.kind === 'placeEditor' && <PlaceEditorView {...template} />}
       {template.kind === 'themes' && <ThemesView {...template} />}
-      {(template.kind === 'destinations' || template.kind === 'themes') && template.guidance && (
+      {template.kind !== 'search' && 'guidance' in template && template.guidance && (
         <View style={styles.guidance}>
           <GuidancePanel guidance={template.guidance} />
         </View>

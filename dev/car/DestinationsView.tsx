@@ -19,24 +19,37 @@ export function DestinationsView({
   roadEndNote,
   notice,
   saveToggle,
+  editButton,
   trackingToggle,
   button,
 }: CarDestinationsTemplate): ReactElement {
   const dispatchAction = useDispatchAction();
   const listRef = useRef<FlatList>(null);
   const hasRoute = routeRows.length > 0;
-  const saveButton = saveToggle && (
-    <IconButton
-      icon={saveToggle.isOn ? 'star' : 'star-outline'}
-      color={saveToggle.isOn ? 'primaryLabel' : 'onSurface'}
-      label={saveToggle.label}
-      onPress={() => dispatchAction(saveToggle.action)}
-      style={styles.saveButton}
-    />
+  const headerButtons = (
+    <View style={styles.headerButtons}>
+      {editButton && (
+        <IconButton
+          icon={CAR_ICON_NAMES[editButton.icon]}
+          label={editButton.label}
+          onPress={() => dispatchAction(editButton.action)}
+          style={styles.headerButton}
+        />
+      )}
+      {saveToggle && (
+        <IconButton
+          icon={saveToggle.isOn ? 'star' : 'star-outline'}
+          color={saveToggle.isOn ? 'primaryLabel' : 'onSurface'}
+          label={saveToggle.label}
+          onPress={() => dispatchAction(saveToggle.action)}
+          style={styles.headerButton}
+        />
+      )}
+    </View>
   );
 
   return (
-    <SidePanel title={title} headerButton={saveButton}>
+    <SidePanel title={title} headerButton={headerButtons}>
       <FlatList
         ref={listRef}
         data={rows}
@@ -87,5 +100,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.lg },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.sm },
   button: { flex: 1 },
-  saveButton: { width: touchTarget.driving, height: touchTarget.driving },
+  headerButtons: { flexDirection: 'row', gap: spacing.xs },
+  headerButton: { width: touchTarget.driving, height: touchTarget.driving },
 });

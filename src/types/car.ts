@@ -3,7 +3,7 @@ import type { DrivingSide, Lane, Place, RouteStep, ShortcutCategory } from '@pac
 import type { Unsubscribe } from './device';
 import type { SpeedReading, RoundedDistance, Quantity } from './quantity';
 import type { RouteSummary } from './routeSummary';
-import type { PresetId } from './savedPlace';
+import type { PresetId, SavedPlace } from './savedPlace';
 import type { Tone } from './tone';
 import type { TripStatus } from './tripStatus';
 
@@ -17,7 +17,8 @@ export interface CarSurface {
 }
 
 /**
- * Each button and row includes its action. The surface creates only `goBack` and the query actions.
+ * Each button and row includes its action. The surface creates only `goBack`, the query actions and
+ * `renamePlace`.
  */
 export type CarAction =
   | { type: 'goBack' | 'openSearch' | 'openThemes' | 'dismissAlert' }
@@ -26,6 +27,9 @@ export type CarAction =
   | { type: 'searchCategory'; category: ShortcutCategory }
   | { type: 'choosePreset'; presetId: PresetId }
   | { type: 'selectPlace' | 'toggleSavedPlace'; place: Place }
+  | { type: 'editPlace'; savedPlace: SavedPlace }
+  | { type: 'removePlace' }
+  | { type: 'renamePlace'; text: string }
   | { type: 'selectRoute'; routeIndex: number }
   | { type: 'selectTheme'; themeId: string }
   | { type: 'retryRoute' | 'startTrip' | 'retryReroute' | 'endTrip' }
@@ -35,6 +39,7 @@ export type CarAction =
   | { type: 'chooseDriveEnd'; endsEarlier: boolean };
 
 export type CarIcon =
+  | 'edit'
   | 'error'
   | 'follow'
   | 'information'
@@ -198,9 +203,23 @@ export interface CarDestinationsTemplate {
   notice: CarNotice | null;
   /** The star. Null for Home and Work, because the car offers no Undo. */
   saveToggle: { label: string; isOn: boolean; action: CarAction } | null;
+  /** Null unless the selected destination is saved. */
+  editButton: CarMapButton | null;
   trackingToggle: { label: string; isOn: boolean; action: CarAction };
   /** Go, or Retry after a failure that another attempt can resolve. */
   button: CarButton;
+}
+
+/** One text field for a saved place's label. Submitting it reports `renamePlace`. */
+export interface CarPlaceEditorTemplate {
+  kind: 'placeEditor';
+  title: string;
+  address: string;
+  field: { label: string; initialText: string; placeholder: string; maxLength: number };
+  /** Set after a change that could not be stored. */
+  errorMessage: string | null;
+  /** Remove and, for Home and Work, Change address. */
+  buttons: CarButton[];
 }
 
 export interface CarThemesTemplate {
@@ -211,7 +230,9 @@ export interface CarThemesTemplate {
 }
 
 /** A list over the map. During a trip, `guidance` is shown beside it. */
-type CarListTemplate = (CarSearchTemplate | CarDestinationsTemplate | CarThemesTemplate) & {
+type CarListTemplate = (
+  CarSearchTemplate | CarDestinationsTemplate | CarPlaceEditorTemplate | CarThemesTemplate
+) & {
   guidance: CarGuidance | null;
 };
 

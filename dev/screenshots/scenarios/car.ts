@@ -3,7 +3,7 @@ import { messages } from '../../../src/i18n';
 import type { AppDriver } from '../../browser/automation/appDriver';
 import type { Scenario, Step } from '../scenario';
 
-const { car, common, navigation, recordingControls } = messages;
+const { car, common, navigation, recordingControls, savedPlaces } = messages;
 
 async function searchOnNetwork(app: AppDriver, condition: string, query: string): Promise<void> {
   await app.panel.selectOption('Network', condition);
@@ -121,7 +121,34 @@ const steps: Step[] = [
   },
 ];
 
+const savedPlaceSteps: Step[] = [
+  {
+    name: 'car-saved-destination',
+    action: async (app, destination) => {
+      await app.panel.setSwitch('Has subscription', true);
+      await app.panel.setSwitch('Connect car', true);
+      await app.car.pressButton(car.search.open);
+      await app.car.selectPlace(destination);
+      await app.car.pressButton(savedPlaces.save);
+    },
+    expectedText: READY_PLAN_TEXT,
+  },
+  {
+    name: 'car-edit-home',
+    action: async (app, destination) => {
+      await app.car.pressButton(common.back);
+      await app.car.typeQuery('');
+      await app.car.pressButton(savedPlaces.setPreset.home);
+      await app.car.selectPlace(destination);
+      await app.car.pressButton(savedPlaces.presets.home);
+      await app.car.pressButton(savedPlaces.editPlace(savedPlaces.presets.home));
+    },
+    expectedText: savedPlaces.changeAddress,
+  },
+];
+
 export const carScenarios: Scenario[] = [
   // `/log` has no map, so only the car's map is rendered.
   { initialUrl: '/log', steps: steps.map((step) => ({ ...step, area: 'car' })) },
+  { initialUrl: '/log', steps: savedPlaceSteps.map((step) => ({ ...step, area: 'car' })) },
 ];

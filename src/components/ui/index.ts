@@ -23,6 +23,7 @@ export * from './Spinner';
 export * from './Stat';
 export * from './Switch';
 export * from './Text';
+export * from './TextField';
 export * from './TextInputDialog';
 export * from './ToastHost';
 export * from './Touchable';

@@ -9,7 +9,7 @@ import type { Stores } from '../../stores';
 import type { CarAction, CarTemplate } from '../../types/car';
 import type { AppDependencies } from '../../types/dependencies';
 import type { Unsubscribe } from '../../types/device';
-import { isPresetId } from '../../types/savedPlace';
+import { isPresetId, type PresetId, type SavedPlace } from '../../types/savedPlace';
 import type { ApiClient } from '../api/apiClient';
 import type { DriveLogService } from '../driveLog/driveLogService';
 import { runInForeground } from '../location/runInForeground';
@@ -85,7 +85,8 @@ export class CarController {
   }
 
   async handleAction(action: CarAction): Promise<unknown> {
-    const { destinationService, navigationService, settingsService, stores } = this.dependencies;
+    const { destinationService, navigationService, savedPlacesService, settingsService, stores } =
+      this.dependencies;
     const viewStore = this.viewModel.store;
     switch (action.type) {
       case 'goBack':
@@ -105,11 +106,19 @@ export class CarController {
       case 'searchCategory':
         return this.placeSearch.submitNewQuery(action.category);
       case 'choosePreset':
-        return this.placeSearch.setPresetId(action.presetId);
+        return this.choosePreset(action.presetId);
       case 'selectPlace':
         return this.selectPlace(action.place);
       case 'toggleSavedPlace':
-        return this.dependencies.savedPlacesService.togglePlace(action.place);
+        return savedPlacesService.togglePlace(action.place);
+      case 'editPlace':
+        return viewStore.setState({
+          placeEdit: { savedPlace: action.savedPlace, hasFailed: false },
+        });
+      case 'renamePlace':
+        return this.applyPlaceEdit((place) => savedPlacesService.renamePlace(place, action.text));
+      case 'removePlace':
+        return this.applyPlaceEdit((place) => savedPlacesService.removePlace(place));
       case 'selectTheme':
         viewStore.setState({ screen: 'map' });
         return settingsService.updateSetting('themeId', action.themeId);
@@ -162,8 +171,31 @@ export class CarController {
   private async openSearch(): Promise<void> {
     // The query is reset first, so that the previous results are never shown.
     const localityRefresh = this.placeSearch.openSearch();
-    this.viewModel.store.setState({ screen: 'search' });
+    this.viewModel.store.setState({ screen: 'search', placeEdit: null });
     await localityRefresh;
+  }
+
+  private async choosePreset(presetId: PresetId): Promise<void> {
+    const localityRefresh = this.viewModel.store.getState().placeEdit && this.closePlaceEditor();
+    this.placeSearch.setPresetId(presetId);
+    await localityRefresh;
+  }
+
+  /** After a failed write the editor stays open, with the typed text. */
+  private async applyPlaceEdit(
+    storeChange: (place: SavedPlace) => Promise<boolean>,
+  ): Promise<void> {
+    const { placeEdit } = this.viewModel.store.getState();
+    if (placeEdit === null) return;
+    if (await storeChange(placeEdit.savedPlace)) await this.closePlaceEditor();
+    else this.viewModel.store.setState({ placeEdit: { ...placeEdit, hasFailed: true } });
+  }
+
+  /** Opens the list of saved places, and clears the plan because it holds the unedited place. */
+  private closePlaceEditor(): Promise<void> {
+    const localityRefresh = this.openSearch();
+    this.dependencies.destinationService.clearPlan();
+    return localityRefresh;
   }
 
   /** After a failed write the whole drive stays saved, and Drive Summary shows the choice again. */
@@ -177,7 +209,11 @@ export class CarController {
   }
 
   private goBack(): void {
-    const { screen, candidatePlaces } = this.viewModel.store.getState();
+    const { screen, candidatePlaces, placeEdit } = this.viewModel.store.getState();
+    if (placeEdit !== null) {
+      this.viewModel.store.setState({ placeEdit: null });
+      return;
+    }
     if (screen === 'search' && this.placeSearch.store.getState().presetId !== null) {
       this.placeSearch.setPresetId(null);
       return;

@@ -3,6 +3,7 @@ import type { Place } from '@pacenote/contract';
 import type { StoreStates } from '../../stores';
 import type { StopResult } from '../../stores/recordingState';
 import type { Milestone } from '../../types/navigation';
+import type { SavedPlace } from '../../types/savedPlace';
 import type { PlaceSearchState } from '../search/placeSearch';
 
 export type RecordingResult = StopResult | { outcome: 'startFailed' };
@@ -12,6 +13,8 @@ export interface CarViewState {
   screen: 'map' | 'search' | 'destinations' | 'themes';
   /** The places that the destination list offers. */
   candidatePlaces: Place[];
+  /** Set while the editor of a saved place replaces the destination list. */
+  placeEdit: { savedPlace: SavedPlace; hasFailed: boolean } | null;
   isOverview: boolean;
   /** Shown as an alert until it is dismissed. */
   recordingResult: RecordingResult | null;
@@ -22,6 +25,7 @@ export interface CarViewState {
 export const INITIAL_CAR_VIEW_STATE: CarViewState = {
   screen: 'map',
   candidatePlaces: [],
+  placeEdit: null,
   isOverview: false,
   recordingResult: null,
   milestone: null,

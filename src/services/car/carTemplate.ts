@@ -1,6 +1,7 @@
 import type { CarSnapshot } from './carSnapshot';
 import { buildDestinationsTemplate } from './destinationsTemplate';
 import { buildMapTemplate } from './mapTemplate';
+import { buildPlaceEditorTemplate } from './placeEditorTemplate';
 import { buildSearchTemplate } from './searchTemplate';
 import { buildGuidance } from './tripPanels';
 import { messages } from '../../i18n';
@@ -9,10 +10,11 @@ import type { CarGuidance, CarTemplate, CarThemesTemplate } from '../../types/ca
 
 /** The template that a subscriber's car shows. */
 export function buildCarTemplate(snapshot: CarSnapshot): CarTemplate {
-  const { screen, recordingResult } = snapshot.view;
+  const { screen, placeEdit, recordingResult } = snapshot.view;
   const { plan } = snapshot.destination;
   // Only the map template can show an alert.
   if (recordingResult !== null) return buildMapTemplate(snapshot);
+  if (placeEdit !== null) return addGuidance(buildPlaceEditorTemplate(placeEdit), snapshot);
   if (screen === 'search') return addGuidance(buildSearchTemplate(snapshot), snapshot);
   if (screen === 'themes') return addGuidance(buildThemesTemplate(snapshot), snapshot);
   if (screen === 'destinations' && plan !== null) {

@@ -6,7 +6,7 @@ import { buildPlaceRow } from './searchTemplate';
 import { findSavedPlace } from '../../domain/search/savedPlaces';
 import { messages } from '../../i18n';
 import type { ReadyPlan, RoutePlan } from '../../stores/destinationState';
-import type { CarButton, CarDestinationsTemplate } from '../../types/car';
+import type { CarAction, CarButton, CarDestinationsTemplate } from '../../types/car';
 import { isPresetId } from '../../types/savedPlace';
 import { formatClockTime } from '../../utils/format';
 import { getRoadEndNote, isRetryable, summarizeRoute } from '../navigation/routeSummary';
@@ -42,7 +42,7 @@ export function buildDestinationsTemplate(
     title: messages.car.destinations,
     rows: places.map((place) => buildPlaceRow(place, snapshot)),
     selectedIndex: Math.max(0, candidateIndex),
-    saveToggle: buildSaveToggle(plan, snapshot),
+    ...buildSaveControls(plan, snapshot),
     trackingToggle: {
       label: texts.trackRoute,
       isOn: snapshot.destination.isTracking,
@@ -52,16 +52,21 @@ export function buildDestinationsTemplate(
   };
 }
 
-function buildSaveToggle(
+function buildSaveControls(
   { place }: RoutePlan,
   { savedPlaces }: CarSnapshot,
-): CarDestinationsTemplate['saveToggle'] {
+): Pick<CarDestinationsTemplate, 'saveToggle' | 'editButton'> {
+  const { save, unsave, editPlace } = messages.savedPlaces;
   const savedPlace = findSavedPlace(savedPlaces.places, place);
-  if (savedPlace && isPresetId(savedPlace.id)) return null;
+  const action: CarAction = { type: 'toggleSavedPlace', place };
+  if (!savedPlace) return { saveToggle: { label: save, isOn: false, action }, editButton: null };
   return {
-    label: savedPlace ? messages.savedPlaces.unsave : messages.savedPlaces.save,
-    isOn: savedPlace !== undefined,
-    action: { type: 'toggleSavedPlace', place },
+    saveToggle: isPresetId(savedPlace.id) ? null : { label: unsave, isOn: true, action },
+    editButton: {
+      icon: 'edit',
+      label: editPlace(savedPlace.label),
+      action: { type: 'editPlace', savedPlace },
+    },
   };
 }
 

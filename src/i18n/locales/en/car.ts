@@ -15,6 +15,7 @@ export const car = {
   },
   destinations: 'Destinations',
   go: 'Go',
+  removePlace: 'Remove',
   savedToast: 'Drive saved to your log',
   themes: 'Map theme',
   follow: 'Follow the car',
