@@ -193,12 +193,12 @@ function expandTypos(index: SearchIndex, token: QueryToken): Expansion[] {
     return isLast || isSyllable(word) ? [] : expandPrefix(index, term, 1);
   }
 
-  const variants = generateTypoVariants(word).filter((variant) => variant !== term);
+  const variants = generateTypoVariants(index, 'term', word).filter((variant) => variant !== term);
   const corrections = expandExact(index, variants, TYPO_QUALITY);
   const isUnknown = corrections.length === 0 && expansions.length === 0;
   if (!isUnknown || !isLast || word.length < MIN_TYPO_PREFIX_LENGTH) return corrections;
   return index
-    .filterKnownPrefixes(variants)
+    .filterKnownPrefixes('term', [...new Set(variants)])
     .flatMap((prefix) => expandPrefix(index, prefix, TYPO_QUALITY))
     .slice(0, MAX_EXPANSION_COUNT);
 }

@@ -6,6 +6,9 @@ import Database from 'libsql';
 import type { Candidate, KindPhrase } from './indexSchema';
 import type { CodeRange } from '../geo/zOrder';
 
+/** The keys that a lookup compares with: single terms, whole names or the phrases of kinds. */
+export type Dictionary = 'term' | 'name' | 'phrase';
+
 export interface House {
   number: number;
   candidate: Candidate;
@@ -30,6 +33,11 @@ function selectHouses(condition: string): string {
 /** `{` sorts directly after `z`, the greatest character of a term. */
 function matchPrefix(column: string): string {
   return `${column} >= ?1 AND ${column} < ?1 || '{' ORDER BY ${column} LIMIT ?2`;
+}
+
+function selectKnownPrefixes(table: string, column: string): string {
+  return `SELECT json_group_array(value) FROM json_each(?1) WHERE EXISTS
+    (SELECT 1 FROM ${table} WHERE ${column} >= value AND ${column} < value || '{')`;
 }
 
 const QUERIES = {
@@ -73,8 +81,9 @@ const QUERIES = {
     FROM (SELECT term FROM terms WHERE ${matchPrefix('spelling_key')})`,
   knownTerms: `SELECT json_group_array(DISTINCT term)
     FROM json_each(?1) CROSS JOIN terms ON term = value`,
-  knownPrefixes: `SELECT json_group_array(DISTINCT value) FROM json_each(?1)
-    WHERE EXISTS (SELECT 1 FROM terms WHERE term >= value AND term < value || '{')`,
+  termPrefixes: selectKnownPrefixes('terms', 'term'),
+  namePrefixes: selectKnownPrefixes('name_keys', 'key'),
+  phrasePrefixes: selectKnownPrefixes('kind_phrases', 'key'),
 };
 
 /** Read-only lookups in the file that `writeSearchIndex` creates. */
@@ -178,8 +187,8 @@ export class SearchIndex {
     return terms.length > 0 ? this.runQuery('knownTerms', [JSON.stringify(terms)]) : [];
   }
 
-  filterKnownPrefixes(prefixes: string[]): string[] {
-    return this.runQuery('knownPrefixes', [JSON.stringify(prefixes)]);
+  filterKnownPrefixes(dictionary: Dictionary, prefixes: string[]): string[] {
+    return this.runQuery(`${dictionary}Prefixes`, [JSON.stringify(prefixes)]);
   }
 
   close(): void {

@@ -146,7 +146,7 @@ export function searchMistypedKind(scope: SearchScope, query: Query): Result[] {
   if (query.key.length < MIN_TYPO_LENGTH || query.key.length > MAX_TYPO_LENGTH) return [];
   const kindQueries = parsePhrasePrefix(scope, query, ({ isName }) => isName);
   const phrases = scope.index
-    .findPhrasesByKeys(generateTypoVariants(query.text))
+    .findPhrasesByKeys(generateTypoVariants(scope.index, 'phrase', query.text))
     .filter(({ isName }) => isName);
   if (phrases.length > 0) kindQueries.push({ phrases, quality: TYPO_QUALITY, otherTokens: [] });
   return kindQueries.flatMap((kindQuery) => searchKindQuery(scope, kindQuery));

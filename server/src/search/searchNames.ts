@@ -112,7 +112,7 @@ export function searchMistypedName({ index }: SearchScope, query: Query): Result
   const queryQuality = 1 - (1 - TYPO_QUALITY) / wordCount;
   const matches = [{ queryQuality, nameCoverage: 1, inexactWordCount: 1 }];
   return index
-    .findByKeys(generateTypoVariants(query.text), KEY_CANDIDATE_LIMIT)
+    .findByKeys(generateTypoVariants(index, 'name', query.text), KEY_CANDIDATE_LIMIT)
     .map((candidate) => ({ ...scoreCandidate(query, candidate, matches), source: 'mistypedName' }));
 }
 

@@ -1,3 +1,4 @@
+import type { Dictionary, SearchIndex } from './searchIndex';
 import { foldWord } from './tokenize';
 
 /** Applied in order. */
@@ -20,14 +21,22 @@ const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz0123456789', 'ss'];
 /** One mistyped Cyrillic or Greek letter changes up to four Latin ones. */
 const TRANSLITERATED_LETTERS = [...LATIN_LETTERS, ...'ch kh ps sh shch th ts ya yu zh'.split(' ')];
 
-/** Returns the terms that are one deleted, swapped, replaced or inserted letter from `word`. */
-export function generateTypoVariants(word: string): string[] {
+/**
+ * Returns the terms that are one deleted, swapped, replaced or inserted letter from `word`. The
+ * letters before an edit are unchanged, so it is tried only where they start a key of `dictionary`.
+ */
+export function generateTypoVariants(
+  index: SearchIndex,
+  dictionary: Dictionary,
+  word: string,
+): string[] {
   const letters = Array.from(word, foldWord);
   const alphabet = /[^\p{sc=Latin}\d]/u.test(word) ? TRANSLITERATED_LETTERS : LATIN_LETTERS;
+  const heads = letters.map((_, offset) => letters.slice(0, offset + 1).join(''));
+  const knownHeads = ['', ...index.filterKnownPrefixes(dictionary, heads)];
   const variants: string[] = [];
-  for (let index = 0; index <= letters.length; index++) {
-    const head = letters.slice(0, index).join('');
-    const [current = '', next = '', ...rest] = letters.slice(index);
+  for (const [offset, head] of knownHeads.entries()) {
+    const [current = '', next = '', ...rest] = letters.slice(offset);
     const tail = rest.join('');
     variants.push(head + next + tail, head + next + current + tail);
     for (const letter of alphabet) {
