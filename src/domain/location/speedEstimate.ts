@@ -15,7 +15,7 @@ const PROGRESS_INTERVAL_COUNT = 4;
 /** The shortest interval of sustained progress, as a fraction of the whole. */
 const MIN_PROGRESS_INTERVAL_FRACTION = 0.08;
 const MIN_PROGRESS_M = 15;
-/** A higher speed in the first interval after a standstill is a position jump. */
+/** A higher speed in an interval at a standstill is a position jump. */
 const MAX_INITIAL_SPEED_KMH = 25;
 /** About 0.3 g. */
 const HARD_BRAKING_KMH_PER_S = 10;
@@ -39,9 +39,16 @@ export function deriveSpeedKmh(recentFixes: TrackFix[], fix: LocationFix): numbe
       : exceedsBrakingDistance(previousFix, fix);
     return isZeroSpeedInvalid ? measureSpeedKmh(previousFix, path) : null;
   }
-  const speedKmh = measureSpeedKmh(previousFix, path);
-  const isLaunch = speedKmh <= MAX_INITIAL_SPEED_KMH && isStraight(path, MIN_TRAVEL_STRAIGHTNESS);
-  return !wasStopped || isLaunch || hasSustainedProgress(path) ? speedKmh : 0;
+  const isMoving = !wasStopped || isLaunch(path) || hasSustainedProgress(path);
+  return isMoving ? measureSpeedKmh(previousFix, path) : 0;
+}
+
+/** True when `path` advances in one direction, and no interval is fast enough to be a jump. */
+function isLaunch(path: LocationFix[]): boolean {
+  const speedsKmh = path.slice(1).map((fix, index) => getDisplacementSpeedKmh(path[index], fix));
+  return (
+    Math.max(...speedsKmh) <= MAX_INITIAL_SPEED_KMH && isStraight(path, MIN_TRAVEL_STRAIGHTNESS)
+  );
 }
 
 /** `path` ends with `previousFix` and the fix to measure. */

@@ -90,7 +90,7 @@ function addInterval(accumulator: DriveAccumulator, fix: TrackFix): DriveAccumul
     startedAtMs: accumulator.startedAtMs,
     countedUntilMs: fix.ts,
     latestFixes: previousFix ? [fix, previousFix] : [fix],
-    odometer: advanceOdometer(odometer, fix, speedKmh, isGap ? movingMs : durationMs),
+    odometer: advanceOdometer(odometer, fix, interval),
     leadInDistanceM:
       latestFixes.length === 1
         ? estimateLeadInDistanceM(accumulator, fix, interval)

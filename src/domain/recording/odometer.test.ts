@@ -20,6 +20,13 @@ const DRIFTS: [string, Drift][] = [
     (elapsedS) => [18 * Math.sin(elapsedS / 9), 12 * Math.sin(elapsedS / 14)],
   ],
   ['scatters by 25 m', (elapsedS) => [25 * Math.sin(elapsedS ** 2), 25 * Math.cos(elapsedS ** 3)]],
+  [
+    'jumps around a circle of 150 m every 10 s',
+    (elapsedS) => {
+      const angle = Math.floor(elapsedS / 10);
+      return [75 * Math.sin(angle) + (elapsedS % 2), 75 * Math.cos(angle)];
+    },
+  ],
   ['has one outlier of 25 m', (elapsedS) => [elapsedS === 30 ? 25 : 0, 0]],
 ];
 
@@ -38,6 +45,26 @@ describe.each([
 
     expect(computeStats(fixes).distanceM).toBe(0);
   });
+});
+
+it.each([2, 4, 10])(
+  'adds no distance for a parked phone that jumps by 150 m in %i s',
+  (intervalS) => {
+    const fixes = Array.from({ length: 60 }, (_, index) =>
+      buildFixAt(index * intervalS, (Math.floor(index / 5) % 2) * 150),
+    );
+
+    expect(computeStats(fixes).distanceM).toBe(0);
+  },
+);
+
+it('adds a gap of 5 km that follows a jump at a standstill', () => {
+  const fixes = [
+    ...[0, 0, 50, 50, 50].map((northM, elapsedS) => buildFixAt(elapsedS, northM)),
+    ...[7200, 7201].map((elapsedS) => buildFixAt(elapsedS, 5000)),
+  ];
+
+  expect(computeStats(fixes).distanceM).toBeCloseTo(5000, 0);
 });
 
 describe('a section at 2.5 km/h between two sections at 20 km/h', () => {

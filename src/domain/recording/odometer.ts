@@ -1,9 +1,10 @@
+import { type Interval, MAX_DRIFT_M } from './interval';
 import type { TrackFix } from '../../types/location';
 import { getDistanceM } from '../geo';
 import { getTravelDistanceM, MIN_MOVING_SPEED_KMH } from '../location';
 
-/** A parked phone's position drifts by at most this distance. */
-export const MAX_DRIFT_M = 100;
+/** Replaces `MAX_DRIFT_M` from a position jump at a standstill until the car moves. */
+const MAX_JUMP_DRIFT_M = 1000;
 /** A parked receiver's speed is noise that regularly falls below this. */
 const MIN_ROLLING_SPEED_KMH = 1;
 const MIN_ROLLING_DISTANCE_M = 10;
@@ -18,24 +19,34 @@ export interface Odometer {
   countedFix: TrackFix | null;
   /** Distance since the speed was last below `MIN_ROLLING_SPEED_KMH`, excluding drift. */
   rollingDistanceM: number;
+  /** An interval since `countedFix` had `isJump` set. */
+  hasJumped: boolean;
 }
 
-export const INITIAL_ODOMETER: Odometer = { distanceM: 0, countedFix: null, rollingDistanceM: 0 };
+export const INITIAL_ODOMETER: Odometer = {
+  distanceM: 0,
+  countedFix: null,
+  rollingDistanceM: 0,
+  hasJumped: false,
+};
 
-/** The car reached `fix` after `durationMs` at `speedKmh`. */
+/** `fix` ends the interval. */
 export function advanceOdometer(
   odometer: Odometer,
   fix: TrackFix,
-  speedKmh: number,
-  durationMs: number,
+  { durationMs, isGap, isJump, movingMs, speedKmh }: Interval,
 ): Odometer {
   const { distanceM, countedFix } = odometer;
   const isSegmentStart = countedFix === null || fix.isSegmentStart;
   const advanceM = isSegmentStart ? 0 : getDistanceM(countedFix, fix);
-  const exceedsDrift = advanceM > MAX_DRIFT_M;
+  const hasJumped = odometer.hasJumped || isJump;
+  const hasDerivedMotion = fix.isSpeedDerived && movingMs > 0;
+  const exceedsDrift = advanceM > (hasJumped && !hasDerivedMotion ? MAX_JUMP_DRIFT_M : MAX_DRIFT_M);
   // Drift also produces derived speeds, so only the receiver's own speed adds to
   // `rollingDistanceM`.
-  const rolledM = fix.isSpeedDerived ? 0 : getTravelDistanceM(speedKmh, durationMs);
+  const rolledM = fix.isSpeedDerived
+    ? 0
+    : getTravelDistanceM(speedKmh, isGap ? movingMs : durationMs);
   const rollingDistanceM =
     speedKmh < MIN_ROLLING_SPEED_KMH
       ? 0
@@ -45,6 +56,6 @@ export function advanceOdometer(
   // Below `MIN_MOVING_SPEED_KMH`, the distance between consecutive fixes is mostly position noise.
   const exceedsNoise = speedKmh >= MIN_MOVING_SPEED_KMH || advanceM >= MIN_ROLLING_DISTANCE_M;
   return isSegmentStart || exceedsDrift || (isRolling && exceedsNoise)
-    ? { distanceM: distanceM + advanceM, countedFix: fix, rollingDistanceM }
-    : { distanceM, countedFix, rollingDistanceM };
+    ? { distanceM: distanceM + advanceM, countedFix: fix, rollingDistanceM, hasJumped: false }
+    : { distanceM, countedFix, rollingDistanceM, hasJumped };
 }
