@@ -8,7 +8,9 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/[″”“]|''/g, '"'],
   [/[−–—]/g, '-'],
   [/，/g, ', '],
-  [/\b(LATITUDE|LONGITUDE|LAT|LONG?|LNG)\b\s*[:=]?|[()[\]\u200e\u200f\u202a-\u202e]/g, ' '],
+  // Labels that put the longitude first.
+  [/\b(?:LONGITUDE|LONG?|LNG)\b([^A-Z]*\d)[ ,;&]+(LAT(?:ITUDE)?\b[^A-Z]*\d)/, '$2 LON$1'],
+  [/\b(LATITUDE|LONGITUDE|LAT|LONG?|LNG)\b\s*[:=]?|[&()[\]\u200e\u200f\u202a-\u202e]/g, ' '],
   [/\s+/g, ' '],
 ];
 
@@ -18,17 +20,31 @@ const ONE_LETTER_PER_AXIS = /^[^A-Z]*[NS][^A-Z]*[EW][^A-Z]*$/;
 const LONGITUDE_FIRST = /^(\d[^A-Z]*[EW])[ ,;]*([^A-Z]*[NS])$|^([EW][^A-Z]*)([NS][^A-Z]*)$/;
 /** A decimal latitude, or an angle with minutes, that still lacks its longitude. */
 const PARTIAL_COORDINATES = /^[NS+-]? ?\d{1,2}(\.\d{3,}[ ,;NSEW°+-]*$|° ?\d)/;
+const PRECISE_ANGLE = String.raw`\b\d{1,3}(?:\.\d{3,}°?|° ?\d[\d .']*['"])`;
+/** Two angles that no address contains, among other text: "Meet at 52.1043, 5.0721". */
+const EMBEDDED_PAIR = new RegExp(
+  String.raw`(?:(?<![\w'])[NSEW] ?|-)?${PRECISE_ANGLE}[ ,;/NSEW+-]+${PRECISE_ANGLE}(?: ?[NSEWO]\b)?`,
+);
 /** Degrees above 199, or minutes or seconds above 59. */
 const OUT_OF_RANGE_PART = /(^|[^\d.])([2-9]\d\d|\d{4}|([6-9]\d|1\d\d)(\.\d+)? ?['"])/;
 
 /**
- * Reads decimal or degrees-minutes-seconds coordinates. Returns null for other text, such as a
- * house number or a postcode, and `invalid` for coordinates that are incomplete or out of range.
+ * Parses decimal or degrees-minutes-seconds coordinates, also inside other text. Returns null for a
+ * text without any, such as a house number, and `invalid` when they are incomplete or out of range.
  */
 export function parseCoordinates(text: string): Coordinate | 'invalid' | null {
   const plainText = normalizeNotation(text);
-  if (!COORDINATE_CHARACTERS.test(plainText)) return null;
-  if (!isCoordinatePair(plainText)) return PARTIAL_COORDINATES.test(plainText) ? 'invalid' : null;
+  if (isCoordinatePair(plainText)) return parsePair(plainText);
+  const embeddedText = EMBEDDED_PAIR.exec(plainText)?.[0];
+  if (embeddedText !== undefined) {
+    const pairText = normalizeNotation(embeddedText);
+    return isCoordinatePair(pairText) ? parsePair(pairText) : 'invalid';
+  }
+  const isPartial = COORDINATE_CHARACTERS.test(plainText) && PARTIAL_COORDINATES.test(plainText);
+  return isPartial ? 'invalid' : null;
+}
+
+function parsePair(plainText: string): Coordinate | 'invalid' {
   if (OUT_OF_RANGE_PART.test(plainText) || !hasEqualPartCounts(plainText)) return 'invalid';
   try {
     // The library drops the sign of -0°, so signs are passed as hemispheres.
@@ -43,7 +59,8 @@ export function parseCoordinates(text: string): Coordinate | 'invalid' | null {
 function normalizeNotation(text: string): string {
   const plainText = REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.toUpperCase(),
+    // Only full-width digits and points: NFKC would also turn º into a letter.
+    text.toUpperCase().replace(/[０-９．]/g, (character) => character.normalize('NFKC')),
   ).trim();
   const pointText = plainText.includes('.')
     ? plainText
@@ -53,6 +70,7 @@ function normalizeNotation(text: string): string {
 
 /** The library accepts any even count of numbers, including addresses such as "100 S 200 E". */
 function isCoordinatePair(text: string): boolean {
+  if (!COORDINATE_CHARACTERS.test(text)) return false;
   const hasFraction = text.includes('.');
   if (countMatches(text, /°/g) === 2) return true;
   if (ONE_LETTER_PER_AXIS.test(text)) return hasFraction || countMatches(text, /\d+/g) >= 4;

@@ -31,12 +31,22 @@ it.each([
   `52°06'15.6'' 5°04'19.6''`,
   'N 52° 06.259 E 005° 04.326',
   '52 06 15.6 N 5 04 19.6 E',
+  '５２．１０４３２，５．０７２１',
+  'lat=52.10432&lon=5.0721',
+  'Lon: 5.0721, Lat: 52.10432',
+  'It’s 52.10432, 5.0721.',
+  'Treffpunkt 52,10432 5,0721',
+  '"52.10432, 5.0721" (Home)',
+  '@52.10432,5.0721,17z',
+  `Parked at 52°06'15.6"N 5°04'19.6"E, level 2`,
 ])('parses the coordinates %j', (input) => expectLocation(input, 52.10432, 5.0721));
 
 it.each([
   ['52.1,5.04', 52.1, 5.04],
   ['41.15, -8.61', 41.15, -8.61],
   ['−33,87 −70,5', -33.87, -70.5],
+  ['Hotel: -33.8701, -70.5002', -33.8701, -70.5002],
+  ['Hotel 33.8701 S, 70.5002 W', -33.8701, -70.5002],
   [`33°52'S 151°12'E`, -33.8667, 151.2],
   [`51°30'26", -0°07'39"`, 51.5072, -0.1275],
 ])('parses the signs and short fractions of %j', expectLocation);
@@ -60,6 +70,8 @@ it.each([
   `52.5°N 5°04'19"E`,
   '52.10432, ',
   `52°06'15`,
+  // O is east in German and west in Spanish.
+  '52,1043° N, 5,0721° O',
   'geo:95,5',
 ])('reports %j as invalid coordinates', (input) => {
   expect(parseSearchInput(input)).toEqual({ kind: 'invalidCoordinates' });
@@ -77,6 +89,7 @@ it.each([
   'Booking.com',
   'av.rio/2',
   'Long Lane 2.5',
+  'Km 12.500, 3º Esq',
 ])('classifies %j as text', (text) => {
   expect(parseSearchInput(text)).toEqual({ kind: 'text', text });
 });
@@ -95,6 +108,7 @@ it.each([
   'https://www.google.com/maps/dir/50.5,4.5/52.1,5.04/@51,4.7,9z',
   'https://www.google.com/maps/dir/A/B/@51,4.7,9z/data=!2m2!1d4.5!2d50.5!1m5!2m2!1d5.04!2d52.1',
   'https://consent.google.com/m?continue=https://maps.google.com/maps?q%3D52.1%252C5.04&gl=NL',
+  'It is here (https://maps.apple.com/?ll=52.1,5.04).',
   'maps.google.com/?q=loc:52.1,5.04',
   'Meet here: https://maps.apple.com/?q=Dom&ll=52.1,5.04 at six',
   'https://maps.apple.com/place?coordinate=52.1,5.04&name=Dom',

@@ -14,6 +14,8 @@ const GEO_URI_PATTERN = /^\s*geo:\/*([^;?]*)[^?]*(?:\?(?:.*&)?q=([^&]*))?/i;
 /** Any URL with a scheme, or a map service's address without one. */
 const LINK_PATTERN =
   /\b(?:[a-z]{2,20}:\/\/|www\.|maps\.[a-z]+\.|(?:goo\.gl|[a-z]+\.(?:com|org))\/)\S*/i;
+/** Ends the sentence or the quotation around a link. */
+const TRAILING_PUNCTUATION_PATTERN = /[.!)>"”]{1,3}$/;
 /** `LAT,LON`, with an optional altitude or Android's `(LABEL)`. */
 const GEO_POINT_PATTERN = /^\s*(-?[\d.]+)\s*,\s*(-?[\d.]+)(?:,[-\d.]+)?\s*(?:\((.*)\))?\s*$/;
 
@@ -22,7 +24,7 @@ export function parseSearchInput(input: string): SearchInput {
   const geoMatch = GEO_URI_PATTERN.exec(input);
   if (geoMatch) return parseGeoUri(decodeUriText(geoMatch[1]), decodeUriText(geoMatch[2] ?? ''));
 
-  const link = LINK_PATTERN.exec(input)?.[0];
+  const link = LINK_PATTERN.exec(input)?.[0].replace(TRAILING_PUNCTUATION_PATTERN, '');
   if (link !== undefined) {
     const coordinate = parseMapLink(link);
     return coordinate ? { kind: 'location', coordinate } : { kind: 'linkWithoutCoordinates' };
