@@ -6,8 +6,10 @@ const PROXIMITY_PHRASE = /^\s*(nearest|closest)\s|\s(near(\s+(me|here))?|nearby)
 const POSTCODE_PATTERNS = [
   // After a country code: "FL-9490".
   /\b[a-z]{1,2}-\d{4,6}\b/gi,
-  // After the house number: "Landstrasse 12 9490".
-  /(?<=\d.*[\s,])\d{4,6}(-\d{3,4})?\b/g,
+  // After the house number: "Landstrasse 12 9490", "Oudegracht 100 3511 AW".
+  /(?<=\d.*[\s,])\d{4,6}(-\d{3,4}|\s?[a-z]{2}(?!\p{L}))?\b/giu,
+  // Before the town and the house number: "101000, Москва, Мясницкая 20".
+  /^\s*\d{5,6}\s*,(?=.*\d)/g,
   // Between a comma and the town: "Rua das Flores, 4050-265 Porto".
   /(?<=,\s*)\d{4,6}(-\d{3,4})?(?=\s+\p{L})/gu,
   // British or Canadian: "EC4Y 1AU", "K1A 0B1".
@@ -44,6 +46,10 @@ const TRAILING_UNIT = new RegExp(
 /** Where an address can start: at a number between a unit and a word, or after a comma. */
 const ADDRESS_START =
   /(?<=(?:[\d,]|\s[a-z]\s).*)(?<=[\s,/#-])\d+(?=[a-z]?,?\s+\p{L})|(?<=,\s*)\p{L}(?=[^,]*\d)/giu;
+/** A short word between a comma and the first number: "Мясницкая, дом 20", "Rua Nova, nº 3". */
+const NUMBER_LABEL = /(?<=^\D*,\s*)\p{L}{1,3}[.º°\s]+(?=\d)/u;
+/** `TRAILING_UNIT` also removes the word before it, which is wrong for "Main Street #4". */
+const HASH_UNIT = new RegExp(String.raw`(?<=\d.*)\s*#\s*${UNIT_ID}`, 'iu');
 const MAX_UNIT_COUNT = 3;
 
 const NEAR_KEYWORD = /(?<=\S)\s+near(?=\s+\S)/gi;
@@ -81,13 +87,22 @@ function removeTrailingUnits(text: string): string[] {
   return variants.slice(1);
 }
 
-/** Returns the variants of `text` without a flat, floor or building name, most likely first. */
-export function listVariantsWithoutUnit(text: string): string[] {
+/**
+ * Returns the variants of `address` without a flat, floor, building name or number label, most
+ * likely first.
+ */
+export function listVariantsWithoutUnit(address: string): string[] {
+  const text = address.replace(NUMBER_LABEL, '');
   const suffixes = Array.from(text.matchAll(ADDRESS_START), ({ index }) => text.slice(index)).slice(
     0,
     MAX_UNIT_COUNT,
   );
-  return [...new Set([...suffixes, ...[text, ...suffixes].flatMap(removeTrailingUnits)])];
+  const variants = [
+    text.replace(HASH_UNIT, ''),
+    ...suffixes,
+    ...[text, ...suffixes].flatMap(removeTrailingUnits),
+  ];
+  return [...new Set(variants)].filter((variant) => variant !== address);
 }
 
 /** Returns each split of `text` into "SUBJECT near LOCATION", longest location first. */

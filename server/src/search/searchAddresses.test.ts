@@ -27,6 +27,7 @@ const HOUSE_NUMBERS_BY_STREET = {
   'רחוב הרצל': [],
   'شارع مُحَمَّد': [],
   'Main Street': ['254'],
+  'Main Avenue': ['254'],
   'Church Lane': [],
 };
 
@@ -91,6 +92,10 @@ describe('units', () => {
     expect(searchBestNames(query)).toEqual(['10 Fleet Street']);
   });
 
+  it('keeps the street type before a unit with a number sign', () => {
+    expect(searchBestNames('254 Main Street #4')).toEqual(['254 Main Street']);
+  });
+
   it('does not drop the street before a house number', () => {
     expect(searchBestNames('Kerkplein 10 fl')).not.toContain('10 Fleet Street');
   });
@@ -116,12 +121,16 @@ describe('spellings', () => {
     ['tweede daalsedijk', '2e Daalsedijk'],
     ['av. diagonal', 'Avinguda Diagonal'],
     ['c/ diagonal 3', '3 Carrer Diagonal'],
+    ['Kerkplein nº 8', '8 Kerkplein'],
+    ['Kerkplein, дом 8', '8 Kerkplein'],
+    ['Kerkplein 8 3511 AW London', '8 Kerkplein'],
+    ['101000, London, Kerkplein, 8', '8 Kerkplein'],
     ['kerkpln 8', '8 Kerkplein'],
     ['blv. zogu', 'Bulevardi Zogu'],
     ['rr. zogu', 'Rruga Zogu'],
     ['רְחוֹב הֶרְצְל', 'רחוב הרצל'],
     ['شارع محمد', 'شارع مُحَمَّد'],
-  ])('reads %s as %s', (query, expectedName) => {
+  ])('matches %s to %s', (query, expectedName) => {
     expect(searchBestNames(query)).toEqual([expectedName]);
   });
 });
@@ -157,7 +166,7 @@ describe('unmapped house numbers', () => {
     ['on its own side of the street', '13 Long Road', 120],
     ['beside the last house', '1005 Long Road', 3020],
     ['beside the house without its letter', '21b Long Road', 200],
-  ])('puts a number %s', (_title, query, expectedX) => {
+  ])('positions a number %s', (_title, query, expectedX) => {
     expect(getDistanceM(searchFirst(query), toCoordinate([expectedX, 1010]))).toBeLessThan(1);
   });
 

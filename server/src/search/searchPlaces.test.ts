@@ -171,7 +171,7 @@ describe('searchPlaces', () => {
     ['Landstrasse, 1600, Vaduz, Liechtenstein', 'Landstrasse 1600, Vaduz'],
     ['Landstrasse 77, 9494 Schaan', 'Landstrasse, Schaan'],
     ['FL-9494 Schaan', 'Schaan, Town'],
-  ])('reads the postal address %s', (query, expectedLabel) => {
+  ])('parses the postal address %s', (query, expectedLabel) => {
     expect(searchLabels(query)[0]).toBe(expectedLabel);
   });
 

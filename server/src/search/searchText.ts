@@ -48,7 +48,7 @@ function searchUnmappedNumber(
     `${place.name}|${place.address}`.toLowerCase();
   const mappedLabels = new Set([...mappedResults, ...partialResults].map(getLabel));
   const houses = estimateHouses(scope.index, query, partialResults).filter(
-    (house) => !mappedLabels.has(getLabel(house)),
+    (house) => !house.candidate.place.isApproximate || !mappedLabels.has(getLabel(house)),
   );
   return { houses, partialResults };
 }
