@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   title: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -140,7 +140,7 @@ const savedPlaceSteps: Step[] = [
       await app.car.typeQuery('');
       await app.car.pressButton(savedPlaces.setPreset.home);
       await app.car.root.getByRole('searchbox').fill(destination);
-      await app.car.pressButton(new RegExp(`^${destination}`));
+      await app.car.pressButton(new RegExp(destination));
       await app.car.pressButton(savedPlaces.presets.home);
       await app.car.pressButton(savedPlaces.editPlace(savedPlaces.presets.home));
     },
