@@ -1,8 +1,9 @@
-import type { DrivingSide, Lane, RouteStep } from '@pacenote/contract';
+import type { DrivingSide, Lane } from '@pacenote/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BannerCard } from './BannerCard';
+import { type BannerStep, getBannerText } from './bannerText';
 import { LaneStrip } from './LaneStrip';
 import { ManeuverIcon } from './ManeuverIcon';
 import { ExitBadge, RoadRefBadges } from './SignBadges';
@@ -14,11 +15,6 @@ import type { Quantity } from '../../types/quantity';
 import { formatQuantity } from '../../utils/format';
 import { QuantityText, Text } from '../ui';
 
-type BannerStep = Pick<
-  RouteStep,
-  'maneuverType' | 'instruction' | 'roundaboutExit' | 'exitNumber' | 'roadRefs' | 'towards'
->;
-
 interface ManeuverCardProps {
   step: BannerStep;
   thenStep: BannerStep | null;
@@ -29,7 +25,6 @@ interface ManeuverCardProps {
 
 /** A longer text takes the `long` variant, so that it is not truncated. */
 const MAX_SHORT_LENGTH = { default: 36, shortLayout: 16 };
-const MAX_DESTINATION_COUNT = 3;
 
 const REGULAR_SIZES = {
   icon: 56,
@@ -38,6 +33,7 @@ const REGULAR_SIZES = {
   long: 'subtitle',
   badge: 'subtitle',
   lineCount: 3,
+  limits: { maxInstructionLength: 60, maxSignLength: 44 },
 } as const;
 const COMPACT_SIZES = {
   icon: 40,
@@ -46,6 +42,7 @@ const COMPACT_SIZES = {
   long: 'body',
   badge: 'body',
   lineCount: 2,
+  limits: { maxInstructionLength: 32, maxSignLength: 28 },
 } as const;
 
 /** The next maneuver, with its signpost instead of the instruction when it has one. */
@@ -59,11 +56,8 @@ export function ManeuverCard({
   const sizes = useIsCompactLayout() ? COMPACT_SIZES : REGULAR_SIZES;
   const maxShortLength = MAX_SHORT_LENGTH[useIsShortLayout() ? 'shortLayout' : 'default'];
   const isCondensed = useAreControlsCondensed();
-  const { exitNumber, roadRefs, towards } = step;
-  const hasSign = roadRefs !== undefined || towards !== undefined;
-  const text = hasSign
-    ? (towards?.slice(0, MAX_DESTINATION_COUNT).join(', ') ?? '')
-    : step.instruction;
+  const { exitNumber } = step;
+  const { roadRefs, text } = getBannerText(step, sizes.limits);
 
   const footer = (lanes || thenStep) && !isCondensed && (
     <>
@@ -91,12 +85,12 @@ export function ManeuverCard({
         )}
       </View>
       <View style={styles.signRow}>
-        {roadRefs && <RoadRefBadges roadRefs={roadRefs} variant={sizes.badge} color="onFill" />}
+        <RoadRefBadges roadRefs={roadRefs} variant={sizes.badge} color="onFill" />
         <Text
           variant={text.length > maxShortLength ? sizes.long : sizes.short}
           weight="semibold"
           color="onFill"
-          numberOfLines={isCondensed ? 1 : sizes.lineCount}
+          numberOfLines={sizes.lineCount}
           maxFontSizeMultiplier={1.2}
           style={styles.text}
         >

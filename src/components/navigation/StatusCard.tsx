@@ -42,14 +42,16 @@ export function StatusCard({ status }: StatusCardProps): ReactElement {
       <Text variant={isCompact ? 'subtitle' : 'title'} weight="bold" color={content}>
         {status.title}
       </Text>
-      <Text
-        variant={isCompact ? 'caption' : 'body'}
-        weight="semibold"
-        color={content}
-        numberOfLines={isCondensed ? 1 : 3}
-      >
-        {status.body}
-      </Text>
+      {!isCondensed && (
+        <Text
+          variant={isCompact ? 'caption' : 'body'}
+          weight="semibold"
+          color={content}
+          numberOfLines={3}
+        >
+          {status.body}
+        </Text>
+      )}
     </BannerCard>
   );
 }

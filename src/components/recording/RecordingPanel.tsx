@@ -36,12 +36,16 @@ export function RecordingPanel({
     [text.moving, stats.movingS],
     [text.stopped, stats.stoppedS],
   ] as const;
-  const rowStyle = [styles.row, { marginTop: isCompact ? spacing.xs : spacing.md }];
+  const rowStyle = [styles.row, { marginTop: isCompact ? 2 : spacing.md }];
 
   return (
     <FadeInView>
       <Card variant="floating" style={[styles.panel, isCompact && styles.compactPanel]}>
-        <Touchable aria-label={text.collapse} onPress={onCollapse} style={styles.header}>
+        <Touchable
+          aria-label={text.collapse}
+          onPress={onCollapse}
+          style={[styles.header, isCompact && styles.compactHeader]}
+        >
           <RecordingStatus />
           <Icon name="chevron-down" color="onSurfaceVariant" />
         </Touchable>
@@ -110,13 +114,14 @@ function LiveSpeed(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { paddingTop: 0 },
-  compactPanel: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  compactPanel: { paddingHorizontal: spacing.md, paddingBottom: 6 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     height: touchTarget.minimum,
     zIndex: 1,
   },
+  compactHeader: { marginTop: -6 },
   // The numerals' line box has empty space at its top, which the header overlaps.
   headline: {
     flexDirection: 'row',

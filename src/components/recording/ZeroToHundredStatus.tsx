@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: 2,
   },
   texts: { flex: 1 },
   values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
