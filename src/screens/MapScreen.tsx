@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CarUpgradePrompt } from '../components/app/CarUpgradePrompt';
 import { DestinationSheet } from '../components/destination/DestinationSheet';
 import { CameraButton } from '../components/map/CameraButton';
 import { MapLayout } from '../components/map/MapLayout';
@@ -9,7 +8,6 @@ import { MapNotice } from '../components/map/MapNotice';
 import { MapStatusPill } from '../components/map/MapStatusPill';
 import { SearchButton } from '../components/map/SearchButton';
 import { DrivingControls } from '../components/recording/DrivingControls';
-import { RecordingNotices } from '../components/recording/RecordingNotices';
 import { SpeedRow } from '../components/recording/SpeedRow';
 import { SHEET_HANDLE_HEIGHT } from '../components/ui';
 import { useApp, useAppStore } from '../contexts/AppContext';
@@ -45,15 +43,11 @@ export function MapScreen(): ReactElement {
         sheetHeight={plan ? sheetContentSize.height + SHEET_HANDLE_HEIGHT : 0}
         isRecordingPanelExpanded={!plan && recordingPanel.isExpanded}
         topControls={!plan && <SearchButton />}
-        notices={
-          plan ? (
-            <CarUpgradePrompt />
-          ) : (
-            <>
-              <MapNotice />
-              <RecordingNotices />
-            </>
-          )
+        messages={
+          <>
+            <MapNotice hasRouteControls={plan !== null} />
+            {!plan && <MapStatusPill />}
+          </>
         }
         buttons={
           !plan && hasLocationAccess && <CameraButton camera={camera} isDriving={isDriving} />
@@ -61,9 +55,7 @@ export function MapScreen(): ReactElement {
         bottomControls={
           plan ? isDriving && <SpeedRow /> : <DrivingControls panel={recordingPanel} />
         }
-      >
-        {!plan && <MapStatusPill />}
-      </MapLayout>
+      />
       {plan && <DestinationSheet plan={plan} onContentLayout={handleSheetLayout} />}
     </View>
   );

@@ -2,15 +2,14 @@ import { useIsFocused, useRouter } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CarUpgradePrompt } from '../components/app/CarUpgradePrompt';
 import { MapLayout } from '../components/map/MapLayout';
+import { MapNotice } from '../components/map/MapNotice';
 import { GuidanceBanner } from '../components/navigation/GuidanceBanner';
 import { NavigationButtons } from '../components/navigation/NavigationButtons';
 import { StepListSheet } from '../components/navigation/StepListSheet';
 import { TripBar } from '../components/navigation/TripBar';
 import { TunnelPill } from '../components/navigation/TunnelPill';
 import { DrivingControls } from '../components/recording/DrivingControls';
-import { RecordingNotices } from '../components/recording/RecordingNotices';
 import { Button } from '../components/ui';
 import { useAppStore } from '../contexts/AppContext';
 import { useIsLandscape, useIsShortLayout } from '../contexts/CompactLayoutContext';
@@ -56,10 +55,10 @@ export function NavigationScreen(): ReactElement {
         onGesture={camera.suspendFollowing}
         isRecordingPanelExpanded={recordingPanel.isExpanded}
         topControls={trip && <GuidanceBanner trip={trip} />}
-        notices={
+        messages={
           <>
-            <RecordingNotices />
-            <CarUpgradePrompt />
+            <MapNotice hasRouteControls />
+            {trip?.isPositionEstimated && <TunnelPill />}
           </>
         }
         buttons={trip && areButtonsVisible && <NavigationButtons camera={camera} />}
@@ -69,7 +68,6 @@ export function NavigationScreen(): ReactElement {
           isTripBarVisible && <TripBar trip={trip} onShowSteps={() => setIsStepListOpen(true)} />
         }
       >
-        {trip?.isPositionEstimated && <TunnelPill />}
         {camera.mode === 'free' && (
           <Button
             label={messages.map.recenter}

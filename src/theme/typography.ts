@@ -26,6 +26,8 @@ export const textVariants = {
   title: { fontSize: 22, lineHeight: 28, weight: 'bold', maxFontScale: 1.2 },
   subtitle: { fontSize: 18, lineHeight: 24, weight: 'semibold', maxFontScale: 1.35 },
   body: { fontSize: 16, lineHeight: 22, weight: 'regular', maxFontScale: 1.5 },
+  /** For a message over the map, which must leave the car visible at any text size. */
+  overlay: { fontSize: 14, lineHeight: 18, weight: 'semibold', maxFontScale: 1.15 },
   caption: { fontSize: 14, lineHeight: 19, weight: 'regular', maxFontScale: 1.5 },
   small: { fontSize: 12, lineHeight: 16, weight: 'semibold', maxFontScale: 1.35 },
 } satisfies Record<string, TextVariantStyle>;

@@ -2,26 +2,27 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CarUpgradePrompt } from './CarUpgradePrompt';
 import { TabBar } from './TabBar';
 import { useAppStore } from '../../contexts/AppContext';
 import { useSideMargin } from '../../hooks/useSideMargin';
 import { SCREEN_MARGIN, spacing } from '../../theme';
+import { useCarUpgradeNotice } from '../map/notices';
 import { ReturnToRouteBar } from '../navigation/ReturnToRouteBar';
+import { Notice } from '../ui';
 
 /** The bars under every tab. The Destination sheet replaces them on Map. */
 export function TabFooter(props: BottomTabBarProps): ReactElement | null {
   const hasPlan = useAppStore('destination', (state) => state.plan !== null);
-  const hasUpgradePrompt = useAppStore('subscription', (state) => state.isUpgradePromptVisible);
+  const carUpgradeNotice = useCarUpgradeNotice();
   const barPadding = { paddingHorizontal: useSideMargin() + SCREEN_MARGIN };
   const isMapTab = props.state.routes[props.state.index].name === 'index';
   if (hasPlan && isMapTab) return null;
 
   return (
     <View>
-      {hasUpgradePrompt && !isMapTab && (
+      {carUpgradeNotice && !isMapTab && (
         <View style={[styles.prompt, barPadding]}>
-          <CarUpgradePrompt />
+          <Notice {...carUpgradeNotice} />
         </View>
       )}
       <ReturnToRouteBar style={[styles.returnBar, barPadding]} />

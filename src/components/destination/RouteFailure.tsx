@@ -25,12 +25,7 @@ export function RouteFailure({ failure }: { failure: ApiFailure }): ReactElement
       onPress={() => void destinationService.retryRoute()}
     />
   ) : (
-    <Button
-      label={messages.destination.chooseAnotherPlace}
-      icon="search"
-      size="large"
-      onPress={openSearch}
-    />
+    <Button label={messages.destination.chooseAnotherPlace} size="large" onPress={openSearch} />
   );
 
   return (

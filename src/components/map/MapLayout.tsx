@@ -17,10 +17,10 @@ import { FLOATING_BUTTON_SIZE } from '../ui';
 
 interface MapLayoutProps extends Omit<DrivingMapProps, 'insets' | 'isPaused'> {
   topControls: ReactNode;
-  /** Cards that offer an action: under `topControls`, or beside the column in landscape. */
-  notices: ReactNode;
-  /** Small controls in the open area, above the toast. */
-  children: ReactNode;
+  /** The notice and status pills: under `topControls`, or beside the column in landscape. */
+  messages: ReactNode;
+  /** Positioned absolutely within the open area. */
+  children?: ReactNode;
   /** Floating icon buttons on the right. */
   buttons: ReactNode;
   bottomControls: ReactNode;
@@ -35,12 +35,12 @@ interface MapLayoutProps extends Omit<DrivingMapProps, 'insets' | 'isPaused'> {
 
 /**
  * The frame of a screen with a full-size map. The controls form one column: the whole width in
- * portrait, and the left side in landscape. The camera's insets exclude the column. The map and the
- * column's controls stay mounted when the phone rotates.
+ * portrait, and the left side in landscape. The camera's insets exclude the column and the messages.
+ * The map and the column's controls stay mounted when the phone rotates.
  */
 export function MapLayout({
   topControls,
-  notices,
+  messages,
   children,
   buttons,
   bottomControls,
@@ -56,7 +56,7 @@ export function MapLayout({
   const isCondensed = useIsCompactLayout() && isRecordingPanelExpanded;
   const [topSize, handleTopLayout] = useLayoutSize();
   const [bottomSize, handleBottomLayout] = useLayoutSize();
-  const [noticesSize, handleNoticesLayout] = useLayoutSize();
+  const [messagesSize, handleMessagesLayout] = useLayoutSize();
   const [speedSize, handleSpeedLayout] = useLayoutSize();
   const [creditsSize, handleCreditsLayout] = useLayoutSize();
   const [buttonsSize, handleButtonsLayout] = useLayoutSize();
@@ -78,13 +78,13 @@ export function MapLayout({
     : 0;
   const insets = sideColumn
     ? {
-        top: safeArea.top + noticesSize.height,
+        top: safeArea.top + messagesSize.height,
         right: margins.right + speedSize.width,
         bottom: margins.bottom + creditsSize.height,
         left: margins.left + sideColumn.width,
       }
     : {
-        top: safeArea.top + topSize.height,
+        top: safeArea.top + topSize.height + messagesSize.height,
         right: margins.right + buttonsInset,
         bottom: margins.bottom + bottomSize.height,
         left: margins.left,
@@ -92,19 +92,13 @@ export function MapLayout({
 
   const openArea = (
     <MapOpenArea
+      messages={messages}
+      onMessagesLayout={handleMessagesLayout}
       buttons={buttons}
       buttonsEdge={hasTabBar && !sideColumn ? 'bottom' : 'top'}
       buttonsSize={buttonsSize}
       onButtonsLayout={handleButtonsLayout}
     >
-      {sideColumn && (
-        <View
-          style={[styles.stack, noticesSize.height === 0 && styles.emptyStack]}
-          onLayout={handleNoticesLayout}
-        >
-          {notices}
-        </View>
-      )}
       {children}
     </MapOpenArea>
   );
@@ -116,9 +110,8 @@ export function MapLayout({
       <CondensedControlsContext value={isCondensed}>
         <View style={[styles.overlay, margins]}>
           <View style={[styles.column, sideColumn ? { width: sideColumn.width } : styles.fill]}>
-            <View style={[styles.stack, styles.top]} onLayout={handleTopLayout}>
+            <View style={styles.top} onLayout={handleTopLayout}>
               {topControls}
-              {!sideColumn && notices}
             </View>
             {!sideColumn && openArea}
             <View style={[styles.stack, styles.bottom]} onLayout={handleBottomLayout}>
@@ -160,9 +153,7 @@ const styles = StyleSheet.create({
   column: { justifyContent: 'space-between', gap: spacing.sm, pointerEvents: 'box-none' },
   mapSide: { gap: spacing.xs, pointerEvents: 'box-none' },
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
-  // Cancels the gap that follows it.
-  emptyStack: { marginBottom: -spacing.sm },
-  top: { flexShrink: 1, zIndex: 3 },
+  top: { flexShrink: 1, zIndex: 3, pointerEvents: 'box-none' },
   bottom: { zIndex: 2, gap: spacing.xs },
   attribution: { marginBottom: 2, pointerEvents: 'box-none' },
   speed: {

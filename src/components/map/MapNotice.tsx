@@ -1,31 +1,42 @@
 import type { ReactElement } from 'react';
 
-import { LocationNotice } from './LocationNotice';
-import { useApp, useAppStore } from '../../contexts/AppContext';
-import { messages } from '../../i18n';
-import { CarUpgradePrompt } from '../app/CarUpgradePrompt';
+import { NoticeBar } from './NoticeBar';
+import {
+  useCarUpgradeNotice,
+  useLocationNotice,
+  useLockNotice,
+  useRecordingNotice,
+  useResumeNotice,
+} from './notices';
+import { useAppStore } from '../../contexts/AppContext';
+import { useIsLandscape } from '../../contexts/CompactLayoutContext';
+import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Notice } from '../ui';
 
-/** The highest-priority notice on Map. */
-export function MapNotice(): ReactElement {
-  const { navigationService } = useApp();
-  const blocker = useAppStore('location', (state) => state.blocker);
-  const resumableRoute = useAppStore('navigation', (state) => state.resumableRoute);
+interface MapNoticeProps {
+  /** True beside the turn banner or the Destination sheet, which report a location blocker. */
+  hasRouteControls: boolean;
+}
 
-  if (blocker !== null) return <LocationNotice blocker={blocker} />;
-  if (resumableRoute === null) return <CarUpgradePrompt />;
+/** The one notice with the highest priority, as a bar wherever a card would cover the car. */
+export function MapNotice({ hasRouteControls }: MapNoticeProps): ReactElement | null {
+  const hasTrip = useAppStore('navigation', (state) => state.trip !== null);
+  const isCollapsed = useAreControlsCondensed() || hasRouteControls || hasTrip;
+  const isLandscape = useIsLandscape();
+  const recordingNotice = useRecordingNotice();
+  const locationNotice = useLocationNotice();
+  const resumeNotice = useResumeNotice();
+  const lockNotice = useLockNotice();
+  const carUpgradeNotice = useCarUpgradeNotice();
+  const notice = hasRouteControls
+    ? (recordingNotice ?? lockNotice ?? carUpgradeNotice)
+    : (recordingNotice ?? locationNotice ?? lockNotice ?? resumeNotice ?? carUpgradeNotice);
+  useAnnouncement(recordingNotice?.action ? recordingNotice.title : null);
 
-  const { resume } = messages.navigation;
-  return (
-    <Notice
-      icon="navigate-outline"
-      title={resume.title}
-      body={resume.body(resumableRoute.destLabel)}
-      action={{ label: resume.action, onPress: () => navigationService.resumeTrip() }}
-      dismissAction={{
-        label: messages.common.dismiss,
-        onPress: () => navigationService.discardResumableRoute(),
-      }}
-    />
-  );
+  if (notice === null) return null;
+  if (isCollapsed || isLandscape || notice.body === undefined) {
+    return <NoticeBar key={notice.title} {...notice} isCollapsed={isCollapsed} />;
+  }
+  return <Notice {...notice} />;
 }

@@ -15,7 +15,7 @@ export function MapPill({ icon, text, color }: MapPillProps): ReactElement {
   return (
     <Card variant="floating" aria-live="polite" style={styles.pill}>
       {icon}
-      <Text variant="caption" weight="semibold" color={color} style={styles.text}>
+      <Text variant="overlay" color={color} style={styles.text}>
         {text}
       </Text>
     </Card>

@@ -14,7 +14,8 @@ interface RoadNameLabelProps {
 
 /** Avoids overlapping the map's buttons on a screen 320 points wide. */
 const MAX_LABEL_WIDTH = 184;
-const LABEL_HEIGHT = 28;
+/** Includes a margin for the speed limit sign, which extends above the bottom controls. */
+const LABEL_HEIGHT = 42;
 /** From the middle of the position marker to the top of the label. */
 const LABEL_OFFSET_Y = 28;
 
@@ -41,7 +42,7 @@ export function RoadNameLabel({
         aria-label={messages.navigation.currentRoad(roadName)}
         style={styles.label}
       >
-        <Text variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text variant="overlay" numberOfLines={1}>
           {roadName}
         </Text>
       </Card>

@@ -8,7 +8,7 @@ import { useRouteDistance } from '../../hooks/useRouteDistance';
 import { messages } from '../../i18n';
 import { getTripStatus } from '../../services/navigation/tripStatus';
 import type { Trip } from '../../stores/navigationState';
-import { LocationNotice } from '../map/LocationNotice';
+import { useLocationNotice } from '../map/notices';
 import { Notice } from '../ui';
 
 interface GuidanceBannerProps {
@@ -18,12 +18,12 @@ interface GuidanceBannerProps {
 /** The next maneuver, or the reason why there is none to show. */
 export function GuidanceBanner({ trip }: GuidanceBannerProps): ReactElement {
   const { navigationService } = useApp();
-  const blocker = useAppStore('location', (state) => state.blocker);
+  const locationNotice = useLocationNotice();
   const routeUnits = useAppStore('settings', (settings) => settings.routeUnits);
   const status = getTripStatus(trip, useHasGpsSignal(), routeUnits);
   const distance = useRouteDistance(trip.distanceToManeuverM);
 
-  if (blocker !== null) return <LocationNotice blocker={blocker} />;
+  if (locationNotice !== null) return <Notice {...locationNotice} />;
   if (status?.kind === 'rerouteRejected') {
     const retryAction = {
       label: messages.common.retry,

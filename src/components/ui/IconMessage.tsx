@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
-import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
+import { useIsCompactLayout, useIsShortLayout } from '../../contexts/CompactLayoutContext';
 import { spacing, toneColors } from '../../theme';
 import type { Tone } from '../../types/tone';
 
@@ -19,9 +18,7 @@ export interface IconMessageProps {
 /** Where the layout omits the icon, the title's color shows `tone`. */
 export function IconMessage({ icon, tone, title, body }: IconMessageProps): ReactElement {
   const isCompact = useIsCompactLayout();
-  const isLandscape = useIsLandscape();
-  const isCondensed = useAreControlsCondensed();
-  const hasIcon = !isLandscape && !isCondensed;
+  const hasIcon = !useIsShortLayout();
   const titleColor = tone && !hasIcon ? toneColors[tone].content : 'onSurface';
 
   return (

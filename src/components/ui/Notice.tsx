@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { FadeInView } from './FadeInView';
 import { IconMessage, type IconMessageProps } from './IconMessage';
-import { useIsCompactLayout } from '../../contexts/CompactLayoutContext';
+import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
 import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import { spacing } from '../../theme';
 
@@ -14,7 +14,7 @@ interface NoticeAction {
   onPress: () => void;
 }
 
-interface NoticeProps extends IconMessageProps {
+export interface NoticeProps extends IconMessageProps {
   action?: NoticeAction;
   dismissAction?: NoticeAction;
 }
@@ -27,7 +27,8 @@ export function Notice({
   ...messageProps
 }: NoticeProps): ReactElement {
   const isCompact = useIsCompactLayout();
-  const isBodyHidden = useAreControlsCondensed() && action !== undefined;
+  const isLandscape = useIsLandscape();
+  const isBodyHidden = useAreControlsCondensed() || (isCompact && isLandscape);
 
   return (
     <FadeInView>
@@ -46,7 +47,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  compactCard: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  compactCard: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 10 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

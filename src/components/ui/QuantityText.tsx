@@ -17,6 +17,7 @@ const UNIT_VARIANTS: Record<TextVariant, TextVariant> = {
   title: 'caption',
   subtitle: 'caption',
   body: 'small',
+  overlay: 'small',
   caption: 'small',
   small: 'small',
 };

@@ -31,11 +31,12 @@ export function SheetHeader({
           weight="bold"
           role="heading"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
         >
           {title}
         </Text>
         {subtitle !== '' && (
-          <Text color="onSurfaceVariant" numberOfLines={1}>
+          <Text variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant" numberOfLines={1}>
             {subtitle}
           </Text>
         )}
@@ -50,7 +51,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: spacing.md,
   },

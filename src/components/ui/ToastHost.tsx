@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FadeInView } from './FadeInView';
 import { Icon, type IconName } from './Icon';
@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 import { useApp, useAppStore } from '../../contexts/AppContext';
 import { usePalette } from '../../contexts/ColorSchemeContext';
 import { useIsShortLayout } from '../../contexts/CompactLayoutContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Toast } from '../../stores/toastState';
 import { getFloatingShadow, radius, spacing, touchTarget } from '../../theme';
 
@@ -32,10 +33,7 @@ function ToastBar({ message, tone, action }: Toast): ReactElement {
   const palette = usePalette();
   const isShort = useIsShortLayout();
   const { toastService } = useApp();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   function handleActionPress(): void {
     toastService.dismissToast();
@@ -52,7 +50,7 @@ function ToastBar({ message, tone, action }: Toast): ReactElement {
       ]}
     >
       {tone && !isShort && <Icon name={TONE_ICONS[tone]} size={20} color="inversePrimary" />}
-      <Text variant={isShort ? 'caption' : 'body'} color="onInverseSurface" style={styles.message}>
+      <Text variant={isShort ? 'overlay' : 'body'} color="onInverseSurface" style={styles.message}>
         {message}
       </Text>
       {action && (

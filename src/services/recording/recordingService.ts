@@ -151,7 +151,6 @@ export class RecordingService {
     const { stores, toastService } = this.dependencies;
     if (stopResult.outcome === 'failed') {
       stores.recording.setState({ status: 'saveFailed', liveDrive: drive.getLiveDrive(null) });
-      this.showError(messages.recording.saveFailed);
       return;
     }
     this.recording = null;

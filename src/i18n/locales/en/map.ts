@@ -30,6 +30,8 @@ export const map = {
   speed: 'Speed',
   speedLimit: 'Speed limit',
   speedLimitExceeded: 'Over the speed limit',
+  showDetails: 'Show details',
+  hideDetails: 'Hide details',
   recenter: 'Re-centre',
   showNorthUp: 'Show north up',
   showHeadingUp: 'Show heading up',

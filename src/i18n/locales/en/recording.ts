@@ -1,7 +1,7 @@
 export const recording = {
   titleTo: (destination: string): string => `To ${destination}`,
   discarded: {
-    tooShort: 'Drive not saved: it was shorter than 10 s or 20 m',
+    tooShort: 'Drive not saved: it was shorter than 10\u00a0s or 20\u00a0m',
     noSignal: 'Drive not saved: there was no GPS signal',
   },
   recovered: (distance: string): string =>
@@ -29,7 +29,6 @@ export const recording = {
     failed: 'Your choice couldn’t be saved. Free up some storage and try again.',
   },
   recoveryFailed: 'Your interrupted drive couldn’t be saved. Free up some storage.',
-  saveFailed: 'The drive couldn’t be saved',
   startFailed: 'Recording couldn’t start. Free up some storage and try again.',
   locationStartFailed: 'GPS couldn’t start',
   locationStartDelayed: 'GPS couldn’t start while Pacenote was in the background',
