@@ -1,8 +1,8 @@
 import { chromium } from '@playwright/test';
 
 import { parseScreenshotOptions } from './options';
-import { type RunOptions, runScenario, StateExpiredError } from './runScenario';
-import { filterScenarios, type Scenario } from './scenario';
+import { runScenario } from './runScenario';
+import { filterScenarios } from './scenario';
 import { appScenarios } from './scenarios/app';
 import { backupScenarios } from './scenarios/backup';
 import { carScenarios } from './scenarios/car';
@@ -42,15 +42,6 @@ function reportFailure(error: Error): void {
   process.exitCode = 1;
 }
 
-async function runScenarioWithRetry(scenario: Scenario, options: RunOptions): Promise<void> {
-  try {
-    await runScenario(scenario, options);
-  } catch (error) {
-    if (!(error instanceof StateExpiredError)) throw error;
-    await runScenario(scenario, options);
-  }
-}
-
 async function captureScreenshots(): Promise<void> {
   const options = parseScreenshotOptions(process.argv.slice(2));
   const launchOptions = getLaunchOptions();
@@ -66,7 +57,7 @@ async function captureScreenshots(): Promise<void> {
         const browser = await chromium.launch(launchOptions);
         const runOptions = { ...options, appUrl, browser, colorScheme };
         for (const scenario of scenarios) {
-          await runScenarioWithRetry(scenario, runOptions).catch(reportFailure);
+          await runScenario(scenario, runOptions).catch(reportFailure);
         }
         await browser.close();
       }),

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Browser, Locator } from '@playwright/test';
 
 import type { ScreenshotOptions } from './options';
+import { PAUSABLE_TIME_SCRIPT, pauseTimeAt, resumeTime } from './pausableTime';
 import type { Scenario, Step } from './scenario';
 import { buildTextScaleCss } from './textScale';
 import { motionDurationMs } from '../../src/theme/layout';
@@ -11,18 +12,15 @@ import { AppDriver } from '../browser/automation/appDriver';
 import { CONTEXT_OPTIONS } from '../browser/automation/chromium';
 
 const STEP_TIMEOUT_MS = 60_000;
-/** Removes the frame's rounded corners, which a device screenshot does not have. */
-const SQUARE_CORNERS_CSS =
-  "[data-testid='phone-frame'], [aria-label='Car display'], body > div { border-radius: 0 !important }";
+/** Removes the frame's corners and the map's focus ring, which a device screenshot does not have. */
+const CAPTURE_CSS = `canvas { outline: none }
+  [data-testid='phone-frame'], [aria-label='Car display'], body > div { border-radius: 0 !important }`;
 
-export interface RunOptions extends ScreenshotOptions {
+interface RunOptions extends ScreenshotOptions {
   appUrl: string;
   browser: Browser;
   colorScheme: ColorScheme;
 }
-
-/** Thrown when `expectedText`, such as a toast, is hidden before the capture completes. */
-export class StateExpiredError extends Error {}
 
 function getExpectedElement(app: AppDriver, { area, expectedText }: Step): Locator {
   const { root } = app[area ?? 'phone'];
@@ -39,7 +37,7 @@ async function captureStep(app: AppDriver, step: Step, filePath: string): Promis
   await app.page.waitForFunction(() => !document.querySelector('.maplibregl-map[aria-busy=true]'));
   await app.page.screenshot({ path: filePath, clip: clip ?? undefined });
   if (await getExpectedElement(app, step).isHidden()) {
-    throw new StateExpiredError(`${path.basename(filePath)} was captured after its state ended`);
+    throw new Error(`expectedText "${step.expectedText}" was hidden before the capture completed`);
   }
   console.log(filePath);
 }
@@ -62,20 +60,21 @@ export async function runScenario(scenario: Scenario, options: RunOptions): Prom
         styleSheet.replaceSync(css);
         document.adoptedStyleSheets = [styleSheet];
       },
-      SQUARE_CORNERS_CSS + buildTextScaleCss(options.textScale),
+      CAPTURE_CSS + buildTextScaleCss(options.textScale),
     );
+    await page.addInitScript(PAUSABLE_TIME_SCRIPT);
     await app.launchApp(scenario.initialUrl);
     for (const step of scenario.steps) {
       stepName = step.name;
       await step.action?.(app, destination);
-      await getExpectedElement(app, step).waitFor();
+      await pauseTimeAt(getExpectedElement(app, step));
       if (step.name.includes(nameFilter)) {
         await captureStep(app, step, path.join(outputDirectory, `${step.name}-${colorScheme}.png`));
       }
+      await resumeTime(page);
       if (app.pageErrors.length > 0) throw app.pageErrors[0];
     }
   } catch (cause) {
-    if (cause instanceof StateExpiredError) throw cause;
     throw new Error(`Failed to capture ${stepName}-${colorScheme}: ${cause}`, { cause });
   } finally {
     await page.close();

@@ -10,13 +10,13 @@ const APP_TEXT_SELECTOR =
  */
 export function buildTextScaleCss(textScale: number): string {
   return Object.values(textVariants)
-    .flatMap(({ fontSize, lineHeight, maxFontScale }) =>
-      Object.entries({ 'font-size': fontSize, 'line-height': lineHeight }).map(
-        ([property, sizePx]) =>
-          `${APP_TEXT_SELECTOR}[style*='${property}: ${sizePx}px'] {
-            ${property}: ${sizePx * Math.min(textScale, maxFontScale)}px !important;
-          }`,
-      ),
-    )
+    .map(({ fontSize, lineHeight, maxFontScale }) => {
+      const scale = Math.min(textScale, maxFontScale);
+      const bySize = `${APP_TEXT_SELECTOR}[style*='font-size: ${fontSize}px']`;
+      const byHeight = `[style*='line-height: ${lineHeight}px']`;
+      // The more specific selector distinguishes variants that share a `fontSize`.
+      return `${bySize}, ${bySize}${byHeight} { font-size: ${fontSize * scale}px !important }
+        ${APP_TEXT_SELECTOR}${byHeight} { line-height: ${lineHeight * scale}px !important }`;
+    })
     .join('\n');
 }

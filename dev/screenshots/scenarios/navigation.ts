@@ -1,18 +1,8 @@
 import { messages } from '../../../src/i18n';
-import { TOAST_DURATION_MS } from '../../../src/services/toastService';
-import type { AppDriver } from '../../browser/automation/appDriver';
+import { driveRouteUntil } from '../pausableTime';
 import type { Scenario, Step } from '../scenario';
 
 const { common, map, navigation, recordingControls } = messages;
-
-/** A capture of a moving map can take longer than `TOAST_DURATION_MS`. */
-async function disableToastTimeout({ page }: AppDriver): Promise<void> {
-  await page.evaluate(`{
-    const startTimer = window.setTimeout;
-    window.setTimeout = (callback, delayMs, ...args) =>
-      delayMs === ${TOAST_DURATION_MS} ? 0 : startTimer(callback, delayMs, ...args);
-  }`);
-}
 
 const guidanceSteps: Step[] = [
   {
@@ -95,11 +85,7 @@ const failureSteps: Step[] = [
   },
   {
     name: 'navigation-no-signal',
-    action: async ({ panel }) => {
-      await panel.selectOption('Network', 'Offline');
-      // The slow reroute may have succeeded during the previous capture.
-      await panel.pressButton('Leave the route');
-    },
+    action: (app) => app.panel.selectOption('Network', 'Offline'),
     expectedText: navigation.noSignal,
   },
 ];
@@ -133,8 +119,7 @@ const trackingSteps: Step[] = [
     name: 'navigation-milestone-toast',
     action: async (app) => {
       await app.phone.pressButton(recordingControls.collapse);
-      await disableToastTimeout(app);
-      await app.fastForwardUntil(app.phone.getText(navigation.milestoneToast(50)));
+      await driveRouteUntil(app, app.phone.getText(navigation.milestoneToast(50)));
     },
     expectedText: navigation.milestoneToast(50),
   },

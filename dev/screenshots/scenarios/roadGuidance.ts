@@ -1,23 +1,14 @@
 import { messages } from '../../../src/i18n';
 import type { AppDriver } from '../../browser/automation/appDriver';
+import type { Point } from '../../servers/planarGeometry';
 import { toCoordinate } from '../../servers/sampleTown/landmarks';
+import { driveRouteUntil } from '../pausableTime';
 import type { Scenario, Step } from '../scenario';
 
-const { car, common, map, navigation, recordingControls } = messages;
+const { car, common, map, navigation, recording, recordingControls, search } = messages;
 
 const LANES_LABEL = /^Use lane/;
 const EXIT_BADGE = /^Exit \d/;
-
-/** Parks the car once `text` is visible, so that the state lasts until the capture. */
-async function driveUntil(app: AppDriver, area: 'phone' | 'car', text: RegExp): Promise<void> {
-  await app.panel.selectOption('Speed, km/h', '50');
-  await app.panel.pressButton('Drive the route');
-  await app.setTimeScale(5);
-  await app[area].waitForText(text);
-  // `pressButton` waits for stable frames, during which the vehicle can pass the maneuver.
-  await app.panel.getButton('Park the car').dispatchEvent('click');
-  await app.setTimeScale(1);
-}
 
 // These states follow the sample town's first trip: lanes, a roundabout, an exit and a tunnel.
 const phoneSteps: Step[] = [
@@ -39,11 +30,15 @@ const phoneSteps: Step[] = [
     action: async (app) => {
       await app.startRecording();
       await app.panel.pressButton('Drive the route');
-      await app.fastForwardUntil(app.phone.getText('Bridge Street'));
+      await app.phone.root.getByLabel(/^Speed: [1-9]\d/).waitFor();
     },
     expectedText: `${map.speedLimit}: 50`,
   },
-  { name: 'navigation-then', expectedText: new RegExp(`^${navigation.then}$`) },
+  {
+    name: 'navigation-then',
+    action: (app) => driveRouteUntil(app, app.phone.getText(navigation.then)),
+    expectedText: new RegExp(`^${navigation.then}$`),
+  },
   {
     name: 'navigation-limit-exceeded',
     action: (app) => app.panel.selectOption('Speed, km/h', '80'),
@@ -51,7 +46,11 @@ const phoneSteps: Step[] = [
   },
   {
     name: 'navigation-signpost',
-    action: (app) => driveUntil(app, 'phone', EXIT_BADGE),
+    action: async (app) => {
+      await app.panel.selectOption('Speed, km/h', '50');
+      await driveRouteUntil(app, app.phone.getText(EXIT_BADGE));
+      await app.panel.pressButton('Park the car');
+    },
     expectedText: EXIT_BADGE,
   },
   {
@@ -63,8 +62,7 @@ const phoneSteps: Step[] = [
     name: 'navigation-tunnel',
     action: async (app) => {
       await app.phone.pressButton(common.close);
-      await app.panel.pressButton('Drive the route');
-      await app.fastForwardUntil(app.phone.getText(navigation.positionEstimated));
+      await driveRouteUntil(app, app.phone.getText(navigation.positionEstimated));
     },
     expectedText: navigation.positionEstimated,
   },
@@ -75,13 +73,16 @@ const phoneSteps: Step[] = [
   },
 ];
 
-/** A CSV trace that leaves the town center westwards at 3 m/s. */
-function buildWestboundTrace(): string {
-  const rows = Array.from({ length: 60 }, (_, index) => {
-    const { lat, lon } = toCoordinate([-3 * index, 0]);
+/** Replays one fix a second, heading west at 3 m/s from `start`. */
+async function replayWestboundTrace(app: AppDriver, start: Point, fixCount: number): Promise<void> {
+  const rows = Array.from({ length: fixCount }, (_, index) => {
+    const { lat, lon } = toCoordinate([start[0] - 3 * index, start[1]]);
     return [Date.now() + index * 1000, lat, lon, 11, 5, 270].join();
   });
-  return ['ts,lat,lon,speedKmh,accuracyM,headingDeg', ...rows].join('\n');
+  const buffer = Buffer.from(['ts,lat,lon,speedKmh,accuracyM,headingDeg', ...rows].join('\n'));
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.panel.pressButton('Replay a CSV trace');
+  await (await fileChooser).setFiles({ name: 'trace.csv', mimeType: 'text/csv', buffer });
 }
 
 const uTurnStep: Step = {
@@ -90,13 +91,51 @@ const uTurnStep: Step = {
     // The route leaves eastwards. Offline, no reroute replaces it.
     await app.startTrip(destination);
     await app.panel.selectOption('Network', 'Offline');
-    const fileChooser = app.page.waitForEvent('filechooser');
-    await app.panel.pressButton('Replay a CSV trace');
-    const buffer = Buffer.from(buildWestboundTrace());
-    await (await fileChooser).setFiles({ name: 'trace.csv', mimeType: 'text/csv', buffer });
+    await replayWestboundTrace(app, [0, 0], 60);
   },
   expectedText: navigation.uTurn,
 };
+
+/** This trip reaches 50% on High Street, 130 m before a turn that has lanes and a close successor. */
+const allElementsStep: Step = {
+  name: 'navigation-all-elements',
+  action: async (app) => {
+    await replayWestboundTrace(app, [-297, -45], 2);
+    await app.phone.root.getByLabel('Speed: 11').waitFor();
+    await app.launchApp();
+    await app.waitForFix();
+    await app.phone.pressButton(search.placeholder);
+    const { lat, lon } = toCoordinate([160, -60]);
+    await app.phone.typeQuery(`${lat}, ${lon}`);
+    await app.phone.pressButton(new RegExp(navigation.droppedPin));
+    await app.phone.setSwitch(navigation.trackRoute, true);
+    await app.phone.pressButton(navigation.start);
+    await app.startRecording();
+    await driveRouteUntil(app, app.phone.getText(navigation.milestoneToast(50)));
+  },
+  expectedText: LANES_LABEL,
+};
+
+const recordingFailureSteps: Step[] = [
+  {
+    name: 'navigation-recording-not-stored',
+    action: async ({ panel }) => {
+      await panel.pressButton('Park the car');
+      await panel.setSwitch('Storage works', false);
+    },
+    expectedText: recording.warnings.notStored,
+  },
+  {
+    name: 'navigation-recording-save-failed',
+    action: async ({ phone }) => {
+      await phone.pressButton(recordingControls.expand);
+      await phone.pressButton(recordingControls.stop);
+      await phone.waitForText(recording.warnings.saveFailed.title);
+      await phone.pressButton(map.showDetails);
+    },
+    expectedText: map.hideDetails,
+  },
+];
 
 const roadEndsStep: Step = {
   name: 'navigation-road-ends-short',
@@ -127,16 +166,13 @@ const carSteps: Step[] = [
     name: 'car-signpost',
     action: async (app) => {
       await app.car.pressButton(recordingControls.record);
-      await driveUntil(app, 'car', EXIT_BADGE);
+      await driveRouteUntil(app, app.car.getText(EXIT_BADGE));
     },
     expectedText: EXIT_BADGE,
   },
   {
     name: 'car-tunnel',
-    action: async (app) => {
-      await app.panel.pressButton('Drive the route');
-      await app.fastForwardUntil(app.car.getText(navigation.positionEstimated));
-    },
+    action: (app) => driveRouteUntil(app, app.car.getText(navigation.positionEstimated)),
     expectedText: navigation.positionEstimated,
   },
 ];
@@ -144,6 +180,7 @@ const carSteps: Step[] = [
 export const roadGuidanceScenarios: Scenario[] = [
   { steps: phoneSteps },
   { steps: [uTurnStep] },
+  { steps: [allElementsStep, ...recordingFailureSteps] },
   { steps: [roadEndsStep] },
   { initialUrl: '/log', steps: carSteps.map((step) => ({ ...step, area: 'car' })) },
 ];
