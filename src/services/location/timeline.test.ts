@@ -116,7 +116,7 @@ describe.each([
   );
 });
 
-it.each([HOUR_MS, -HOUR_MS])(
+it.each([HOUR_MS, -HOUR_MS, -4000])(
   'a step of both clocks by %i ms in a tunnel changes no total',
   async (stepMs) => {
     const recorder = await startTestDrive();
@@ -161,10 +161,23 @@ it('a backlog that is delivered one fix at a time changes no total', async () =>
   expect(await stopTestDrive(recorder)).toMatchObject(EXPECTED_TOTALS);
 });
 
-it('a cached first fix adds no distance', async () => {
+it('a late backlog counts when no batch follows it', async () => {
+  const recorder = await startTestDrive();
+  await deliverFixes(recorder, FIXES.slice(0, 10));
+
+  vi.advanceTimersByTime(30_000);
+  await recorder.locationProvider.deliverFixes(FIXES.slice(10, 24));
+
+  expect(await stopTestDrive(recorder)).toMatchObject({ distanceM: expect.closeTo(400) });
+});
+
+it.each([
+  [4, -60],
+  [600, -900],
+])('a first fix that was cached %i s ago adds no distance', async (ageS, northM) => {
   const recorder = await startTestDrive();
 
-  await recorder.locationProvider.deliverFixes([buildFixAt(-600, -900)]);
+  await recorder.locationProvider.deliverFixes([buildFixAt(-ageS, northM)]);
   await deliverFixes(recorder, FIXES);
 
   expect(await stopTestDrive(recorder)).toMatchObject(EXPECTED_TOTALS);
@@ -191,6 +204,19 @@ describe('sleep, which pauses the monotonic clock,', () => {
     await recorder.locationProvider.deliverFixes(FIXES.slice(100));
 
     expect(await stopTestDrive(recorder)).toMatchObject(EXPECTED_TOTALS);
+  });
+
+  it('is moving time when it lasts for most of each interval', async () => {
+    const recorder = await startTestDrive();
+    recorder.appLifecycle.setInForeground(false);
+
+    for (const fix of FIXES.slice(0, 24)) {
+      vi.advanceTimersByTime(300);
+      stepClock(700);
+      await recorder.locationProvider.deliverFixes([fix]);
+    }
+
+    expect(await stopTestDrive(recorder)).toMatchObject({ durationS: 24, movingS: 24 });
   });
 
   it('is stopped time in a garage', async () => {

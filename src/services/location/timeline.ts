@@ -6,7 +6,6 @@ import type { LocationFix } from '../../types/location';
 const MAX_CLOCK_JITTER_MS = 50;
 /** Variation in delivery latency, which needs no correction of `fixOffsetMs`. */
 const MAX_LATENCY_JITTER_MS = 2000;
-const FIX_INTERVAL_MS = 1000;
 
 /** A batch whose timestamps lag the timeline: a late delivery, or a fix clock that is behind. */
 interface LaggingBatch {
@@ -83,7 +82,7 @@ export class Timeline {
 
     if (isLagging && !(previousBatch && hasSameLag(previousBatch, latestFix.ts, nowMs))) {
       // A late backlog is not deferred, because it would be lost if no batch followed it.
-      const isDeferred = isStale || !this.isCalibrated || fixes.length === 1;
+      const isDeferred = !this.isCalibrated || fixes.length === 1;
       this.laggingBatch = {
         latestTs: latestFix.ts,
         receivedAtMs: nowMs,
@@ -103,8 +102,9 @@ export class Timeline {
       const ts = firstFix.ts + this.fixOffsetMs - this.clockStepMs;
       const { lastFix } = this;
       // After a clock step the fixes continue the track. After sleep they cover the missing time.
-      if (lastFix && (ts <= lastFix.ts || !isReachable(lastFix, { ...firstFix, ts })))
+      if (lastFix && (ts <= lastFix.ts || !isReachable(lastFix, { ...firstFix, ts }))) {
         this.addSleep();
+      }
       this.fixOffsetMs -= Math.round(this.clockStepMs);
     }
     this.clockStepMs = 0;
@@ -121,14 +121,11 @@ export class Timeline {
   private shiftFixes(fixes: LocationFix[], nowMs: number): LocationFix[] {
     const shiftedFixes: LocationFix[] = [];
     for (const fix of fixes) {
-      const lastTs = this.lastFix?.ts ?? -Infinity;
-      const minStepTs = Math.max(nowMs, lastTs + FIX_INTERVAL_MS) + MAX_LATENCY_JITTER_MS;
-      // A `ts` beyond `minStepTs` means that the fixes' clock has stepped forwards.
-      if (fix.ts + this.fixOffsetMs > minStepTs) {
-        const latestTs = fixes[fixes.length - 1].ts;
-        this.fixOffsetMs = Math.max(nowMs - latestTs, lastTs + FIX_INTERVAL_MS - fix.ts);
+      // A `ts` in the future means that the fixes' clock has stepped forwards.
+      if (fix.ts + this.fixOffsetMs > nowMs + MAX_LATENCY_JITTER_MS) {
+        this.fixOffsetMs = nowMs - fixes[fixes.length - 1].ts;
       }
-      if (fix.ts + this.fixOffsetMs <= lastTs) continue;
+      if (fix.ts + this.fixOffsetMs <= (this.lastFix?.ts ?? -Infinity)) continue;
       this.lastFix = { ...fix, ts: fix.ts + this.fixOffsetMs };
       shiftedFixes.push(this.lastFix);
     }
