@@ -43,9 +43,18 @@ const TRAILING_UNIT = new RegExp(
   ].join('|')})`,
   'giu',
 );
-/** Where an address can start: at a number between a unit and a word, or after a comma. */
-const ADDRESS_START =
-  /(?<=(?:[\d,]|\s[a-z]\s).*)(?<=[\s,/#-])\d+(?=[a-z]?,?\s+\p{L})|(?<=,\s*)\p{L}(?=[^,]*\d)/giu;
+/** Where a street address can start, after a unit, a company or a town. */
+const ADDRESS_START = new RegExp(
+  [
+    // At a number between a unit and a word: "Flat 2 10 Fleet St".
+    String.raw`(?<=(?:[\d,]|\s[a-z]\s).*)(?<=[\s,/#-])\d+(?=[a-z]?,?\s+\p{L})`,
+    // At a part that has a number: "Acme Ltd, Landstrasse 12".
+    String.raw`(?<=,\s*)\p{L}(?=[^,]*\d)`,
+    // At the part before the first number: "г. Москва, Мясницкая, 20".
+    String.raw`(?<=^\D*,\s*)\p{L}(?=[^,]*,\s*\d)`,
+  ].join('|'),
+  'giu',
+);
 /** A short word between a comma and the first number: "Мясницкая, дом 20", "Rua Nova, nº 3". */
 const NUMBER_LABEL = /(?<=^\D*,\s*)\p{L}{1,3}[.º°\s]+(?=\d)/u;
 /** `TRAILING_UNIT` also removes the word before it, which is wrong for "Main Street #4". */

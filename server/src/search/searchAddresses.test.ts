@@ -88,6 +88,7 @@ describe('units', () => {
     'Fleet Street 10, 2º Esq',
     'Fleet Street 10-2',
     'Whg. 4, Fleet Street 10',
+    'gor. London, Fleet Street, дом 10, кв. 4',
   ])('finds the building of %s', (query) => {
     expect(searchBestNames(query)).toEqual(['10 Fleet Street']);
   });
