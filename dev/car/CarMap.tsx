@@ -16,9 +16,7 @@ const TRIP_INSETS = { ...SIDE_PANEL_INSETS, right: CAR_MARGIN + touchTarget.driv
 const TRIP_LIST_INSETS = { ...SIDE_PANEL_INSETS, top: 192 };
 
 export function CarMap({ template }: { template: CarTemplate }): ReactElement {
-  const plan = useAppStore('destination', (state) =>
-    template.kind === 'destinations' ? state.plan : null,
-  );
+  const plan = useAppStore('destination', (state) => (showsPlan(template) ? state.plan : null));
 
   return (
     <>
@@ -37,9 +35,13 @@ export function CarMap({ template }: { template: CarTemplate }): ReactElement {
   );
 }
 
+function showsPlan({ kind }: CarTemplate): boolean {
+  return kind === 'destinations' || kind === 'placeEditor';
+}
+
 function getCameraMode(template: CarTemplate): 'headingUp' | 'overview' {
   if (template.kind === 'map') return template.cameraMode;
-  return template.kind === 'destinations' ? 'overview' : 'headingUp';
+  return showsPlan(template) ? 'overview' : 'headingUp';
 }
 
 function getInsets(template: CarTemplate): Insets {
