@@ -37,7 +37,7 @@ export const about = {
           },
           {
             title: 'Settings',
-            body: 'Your preferences, where the map last was, recently shown map images, the region’s list of districts, and whether your subscription is active.',
+            body: 'Your preferences, where the map last was, recently shown map images, the region’s list of districts, and whether your subscription is active or pending.',
           },
           {
             title: 'Copies',
