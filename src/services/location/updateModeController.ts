@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
 
-import { runInForeground } from './runInForeground';
 import { messages } from '../../i18n';
 import type { Stores } from '../../stores';
 import type { AppDependencies } from '../../types/dependencies';
 import type { LocationBlocker, LocationAccess, LocationUpdateMode } from '../../types/location';
+import { runInForeground } from '../runInForeground';
 import type { ToastService } from '../toastService';
 
 const SERVICES_POLL_INTERVAL_MS = 3000;

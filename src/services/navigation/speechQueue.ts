@@ -1,7 +1,7 @@
 import type { VoicePrompt } from '../../domain/navigation';
 import { messages } from '../../i18n';
 import type { AppDependencies } from '../../types/dependencies';
-import { runInForeground } from '../location/runInForeground';
+import { runInForeground } from '../runInForeground';
 import type { ToastService } from '../toastService';
 
 /** Highest first. Only the newest text of each priority is pending. */

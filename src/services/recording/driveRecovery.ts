@@ -11,7 +11,7 @@ import type { Toast } from '../../stores/toastState';
 import type { AppDependencies } from '../../types/dependencies';
 import type { Drive } from '../../types/drive';
 import { formatDistances, formatQuantity } from '../../utils/format';
-import { runInForeground } from '../location/runInForeground';
+import { runInForeground } from '../runInForeground';
 import type { ToastService } from '../toastService';
 
 interface Dependencies extends Pick<AppDependencies, 'appLifecycle' | 'logger'> {

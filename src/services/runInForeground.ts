@@ -1,4 +1,4 @@
-import type { AppLifecycle } from '../../types/device';
+import type { AppLifecycle } from '../types/device';
 
 /** Runs `operation` now, or once when the app next enters the foreground. */
 export function runInForeground(appLifecycle: AppLifecycle, operation: () => void): void {
