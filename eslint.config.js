@@ -81,6 +81,7 @@ module.exports = defineConfig([
       ],
       // axios and fast-check document their default export.
       'import/no-named-as-default-member': 'off',
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
     },

@@ -46,8 +46,9 @@ async function captureScreenshots(): Promise<void> {
   const options = parseScreenshotOptions(process.argv.slice(2));
   const launchOptions = getLaunchOptions();
   const scenarios = filterScenarios(SCENARIOS, options.nameFilter);
-  if (scenarios.length === 0)
+  if (scenarios.length === 0) {
     throw new Error(`--only must match a step name, received "${options.nameFilter}"`);
+  }
 
   console.log('Bundling the browser entry');
   await withPreviewServer(process.env.REGION_DIR || undefined, async (appUrl) => {

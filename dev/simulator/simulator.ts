@@ -121,12 +121,14 @@ export class Simulator {
       this.lastFixTimeMs += FIX_INTERVAL_MS;
       this.autopilot.advanceOneSecond();
       const { pose, speedKmh } = this.vehicle;
-      if (!this.isInTunnel())
+      if (!this.isInTunnel()) {
         fixes.push(this.gpsReceiver.measureFix(pose, speedKmh, this.lastFixTimeMs));
+      }
     }
     const { world } = this.dependencies;
-    if (this.isInTunnel() !== world.getState().isInTunnel)
+    if (this.isInTunnel() !== world.getState().isInTunnel) {
       world.setState({ isInTunnel: this.isInTunnel() });
+    }
     return fixes;
   }
 

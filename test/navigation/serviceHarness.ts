@@ -40,8 +40,9 @@ export async function createNavigationServices(existingDevice?: FakeDependencies
   async function driveTo(endM: number) {
     const { route, navState } = getTrip()!;
     const routePolyline = createRoutePolyline(route.geometry);
-    for (const fix of getFixesAlongRoute(routePolyline, navState.progressM, endM, 72))
+    for (const fix of getFixesAlongRoute(routePolyline, navState.progressM, endM, 72)) {
       await sendFix(fix);
+    }
   }
 
   return { ...app, device, getTrip, sendFix, parkAt, driveTo };

@@ -34,8 +34,9 @@ function reverseEdges(edges) {
 
 function findUnreachableStreetNames(edges) {
   const successors = new Map();
-  for (const [fromId, toId] of edges)
+  for (const [fromId, toId] of edges) {
     successors.set(fromId, [...(successors.get(fromId) ?? []), toId]);
+  }
   const visited = new Set([streets[0].refs[0]]);
   for (const id of visited) successors.get(id)?.forEach((nextId) => visited.add(nextId));
   return streets

@@ -61,7 +61,8 @@ function StatusIcon({ status: { kind, maneuverType } }: StatusCardProps): ReactE
   const { content, icon } = APPEARANCES[kind];
 
   if (icon) return <Icon name={icon} size={40} color={content} />;
-  if (maneuverType)
+  if (maneuverType) {
     return <ManeuverIcon maneuverType={maneuverType} size={maneuverSize} color={content} />;
+  }
   return <Spinner size="large" color={content} />;
 }

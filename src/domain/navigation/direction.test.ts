@@ -100,8 +100,9 @@ describe('on a divided road', () => {
     harness.driveStraight([0, 0], 90, 10);
     const westbound = buildResponse([[0, 100], ...CORNER]);
 
-    for (let count = 0; count < 3; count++)
+    for (let count = 0; count < 3; count++) {
       harness.receiveResponse({ ...westbound, roadSegments: ONE_WAY });
+    }
 
     expect(harness.state.navState).toMatchObject({ routeId: 'route-1', state: 'offRoute' });
   });

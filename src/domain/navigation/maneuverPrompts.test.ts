@@ -98,8 +98,9 @@ it('does not repeat a prompt while the position oscillates around its threshold'
   harness.driveTo(490);
   harness.clearEvents();
 
-  for (const northM of [505, 495, 506, 494, 510])
+  for (const northM of [505, 495, 506, 494, 510]) {
     harness.sendFix({ ...buildCoordinate(northM), speedKmh: null });
+  }
 
   expect(harness.spokenTexts).toEqual(['In 500 metres, turn right onto Street 1']);
 });

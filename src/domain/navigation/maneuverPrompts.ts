@@ -93,8 +93,9 @@ function speakAdvancePrompt(
   const prompt = { ...createAdvancePrompt(maneuver.step, distanceM, !isDetailSpoken), thenSteps };
   const durationS = getDurationS(prompt);
   const finalDurationS = getRequiredTimeS(state, createFinalPrompt(state, false));
-  if (!hasTimeToSpeak(approach, durationS + finalDurationS))
+  if (!hasTimeToSpeak(approach, durationS + finalDurationS)) {
     return speakFinalPrompt(state, approach);
+  }
 
   const travelM = speedMps * durationS;
   const toleranceM = Math.max(MIN_THRESHOLD_TOLERANCE_M, thresholdM * THRESHOLD_TOLERANCE_FRACTION);

@@ -21,8 +21,9 @@ function readReleasedFile() {
 async function launchUpgradedApp() {
   const device = await createFakeDependencies();
   const connection = createSqlJsConnection(await openSqlJsDatabase(readReleasedFile()));
-  for (const [key, value] of Object.entries(releasedItems))
+  for (const [key, value] of Object.entries(releasedItems)) {
     await device.keyValueStorage.setItem(key, value);
+  }
   return createTestApp({ ...device, openSqlConnection: async () => connection });
 }
 

@@ -36,8 +36,9 @@ async function createParkedApp() {
       start,
       repeatSpeed(72, distanceM / 20),
       headingDeg,
-    ))
+    )) {
       await app.sendFix(fix);
+    }
   }
 
   return { ...app, driveDistance, getPlan, getSelectedRoute };
