@@ -5,7 +5,7 @@ import { Path } from 'react-native-svg';
 
 import { buildDrive } from '../../test/builders/drives';
 import { repeatSpeed } from '../../test/builders/fixes';
-import { advanceTime, pressButton, simulateDriving } from '../../test/screens/actions';
+import { advanceTime, fastForwardDriving, pressButton } from '../../test/screens/actions';
 import { renderLocatedApp, startTrip } from '../../test/screens/journeys';
 import { listRowDistances, renderAppWithDrives } from '../../test/screens/logActions';
 import type { Drive } from '../types/drive';
@@ -135,7 +135,7 @@ describe('Done', () => {
   async function openFromMap() {
     const app = await renderLocatedApp();
     await pressButton('Record');
-    await simulateDriving(app, Array(15).fill(60));
+    await fastForwardDriving(app, repeatSpeed(60, 15));
     await pressButton('Stop');
   }
 
@@ -143,7 +143,7 @@ describe('Done', () => {
     const app = await renderLocatedApp();
     await startTrip();
     await pressButton('Record');
-    await simulateDriving(app, Array(15).fill(60));
+    await fastForwardDriving(app, repeatSpeed(60, 15));
     await pressButton('Show recording details');
     await pressButton('Stop');
   }
@@ -167,7 +167,7 @@ describe('Done', () => {
 it('shows the shorter duration when the earlier end is chosen 15 min after parking', async () => {
   const app = await renderLocatedApp();
   await pressButton('Record');
-  await simulateDriving(app, repeatSpeed(60, 30));
+  await fastForwardDriving(app, repeatSpeed(60, 30));
   act(() => app.appLifecycle.setInForeground(false));
   await advanceTime(900_000);
   act(() => app.appLifecycle.setInForeground(true));

@@ -125,6 +125,7 @@ describe('paging', () => {
     await openTab('Log');
     await scrollToEnd();
     expect(screen.getByText('Older drives couldn’t be loaded')).toBeOnTheScreen();
+    listDrives.mockRestore();
     await pressButton('Retry');
     expect(app.stores.driveLog.getState().drives).toEqual(drives);
   });

@@ -8,6 +8,7 @@ import type { TestApp } from '../../test/fakes/createTestApp';
 import {
   advanceTime,
   deliverFix,
+  fastForwardDriving,
   longPressMap,
   pressButton,
   openTab,
@@ -33,14 +34,14 @@ async function renderTrip() {
 
 async function renderTripAfterTurn() {
   const app = await renderTrip();
-  await simulateDriving(app, repeatSpeed(72, 90));
+  await fastForwardDriving(app, repeatSpeed(72, 90));
   await simulateDriving(app, repeatSpeed(36, 8), 90);
   return app;
 }
 
 async function driveToDestination(app: TestApp) {
-  await simulateDriving(app, repeatSpeed(72, 90));
-  await simulateDriving(app, repeatSpeed(36, 19), 90);
+  await fastForwardDriving(app, repeatSpeed(72, 90));
+  await fastForwardDriving(app, repeatSpeed(36, 19), 90);
 }
 
 describe('guidance', () => {
@@ -55,7 +56,7 @@ describe('guidance', () => {
   it('shows the remaining time and distance', async () => {
     const app = await renderTrip();
 
-    await simulateDriving(app, repeatSpeed(72, 25));
+    await fastForwardDriving(app, repeatSpeed(72, 25));
 
     expect(
       screen.getByLabelText(/^2 min and 1\.5 km left, arriving at \d+:\d\d$/),
@@ -65,7 +66,7 @@ describe('guidance', () => {
   it('trims the line behind the car', async () => {
     const app = await renderTrip();
 
-    await simulateDriving(app, repeatSpeed(72, 25));
+    await fastForwardDriving(app, repeatSpeed(72, 25));
 
     expect(getDistanceM(toCoordinate(getDrawnRoute()[0]), buildCoordinate(500))).toBeLessThan(2);
   });
@@ -107,7 +108,7 @@ describe('guidance', () => {
     await pressButton('Mute voice guidance');
     const spokenCount = app.speechSynthesizer.spokenTexts.length;
 
-    await simulateDriving(app, repeatSpeed(72, 90));
+    await fastForwardDriving(app, repeatSpeed(72, 90));
 
     expect(app.speechSynthesizer.spokenTexts).toHaveLength(spokenCount);
   });
@@ -170,7 +171,7 @@ describe('on a motorway', () => {
   it('shows the valid lanes near the junction', async () => {
     const app = await renderMotorwayTrip();
 
-    await simulateDriving(app, repeatSpeed(72, 80));
+    await fastForwardDriving(app, repeatSpeed(72, 80));
 
     expect(screen.getByLabelText(/^Use lane 2 or 3 of 3/)).toBeOnTheScreen();
   });
@@ -206,7 +207,7 @@ describe('arrival', () => {
     const app = await renderTrip();
     await driveToDestination(app);
 
-    await simulateDriving(app, repeatSpeed(40, 20), 90);
+    await fastForwardDriving(app, repeatSpeed(40, 20), 90);
 
     expect(screen.getByLabelText('Speed: 40 km/h')).toBeOnTheScreen();
   });
@@ -324,7 +325,7 @@ describe('leaving and returning', () => {
     await pressButton('Minimise navigation');
     await openTab('Log');
 
-    await simulateDriving(app, repeatSpeed(72, 70));
+    await fastForwardDriving(app, repeatSpeed(72, 70));
 
     expect(app.speechSynthesizer.spokenTexts.at(-1)).toMatch(/^In 500 metres, Turn right/);
   });
@@ -342,7 +343,7 @@ describe('leaving and returning', () => {
   it('opens Navigation from the summary of a drive stopped mid-trip', async () => {
     const app = await renderTrip();
     await pressButton('Record');
-    await simulateDriving(app, repeatSpeed(72, 20));
+    await fastForwardDriving(app, repeatSpeed(72, 20));
     await pressButton('Show recording details');
     await advanceTime(1000);
     await pressButton('Stop');

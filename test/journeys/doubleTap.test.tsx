@@ -2,7 +2,12 @@ import { expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
 import { repeatSpeed } from '../builders/fixes';
-import { doubleTapButtons, longPressMap, pressButton, simulateDriving } from '../screens/actions';
+import {
+  doubleTapButtons,
+  fastForwardDriving,
+  longPressMap,
+  pressButton,
+} from '../screens/actions';
 import { DESTINATION, renderLocatedApp, startRecording, startTrip } from '../screens/journeys';
 
 it('a double tap on Start does not press End', async () => {
@@ -37,7 +42,7 @@ it.each([
 it('a double tap on Done does not open the Settings tab', async () => {
   const app = await renderLocatedApp();
   await startRecording();
-  await simulateDriving(app, repeatSpeed(60, 12));
+  await fastForwardDriving(app, repeatSpeed(60, 12));
   await pressButton('Stop');
 
   await doubleTapButtons('Done', 'Settings');

@@ -56,6 +56,19 @@ export async function simulateDriving(app: TestApp, speedsKmh: number[], heading
   });
 }
 
+/** Like `simulateDriving`, but React renders once, after the last fix. */
+export async function fastForwardDriving(app: TestApp, speedsKmh: number[], headingDeg = 0) {
+  const start = buildFix({ ...app.stores.location.getState().lastFix, ts: Date.now() });
+  await act(async () => {
+    for (const fix of buildFixSequence(start, speedsKmh, headingDeg)) {
+      // Unlike its asynchronous variant, this does not yield to React's scheduler.
+      jest.advanceTimersByTime(1000);
+      await app.locationProvider.deliverFixes([fix]);
+    }
+  });
+  await advanceTime(0);
+}
+
 /** Reports a new window size, as a rotation does. */
 export async function resizeWindow(width: number, height: number) {
   fireEvent(screen.getByTestId('window'), 'layout', { nativeEvent: { layout: { width, height } } });

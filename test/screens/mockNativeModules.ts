@@ -5,9 +5,10 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
-// expo-router's test library installs this mock. The default mock breaks the bottom sheet.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual<object>('react-native-reanimated'),
-  __esModule: true,
-  measure: () => ({ pageX: 0 }),
-}));
+// expo-router's test library installs this mock. The default mock breaks the bottom sheet, and a
+// spread of the actual module would load each of its lazy exports.
+jest.mock('react-native-reanimated/mock', () =>
+  Object.create(jest.requireActual<object>('react-native-reanimated'), {
+    measure: { value: () => ({ pageX: 0 }) },
+  }),
+);

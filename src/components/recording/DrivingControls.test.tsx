@@ -1,8 +1,14 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildFix, buildFixSequence, repeatSpeed } from '../../../test/builders/fixes';
-import { advanceTime, openTab, pressButton, simulateDriving } from '../../../test/screens/actions';
+import {
+  advanceTime,
+  fastForwardDriving,
+  openTab,
+  pressButton,
+  simulateDriving,
+} from '../../../test/screens/actions';
 import { renderLocatedApp, startRecording } from '../../../test/screens/journeys';
 import { renderApp } from '../../../test/screens/renderApp';
 
@@ -30,6 +36,7 @@ it('shows exact moving and stopped time after a batch with one fix per second', 
   jest.setSystemTime(fixes[fixes.length - 1].ts);
   await act(() => app.locationProvider.deliverFixes(fixes));
   act(() => app.appLifecycle.setInForeground(true));
+  await advanceTime(0);
 
   expect(screen.getByLabelText('Moving: 1:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Stopped: 0:15')).toBeOnTheScreen();
@@ -46,6 +53,16 @@ it.each([
   await simulateDriving(app, speedsKmh);
 
   expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+});
+
+it('shows the best 0–60 time beside the best 0–100 time with the mph setting', async () => {
+  const app = await renderLocatedApp();
+  await act(() => app.settingsService.updateSetting('speedUnit', 'mph'));
+  await pressButton('Record');
+
+  await simulateDriving(app, [0, 0, 20, 40, 60, 80, 100, 120]);
+
+  expect(screen.getByText('Best 4.7 s · 4.9 s')).toBeOnTheScreen();
 });
 
 it('shows "Waiting for GPS" before the first fix', async () => {
@@ -88,7 +105,7 @@ it('stays on Map with a toast when the drive is too short', async () => {
 it('saves the drive on Retry after a failed save', async () => {
   const app = await renderLocatedApp();
   await pressButton('Record');
-  await simulateDriving(app, repeatSpeed(60, 30));
+  await fastForwardDriving(app, repeatSpeed(60, 30));
   const failingWrite = jest
     .spyOn(app.sqlConnection, 'runStatement')
     .mockRejectedValue(new Error('disk full'));

@@ -1,3 +1,0 @@
-// React's development build captures a stack trace for each element. Jest raises Node's default
-// limit of 10 frames to 100, which slows every render.
-Error.stackTraceLimit = 10;
