@@ -5,15 +5,21 @@ import path from 'node:path';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { prepareDefaultRegion } from './defaultRegion';
+import { encodeOsmPbf } from '../../../server/src/osm/pbfEncoder';
 import { getRegionPaths, readRegionManifest } from '../../../server/src/region/manifest';
+import { ExtractBuilder } from '../../../test/server/extractBuilder';
 
 const rootDirectory = await mkdtemp(path.join(tmpdir(), 'pacenote-'));
 const templateDirectory = path.join(rootDirectory, 'template');
 let projectDirectory: string;
 let sampleDirectory: string;
 
+function createExtract() {
+  return encodeOsmPbf(new ExtractBuilder().data);
+}
+
 beforeAll(async () => {
-  await prepareDefaultRegion(templateDirectory, {});
+  await prepareDefaultRegion(templateDirectory, createExtract, {});
 });
 
 beforeEach(async () => {
@@ -29,13 +35,15 @@ describe('prepareDefaultRegion', () => {
     const importedDirectory = path.join(projectDirectory, 'data/region');
     await mkdir(importedDirectory);
 
-    expect(await prepareDefaultRegion(projectDirectory, {})).toBe(importedDirectory);
+    expect(await prepareDefaultRegion(projectDirectory, createExtract, {})).toBe(importedDirectory);
   });
 
   it('reuses a sample town that is current', async () => {
     const onProgress = vi.fn();
 
-    expect(await prepareDefaultRegion(projectDirectory, { onProgress })).toBe(sampleDirectory);
+    expect(await prepareDefaultRegion(projectDirectory, createExtract, { onProgress })).toBe(
+      sampleDirectory,
+    );
     expect(onProgress).not.toHaveBeenCalled();
   });
 
@@ -44,7 +52,7 @@ describe('prepareDefaultRegion', () => {
     const expectedExtract = await readFile(sourceExtract);
     await writeFile(sourceExtract, 'an earlier town');
 
-    await prepareDefaultRegion(projectDirectory, {});
+    await prepareDefaultRegion(projectDirectory, createExtract, {});
 
     expect(expectedExtract.equals(await readFile(sourceExtract))).toBe(true);
   });
@@ -52,7 +60,7 @@ describe('prepareDefaultRegion', () => {
   it('imports again when formatVersion differs', async () => {
     await writeFile(getRegionPaths(sampleDirectory).manifest, '{ "formatVersion": 0 }');
 
-    await prepareDefaultRegion(projectDirectory, {});
+    await prepareDefaultRegion(projectDirectory, createExtract, {});
 
     expect(await readRegionManifest(sampleDirectory)).toMatchObject({ drivingSide: 'right' });
   });

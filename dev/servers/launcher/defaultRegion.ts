@@ -4,13 +4,11 @@ import path from 'node:path';
 
 import { withTemporaryExtract } from './temporaryExtract';
 import { importRegion } from '../../../server/src/import/importRegion';
-import { encodeOsmPbf } from '../../../server/src/osm/pbfEncoder';
 import {
   DEFAULT_REGION_DIRECTORY,
   getRegionPaths,
   readRegionManifest,
 } from '../../../server/src/region/manifest';
-import { generateSampleTown } from '../sampleTown';
 
 const SAMPLE_TOWN_DIRECTORY = 'data/sample-town';
 
@@ -32,13 +30,14 @@ async function isRegionCurrent(regionDirectory: string, expectedExtract: Buffer)
 /** Returns the directory of the imported region, or else that of the up-to-date sample town. */
 export async function prepareDefaultRegion(
   projectDirectory: string,
+  createSampleExtract: () => Buffer,
   controls: ImportControls,
 ): Promise<string> {
   const importedDirectory = path.join(projectDirectory, DEFAULT_REGION_DIRECTORY);
   if (existsSync(importedDirectory)) return importedDirectory;
 
   const outputDirectory = path.join(projectDirectory, SAMPLE_TOWN_DIRECTORY);
-  const extract = encodeOsmPbf(generateSampleTown());
+  const extract = createSampleExtract();
   if (!(await isRegionCurrent(outputDirectory, extract))) {
     controls.onProgress?.(`Importing the sample town into ${SAMPLE_TOWN_DIRECTORY}`);
     await withTemporaryExtract(extract, (sourcePath) =>

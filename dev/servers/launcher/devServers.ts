@@ -50,9 +50,13 @@ interface BuiltServers {
   defaultCenter: Coordinate;
 }
 
+function createSampleExtract(): Buffer {
+  return encodeOsmPbf(generateSampleTown());
+}
+
 async function buildFakeServers(): Promise<BuiltServers> {
   return {
-    tileServer: await withTemporaryExtract(encodeOsmPbf(generateSampleTown()), buildTileServer),
+    tileServer: await withTemporaryExtract(createSampleExtract(), buildTileServer),
     apiServer: buildFakeServer(),
     defaultCenter: LANDMARKS.townCenter.coordinate,
   };
@@ -64,7 +68,8 @@ async function buildRegionServers(options: DevServerOptions): Promise<BuiltServe
   const { buildServer } = await import('../../../server/src/http/buildServer');
 
   const regionDirectory =
-    options.regionDirectory ?? (await prepareDefaultRegion(PROJECT_DIRECTORY, options));
+    options.regionDirectory ??
+    (await prepareDefaultRegion(PROJECT_DIRECTORY, createSampleExtract, options));
   return {
     defaultCenter: (await readRegionManifest(regionDirectory)).center,
     tileServer: await buildTileServer(getRegionPaths(regionDirectory).sourceExtract),
