@@ -3,7 +3,6 @@ import * as indexedDbStorage from 'idb-keyval';
 import { Linking } from 'react-native';
 
 import { browserFileAccess } from './browserFileAccess';
-import { getFaultOverrides } from './faults';
 import { BrowserMapView } from './map/BrowserMapView';
 import { openPersistentSqlConnection } from './persistentSqlConnection';
 import { createDatabaseFiles } from './storedDatabaseFiles';
@@ -11,7 +10,7 @@ import { appLifecycle } from '../../src/adapters/appLifecycle';
 import { consoleLogger } from '../../src/adapters/consoleLogger';
 import { httpAdapter } from '../../src/adapters/httpAdapter';
 import type { AppConfig } from '../../src/types/dependencies';
-import type { OperatingSystem } from '../../src/types/device';
+import type { OperatingSystem, SqlConnection } from '../../src/types/device';
 import type { Platform } from '../panel/standIns';
 
 async function doNothing(): Promise<void> {}
@@ -29,6 +28,18 @@ const operatingSystem: OperatingSystem = {
   openUrl: (url) => Linking.openURL(url),
 };
 
+async function openSqlConnection(fileName: string): Promise<SqlConnection> {
+  const connection = await openPersistentSqlConnection(indexedDbStorage, fileName);
+  return {
+    ...connection,
+    async selectRows(sql, parameters) {
+      // Yields to the event loop, as expo-sqlite does by running queries on another thread.
+      await new Promise((resolve) => setTimeout(resolve));
+      return connection.selectRows(sql, parameters);
+    },
+  };
+}
+
 /** Haptics, keep-awake and system settings have no effect here; the panel lists them. */
 export function createBrowserPlatform(config: AppConfig): Platform {
   return {
@@ -43,8 +54,7 @@ export function createBrowserPlatform(config: AppConfig): Platform {
     keyValueStorage: AsyncStorage,
     logger: consoleLogger,
     MapView: BrowserMapView,
-    openSqlConnection: (fileName) => openPersistentSqlConnection(indexedDbStorage, fileName),
+    openSqlConnection,
     operatingSystem,
-    ...getFaultOverrides(new URLSearchParams(location.search).get('fault')),
   };
 }

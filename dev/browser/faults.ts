@@ -1,45 +1,42 @@
 import * as indexedDbStorage from 'idb-keyval';
 
-import { openPersistentSqlConnection } from './persistentSqlConnection';
-import type { AppDependencies } from '../../src/types/dependencies';
+import type { Platform } from '../panel/standIns';
 
-type Overrides = Partial<Pick<AppDependencies, 'MapView' | 'openSqlConnection'>>;
+type Fault = (platform: Platform) => Partial<Platform>;
 
 const USER_VERSION_LOW_BYTE_INDEX = 63;
 
-/** Overwrites one byte of the stored database's header, then opens it. */
-function createHeaderFault(byteIndex: number, value: number): Overrides {
+/** Overwrites one byte of the stored database's header before it is first opened. */
+function createHeaderFault(byteIndex: number, value: number): Fault {
   let isApplied = false;
-  return {
+  return (platform) => ({
     async openSqlConnection(fileName) {
       const fileBytes = await indexedDbStorage.get<Uint8Array>(fileName);
       if (fileBytes && !isApplied) {
-        fileBytes[byteIndex] = value;
-        await indexedDbStorage.set(fileName, fileBytes);
+        await indexedDbStorage.set(fileName, fileBytes.with(byteIndex, value));
       }
       isApplied = true;
-      return openPersistentSqlConnection(indexedDbStorage, fileName);
+      return platform.openSqlConnection(fileName);
     },
-  };
+  });
 }
 
-const FAULTS: Record<string, Overrides> = {
-  'database-error': {
+const FAULTS: Record<string, Fault> = {
+  'database-error': () => ({
     openSqlConnection: () => Promise.reject(new Error('Simulated database failure')),
-  },
-  'database-hang': { openSqlConnection: () => new Promise(() => undefined) },
+  }),
+  'database-hang': () => ({ openSqlConnection: () => new Promise(() => undefined) }),
   'database-damaged': createHeaderFault(0, 0),
   'database-too-new': createHeaderFault(USER_VERSION_LOW_BYTE_INDEX, 100),
-  'map-error': {
+  'map-error': () => ({
     MapView: () => {
       throw new Error('Simulated map failure');
     },
-  },
+  }),
 };
 
-/** Returns the dependencies that simulate a startup failure for the URL parameter `fault`. */
-export function getFaultOverrides(fault: string | null): Overrides {
-  if (fault === null) return {};
-  if (fault in FAULTS) return FAULTS[fault];
+/** Returns `platform` with the startup failure that the URL parameter `fault` names. */
+export function applyFault(platform: Platform, fault: string): Platform {
+  if (Object.hasOwn(FAULTS, fault)) return { ...platform, ...FAULTS[fault](platform) };
   throw new Error(`fault must be one of ${Object.keys(FAULTS).join(', ')}, received "${fault}"`);
 }

@@ -4,7 +4,10 @@ import './page.css';
 
 import { createBrowserPlatform } from './browserPlatform';
 import { BrowserShell } from './BrowserShell';
+import { applyFault } from './faults';
 import { readAppConfig } from '../../src/config/appConfig';
 import { registerDevApp } from '../panel/registerDevApp';
 
-registerDevApp(createBrowserPlatform(readAppConfig({ allowCleartext: true })), BrowserShell);
+const platform = createBrowserPlatform(readAppConfig({ allowCleartext: true }));
+const fault = new URLSearchParams(location.search).get('fault');
+registerDevApp(fault === null ? platform : applyFault(platform, fault), BrowserShell);

@@ -21,12 +21,8 @@ export async function openPersistentSqlConnection(
   }
 
   return {
+    ...connection,
     close: async () => database.close(),
-    async selectRows(sql, parameters) {
-      // Yields to the event loop, as expo-sqlite does by running queries on another thread.
-      await new Promise((resolve) => setTimeout(resolve));
-      return connection.selectRows(sql, parameters);
-    },
     async executeScript(sql) {
       const keyword = sql.trim().split(/\W/)[0];
       if (keyword === 'PRAGMA') pragmaScript += `${sql};`;

@@ -6,6 +6,7 @@ import { MAX_BRAKING_KMH_PER_S, MAX_TURNING_SPEED_KMH, type Vehicle } from './ve
 import type { DriveMode, World } from './world';
 import type { Trip } from '../../src/stores/navigationState';
 import type { AppDependencies } from '../../src/types/dependencies';
+import { createRandom } from '../servers/sampleTown/random';
 
 /** A standstill long enough to arm the timer, then 100 km/h in about 7 s. */
 const LAUNCH_SPEEDS_KMH = [0, 0, 0, 19, 37, 53, 67, 79, 90, 99, 107];
@@ -27,6 +28,7 @@ interface Leg {
  * it. Otherwise it drives on, and steers towards the new road only when `canTurn` allows it.
  */
 export class Autopilot {
+  private readonly getRandom = createRandom(1_299_709);
   private trip: Trip | null = null;
   private scriptedSpeedsKmh: number[] = [];
   private pendingLeg: Leg | null = null;
@@ -152,7 +154,7 @@ export class Autopilot {
 
   private loadCruiseRoad(): void {
     const { routeSource, vehicle } = this.dependencies;
-    this.loadRoad(findCruiseRoad(routeSource, vehicle.pose), (road) => {
+    this.loadRoad(findCruiseRoad(routeSource, vehicle.pose, this.getRandom), (road) => {
       this.pendingLeg = { road, endAction: 'cruise' };
     });
   }

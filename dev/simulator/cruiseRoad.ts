@@ -6,6 +6,7 @@ import { offsetCoordinate, toLonLat } from '../../src/domain/geo';
 import { createRoutePolyline } from '../../src/domain/navigation';
 import { getRouteBearingDeg, isOpposed } from '../../src/domain/navigation/heading';
 import type { ApiClient } from '../../src/services/api/apiClient';
+import type { RandomInRange } from '../servers/sampleTown/random';
 
 const TARGET_DISTANCE_M = 1200;
 const MIN_ROUTE_DISTANCE_M = 300;
@@ -41,10 +42,14 @@ export async function requestForwardRoutes(
  * A route to a random point nearby. It starts with a U-turn only when no attempt leads forward,
  * and is a straight line ahead when routing fails.
  */
-export async function findCruiseRoad(routeSource: RouteSource, pose: Pose): Promise<Road> {
+export async function findCruiseRoad(
+  routeSource: RouteSource,
+  pose: Pose,
+  getRandom: RandomInRange,
+): Promise<Road> {
   let reverseOption: RouteOption | undefined;
   for (const sectorDeg of TARGET_SECTORS_DEG) {
-    const bearingDeg = pose.headingDeg + (Math.random() - 0.5) * sectorDeg;
+    const bearingDeg = pose.headingDeg + getRandom(-sectorDeg / 2, sectorDeg / 2);
     const target = offsetCoordinate(pose, bearingDeg, TARGET_DISTANCE_M);
     const options = (await requestRoutes(routeSource, pose, target)).filter(
       ({ distanceM }) => distanceM >= MIN_ROUTE_DISTANCE_M,

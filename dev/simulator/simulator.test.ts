@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { Simulator } from './simulator';
 import { createWorld, updateAccess } from './world';
@@ -11,10 +11,10 @@ import {
   buildFixSequence,
   ORIGIN,
   repeatSpeed,
-  START_TIME_MS,
 } from '../../test/builders/fixes';
 import { buildCornerRoute } from '../../test/builders/routes';
 import { createFakeDependencies } from '../../test/fakes/createTestApp';
+import { installFakeTimers } from '../../test/fakes/installFakeTimers';
 
 const DESTINATION = buildCoordinate(600, 400);
 
@@ -48,8 +48,7 @@ function mapPairs(fixes, getValue) {
   return fixes.slice(1).map((fix, index) => getValue(fixes[index], fix));
 }
 
-beforeEach(() => void vi.useFakeTimers({ now: START_TIME_MS }));
-afterEach(() => void vi.useRealTimers());
+installFakeTimers();
 
 describe('time', () => {
   it('delivers one fix for each simulated second', async () => {

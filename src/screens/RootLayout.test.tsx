@@ -9,8 +9,6 @@ import { advanceTime, pressButton } from '../../test/screens/actions';
 import { renderApp } from '../../test/screens/renderApp';
 
 it('shows the drive count after "Recover drives" on a damaged database', async () => {
-  // Each query of the file-backed database waits for a timer.
-  jest.useFakeTimers({ advanceTimers: true });
   const sqlDatabase = await openSqlJsDatabase();
   await insertDrives(
     { openSqlConnection: async () => createSqlJsConnection(sqlDatabase) },

@@ -1,12 +1,15 @@
 import { expect, it } from 'vitest';
 
 import { createFakeDevice, createTestCore, type FakeDevice } from '../../test/fakes/createTestCore';
+import { installFakeTimers } from '../../test/fakes/installFakeTimers';
 
 async function launchCore(device?: FakeDevice) {
   const core = await createTestCore(device);
   await core.settingsService.loadSettings();
   return core;
 }
+
+installFakeTimers();
 
 it.each([
   ['themeId', 'trail'],

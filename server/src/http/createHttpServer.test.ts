@@ -26,7 +26,11 @@ async function openSocket(server, text: string) {
   socket.on('error', () => socket.destroy());
   const closed = new Promise((resolve) => socket.on('close', () => resolve(receivedText)));
   socket.write(text);
-  await once(server.server, text === PARTIAL_BODY ? 'request' : 'connection');
+  // On a stalled machine, a short timeout can close the socket before the request is parsed.
+  await Promise.race([
+    once(server.server, text === PARTIAL_BODY ? 'request' : 'connection'),
+    closed,
+  ]);
   return { socket, closed };
 }
 

@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { ExportService } from './exportService';
 import { buildDrive, buildDrives, insertDrives } from '../../../test/builders/drives';
 import { createTestCore } from '../../../test/fakes/createTestCore';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import type { Drive } from '../../types/drive';
 
 let core: Awaited<ReturnType<typeof createTestCore>>;
@@ -18,6 +19,8 @@ async function exportRow(overrides: Partial<Drive>) {
   const text = await exportText('shareCsv', [buildDrive(overrides)]);
   return Papa.parse<Record<string, string>>(text, { header: true }).data[0];
 }
+
+installFakeTimers();
 
 beforeEach(async () => {
   core = await createTestCore();

@@ -3,6 +3,7 @@ import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MAX_BACKUP_SIZE_BYTES } from './backupFormat';
 import { buildDrive, buildDrives, insertDrives } from '../../../test/builders/drives';
 import { createTestApp, type TestApp } from '../../../test/fakes/createTestApp';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import { SavedDriveRepository } from '../driveLog/savedDriveRepository';
 
 const HOME = { name: 'Rua das Flores 12', address: 'Porto', lat: 41.1438, lon: -8.6131 };
@@ -28,6 +29,8 @@ function restoreContent(content: string | Uint8Array, onProgress = (_fraction: n
   app.fileAccess.pickedContent = content;
   return app.restoreService.restoreFromFile(onProgress);
 }
+
+installFakeTimers();
 
 beforeAll(async () => {
   const sourceApp = await createTestApp();

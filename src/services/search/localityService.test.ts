@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { LocalityService } from './localityService';
 import { buildCoordinate, buildFix } from '../../../test/builders/fixes';
 import { createFakeDevice, createTestCore } from '../../../test/fakes/createTestCore';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 import { ApiClient } from '../api/apiClient';
 
 const NORTH = { name: 'North', ...buildCoordinate(1000, 0) };
@@ -21,6 +22,8 @@ async function launchWithLocalities(localities = [NORTH, EAST]) {
   await app.service.refreshLocalities();
   return app;
 }
+
+installFakeTimers();
 
 it('finds the nearest locality in meters, not in degrees', async () => {
   const { service } = await launchWithLocalities();

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { RecentPlacesService } from './recentPlacesService';
 import { createFakeDevice, createTestCore } from '../../../test/fakes/createTestCore';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 
 async function launchApp(device) {
   const core = await createTestCore(device);
@@ -22,6 +23,8 @@ async function launchAndAdd(names) {
     await app.service.addPlace({ name, address: 'Mill Lane', lat: 47, lon: 9 });
   return app;
 }
+
+installFakeTimers();
 
 it('keeps the 10 newest places across a relaunch, newest first', async () => {
   const { device } = await launchAndAdd('ABCDEFGHIJKL');

@@ -3,6 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { mergeSavedPlaces } from './savedPlaceRepository';
 import { SavedPlacesService } from './savedPlacesService';
 import { createFakeDevice, createTestCore } from '../../../test/fakes/createTestCore';
+import { installFakeTimers } from '../../../test/fakes/installFakeTimers';
 
 const GYM = { name: 'Boulder Hall', address: 'Mill Lane', lat: 47, lon: 9 };
 const HOUSE = { name: '4 High Street', address: 'Ashby', lat: 47.1, lon: 9.1 };
@@ -14,6 +15,8 @@ async function launchApp(device) {
   const getPlaces = () => core.stores.savedPlaces.getState().places;
   return { ...core, getPlaces, service };
 }
+
+installFakeTimers();
 
 it('keeps saved places across a relaunch', async () => {
   const device = await createFakeDevice();
@@ -67,8 +70,9 @@ it('restores a removed place on Undo', async () => {
   await service.removePlace(savedPlace);
 
   stores.toast.getState().toast.action.onPress();
+  await vi.advanceTimersByTimeAsync(0);
 
-  await vi.waitFor(() => expect(getPlaces()).toEqual([savedPlace]));
+  expect(getPlaces()).toEqual([savedPlace]);
 });
 
 it('clears every place, including Home', async () => {
