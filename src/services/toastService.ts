@@ -1,7 +1,7 @@
 import type { Stores } from '../stores';
 import type { Toast } from '../stores/toastState';
 
-export const TOAST_DURATION_MS = 5000;
+const TOAST_DURATION_MS = 5000;
 
 /** Shows one toast at a time; a newer one replaces it, unless it is deferred. */
 export class ToastService {
