@@ -19,8 +19,9 @@ async function launchApp(device) {
 /** Adds one place for each letter of `names`. */
 async function launchAndAdd(names) {
   const app = await launchApp(await createFakeDevice());
-  for (const name of names)
+  for (const name of names) {
     await app.service.addPlace({ name, address: 'Mill Lane', lat: 47, lon: 9 });
+  }
   return app;
 }
 
