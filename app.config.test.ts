@@ -4,7 +4,7 @@ import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 import { describe, expect, it } from 'vitest';
 
-import { runExpoExecutable } from './dev/release/expoCli';
+import { runExpoExecutable } from './dev/expoCli';
 
 const [config, expoModules, reactNativeModules] = await Promise.all([
   runExpoExecutable('cli', ['config', '--type', 'introspect', '--json'], {

@@ -37,9 +37,7 @@ const ASSET_LICENSE_FILES = [
 
 /** Bundled packages, plus direct dependencies, some of which ship only native code. */
 async function readShippedManifests(): Promise<PackageManifest[]> {
-  const sourcePaths = (await exportProductionBundles()).flatMap(
-    ({ sourceMap }) => sourceMap.sources,
-  );
+  const sourcePaths = (await exportProductionBundles()).flatMap((bundle) => bundle.sourcePaths);
   const directories = new Set([
     ...sourcePaths.flatMap((sourcePath) => getPackageDirectory(sourcePath) ?? []),
     ...Object.keys(dependencies).map((name) => `node_modules/${name}`),

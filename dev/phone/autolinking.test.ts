@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { PROJECT_ROOT, runExpoExecutable } from '../release/expoCli';
+import { PROJECT_DIRECTORY, runExpoExecutable } from '../expoCli';
 
 async function runAutolinking(projectDirectory: string, command: string, platform: string) {
   const args = [command, '--project-root', projectDirectory, '--platform', platform, '--json'];
@@ -19,7 +19,7 @@ describe('the development build', () => {
   it.each(['ios', 'android'])(
     'links every native module of the release on %s',
     async (platform) => {
-      const releaseModules = await listNativeModules(PROJECT_ROOT, platform);
+      const releaseModules = await listNativeModules(PROJECT_DIRECTORY, platform);
       const developmentModules = await listNativeModules(__dirname, platform);
 
       expect(releaseModules).toEqual(

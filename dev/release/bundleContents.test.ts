@@ -4,7 +4,6 @@ import {
   findForbiddenSources,
   getDevOnlyPackageNames,
   getPackageDirectory,
-  getPackageSizes,
 } from './bundleContents';
 
 const DEV_ONLY_PACKAGE_NAMES = ['sql.js', '@napi-rs/canvas'];
@@ -38,18 +37,6 @@ it('treats a package as dev-only unless the app depends on it', () => {
   const serverManifest = { dependencies: { fastify: '5', zod: '4' } };
 
   expect(getDevOnlyPackageNames(appManifest, [serverManifest])).toEqual(['vitest', 'fastify']);
-});
-
-it('sums source sizes by package, largest first', () => {
-  const sizes = getPackageSizes({
-    sources: ['/index.ts', '/node_modules/zod/a.js', '/node_modules/zod/b.js'],
-    sourcesContent: ['123', '12', '34'],
-  });
-
-  expect(sizes).toEqual([
-    ['zod', 4],
-    ['(app)', 3],
-  ]);
 });
 
 it.each([

@@ -8,12 +8,6 @@ export interface PackageManifest {
   devDependencies?: Record<string, string>;
 }
 
-/** Each of `sources` is a path from the project root, with a leading slash. */
-export interface SourceMap {
-  sources: string[];
-  sourcesContent: (string | null)[];
-}
-
 /** Returns the innermost package directory of `sourcePath`, or undefined for the app's source. */
 export function getPackageDirectory(sourcePath: string): string | undefined {
   return /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/.exec(sourcePath)?.[0];
@@ -43,14 +37,4 @@ export function findForbiddenSources(
     if (packageName !== undefined) return devOnlyPackageNames.includes(packageName);
     return !PRODUCTION_PATH_PATTERN.test(sourcePath) || TEST_FILE_PATTERN.test(sourcePath);
   });
-}
-
-/** Source bytes of each package, largest first. The app's own files count as "(app)". */
-export function getPackageSizes({ sources, sourcesContent }: SourceMap): [string, number][] {
-  const sizes = new Map<string, number>();
-  sources.forEach((sourcePath, index) => {
-    const name = getPackageName(sourcePath) ?? '(app)';
-    sizes.set(name, (sizes.get(name) ?? 0) + Buffer.byteLength(sourcesContent[index] ?? ''));
-  });
-  return [...sizes].sort(([, firstSize], [, secondSize]) => secondSize - firstSize);
 }

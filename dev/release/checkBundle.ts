@@ -2,46 +2,34 @@
 import {
   findForbiddenSources,
   getDevOnlyPackageNames,
-  getPackageSizes,
   type PackageManifest,
 } from './bundleContents';
-import { PROJECT_ROOT } from './expoCli';
+import { PROJECT_DIRECTORY } from '../expoCli';
 import { exportProductionBundles, type PlatformExport, readJson } from './productionExport';
 import appManifest from '../../package.json';
 import { fontFamilies } from '../../src/theme/typography';
 
 const EXPECTED_FONT_NAMES = [...Object.values(fontFamilies), 'Ionicons', 'MaterialIcons'];
-const LISTED_PACKAGE_COUNT = 8;
 
 function formatSize(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
-function printReport({
-  platform,
-  bundleBytes,
-  assetBytes,
-  fontNames,
-  sourceMap,
-}: PlatformExport): void {
+function printReport(bundle: PlatformExport): void {
   console.log(`
-${platform}
-  Hermes bytecode  ${formatSize(bundleBytes)}, ${sourceMap.sources.length} modules
-  Assets           ${formatSize(assetBytes)}
-  Fonts            ${fontNames.join(', ')}
-  Largest packages by source size`);
-  for (const [name, size] of getPackageSizes(sourceMap).slice(0, LISTED_PACKAGE_COUNT)) {
-    console.log(`    ${formatSize(size)}  ${name}`);
-  }
+${bundle.platform}
+  Hermes bytecode  ${formatSize(bundle.bundleBytes)}, ${bundle.sourcePaths.length} modules
+  Assets           ${formatSize(bundle.assetBytes)}
+  Fonts            ${bundle.fontNames.join(', ')}`);
 }
 
-function findUnexpectedContents({ fontNames, sourceMap }: PlatformExport): string[] {
+function findUnexpectedContents({ fontNames, sourcePaths }: PlatformExport): string[] {
   const workspaceManifests = appManifest.workspaces.map((workspace) =>
-    readJson<PackageManifest>(PROJECT_ROOT, workspace, 'package.json'),
+    readJson<PackageManifest>(PROJECT_DIRECTORY, workspace, 'package.json'),
   );
   const devOnlyPackageNames = getDevOnlyPackageNames(appManifest, workspaceManifests);
   return [
-    ...findForbiddenSources(sourceMap.sources, devOnlyPackageNames),
+    ...findForbiddenSources(sourcePaths, devOnlyPackageNames),
     ...fontNames.filter((name) => !EXPECTED_FONT_NAMES.includes(name)),
   ];
 }

@@ -1,9 +1,8 @@
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import type { SourceMap } from './bundleContents';
-import { runExpoExecutable } from './expoCli';
+import { runExpoExecutable } from '../expoCli';
+import { withTemporaryDirectory } from '../temporaryFiles';
 
 const PLATFORMS = ['ios', 'android'];
 /** A production export fails without these. The bundles are only inspected, never run. */
@@ -21,7 +20,8 @@ export interface PlatformExport {
   bundleBytes: number;
   assetBytes: number;
   fontNames: string[];
-  sourceMap: SourceMap;
+  /** From the project root, with a leading slash. */
+  sourcePaths: string[];
 }
 
 export function readJson<Value>(...pathSegments: string[]): Value {
@@ -31,36 +31,26 @@ export function readJson<Value>(...pathSegments: string[]): Value {
 function readPlatformExport(outputDirectory: string, platform: string): PlatformExport {
   const { fileMetadata } = readJson<ExportMetadata>(outputDirectory, 'metadata.json');
   const { bundle, assets } = fileMetadata[platform];
-  const sourceMap = readJson<SourceMap>(outputDirectory, `${bundle}.map`);
+  const { sources } = readJson<{ sources: string[] }>(outputDirectory, `${bundle}.map`);
   const getFileSize = (file: string): number => statSync(path.join(outputDirectory, file)).size;
   return {
     platform,
     bundleBytes: getFileSize(bundle),
     assetBytes: assets.reduce((total, asset) => total + getFileSize(asset.path), 0),
-    fontNames: sourceMap.sources
+    fontNames: sources
       .filter((sourcePath) => /\.[ot]tf$/.test(sourcePath))
       .map((sourcePath) => path.parse(sourcePath).name),
-    sourceMap,
+    sourcePaths: sources,
   };
 }
 
 /** Exports the production bundle of each platform to a temporary directory and describes it. */
-export async function exportProductionBundles(): Promise<PlatformExport[]> {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'pacenote-export-'));
-  try {
-    console.log(`Exporting the production bundles for ${PLATFORMS.join(' and ')}…`);
-    await runExpoExecutable(
-      'cli',
-      [
-        'export',
-        '--source-maps',
-        `--output-dir=${outputDirectory}`,
-        ...PLATFORMS.map((platform) => `--platform=${platform}`),
-      ],
-      EXAMPLE_VARIABLES,
-    );
+export function exportProductionBundles(): Promise<PlatformExport[]> {
+  console.log(`Exporting the production bundles for ${PLATFORMS.join(' and ')}…`);
+  return withTemporaryDirectory(async (outputDirectory) => {
+    const platformOptions = PLATFORMS.map((platform) => `--platform=${platform}`);
+    const options = ['--source-maps', `--output-dir=${outputDirectory}`, ...platformOptions];
+    await runExpoExecutable('cli', ['export', ...options], EXAMPLE_VARIABLES);
     return PLATFORMS.map((platform) => readPlatformExport(outputDirectory, platform));
-  } finally {
-    rmSync(outputDirectory, { recursive: true, force: true });
-  }
+  });
 }

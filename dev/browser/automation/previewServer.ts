@@ -1,32 +1,21 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import sirv from 'sirv';
 
 import { importRegion } from '../../../server/src/import/importRegion';
-import { encodeOsmPbf } from '../../../server/src/osm/pbfEncoder';
-import { PROJECT_DIRECTORY, startDevServers } from '../../servers/launcher/devServers';
-import { withTemporaryExtract } from '../../servers/launcher/temporaryExtract';
-import { generateSampleTown } from '../../servers/sampleTown';
+import { runExpoExecutable } from '../../expoCli';
+import { startDevServers } from '../../servers/launcher/devServers';
+import { createSampleExtract } from '../../servers/sampleTown';
+import { withTemporaryDirectory, withTemporaryExtract } from '../../temporaryFiles';
 
 async function exportBrowserEntry(outputDirectory: string): Promise<void> {
-  const args = ['export', '--no-minify', '--output-dir', outputDirectory];
-  await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: path.join(PROJECT_DIRECTORY, 'dev/browser'),
-    // Metro would cache inlined variables, and the ports differ on each run.
-    env: {
-      ...process.env,
-      EXPO_NO_CLIENT_ENV_VARS: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_OFFLINE: '1',
-    },
-  });
+  const args = ['export', '--no-minify', `--output-dir=${outputDirectory}`, 'dev/browser'];
+  // Metro would cache inlined variables, and the ports differ on each run.
+  await runExpoExecutable('cli', args, { EXPO_NO_CLIENT_ENV_VARS: '1' });
 }
 
 async function injectEnvironment(htmlPath: string, env: Record<string, string>): Promise<void> {
@@ -36,7 +25,7 @@ async function injectEnvironment(htmlPath: string, env: Record<string, string>):
 }
 
 async function importSampleTown(outputDirectory: string): Promise<string> {
-  await withTemporaryExtract(encodeOsmPbf(generateSampleTown()), (sourcePath) =>
+  await withTemporaryExtract(createSampleExtract(), (sourcePath) =>
     importRegion({ sourcePath, outputDirectory, drivingSide: 'right' }),
   );
   return outputDirectory;
@@ -50,9 +39,8 @@ export async function withPreviewServer(
   regionDirectory: string | undefined,
   operation: (appUrl: string) => Promise<void>,
 ): Promise<void> {
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'pacenote-preview-'));
-  const webDirectory = path.join(temporaryDirectory, 'web');
-  try {
+  await withTemporaryDirectory(async (temporaryDirectory) => {
+    const webDirectory = path.join(temporaryDirectory, 'web');
     await exportBrowserEntry(webDirectory);
     const devServers = await startDevServers({
       regionDirectory:
@@ -72,7 +60,5 @@ export async function withPreviewServer(
       appServer.close().closeAllConnections();
       await devServers.close();
     }
-  } finally {
-    await rm(temporaryDirectory, { recursive: true });
-  }
+  });
 }

@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { withTemporaryExtract } from './temporaryExtract';
 import { importRegion } from '../../../server/src/import/importRegion';
 import {
   DEFAULT_REGION_DIRECTORY,
   getRegionPaths,
   readRegionManifest,
 } from '../../../server/src/region/manifest';
+import { withTemporaryExtract } from '../../temporaryFiles';
 
 const SAMPLE_TOWN_DIRECTORY = 'data/sample-town';
 

@@ -1,19 +1,15 @@
-import { fileURLToPath } from 'node:url';
-
 import cors from '@fastify/cors';
 import type { Coordinate } from '@pacenote/contract';
 import type { FastifyInstance } from 'fastify';
 
 import { assertPortAvailable } from './network';
-import { withTemporaryExtract } from './temporaryExtract';
-import { encodeOsmPbf } from '../../../server/src/osm/pbfEncoder';
 import { getRegionPaths, readRegionManifest } from '../../../server/src/region/manifest';
+import { PROJECT_DIRECTORY } from '../../expoCli';
+import { withTemporaryExtract } from '../../temporaryFiles';
 import { buildFakeServer } from '../fakeBackend/fakeServer';
-import { generateSampleTown } from '../sampleTown';
+import { createSampleExtract } from '../sampleTown';
 import { LANDMARKS } from '../sampleTown/landmarks';
 import { buildTileServer } from '../tiles/tileServer';
-
-export const PROJECT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url).href);
 
 const MAPBOX_BASE_URL = 'https://api.mapbox.com';
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -48,10 +44,6 @@ interface BuiltServers {
   apiServer: FastifyInstance;
   tileServer: FastifyInstance;
   defaultCenter: Coordinate;
-}
-
-function createSampleExtract(): Buffer {
-  return encodeOsmPbf(generateSampleTown());
 }
 
 async function buildFakeServers(): Promise<BuiltServers> {

@@ -1,10 +1,10 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
+import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { PROJECT_DIRECTORY } from './devServers';
 import type { LaunchOptions } from './launchOptions';
+import { EXPO_BIN_DIRECTORY, OFFLINE_VARIABLES, PROJECT_DIRECTORY } from '../../expoCli';
 
 const POLL_INTERVAL_MS = 250;
 const SHUTDOWN_TIMEOUT_MS = 5000;
@@ -12,15 +12,6 @@ const SHUTDOWN_TIMEOUT_MS = 5000;
 const ENTRY_ARGS = {
   browser: ['dev/browser', '--localhost'],
   phone: ['dev/phone', '--dev-client', '--lan'],
-};
-
-const CLI_ENVIRONMENT = {
-  // Without these the CLI contacts Expo's API, downloads DevTools and advertises over mDNS.
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-  // The root tsconfig.json covers the dev entries, so the CLI must not generate another.
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
 /** Resolves to false when `expo` exits before it responds at `statusUrl`. */
@@ -41,7 +32,7 @@ export async function runExpo(
   onReady: (appUrl: string) => void,
 ): Promise<number> {
   signal.throwIfAborted();
-  const cliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const cliPath = path.join(EXPO_BIN_DIRECTORY, 'cli');
   const expo = spawn(
     process.execPath,
     [cliPath, 'start', ...ENTRY_ARGS[entry], '--port', String(appPort)],
@@ -49,7 +40,9 @@ export async function runExpo(
       cwd: PROJECT_DIRECTORY,
       stdio: 'inherit',
       env: {
-        ...CLI_ENVIRONMENT,
+        ...OFFLINE_VARIABLES,
+        // The root tsconfig.json covers the dev entries, so the CLI must not generate another.
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
         ...process.env,
         ...expoEnvironment,
         REACT_NATIVE_PACKAGER_HOSTNAME: host,

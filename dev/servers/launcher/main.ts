@@ -2,10 +2,11 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { setInterval } from 'node:timers';
 
-import { PROJECT_DIRECTORY, startDevServers } from './devServers';
+import { startDevServers } from './devServers';
 import { runExpo } from './expoProcess';
 import { parseLaunchOptions } from './launchOptions';
 import { assertPortAvailable } from './network';
+import { PROJECT_DIRECTORY } from '../../expoCli';
 
 const PARENT_POLL_INTERVAL_MS = 500;
 

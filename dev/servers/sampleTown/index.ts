@@ -10,7 +10,7 @@ import { SegmentIndex } from './segmentIndex';
 import { addStreetWays } from './streetWays';
 import { CORRIDORS, type Feature, NATURAL_AREAS, RIVER_AND_RAILWAY } from './terrain';
 import { TUNNEL_SLIP_ROADS } from './tollTunnel';
-import type { OsmData } from '../../../server/src/osm/pbfEncoder';
+import { encodeOsmPbf, type OsmData } from '../../../server/src/osm/pbfEncoder';
 import { getDistance, type Point } from '../planarGeometry';
 
 function getLines(features: Feature[]): Point[][] {
@@ -70,4 +70,9 @@ export function generateSampleTown(): OsmData {
   }
   for (const [point, tags] of UNNAMED_PLACES) builder.addNode(point, tags);
   return builder.data;
+}
+
+/** The sample town as an `.osm.pbf` file. */
+export function createSampleExtract(): Buffer {
+  return encodeOsmPbf(generateSampleTown());
 }

@@ -20,7 +20,6 @@ const MIN_BUILDING_ZOOM = 14;
 const MIN_CASING_ZOOM = 13;
 const MIN_DETAIL_ZOOM = 17;
 const MIN_AREA_EXTENT_PX = 1.5;
-const MIN_VERTEX_SPACING_PX = 0.7;
 const ARROW_SPACING_PX = 150;
 
 const LINE_STYLES: Record<LineClass, LineStyle> = {
@@ -144,19 +143,11 @@ export class FeaturePainter {
     context.stroke();
   }
 
-  /** Starts a path, without the vertices that are too close together to see at this zoom. */
   private traceFeature({ lines }: MapFeature): void {
     this.context.beginPath();
-    for (const line of lines) {
-      let previous = this.toTilePixel(line[0]);
-      this.context.moveTo(previous[0], previous[1]);
-      for (let index = 1; index < line.length; index++) {
-        const pixel = this.toTilePixel(line[index]);
-        const spacingPx = Math.abs(pixel[0] - previous[0]) + Math.abs(pixel[1] - previous[1]);
-        if (spacingPx < MIN_VERTEX_SPACING_PX && index < line.length - 1) continue;
-        this.context.lineTo(pixel[0], pixel[1]);
-        previous = pixel;
-      }
+    for (const [start, ...points] of lines) {
+      this.context.moveTo(...this.toTilePixel(start));
+      for (const point of points) this.context.lineTo(...this.toTilePixel(point));
     }
   }
 

@@ -7,16 +7,13 @@ import type { MapData } from './mapData';
 import type { Palette } from './palettes';
 import { toMercatorBox, type Viewport } from './viewport';
 import { TILE_SIZE } from '../../../src/domain/geo/mercator';
+import type { TileIndex } from '../../../src/utils/tileUrl';
 
+const PIXEL_RATIO = 2;
 /** Over half the widest stroke, so a road just outside the tile still paints its edge into it. */
 const STROKE_MARGIN_PX = 40;
 
-export interface TileRequest {
-  z: number;
-  x: number;
-  y: number;
-  sizePx: number;
-  pixelRatio: number;
+export interface TileRequest extends TileIndex {
   palette: Palette;
 }
 
@@ -25,17 +22,15 @@ export class TileRenderer {
 
   constructor(private readonly mapData: MapData) {}
 
-  renderTile({ z, x, y, sizePx, pixelRatio, palette }: TileRequest): Canvas {
-    // A 512 px tile covers the same area as a 256 px tile, with the detail of the next zoom.
-    const zoom = z + Math.log2(sizePx / TILE_SIZE);
-    const [minX, minY] = [x * sizePx, y * sizePx];
-    const viewport: Viewport = { zoom, minX, minY, maxX: minX + sizePx, maxY: minY + sizePx };
+  renderTile({ z: zoom, x, y, palette }: TileRequest): Canvas {
+    const [minX, minY] = [x * TILE_SIZE, y * TILE_SIZE];
+    const viewport: Viewport = { zoom, minX, minY, maxX: minX + TILE_SIZE, maxY: minY + TILE_SIZE };
 
-    const canvas = createCanvas(sizePx * pixelRatio, sizePx * pixelRatio);
+    const canvas = createCanvas(TILE_SIZE * PIXEL_RATIO, TILE_SIZE * PIXEL_RATIO);
     const context = canvas.getContext('2d');
-    context.scale(pixelRatio, pixelRatio);
+    context.scale(PIXEL_RATIO, PIXEL_RATIO);
     context.fillStyle = palette.land;
-    context.fillRect(0, 0, sizePx, sizePx);
+    context.fillRect(0, 0, TILE_SIZE, TILE_SIZE);
 
     const features = this.mapData.features.search(toMercatorBox(viewport, zoom, STROKE_MARGIN_PX));
     new FeaturePainter(context, viewport, palette).paintFeatures(features);

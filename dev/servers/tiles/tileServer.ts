@@ -15,12 +15,14 @@ const CACHE_SIZE_BYTES = 128 * 1024 * 1024;
 /** Short, because the same URL shows another region after an import. */
 const CLIENT_CACHE_MAX_AGE_S = 300;
 
+/** The only size and pixel ratio that the app requests. */
+const TILE_ROUTE = '/styles/v1/:owner/:style/tiles/256/:z/:x/:y(^\\d+)@2x';
+
 const tileIndexSchema = z.coerce.number().int().min(0);
 const tileParamsSchema = z
   .object({
     owner: z.string(),
     style: z.string(),
-    size: z.enum(['256', '512']).transform(Number),
     z: tileIndexSchema.max(MAX_ZOOM),
     x: tileIndexSchema,
     y: tileIndexSchema,
@@ -44,27 +46,19 @@ export async function buildTileServer(sourcePath: string): Promise<FastifyInstan
 
   const server = fastify({ forceCloseConnections: true });
   await server.register(cors);
-  for (const [suffix, pixelRatio] of [
-    ['', 1],
-    ['@2x', 2],
-  ] as const) {
-    const route = `/styles/v1/:owner/:style/tiles/:size/:z/:x/:y(^\\d+)${suffix}`;
-    server.get(route, async (request, reply) => {
-      const { data, error } = tileParamsSchema.safeParse(request.params);
-      if (error) return reply.code(422).send({ message: z.prettifyError(error) });
+  server.get(TILE_ROUTE, async (request, reply) => {
+    const { data, error } = tileParamsSchema.safeParse(request.params);
+    if (error) return reply.code(422).send({ message: z.prettifyError(error) });
 
-      const { owner, style, size, ...tileIndex } = data;
-      const palette = findPalette(`${owner}/${style}`);
-      if (!palette) return reply.code(404).send({ message: `No palette for ${owner}/${style}` });
+    const styleRef = `${data.owner}/${data.style}`;
+    const palette = findPalette(styleRef);
+    if (!palette) return reply.code(404).send({ message: `No palette for ${styleRef}` });
 
-      const image = await cache.fetch(JSON.stringify([data, pixelRatio]), {
-        context: { ...tileIndex, sizePx: size, pixelRatio, palette },
-      });
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', `max-age=${CLIENT_CACHE_MAX_AGE_S}`)
-        .send(image);
-    });
-  }
+    const image = await cache.fetch(JSON.stringify(data), { context: { ...data, palette } });
+    return reply
+      .type('image/jpeg')
+      .header('cache-control', `max-age=${CLIENT_CACHE_MAX_AGE_S}`)
+      .send(image);
+  });
   return server;
 }
