@@ -112,11 +112,7 @@ const steps: Step[] = [
   },
   {
     name: 'car-no-signal',
-    action: async ({ panel }) => {
-      await panel.selectOption('Network', 'Offline');
-      // The slow reroute may have succeeded during the previous capture.
-      await panel.pressButton('Leave the route');
-    },
+    action: (app) => app.panel.selectOption('Network', 'Offline'),
     expectedText: navigation.noSignal,
   },
 ];
