@@ -3,13 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutSize } from '../hooks/useLayoutSize';
 
+const MIN_REGULAR_WIDTH = 375;
 const MIN_REGULAR_HEIGHT = 720;
 const MIN_COMPACT_HEIGHT = 600;
 /** A narrower window, as in split screen, does not fit two columns. */
 const MIN_LANDSCAPE_WIDTH = 540;
 
 /** The default applies to the car display, which is outside the provider. */
-const WindowSizeContext = createContext({ width: 0, height: MIN_REGULAR_HEIGHT });
+const WindowSizeContext = createContext({ width: MIN_REGULAR_WIDTH, height: MIN_REGULAR_HEIGHT });
 
 /** Fills its parent and measures it. */
 export function CompactLayoutProvider({ children }: PropsWithChildren): ReactElement {
@@ -22,9 +23,10 @@ export function CompactLayoutProvider({ children }: PropsWithChildren): ReactEle
   );
 }
 
-/** True on a short screen, where the controls over the map use smaller sizes. */
+/** True on a short or narrow screen, where the controls over the map use smaller sizes. */
 export function useIsCompactLayout(): boolean {
-  return useContext(WindowSizeContext).height < MIN_REGULAR_HEIGHT;
+  const { width, height } = useContext(WindowSizeContext);
+  return width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
 }
 
 /**

@@ -23,6 +23,7 @@ interface MapLayoutProps extends Omit<DrivingMapProps, 'insets' | 'isPaused'> {
   children?: ReactNode;
   /** Floating icon buttons on the right. */
   buttons: ReactNode;
+  /** They include the speed in portrait. In landscape, the speed shows beside the column. */
   bottomControls: ReactNode;
   /** The last control, below the credits in portrait. It pads the bottom safe area there. */
   footer?: ReactNode;
@@ -79,7 +80,7 @@ export function MapLayout({
   const insets = sideColumn
     ? {
         top: safeArea.top + messagesSize.height,
-        right: margins.right + speedSize.width,
+        right: margins.right + (bottomControls ? speedSize.width : 0),
         bottom: margins.bottom + creditsSize.height,
         left: margins.left + sideColumn.width,
       }
@@ -131,7 +132,7 @@ export function MapLayout({
                 <MapAttribution />
               </View>
               <View style={styles.speed} onLayout={handleSpeedLayout}>
-                <LiveSpeedBadge />
+                {bottomControls && <LiveSpeedBadge />}
               </View>
             </View>
           )}

@@ -25,6 +25,7 @@ interface ManeuverCardProps {
 
 /** A longer text takes the `long` variant, so that it is not truncated. */
 const MAX_SHORT_LENGTH = { default: 36, shortLayout: 16 };
+const MAX_SHORT_EXIT_LENGTH = 4;
 
 const REGULAR_SIZES = {
   icon: 56,
@@ -79,9 +80,15 @@ export function ManeuverCard({
           variant={sizes.distance}
           color="onFill"
           unitColor="onFill"
+          style={styles.distance}
         />
         {exitNumber && (
-          <ExitBadge exitNumber={exitNumber} variant="body" fill="onFill" color="primaryDeepFill" />
+          <ExitBadge
+            exitNumber={exitNumber}
+            variant={exitNumber.length > MAX_SHORT_EXIT_LENGTH ? 'overlay' : 'body'}
+            fill="onFill"
+            color="primaryDeepFill"
+          />
         )}
       </View>
       <View style={styles.signRow}>
@@ -108,6 +115,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  distance: { flexShrink: 0 },
   signRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   text: { flex: 1 },
 });

@@ -75,32 +75,28 @@ const StepRow = memo(function StepRow({
     <View accessible role="listitem" style={styles.row}>
       <ManeuverIcon {...step} drivingSide={drivingSide} size={32} color="primaryLabel" />
       <View style={styles.texts}>
-        {(exitNumber || roadRefs) && (
-          <View style={styles.sign}>
-            {exitNumber && (
-              <ExitBadge
-                exitNumber={exitNumber}
-                variant="caption"
-                fill="primaryFill"
-                color="onFill"
-              />
-            )}
-            {roadRefs && (
-              <RoadRefBadges roadRefs={roadRefs} variant="caption" color="primaryLabel" />
-            )}
-          </View>
-        )}
+        <View style={styles.sign}>
+          <QuantityText quantity={distance} variant="subtitle" weight="bold" />
+          {exitNumber && (
+            <ExitBadge
+              exitNumber={exitNumber}
+              variant="caption"
+              fill="primaryFill"
+              color="onFill"
+            />
+          )}
+          {roadRefs && <RoadRefBadges roadRefs={roadRefs} variant="caption" color="primaryLabel" />}
+        </View>
         <Text variant={isCompact ? 'body' : 'subtitle'} weight="regular">
           {step.instruction}
         </Text>
       </View>
-      <QuantityText quantity={distance} variant="subtitle" />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
-  sign: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  texts: { flex: 1, gap: 2 },
+  sign: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
 });

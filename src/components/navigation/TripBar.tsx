@@ -48,7 +48,7 @@ export function TripBar({ trip, onShowSteps }: TripBarProps): ReactElement {
           {text.arriving(trip.route.destLabel)}
         </Label>
       )}
-      <View style={styles.row}>
+      <View style={[styles.row, isCompact && styles.compactRow]}>
         {trip.isGuidanceFinished ? (
           <ArrivalSummary tripDistanceM={trip.tripDistanceM} />
         ) : (
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   iconButton: { height: touchTarget.driving, borderRadius: radius.button },
-  compactButton: { paddingHorizontal: spacing.lg },
+  compactRow: { gap: 6 },
+  compactButton: { minWidth: 60, paddingHorizontal: spacing.md },
 });

@@ -33,7 +33,13 @@ export function TripEstimates({ trip }: TripEstimatesProps): ReactElement {
       >
         {time}
       </Text>
-      <Text variant={isCompact ? 'small' : 'body'} weight="semibold" color="onSurfaceVariant">
+      <Text
+        variant={isCompact ? 'small' : 'body'}
+        weight="semibold"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {`${distance} · ${arrivalTime}`}
       </Text>
     </View>

@@ -11,7 +11,7 @@ import { useStopRecording } from '../../hooks/useStopRecording';
 import { messages } from '../../i18n';
 import type { LiveDrive } from '../../stores/recordingState';
 import { spacing, touchTarget } from '../../theme';
-import { formatDistances, formatDuration } from '../../utils/format';
+import { formatDistances, formatDuration, formatQuantity } from '../../utils/format';
 import { SpeedLimitSign } from '../map/SpeedLimitSign';
 import { Button, Card, Divider, FadeInView, Icon, QuantityText, Stat, Touchable } from '../ui';
 
@@ -102,7 +102,9 @@ function LiveSpeed(): ReactElement {
   return (
     <>
       <QuantityText
-        quantity={speed}
+        // Three digits, the unit and the sign would leave no width for the distance.
+        quantity={limit ? { value: speed.value } : speed}
+        aria-label={formatQuantity(speed)}
         variant={isCompact ? 'display' : 'speed'}
         color={isOverLimit ? 'error' : 'onSurface'}
         style={styles.speed}
