@@ -47,6 +47,13 @@ export async function resumeTime(page: Page): Promise<void> {
   await page.evaluate(() => dispatchEvent(new Event('resumetime')));
 }
 
+/** Changes `Date.now` and no timer. */
+export async function advanceDate(page: Page, durationMs: number): Promise<void> {
+  await page.evaluate(
+    `{ const getTimeMs = Date.now; Date.now = () => getTimeMs() + ${durationMs} }`,
+  );
+}
+
 /** Drives at time scale 5 until `element` is attached, and does not overshoot it. */
 export async function driveRouteUntil(app: AppDriver, element: Locator): Promise<void> {
   await app.panel.pressButton('Drive the route');

@@ -32,6 +32,7 @@ const steps: Step[] = [
     name: 'recording-zero-to-hundred-timing',
     action: async (app) => {
       await app.startRecording();
+      await app.phone.getText(recording.discarded.tooShort).waitFor({ state: 'hidden' });
       await app.panel.pressButton('Launch 0–100');
     },
     expectedText: recordingControls.zeroToHundred.timing,

@@ -30,7 +30,10 @@ const phoneSteps: Step[] = [
     action: async (app) => {
       await app.startRecording();
       await app.panel.pressButton('Drive the route');
-      await app.phone.root.getByLabel(/^Speed: [1-9]\d/).waitFor();
+      await app.phone.root
+        .getByLabel(/^Speed: [1-9]\d/)
+        .last()
+        .waitFor();
     },
     expectedText: `${map.speedLimit}: 50`,
   },
@@ -74,8 +77,8 @@ const phoneSteps: Step[] = [
 ];
 
 /** Replays one fix a second, heading west at 3 m/s from `start`. */
-async function replayWestboundTrace(app: AppDriver, start: Point, fixCount: number): Promise<void> {
-  const rows = Array.from({ length: fixCount }, (_, index) => {
+async function replayWestboundTrace(app: AppDriver, start: Point): Promise<void> {
+  const rows = Array.from({ length: 60 }, (_, index) => {
     const { lat, lon } = toCoordinate([start[0] - 3 * index, start[1]]);
     return [Date.now() + index * 1000, lat, lon, 11, 5, 270].join();
   });
@@ -91,7 +94,7 @@ const uTurnStep: Step = {
     // The route leaves eastwards. Offline, no reroute replaces it.
     await app.startTrip(destination);
     await app.panel.selectOption('Network', 'Offline');
-    await replayWestboundTrace(app, [0, 0], 60);
+    await replayWestboundTrace(app, [0, 0]);
   },
   expectedText: navigation.uTurn,
 };
@@ -100,7 +103,7 @@ const uTurnStep: Step = {
 const allElementsStep: Step = {
   name: 'navigation-all-elements',
   action: async (app) => {
-    await replayWestboundTrace(app, [-297, -45], 2);
+    await replayWestboundTrace(app, [-290, -45]);
     await app.phone.root.getByLabel('Speed: 11').waitFor();
     await app.launchApp();
     await app.waitForFix();
@@ -119,8 +122,9 @@ const allElementsStep: Step = {
 const recordingFailureSteps: Step[] = [
   {
     name: 'navigation-recording-not-stored',
-    action: async ({ panel }) => {
+    action: async ({ panel, phone }) => {
       await panel.pressButton('Park the car');
+      await phone.getText(navigation.milestoneToast(50)).waitFor({ state: 'hidden' });
       await panel.setSwitch('Storage works', false);
     },
     expectedText: recording.warnings.notStored,

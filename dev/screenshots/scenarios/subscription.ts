@@ -1,7 +1,8 @@
-import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { messages } from '../../../src/i18n';
 import type { AppDriver } from '../../browser/automation/appDriver';
+import { advanceDate } from '../pausableTime';
 import type { Scenario, Step } from '../scenario';
 
 const { common, settings, subscription } = messages;
@@ -117,7 +118,7 @@ const unknownStatusSteps: Step[] = [
       await app.phone.waitForText(subscription.status.notSubscribed);
       await app.panel.selectOption('Billing', 'Offline');
       // The cached entitlement expires after 7 days.
-      await app.page.clock.setSystemTime(addDays(new Date(), 8));
+      await advanceDate(app.page, 8 * millisecondsInDay);
       await app.panel.setSwitch('Connect car', true);
       await scrollToSubscriptionRow(app);
     },
