@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SheetBody } from './SheetBody';
 import { useApp } from '../../contexts/AppContext';
@@ -25,7 +26,12 @@ export function RouteFailure({ failure }: { failure: ApiFailure }): ReactElement
       onPress={() => void destinationService.retryRoute()}
     />
   ) : (
-    <Button label={messages.destination.chooseAnotherPlace} size="large" onPress={openSearch} />
+    <Button
+      label={messages.destination.chooseAnotherPlace}
+      size="large"
+      onPress={openSearch}
+      style={styles.longButton}
+    />
   );
 
   return (
@@ -41,3 +47,7 @@ export function RouteFailure({ failure }: { failure: ApiFailure }): ReactElement
     </SheetBody>
   );
 }
+
+const styles = StyleSheet.create({
+  longButton: { paddingHorizontal: 0 },
+});

@@ -19,7 +19,7 @@ interface MapOpenAreaProps {
 
 /**
  * The part of the map that the main controls leave open. Its buttons form a column on the right,
- * or a row when the area is too short for a column.
+ * or a row at the bottom when the area is too short for a column.
  */
 export function MapOpenArea({
   messages,
@@ -44,7 +44,7 @@ export function MapOpenArea({
         <ToastHost />
       </View>
       <View
-        style={[styles.buttons, { [buttonsEdge]: 0 }, isRow && styles.buttonRow]}
+        style={[styles.buttons, isRow ? styles.buttonRow : { [buttonsEdge]: 0 }]}
         onLayout={onButtonsLayout}
       >
         {buttons}
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   messages: { zIndex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   besideButtons: { marginRight: FLOATING_BUTTON_SIZE + spacing.sm },
   buttons: { position: 'absolute', right: 0, gap: 6, pointerEvents: 'box-none' },
-  buttonRow: { flexDirection: 'row-reverse' },
+  buttonRow: { bottom: 0, flexDirection: 'row-reverse' },
 });

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BannerCard } from './BannerCard';
+import { useBannerSizes } from './bannerSizes';
 import { type BannerStep, getBannerText } from './bannerText';
 import { LaneStrip } from './LaneStrip';
 import { ManeuverIcon } from './ManeuverIcon';
 import { ExitBadge, RoadRefBadges } from './SignBadges';
 import { ThenPreview } from './ThenPreview';
-import { useIsCompactLayout, useIsShortLayout } from '../../contexts/CompactLayoutContext';
 import { useAreControlsCondensed } from '../../contexts/CondensedControlsContext';
 import { spacing } from '../../theme';
 import type { Quantity } from '../../types/quantity';
@@ -23,28 +23,7 @@ interface ManeuverCardProps {
   distance: Quantity;
 }
 
-/** A longer text takes the `long` variant, so that it is not truncated. */
-const MAX_SHORT_LENGTH = { default: 36, shortLayout: 16 };
 const MAX_SHORT_EXIT_LENGTH = 4;
-
-const REGULAR_SIZES = {
-  icon: 56,
-  distance: 'display',
-  short: 'title',
-  long: 'subtitle',
-  badge: 'subtitle',
-  lineCount: 3,
-  limits: { maxInstructionLength: 60, maxSignLength: 44 },
-} as const;
-const COMPACT_SIZES = {
-  icon: 40,
-  distance: 'headline',
-  short: 'subtitle',
-  long: 'body',
-  badge: 'body',
-  lineCount: 2,
-  limits: { maxInstructionLength: 32, maxSignLength: 28 },
-} as const;
 
 /** The next maneuver, with its signpost instead of the instruction when it has one. */
 export function ManeuverCard({
@@ -54,11 +33,10 @@ export function ManeuverCard({
   drivingSide,
   distance,
 }: ManeuverCardProps): ReactElement {
-  const sizes = useIsCompactLayout() ? COMPACT_SIZES : REGULAR_SIZES;
-  const maxShortLength = MAX_SHORT_LENGTH[useIsShortLayout() ? 'shortLayout' : 'default'];
+  const sizes = useBannerSizes();
   const isCondensed = useAreControlsCondensed();
   const { exitNumber } = step;
-  const { roadRefs, text } = getBannerText(step, sizes.limits);
+  const { roadRefs, text } = getBannerText(step, sizes);
 
   const footer = (lanes || thenStep) && !isCondensed && (
     <>
@@ -94,7 +72,7 @@ export function ManeuverCard({
       <View style={styles.signRow}>
         <RoadRefBadges roadRefs={roadRefs} variant={sizes.badge} color="onFill" />
         <Text
-          variant={text.length > maxShortLength ? sizes.long : sizes.short}
+          variant={text.length > sizes.maxShortLength ? sizes.longText : sizes.shortText}
           weight="semibold"
           color="onFill"
           numberOfLines={sizes.lineCount}

@@ -2,8 +2,8 @@ import type { RouteStep } from '@pacenote/contract';
 
 export type BannerStep = Omit<RouteStep, 'distanceM' | 'timeS' | 'fromIndex'>;
 
-/** In characters that fit the banner of the narrowest phone at 130% text size. */
-interface BannerLimits {
+/** In characters that fit the banner at 130% text size. */
+export interface BannerLimits {
   maxInstructionLength: number;
   maxSignLength: number;
 }

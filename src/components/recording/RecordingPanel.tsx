@@ -26,7 +26,9 @@ export function RecordingPanel({
   onCollapse,
 }: RecordingPanelProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const isCompact = useIsCompactLayout();
+  const hasTrip = useAppStore('navigation', (state) => state.trip !== null);
+  // During a trip, the panel shares the screen with the turn banner and the trip bar.
+  const isCompact = useIsCompactLayout() || hasTrip;
   const isSaving = useAppStore('recording', (state) => state.status === 'saving');
   const stopRecording = useStopRecording();
   const text = messages.recordingControls;
@@ -50,7 +52,7 @@ export function RecordingPanel({
           <Icon name="chevron-down" color="onSurfaceVariant" />
         </Touchable>
         <View style={[styles.headline, isCompact && styles.compactHeadline]}>
-          {!isLandscape && <LiveSpeed />}
+          {!isLandscape && <LiveSpeed isCompact={isCompact} />}
           <View style={isLandscape ? styles.distanceRow : styles.distances}>
             <QuantityText
               quantity={distance}
@@ -95,9 +97,8 @@ export function RecordingPanel({
 }
 
 /** In landscape the speed badge stays on screen instead. */
-function LiveSpeed(): ReactElement {
+function LiveSpeed({ isCompact }: { isCompact: boolean }): ReactElement {
   const { speed, limit, isOverLimit } = useSpeedReading();
-  const isCompact = useIsCompactLayout();
 
   return (
     <>
