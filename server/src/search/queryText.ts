@@ -26,6 +26,7 @@ const COUNTRY_NAME_KEYS = new Set(
 );
 
 const SHORTENED_PART_COUNTS = [3, 2, 1];
+const MAX_TRIMMED_WORD_COUNT = 4;
 
 /** "4", "4b", "B" or "B12". */
 const UNIT_ID = String.raw`(?:\d{1,4}[a-z]?|[a-z]\d{0,3})(?![\p{L}\d])`;
@@ -55,8 +56,9 @@ const ADDRESS_START = new RegExp(
   ].join('|'),
   'giu',
 );
-/** A short word between a comma and the first number: "Мясницкая, дом 20", "Rua Nova, nº 3". */
-const NUMBER_LABEL = /(?<=^\D*,\s*)\p{L}{1,3}[.º°\s]+(?=\d)/u;
+/** Before the first number: a short word after a comma ("Rua Nova, nº 3"), or a known label. */
+const NUMBER_LABEL =
+  /(?<=^\D*,\s*)\p{L}{1,3}[.º°\s]+(?=\d)|(?<=^\D*\s)(n[or]?|д|дом)[.º°\s]+(?=\d)/iu;
 /** `TRAILING_UNIT` also removes the word before it, which is wrong for "Main Street #4". */
 const HASH_UNIT = new RegExp(String.raw`(?<=\d.*)\s*#\s*${UNIT_ID}`, 'iu');
 const MAX_UNIT_COUNT = 3;
@@ -84,6 +86,25 @@ export function listAddressPrefixes(text: string): string[] {
   const parts = text.split(',');
   const partCounts = SHORTENED_PART_COUNTS.filter((partCount) => partCount < parts.length);
   return [text, ...partCounts.map((partCount) => parts.slice(0, partCount).join(','))];
+}
+
+/**
+ * For an address without commas, returns the parts that lack a few words at either end, longest
+ * first. Each keeps the first number, because a later one can be a flat's.
+ */
+export function listTrimmedAddresses(text: string): string[] {
+  const words = removePostcode(text).replace(NUMBER_LABEL, '').trim().split(/\s+/);
+  const numberIndex = words.findIndex((word) => /\d/.test(word));
+  if (text.includes(',') || numberIndex === -1) return [];
+
+  const minLength = Math.max(2, words.length - MAX_TRIMMED_WORD_COUNT);
+  const parts: string[] = [];
+  for (let length = words.length - 1; length >= minLength; length--) {
+    for (let start = 0; start <= Math.min(numberIndex, words.length - length); start++) {
+      if (start + length > numberIndex) parts.push(words.slice(start, start + length).join(' '));
+    }
+  }
+  return parts;
 }
 
 /** Returns `text` without its last unit, then without its last two, and so on. */

@@ -106,6 +106,22 @@ describe('units', () => {
   });
 });
 
+describe('addresses without commas', () => {
+  it.each([
+    'Acme Ltd 10 Fleet Street',
+    'Ground floor 10 Fleet Street London EC4Y 1AU',
+    '10 Fleet Street London England 21224 UK',
+    '10 Fleet Street #4 London England UK',
+    'gor. London Fleet Street дом 10 кв. 4',
+  ])('finds the building of %s', (query) => {
+    expect(searchBestNames(query)).toEqual(['10 Fleet Street']);
+  });
+
+  it('finds nothing when the street is not in the region', () => {
+    expect(searchBestNames('10 Downing Street London England UK')).toEqual([]);
+  });
+});
+
 describe('spellings', () => {
   it.each([
     ['1600 Pennsylvania Ave NW', '1600 Pennsylvania Avenue Northwest'],

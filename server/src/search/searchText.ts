@@ -4,6 +4,7 @@ import { normalizeNumbers } from './numberWords';
 import { addTypoExpansions, parseQuery, type Query } from './parseQuery';
 import {
   listAddressPrefixes,
+  listTrimmedAddresses,
   listVariantsWithoutUnit,
   removeCountry,
   removePostcode,
@@ -115,7 +116,7 @@ function searchPostalAddress(searchVariant: VariantSearcher, address: string): R
   for (const text of listAddressPrefixes(removeCountry(address))) {
     const results = searchVariant(text);
     const textWithoutPostcode = removePostcode(text);
-    if (textWithoutPostcode !== text && !results.some(isWholeNameMatch)) {
+    if (textWithoutPostcode !== text && !results.some(isExactMatch)) {
       results.push(...searchVariant(textWithoutPostcode));
     }
     if (results.length > 0) return results;
@@ -135,6 +136,18 @@ function searchNumberForms(searchVariant: VariantSearcher, text: string): Result
   return [...results, ...digitResults];
 }
 
+/** Finds the house in "Acme Ltd 10 Fleet Street" and "10 Fleet Street London England UK". */
+function searchTrimmedAddress(scope: SearchScope, text: string): Result[] {
+  const searchVariant = limitCalls(MAX_UNIT_VARIANT_COUNT, (variant) =>
+    searchStreetAddress(scope, variant).filter(isExactMatch),
+  );
+  for (const address of listTrimmedAddresses(text)) {
+    const results = searchNumberForms(searchVariant, address);
+    if (results.length > 0) return results;
+  }
+  return [];
+}
+
 /** Returns the places that match `text`, unordered and with duplicates. */
 export function searchText(scope: SearchScope, text: string): Result[] {
   const searchVariant = limitCalls(MAX_FUZZY_VARIANT_COUNT, (variant) =>
@@ -151,5 +164,5 @@ export function searchText(scope: SearchScope, text: string): Result[] {
     if (addresses.some(isWholeNameMatch)) return addresses;
     results.push(...addresses);
   }
-  return results;
+  return results.length > 0 ? results : searchTrimmedAddress(scope, text);
 }
