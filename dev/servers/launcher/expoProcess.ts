@@ -29,7 +29,7 @@ export async function runExpo(
   { entry, host, appPort }: LaunchOptions,
   expoEnvironment: Record<string, string>,
   signal: AbortSignal,
-  onReady: (appUrl: string) => void,
+  onReady: () => void,
 ): Promise<number> {
   signal.throwIfAborted();
   const cliPath = path.join(EXPO_BIN_DIRECTORY, 'cli');
@@ -54,8 +54,7 @@ export async function runExpo(
     AbortSignal.timeout(SHUTDOWN_TIMEOUT_MS).addEventListener('abort', () => expo.kill('SIGKILL'));
   });
   const exit = once(expo, 'exit');
-  const appUrl = `http://${host}:${appPort}`;
-  if (await waitUntilReady(expo, `${appUrl}/status`)) onReady(appUrl);
+  if (await waitUntilReady(expo, `http://${host}:${appPort}/status`)) onReady();
   await exit;
   return signal.aborted ? 0 : (expo.exitCode ?? 1);
 }

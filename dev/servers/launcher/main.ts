@@ -18,7 +18,9 @@ async function runLauncher(signal: AbortSignal): Promise<number> {
   await assertPortAvailable(host, appPort, 'APP_PORT');
 
   const servers = await startDevServers({ ...options, onProgress: console.log, signal });
-  const printUrls = (appUrl: string): void => {
+  // A browser stores data by origin, so this is the same URL that Expo prints.
+  const appUrl = `http://${entry === 'browser' ? 'localhost' : host}:${appPort}`;
+  const printUrls = (): void => {
     console.log(`
   Backend  ${servers.apiUrl}${useFakeBackend ? ' (fake)' : ''}
   Tiles    ${servers.tileBaseUrl}
