@@ -6,22 +6,12 @@ const ISOLATED_FILES = [
   'src/adapters/httpAdapter.test.ts',
 ];
 
-/** These include the slowest files, which start processes and import regions. */
 const SERVER_FILES = ['{server,dev/phone,dev/servers}/**/*.test.ts'];
+/** Starting processes and importing a region take 20 s on a busy machine. */
+const SERVER_TIMEOUT_MS = 90_000;
 
 /** Each worker loads a module once, instead of once for each test file. */
-function createSharedProject(name: string, include: string[], exclude: string[]) {
-  return {
-    extends: true as const,
-    test: {
-      name,
-      include,
-      exclude: [...defaultExclude, ...exclude],
-      isolate: false,
-      setupFiles: ['test/restoreGlobals.ts'],
-    },
-  };
-}
+const SHARED_MODULES = { isolate: false, setupFiles: ['test/restoreGlobals.ts'] };
 
 // Vitest runs `*.test.ts`. Tests that render React Native are `*.test.tsx` and run under Jest.
 export default defineConfig({
@@ -33,8 +23,26 @@ export default defineConfig({
     // Projects start in the order of their names, so no slow file runs alone at the end.
     projects: [
       { extends: true, test: { name: 'isolated', include: ISOLATED_FILES } },
-      createSharedProject('server', SERVER_FILES, ISOLATED_FILES),
-      createSharedProject('unit', ['**/*.test.ts'], [...ISOLATED_FILES, ...SERVER_FILES]),
+      {
+        extends: true,
+        test: {
+          ...SHARED_MODULES,
+          name: 'server',
+          include: SERVER_FILES,
+          exclude: [...defaultExclude, ...ISOLATED_FILES],
+          testTimeout: SERVER_TIMEOUT_MS,
+          hookTimeout: SERVER_TIMEOUT_MS,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          ...SHARED_MODULES,
+          name: 'unit',
+          include: ['**/*.test.ts'],
+          exclude: [...defaultExclude, ...ISOLATED_FILES, ...SERVER_FILES],
+        },
+      },
     ],
     coverage: {
       include: ['src/{domain,services,stores,utils}/**', 'server/src/**', 'contract/*.ts'],

@@ -1,13 +1,13 @@
 import { afterEach, beforeAll, beforeEach, jest } from '@jest/globals';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 
-import { advanceTime } from './actions';
+import { advanceTime, longPressMap } from './actions';
 import { FakeMapView } from './fakeMapView';
 import { AppProviders } from '../../src/contexts/AppProviders';
-import { START_TIME_MS } from '../builders/fixes';
+import { ORIGIN, START_TIME_MS } from '../builders/fixes';
 import {
   createFakeDependencies,
   createTestApp,
@@ -23,9 +23,20 @@ interface RenderAppOptions {
   routeOverrides?: Record<string, () => ReactElement>;
 }
 
+const FIRST_RENDER_TIMEOUT_MS = 90_000;
+
 // With a cold cache, transforming the screens takes longer than `testTimeout`. A synchronous hook
 // cannot time out.
 beforeAll(() => void loadRouteModules());
+
+// The UI libraries load lazily, so their transforms would count against the first test's timeout.
+beforeAll(async () => {
+  jest.useFakeTimers({ now: START_TIME_MS });
+  await renderApp();
+  await longPressMap(ORIGIN);
+  screen.unmount();
+  jest.clearAllTimers();
+}, FIRST_RENDER_TIMEOUT_MS);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME_MS });
