@@ -2,18 +2,16 @@
 // functions, which Hermes runs natively.
 const TEST_OPTIONS = { unstable_transformProfile: 'hermes-stable' };
 
-function createTestConfig(options) {
-  return { test: { presets: [['babel-preset-expo', { ...TEST_OPTIONS, ...options }]] } };
-}
-
-module.exports = {
-  presets: ['babel-preset-expo'],
-  env: createTestConfig(),
+const TEST_CONFIG = {
+  presets: [['babel-preset-expo', TEST_OPTIONS]],
   overrides: [
     {
       // The index of each UI library imports hundreds of modules that no test uses.
       test: /node_modules[\\/](react-native|@gorhom|@shopify)/,
-      env: createTestConfig({ lazyImports: () => true }),
+      presets: [['babel-preset-expo', { ...TEST_OPTIONS, lazyImports: () => true }]],
     },
   ],
 };
+
+// Metro loads this file without a filename, with which Babel rejects a pattern in `overrides`.
+module.exports = (api) => (api.env('test') ? TEST_CONFIG : { presets: ['babel-preset-expo'] });
