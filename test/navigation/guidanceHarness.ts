@@ -105,7 +105,7 @@ export class GuidanceHarness {
   }
 
   /** Advances `timeMs` by `durationS` without a fix, and dispatches each deadline. */
-  waitFor(durationS: number) {
+  advanceSeconds(durationS: number) {
     const endMs = this.timeMs + durationS * 1000;
     let deadlineMs = getDeadlineMs(this.state);
     while (deadlineMs !== null && deadlineMs <= endMs) {

@@ -118,7 +118,7 @@ describe('a failed reroute', () => {
     const harness = failReroute('noRoute');
 
     harness.parkAt([0, 570], 60);
-    harness.waitFor(60);
+    harness.advanceSeconds(60);
 
     expect(harness.trip).toMatchObject({
       navState: { state: 'offRoute' },

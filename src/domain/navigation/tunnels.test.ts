@@ -29,7 +29,7 @@ function loseFixesAt(progressM, durationS, rangesM = [[300, 1700]]) {
   const harness = startWithTunnels(...rangesM);
   harness.driveTo(progressM);
   harness.clearEvents();
-  harness.waitFor(durationS);
+  harness.advanceSeconds(durationS);
   return harness;
 }
 
@@ -103,7 +103,7 @@ it('assumes the earlier speed for a car that slowed down just before the tunnel'
   harness.driveTo(290, 36);
   harness.driveTo(300, 18);
 
-  harness.waitFor(20);
+  harness.advanceSeconds(20);
 
   const estimatedSpeedMps = (700 - harness.trip.distanceToManeuverM) / 20;
   expect(estimatedSpeedMps).toBeCloseTo(10, 0);
@@ -114,7 +114,7 @@ it('holds the position of a car that was stopped at its last fix', () => {
   harness.driveTo(350);
   harness.parkAt([350, 0], 1);
 
-  harness.waitFor(20);
+  harness.advanceSeconds(20);
 
   expect(harness.trip.distanceToManeuverM).toBeCloseTo(650, 0);
 });
@@ -124,7 +124,7 @@ it('matches the surface road, not the tunnel below it, when fixes return', () =>
   const roadSegments = [{ fromIndex: 0, isTunnel: true }, { fromIndex: 4 }];
   const harness = startHarnessWithResponse({ ...response, roadSegments });
   harness.driveTo(10, 9);
-  harness.waitFor(60);
+  harness.advanceSeconds(60);
 
   harness.sendFix({ ...buildCoordinate(100), speedKmh: 36, headingDeg: 0 });
 
