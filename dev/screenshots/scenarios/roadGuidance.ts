@@ -91,9 +91,9 @@ async function replayWestboundTrace(app: AppDriver, start: Point): Promise<void>
 const uTurnStep: Step = {
   name: 'navigation-turn-round',
   action: async (app, destination) => {
-    // The route leaves eastwards. Offline, no reroute replaces it.
+    // The route leaves eastwards. With server errors, no reroute replaces it.
     await app.startTrip(destination);
-    await app.panel.selectOption('Network', 'Offline');
+    await app.panel.selectOption('Network', '5xx');
     await replayWestboundTrace(app, [0, 0]);
   },
   expectedText: navigation.uTurn,

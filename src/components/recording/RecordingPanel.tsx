@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { RecordingStatus } from './RecordingStatus';
 import { ZeroToHundredStatus } from './ZeroToHundredStatus';
 import { useAppStore } from '../../contexts/AppContext';
-import { useIsCompactLayout, useIsLandscape } from '../../contexts/CompactLayoutContext';
+import {
+  useIsCompactLayout,
+  useIsLandscape,
+  useIsShortLayout,
+} from '../../contexts/CompactLayoutContext';
 import { useSpeedReading } from '../../hooks/useSpeedReading';
 import { useSpeedUnit } from '../../hooks/useSpeedUnit';
 import { useStopRecording } from '../../hooks/useStopRecording';
@@ -26,6 +30,7 @@ export function RecordingPanel({
   onCollapse,
 }: RecordingPanelProps): ReactElement {
   const isLandscape = useIsLandscape();
+  const isShort = useIsShortLayout();
   const hasTrip = useAppStore('navigation', (state) => state.trip !== null);
   // During a trip, the panel shares the screen with the turn banner and the trip bar.
   const isCompact = useIsCompactLayout() || hasTrip;
@@ -38,15 +43,15 @@ export function RecordingPanel({
     [text.moving, stats.movingS],
     [text.stopped, stats.stoppedS],
   ] as const;
-  const rowStyle = [styles.row, { marginTop: isCompact ? 2 : spacing.md }];
+  const rowStyle = [styles.row, isCompact && styles.compactRow, isShort && styles.shortRow];
 
   return (
     <FadeInView>
-      <Card variant="floating" style={[styles.panel, isCompact && styles.compactPanel]}>
+      <Card variant="floating" style={[styles.panel, isShort && styles.shortPanel]}>
         <Touchable
           aria-label={text.collapse}
           onPress={onCollapse}
-          style={[styles.header, isCompact && styles.compactHeader]}
+          style={[styles.header, isShort && styles.shortHeader]}
         >
           <RecordingStatus />
           <Icon name="chevron-down" color="onSurfaceVariant" />
@@ -117,14 +122,14 @@ function LiveSpeed({ isCompact }: { isCompact: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { paddingTop: 0 },
-  compactPanel: { paddingHorizontal: spacing.md, paddingBottom: 6 },
+  shortPanel: { paddingHorizontal: spacing.md, paddingBottom: 6 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     height: touchTarget.minimum,
     zIndex: 1,
   },
-  compactHeader: { marginTop: -6 },
+  shortHeader: { marginTop: -6 },
   // The numerals' line box has empty space at its top, which the header overlaps.
   headline: {
     flexDirection: 'row',
@@ -136,7 +141,9 @@ const styles = StyleSheet.create({
   speed: { flexShrink: 0 },
   distances: { flex: 1, alignItems: 'flex-end' },
   distanceRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
+  compactRow: { marginTop: spacing.sm },
+  shortRow: { marginTop: 2 },
   fill: { flex: 1 },
   stopButton: { paddingHorizontal: 20 },
 });
