@@ -86,7 +86,10 @@ export interface CarAlert extends CarNotice {
   stats?: CarStat[];
 }
 
-export interface CarManeuver extends Pick<RouteStep, 'exitNumber' | 'roadRefs' | 'towards'> {
+export interface CarManeuver extends Pick<
+  RouteStep,
+  'roadName' | 'exitNumber' | 'roadRefs' | 'towards'
+> {
   /** Differs after a reroute, because CarPlay updates only the distance of a known id. */
   id: string;
   maneuverType: string;

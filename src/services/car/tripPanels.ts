@@ -84,12 +84,22 @@ export function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): 
 }
 
 function buildManeuver({ id, drivingSide }: Route, step: Step): CarManeuver {
-  const { index, maneuverType, instruction, roundaboutExit, exitNumber, roadRefs, towards } = step;
+  const {
+    index,
+    maneuverType,
+    instruction,
+    roadName,
+    roundaboutExit,
+    exitNumber,
+    roadRefs,
+    towards,
+  } = step;
   return {
     id: `${id}:${index}`,
     maneuverType,
     drivingSide,
     instruction,
+    roadName,
     roundaboutExit,
     exitNumber,
     roadRefs,
