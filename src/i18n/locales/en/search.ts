@@ -23,7 +23,10 @@ export const search = {
   },
   tooShort: (minimumLength: number): string =>
     `Type at least ${minimumLength} characters to search`,
-  noResults: { title: 'No places found', body: 'Check the spelling, or try the street or town.' },
+  noResults: {
+    title: 'No places found',
+    body: 'Check the spelling, or try searching for the street or town.',
+  },
   invalidCoordinates: {
     title: 'Check these coordinates',
     body: 'They’re incomplete or out of range. Put the latitude first, as in 52.1043, 5.0721.',
