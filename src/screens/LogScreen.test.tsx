@@ -7,9 +7,9 @@ import {
   advanceTime,
   doubleTapButtons,
   deliverFix,
+  fastForwardDriving,
   pressButton,
   openTab,
-  simulateDriving,
 } from '../../test/screens/actions';
 import { listRowDistances, renderAppWithDrives, swipeRow } from '../../test/screens/logActions';
 import { PAGE_SIZE } from '../services/driveLog/driveLogLoader';
@@ -199,7 +199,7 @@ describe('deleting', () => {
     const app = await renderAppWithDrives(buildDrives(2));
     await act(() => app.recordingService.startRecording());
     await deliverFix(app, { speedKmh: 60 });
-    await simulateDriving(app, Array(30).fill(60));
+    await fastForwardDriving(app, Array(30).fill(60));
     await pressButton('Clear history');
     await pressButton('Delete all drives');
     await act(() => app.recordingService.stopRecording());

@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 
 import { buildCoordinate, ORIGIN, repeatSpeed } from '../builders/fixes';
-import { pressButton, openTab, simulateDriving } from '../screens/actions';
+import { fastForwardDriving, pressButton, openTab, simulateDriving } from '../screens/actions';
 import { DESTINATION, leaveRoute, renderLocatedApp, typeQuery } from '../screens/journeys';
 
 it('sends the backend only the query text, route end points and the locality request during a whole journey', async () => {
@@ -13,7 +13,7 @@ it('sends the backend only the query text, route end points and the locality req
   await pressButton('Start');
   await pressButton('Record');
   await leaveRoute(app);
-  await simulateDriving(app, repeatSpeed(72, 30));
+  await fastForwardDriving(app, repeatSpeed(72, 30));
   await pressButton('End');
   await pressButton('Stop');
   await pressButton('Done');
