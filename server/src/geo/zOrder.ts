@@ -69,11 +69,11 @@ function listCellStarts(center: number, radius: number, cellSize: number): numbe
   );
 }
 
-/** Returns at most 9 ascending ranges that contain the code of every point in a circle. */
+/** Returns at most 16 ascending ranges that contain the code of every point in a circle. */
 export function coverCircle(center: Coordinate, radiusM: number): CodeRange[] {
   const radiusY = radiusM / METERS_PER_UNIT + 1;
   const radiusX = Math.min(radiusY / Math.cos((center.lat * Math.PI) / 180), UNITS_PER_AXIS);
-  const cellSize = 2 ** Math.ceil(Math.log2(radiusX));
+  const cellSize = 2 ** Math.round(Math.log2(radiusX));
   const rowStarts = listCellStarts(toUnits(center.lat), radiusY, cellSize);
   const firstCodes = listCellStarts(toUnits(center.lon), radiusX, cellSize)
     .flatMap((x) => rowStarts.map((y) => interleaveBits(x, y)))

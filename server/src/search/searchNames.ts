@@ -1,3 +1,5 @@
+import type { Coordinate } from '@pacenote/contract';
+
 import {
   buildTokenClauses,
   CANDIDATE_LIMIT,
@@ -7,6 +9,7 @@ import {
   PROMINENT_CANDIDATE_LIMIT,
   type SearchScope,
 } from './findCandidates';
+import { findNearest } from './findNearest';
 import type { Candidate } from './indexSchema';
 import { type Query, type QueryToken, TYPO_QUALITY } from './parseQuery';
 import {
@@ -25,6 +28,8 @@ const MIN_NAME_TYPO_LENGTH = 2;
 const MAX_NAME_TYPO_LENGTH = 48;
 const MAX_NAME_TYPO_KEY_LENGTH = 96;
 const MIN_PARTIAL_MATCH_COVERAGE = 0.65;
+/** Just above the ten rows that a client lists. */
+const NEAREST_HOUSE_COUNT = 12;
 const HOUSE_NUMBER_PART = /\d|^(.|no|nr|bis|ter)$/;
 
 /** Excludes places that match only in their context, and houses if `query` has no number. */
@@ -76,16 +81,18 @@ function findByImportance(index: SearchIndex, { tokens }: Query): Candidate[] {
 }
 
 /** Returns the nearest matches, and a few important ones that can outrank them at any distance. */
-function findByDistance(scope: SearchScope, { tokens }: Query): Candidate[] {
+function findByDistance(scope: SearchScope, { tokens }: Query, center: Coordinate): Candidate[] {
   const allMatches = findAllMatches(scope, tokens);
   if (allMatches) return allMatches;
 
-  const clauses = buildNumberedClauses(tokens) ?? buildPartlyNamedClauses(tokens);
+  const numberedClauses = buildNumberedClauses(tokens);
+  const clauses = numberedClauses ?? buildPartlyNamedClauses(tokens);
   const prominent = findMostImportant(scope.index, clauses, PROMINENT_CANDIDATE_LIMIT);
   if (prominent.length === PROMINENT_CANDIDATE_LIMIT) {
     // A match costs more with each word, and the places that have several words are sparse.
-    const limit = clauses.length > 1 ? MIN_NEAREST_COUNT : scope.limit;
-    return prominent.concat(findCandidates({ ...scope, limit }, clauses));
+    const sparseLimit = numberedClauses ? NEAREST_HOUSE_COUNT : MIN_NEAREST_COUNT;
+    const limit = clauses.length > 1 ? sparseLimit : Math.max(scope.limit, MIN_NEAREST_COUNT);
+    return prominent.concat(findNearest(scope.index, clauses.join(' AND '), center, limit));
   }
   // Few names have a word of the query, so it can be a keyword such as a postcode.
   return prominent.concat(
@@ -97,7 +104,7 @@ function findByDistance(scope: SearchScope, { tokens }: Query): Candidate[] {
 export function searchAllWords(scope: SearchScope, query: Query): Result[] {
   const { index, center } = scope;
   return scoreCandidates(query, [
-    ...(center ? findByDistance(scope, query) : findByImportance(index, query)),
+    ...(center ? findByDistance(scope, query, center) : findByImportance(index, query)),
     ...index.findByKeyPrefix(query.key, KEY_CANDIDATE_LIMIT),
   ]);
 }

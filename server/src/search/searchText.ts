@@ -24,6 +24,7 @@ type VariantSearcher = (text: string) => Result[];
 // These bound the work for a text whose commas, numbers and units multiply its variants.
 const MAX_FUZZY_VARIANT_COUNT = 6;
 const MAX_UNIT_VARIANT_COUNT = 12;
+const MAX_TRIMMED_VARIANT_COUNT = 8;
 /** A text with this many matches as typed is not searched for typos. */
 const SUFFICIENT_MATCH_COUNT = 10;
 const MIN_STREET_COVERAGE = 0.65;
@@ -138,7 +139,7 @@ function searchNumberForms(searchVariant: VariantSearcher, text: string): Result
 
 /** Finds the house in "Acme Ltd 10 Fleet Street" and "10 Fleet Street London England UK". */
 function searchTrimmedAddress(scope: SearchScope, text: string): Result[] {
-  const searchVariant = limitCalls(MAX_UNIT_VARIANT_COUNT, (variant) =>
+  const searchVariant = limitCalls(MAX_TRIMMED_VARIANT_COUNT, (variant) =>
     searchStreetAddress(scope, variant).filter(isExactMatch),
   );
   for (const address of listTrimmedAddresses(text)) {
