@@ -73,7 +73,7 @@ export class Router {
     const [route, ...alternatives] = paths.map((path, index) =>
       this.buildRoute(path, viaRoads[index]),
     );
-    return Object.assign(route, { alternatives });
+    return { ...route, alternatives };
   }
 
   private buildRoute({ path, edges }: TracedPath, via: string | undefined): RouteOption {

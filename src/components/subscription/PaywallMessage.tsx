@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../types/tone';
 import { Card, FadeInView, IconMessage, type IconName } from '../ui';
 
@@ -22,9 +22,7 @@ interface PaywallMessageProps {
 
 /** The result of a request to the store. Screen readers announce it when it appears. */
 export function PaywallMessage({ kind, title, body }: PaywallMessageProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <FadeInView>
