@@ -54,6 +54,8 @@ beforeAll(async () => {
     .addNode([100, 1010], createHouseTags('Long Road', '11'))
     .addNode([200, 1010], createHouseTags('Long Road', '21'))
     .addNode([900, 990], createHouseTags('Long Road', '14'))
+    .addNode([4300, 2040], createHouseTags('Mill Lane', '18'))
+    .addNode([4320, 2040], { ...createHouseTags('Mill Lane', '18A'), 'addr:postcode': '101000' })
     .addRoad([4000, 1000], [4000, 2000], { name: '3rd Street' })
     .addRoad([4000, 2000], [4030, 2030], { junction: 'roundabout' })
     .addRoad([4030, 2030], [5000, 2030], { name: 'Mill Lane' });
@@ -103,6 +105,12 @@ describe('units', () => {
 
   it('finds the street where the building is not mapped', () => {
     expect(searchBestNames('Flat 2, 77 Church Lane')).toEqual(['Church Lane']);
+  });
+});
+
+describe('postcodes', () => {
+  it('prefers the typed house number to a longer one that has the postcode', () => {
+    expect(searchFirst('101000, Mill Lane, 18').name).toBe('18 Mill Lane');
   });
 });
 
