@@ -11,6 +11,7 @@ import { ApiError } from '../apiError';
 import { DEFAULT_MAX_PENDING_REQUESTS, DEFAULT_RATE_LIMIT_PER_MINUTE } from '../config';
 import { type LogWriter, writeLog } from '../log';
 import { openRegion, type Region } from '../region/openRegion';
+import { serializeRoutes } from '../routing/serializeRoutes';
 
 interface ServerOptions {
   regionDirectory: string;
@@ -56,9 +57,11 @@ function registerRoutes(
     return searchShedder.runTask(() => searchThread.findPlaces(searchRequest));
   });
   registerLocalitiesRoute(server, localities);
-  server.post('/route', (request) => {
+  server.post('/route', async (request, reply) => {
     const routeRequest = routeRequestSchema.parse(request.body);
-    return routeShedder.runTask(() => router.findRoute(routeRequest));
+    const routes = await routeShedder.runTask(() => router.findRoutes(routeRequest));
+    reply.type('application/json; charset=utf-8');
+    return serializeRoutes(routes);
   });
   server.setNotFoundHandler(() => {
     throw new ApiError(
@@ -85,9 +88,10 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   });
   server.removeContentTypeParser('text/plain');
   server.setErrorHandler(handleError);
-  server.addHook('onRequest', async (_request, reply) => {
+  server.addHook('onRequest', (_request, reply, done) => {
     // Prevents proxies and clients from caching queries and routes.
     reply.header('cache-control', 'no-store');
+    done();
   });
   server.addHook('onClose', () => region.searchThread.close());
   await registerPlugins(server, rateLimitPerMinute);

@@ -5,6 +5,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { importRegion } from './importRegion';
 import { toCoordinate } from '../../../dev/servers/sampleTown/landmarks';
 import { ExtractBuilder } from '../../../test/server/extractBuilder';
+import { findRoute } from '../../../test/server/findRoute';
 import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
 import { getDistanceM } from '../geo/geometry';
 import { getRegionPaths } from '../region/manifest';
@@ -67,7 +68,7 @@ describe('importRegion', () => {
     const { router } = await openRegion(options.outputDirectory);
     const points = [toCoordinate([50, 0]), toCoordinate([-159_900, londonY])];
     const routes = await Promise.all(
-      points.map((from) => router.findRoute({ from, to: { ...from, lon: from.lon + 0.003 } })),
+      points.map((from) => findRoute(router, { from, to: { ...from, lon: from.lon + 0.003 } })),
     );
     expect(routes.map(({ drivingSide }) => drivingSide)).toEqual(['right', 'left']);
   });

@@ -5,6 +5,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { toCoordinate } from '../../../dev/servers/sampleTown/landmarks';
 import { ExtractBuilder } from '../../../test/server/extractBuilder';
+import { findRoute } from '../../../test/server/findRoute';
 import { IMPORT_SCRIPT, spawnScript } from '../../../test/server/serverProcess';
 import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
 import { getRegionPaths } from '../region/manifest';
@@ -56,7 +57,7 @@ describe('import-region command', () => {
     await spawnScript(IMPORT_SCRIPT, args).result;
 
     const { router } = await openRegion(regionDirectory);
-    const route = await router.findRoute({
+    const route = await findRoute(router, {
       from: toCoordinate([50, 0]),
       to: toCoordinate([450, 0]),
     });

@@ -25,9 +25,8 @@ interface Trace {
   edges: Edge[];
 }
 
-const ApiField = { Trip: 2 };
-const TripField = { Route: 1 };
-const RouteField = { Leg: 1 };
+/** `Api.trip`, `Trip.routes` and `TripRoute.legs`. */
+const LEG_FIELD_PATH = [2, 1, 1];
 const LegField = { Node: 6, Shape: 8 };
 const NodeField = { Edge: 1 };
 const EdgeField = {
@@ -47,25 +46,41 @@ const TEXT_FIELD = 1;
 const SPEED_LIMIT_UNLIMITED = 255;
 const TRAVERSABILITY_BOTH = 3;
 
+/** Returns the position after the embedded message that `reader` is at. */
+function readMessageEnd(reader: PbfReader): number {
+  return reader.readVarint() + reader.pos;
+}
+
+/** Moves `reader` into the next message of `expectedField`, and returns the position after it. */
+function enterMessage(reader: PbfReader, expectedField: number, end: number): number {
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
+    if (field === expectedField) return readMessageEnd(reader);
+  }
+  throw new Error(`the trace has no field ${expectedField} before byte ${end}`);
+}
+
 function readText(reader: PbfReader): string {
+  const end = readMessageEnd(reader);
   let text = '';
-  reader.readMessage((field) => {
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
     if (field === TEXT_FIELD) text = reader.readString();
-  }, null);
+  }
   return text;
 }
 
 function readGuideSign(reader: PbfReader): ValhallaSign {
+  const end = readMessageEnd(reader);
   const branches: SignElement[] = [];
   const destinations: SignElement[] = [];
-  reader.readMessage((field) => {
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
     if (field === SignField.GuideOntoStreet) branches.push({ text: readText(reader) });
     if (field === SignField.GuideTowardLocation) destinations.push({ text: readText(reader) });
-  }, null);
+  }
   return { exit_branch_elements: branches, exit_toward_elements: destinations };
 }
 
 function readEdge(reader: PbfReader): Edge {
+  const end = readMessageEnd(reader);
   const names: string[] = [];
   // Protocol Buffers omit a field whose value is 0 or false.
   const edge: Edge = {
@@ -78,7 +93,7 @@ function readEdge(reader: PbfReader): Edge {
     drivingSide: 'right',
     guideSign: undefined,
   };
-  reader.readMessage((field) => {
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
     if (field === EdgeField.Name) names.push(readText(reader));
     if (field === EdgeField.LengthKm) edge.lengthKm = reader.readFloat();
     if (field === EdgeField.BeginShapeIndex) edge.fromIndex = reader.readVarint();
@@ -89,34 +104,30 @@ function readEdge(reader: PbfReader): Edge {
     if (field === EdgeField.DriveOnLeft) edge.drivingSide = 'left';
     if (field === EdgeField.Sign) edge.guideSign = readGuideSign(reader);
     if (field === EdgeField.SpeedLimit) edge.speedLimitKmh = reader.readVarint();
-  }, null);
+  }
   edge.name = selectRoadName(names);
   if (edge.speedLimitKmh === SPEED_LIMIT_UNLIMITED) edge.speedLimitKmh = undefined;
   return edge;
 }
 
-function readNodeField(field: number, trace: Trace, reader: PbfReader): void {
-  if (field === NodeField.Edge) trace.edges.push(readEdge(reader));
-}
-
-function readLegField(field: number, trace: Trace, reader: PbfReader): void {
-  if (field === LegField.Node) reader.readMessage(readNodeField, trace);
-  if (field === LegField.Shape) trace.shape = reader.readString();
-}
-
-function readRouteField(field: number, trace: Trace, reader: PbfReader): void {
-  if (field === RouteField.Leg) reader.readMessage(readLegField, trace);
-}
-
-function readTripField(field: number, trace: Trace, reader: PbfReader): void {
-  if (field === TripField.Route) reader.readMessage(readRouteField, trace);
-}
-
-function readApiField(field: number, trace: Trace, reader: PbfReader): void {
-  if (field === ApiField.Trip) reader.readMessage(readTripField, trace);
+function readNode(reader: PbfReader, edges: Edge[]): void {
+  const end = readMessageEnd(reader);
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
+    if (field === NodeField.Edge) edges.push(readEdge(reader));
+  }
 }
 
 /** Decodes a `trace_attributes` response in the `pbf` format, which has one route with one leg. */
 export function decodeTrace(bytes: Buffer): Trace {
-  return new PbfReader(bytes).readFields<Trace>(readApiField, { shape: '', edges: [] });
+  const reader = new PbfReader(bytes);
+  const end = LEG_FIELD_PATH.reduce(
+    (parentEnd, field) => enterMessage(reader, field, parentEnd),
+    bytes.length,
+  );
+  const trace: Trace = { shape: '', edges: [] };
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
+    if (field === LegField.Node) readNode(reader, trace.edges);
+    if (field === LegField.Shape) trace.shape = reader.readString();
+  }
+  return trace;
 }

@@ -4,6 +4,7 @@ import type { Router } from './router';
 import type { Point } from '../../../dev/servers/planarGeometry';
 import { toCoordinate } from '../../../dev/servers/sampleTown/landmarks';
 import { OsmBuilder } from '../../../dev/servers/sampleTown/osmBuilder';
+import { findRoute } from '../../../test/server/findRoute';
 import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
 import { openRegion } from '../region/openRegion';
 
@@ -30,7 +31,7 @@ function addNetwork(...roads: [tags: Record<string, string>, ...points: Point[]]
   }
   return async (...endpoints: Point[]) => {
     const [from, to] = endpoints.map(shiftPoint).map(toCoordinate);
-    const route = await router.findRoute({ from, to });
+    const route = await findRoute(router, { from, to });
     return [route, ...route.alternatives];
   };
 }

@@ -3,23 +3,18 @@ import type { Actor } from '@valhallajs/valhallajs';
 
 import type { ValhallaManeuver } from './maneuver';
 import { promoteFastestPath } from './promoteFastestPath';
-import { decodeShape, type Geometry } from './shape';
+import { decodeShape } from './shape';
 import { MAX_ALTERNATE_COUNT, MAX_ROAD_DISTANCE_M } from './valhallaActor';
 import { ApiError } from '../apiError';
 import { getDistanceM } from '../geo/geometry';
 
 /** The fields used of a leg in Valhalla's `route` response. */
-interface Leg {
+export interface Path {
   /** Polyline with 6 decimals, latitude first. */
   shape: string;
   maneuvers: ValhallaManeuver[];
   /** `time` is in seconds. */
   summary: { time: number; has_toll: boolean; has_ferry: boolean };
-}
-
-export interface Path extends Leg {
-  /** `shape`, decoded. */
-  geometry: Geometry;
 }
 
 /** A coordinate with Valhalla's options for snapping it to a road. */
@@ -75,13 +70,7 @@ export async function requestPaths(
   try {
     const request = { locations: [origin, destination], ...ROUTE_OPTIONS, ...options };
     const { trip, alternates = [] } = await actor.route(request);
-    const legs: Leg[] = [{ trip }, ...alternates].map((route) => route.trip.legs[0]);
-    return legs.map(({ shape, maneuvers, summary }) => ({
-      shape,
-      maneuvers,
-      summary,
-      geometry: decodeShape(shape),
-    }));
+    return [{ trip }, ...alternates].map((route) => route.trip.legs[0]);
   } catch (error) {
     if (NO_ROUTE_CODES.includes((error as { code?: unknown }).code)) return [];
     throw error;
@@ -94,15 +83,16 @@ async function locateEdges(actor: Actor, location: Location): Promise<LocatedEdg
   return results[0].edges ?? [];
 }
 
+function getLastShapeIndex({ maneuvers }: Path): number {
+  return maneuvers[maneuvers.length - 1].begin_shape_index;
+}
+
 /** Ignores the first point, which rounding moves when the origin is snapped a second time. */
 function isSamePath(first: Path, second: Path): boolean {
-  const [points, otherPoints] = [first.geometry, second.geometry];
-  return (
-    points.length === otherPoints.length &&
-    points.every(
-      ([lon, lat], index) =>
-        index === 0 || (lon === otherPoints[index][0] && lat === otherPoints[index][1]),
-    )
+  if (getLastShapeIndex(first) !== getLastShapeIndex(second)) return false;
+  const [{ lats, lons }, other] = [decodeShape(first.shape), decodeShape(second.shape)];
+  return lats.every(
+    (lat, index) => index === 0 || (lat === other.lats[index] && lons[index] === other.lons[index]),
   );
 }
 

@@ -6,6 +6,7 @@ import type { Router } from './router';
 import { generateSampleTown } from '../../../dev/servers/sampleTown';
 import { LANDMARKS, toCoordinate } from '../../../dev/servers/sampleTown/landmarks';
 import { ExtractBuilder } from '../../../test/server/extractBuilder';
+import { findRoute } from '../../../test/server/findRoute';
 import { TemporaryDirectory } from '../../../test/server/temporaryDirectory';
 import { getDistanceM } from '../geo/geometry';
 import type { OsmData } from '../osm/pbfEncoder';
@@ -21,12 +22,12 @@ async function openRouter(data: OsmData) {
   ({ router } = await openRegion(await directory.createRegion(data)));
 }
 
-function findRoute(from: Coordinate, to: Coordinate) {
-  return router.findRoute({ from, to });
+function findRouteBetween(from: Coordinate, to: Coordinate) {
+  return findRoute(router, { from, to });
 }
 
 async function getDetourFactor(from: Coordinate, to: Coordinate) {
-  return (await findRoute(from, to)).distanceM / getDistanceM(from, to);
+  return (await findRouteBetween(from, to)).distanceM / getDistanceM(from, to);
 }
 
 function getLineLengthM(geometry: number[][]) {
@@ -50,7 +51,7 @@ describe('Router in the sample town', () => {
   });
 
   it('counts roundabout exits counterclockwise in right-hand traffic', async () => {
-    const { steps } = await findRoute(toCoordinate([330, 65]), toCoordinate([1000, 70]));
+    const { steps } = await findRouteBetween(toCoordinate([330, 65]), toCoordinate([1000, 70]));
     expect(steps.map(({ instruction }) => instruction)).toEqual([
       'Head east on High Street',
       'At the roundabout, take the 2nd exit onto Eastgate Road',
@@ -62,7 +63,7 @@ describe('Router in the sample town', () => {
     const offsetM = fc.integer({ min: -1300, max: 1300 });
     const point = fc.tuple(offsetM, offsetM).map(toCoordinate);
     const property = fc.asyncProperty(point, point, async (from, to) => {
-      const { steps, geometry } = routeResponseSchema.parse(await findRoute(from, to));
+      const { steps, geometry } = routeResponseSchema.parse(await findRouteBetween(from, to));
       expect(steps[0]).toMatchObject({ maneuverType: 'depart', fromIndex: 0 });
       expect(steps.at(-1)).toMatchObject({
         maneuverType: 'arrive',
@@ -80,7 +81,7 @@ describe('Router in the sample town', () => {
     let route: RouteResponse;
 
     beforeAll(async () => {
-      route = await findRoute(townCenter, LANDMARKS.hospital.coordinate);
+      route = await findRouteBetween(townCenter, LANDMARKS.hospital.coordinate);
     });
 
     it('returns the signpost of the exit to the tunnel', () => {
@@ -121,7 +122,9 @@ describe('Router in the sample town', () => {
   });
 
   it('returns a valid route of 0 m between equal points', async () => {
-    expect(routeResponseSchema.parse(await findRoute(townCenter, townCenter)).distanceM).toBe(0);
+    expect(
+      routeResponseSchema.parse(await findRouteBetween(townCenter, townCenter)).distanceM,
+    ).toBe(0);
   });
 });
 
@@ -137,11 +140,17 @@ describe('Router on disconnected roads', () => {
   );
 
   it('routes to a point 900 m from a road', async () => {
-    expect((await findRoute(roadPoint, toCoordinate([1400, 0]))).distanceM).toBeCloseTo(450, -1);
+    expect((await findRouteBetween(roadPoint, toCoordinate([1400, 0]))).distanceM).toBeCloseTo(
+      450,
+      -1,
+    );
   });
 
   it('ends on a connected road when the nearest one is an isolated fragment', async () => {
-    expect((await findRoute(roadPoint, toCoordinate([450, -140]))).distanceM).toBeCloseTo(400, -1);
+    expect((await findRouteBetween(roadPoint, toCoordinate([450, -140]))).distanceM).toBeCloseTo(
+      400,
+      -1,
+    );
   });
 
   it.each([
@@ -151,7 +160,7 @@ describe('Router on disconnected roads', () => {
     ['no_road_near_destination', 'at the pole', roadPoint, { lat: 90, lon: 180 }],
     ['no_route', 'on an unconnected road', roadPoint, toCoordinate([50, 5000])],
   ])('rejects with %s for a point %s', async (code, _title, from, to) => {
-    await expect(findRoute(from, to)).rejects.toMatchObject({ code });
+    await expect(findRouteBetween(from, to)).rejects.toMatchObject({ code });
   });
 });
 
@@ -161,7 +170,7 @@ describe('Router near a tunnel', () => {
     data.ways[1].refs.unshift(data.ways[0].refs[0]);
     await openRouter(data);
 
-    const { geometry } = await findRoute(toCoordinate([50, 0]), toCoordinate([400, 55]));
+    const { geometry } = await findRouteBetween(toCoordinate([50, 0]), toCoordinate([400, 55]));
     const [lon, lat] = geometry[geometry.length - 1];
     expect(getDistanceM({ lat, lon }, toCoordinate([400, 0]))).toBeLessThan(2);
   });

@@ -1,10 +1,4 @@
-import type {
-  Coordinate,
-  DrivingSide,
-  RouteOption,
-  RouteRequest,
-  RouteResponse,
-} from '@pacenote/contract';
+import type { Coordinate, DrivingSide, RouteRequest } from '@pacenote/contract';
 import type { Actor } from '@valhallajs/valhallajs';
 
 import { buildSteps } from './buildSteps';
@@ -12,6 +6,7 @@ import type { Edge } from './decodeTrace';
 import { findAdditionalPaths, findBestPaths, type Path, requestPaths } from './pathFinder';
 import { buildRoadSegments } from './roadSegments';
 import { selectViaRoads } from './selectViaRoads';
+import type { EncodedRoute } from './serializeRoutes';
 import { traceEdges } from './traceEdges';
 import { createValhallaActor } from './valhallaActor';
 import { getDistanceM } from '../geo/geometry';
@@ -59,7 +54,8 @@ export class Router {
     }
   }
 
-  async findRoute(request: RouteRequest): Promise<RouteResponse> {
+  /** Returns the best route and then its alternatives. */
+  async findRoutes(request: RouteRequest): Promise<EncodedRoute[]> {
     const isShortTrip = getDistanceM(request.from, request.to) <= MAX_SHORT_TRIP_M;
     const actor = isShortTrip ? this.shortTripActor : this.actor;
     const { endpoints, bestPaths } = await findBestPaths(actor, request);
@@ -70,19 +66,15 @@ export class Router {
 
     const paths = pathGroups.flat();
     const viaRoads = selectViaRoads(paths.map(({ edges }) => edges));
-    const [route, ...alternatives] = paths.map((path, index) =>
-      this.buildRoute(path, viaRoads[index]),
-    );
-    return { ...route, alternatives };
+    return paths.map((path, index) => this.buildRoute(path, viaRoads[index]));
   }
 
-  private buildRoute({ path, edges }: TracedPath, via: string | undefined): RouteOption {
-    const { geometry, maneuvers, summary } = path;
+  private buildRoute({ path, edges }: TracedPath, via: string | undefined): EncodedRoute {
+    const { shape, maneuvers, summary } = path;
     const steps = buildSteps(maneuvers, edges);
-    return {
+    const fields = {
       distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
       timeS: steps.reduce((sum, step) => sum + step.timeS, 0),
-      geometry,
       steps,
       drivingSide: edges[0]?.drivingSide ?? this.regionSide,
       roadSegments: buildRoadSegments(edges),
@@ -90,5 +82,6 @@ export class Router {
       hasFerry: summary.has_ferry,
       via,
     };
+    return { shape, fields };
   }
 }

@@ -2,7 +2,7 @@ import type { Actor } from '@valhallajs/valhallajs';
 
 import { decodeTrace, type Edge } from './decodeTrace';
 import type { Path } from './pathFinder';
-import { decodeShape, type Geometry } from './shape';
+import { decodeShape, type Points } from './shape';
 
 const TRACE_OPTIONS = {
   costing: 'auto',
@@ -28,13 +28,13 @@ const TRACE_OPTIONS = {
 };
 
 /** A trace can add or drop points at either end, so each edge is located by its first point. */
-function alignEdges(edges: Edge[], traceGeometry: Geometry, geometry: Geometry): Edge[] {
+function alignEdges(edges: Edge[], tracePoints: Points, { lats, lons }: Points): Edge[] {
   let previousIndex = 0;
   return edges.flatMap((edge, edgeIndex) => {
     if (edgeIndex === 0) return edge;
-    const [lon, lat] = traceGeometry[edge.fromIndex];
-    for (let index = previousIndex; index < geometry.length - 1; index++) {
-      if (geometry[index][0] !== lon || geometry[index][1] !== lat) continue;
+    const [lat, lon] = [tracePoints.lats[edge.fromIndex], tracePoints.lons[edge.fromIndex]];
+    for (let index = previousIndex; index < lats.length - 1; index++) {
+      if (lats[index] !== lat || lons[index] !== lon) continue;
       previousIndex = index;
       return { ...edge, fromIndex: index };
     }
@@ -43,12 +43,12 @@ function alignEdges(edges: Edge[], traceGeometry: Geometry, geometry: Geometry):
 }
 
 /** Returns the edges along a path, or none when Valhalla cannot match it to its graph. */
-export async function traceEdges(actor: Actor, { shape, geometry }: Path): Promise<Edge[]> {
+export async function traceEdges(actor: Actor, { shape }: Path): Promise<Edge[]> {
   try {
     const bytes = await actor.traceAttributes({ encoded_polyline: shape, ...TRACE_OPTIONS });
     const trace = decodeTrace(bytes as Buffer);
     if (trace.shape === shape) return trace.edges;
-    return alignEdges(trace.edges, decodeShape(trace.shape), geometry);
+    return alignEdges(trace.edges, decodeShape(trace.shape), decodeShape(shape));
   } catch (error) {
     // A failed trace removes only the road attributes, so the route is still returned.
     if ((error as Error).name === 'ValhallaError') return [];
