@@ -27,6 +27,9 @@ export const MANEUVER_TYPES = [
 ] as const;
 export type ManeuverType = (typeof MANEUVER_TYPES)[number];
 
+/** The app tells a moving car to make a U-turn only when that saves more than this. */
+export const U_TURN_PENALTY_S = 180;
+
 export const drivingSideSchema = z.enum(['left', 'right']);
 export type DrivingSide = z.infer<typeof drivingSideSchema>;
 
@@ -137,8 +140,9 @@ export type RouteOption = z.infer<typeof routeOptionSchema>;
 export const routeResponseSchema = routeOptionSchema.safeExtend({
   /**
    * Up to two other routes, a toll-free route when every other has a toll, and the best route that
-   * leaves in the opposite direction, which on a divided road starts on the other carriageway.
-   * A route's direction is that of its `geometry`.
+   * leaves in the opposite direction, which on a divided road starts on the other carriageway. When
+   * that is a long detour, another turns round in a side road. A route's direction is that of its
+   * `geometry`.
    */
   alternatives: z.array(routeOptionSchema).optional(),
 });

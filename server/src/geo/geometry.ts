@@ -8,10 +8,26 @@ export interface Bounds {
   north: number;
 }
 
+export const METERS_PER_DEGREE = 111_195;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 const EMPTY_BOUNDS: Bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
 
 export function getDistanceM(first: Coordinate, second: Coordinate): number {
   return distance(first.lon, first.lat, second.lon, second.lat) * 1000;
+}
+
+/** Uses a local plane, so `distanceM` must be small. */
+export function offsetCoordinate(
+  { lat, lon }: Coordinate,
+  bearingDeg: number,
+  distanceM: number,
+): Coordinate {
+  const offsetDeg = distanceM / METERS_PER_DEGREE;
+  const bearing = bearingDeg * RADIANS_PER_DEGREE;
+  return {
+    lat: lat + offsetDeg * Math.cos(bearing),
+    lon: lon + (offsetDeg * Math.sin(bearing)) / Math.cos(lat * RADIANS_PER_DEGREE),
+  };
 }
 
 /** Returns the smallest bounds that contain `points` and `initialBounds`. */

@@ -2,12 +2,13 @@
 // range of codes, so a sorted index of codes can be searched by area.
 import type { Coordinate } from '@pacenote/contract';
 
+import { METERS_PER_DEGREE } from './geometry';
+
 export type CodeRange = [first: number, last: number];
 
 /** Codes have 52 bits, which a double represents exactly, and resolve 0.6 m. */
 const UNITS_PER_AXIS = 2 ** 26;
 const UNITS_PER_DEGREE = UNITS_PER_AXIS / 360;
-export const METERS_PER_DEGREE = 111_195;
 const METERS_PER_UNIT = METERS_PER_DEGREE / UNITS_PER_DEGREE;
 /** Bitwise operators take 32 bits, so each axis is processed in two halves. */
 const HALF_BIT_COUNT = 13;

@@ -93,6 +93,47 @@ describe('the opposite direction', () => {
   });
 });
 
+describe('a route that turns round in a side road', () => {
+  /** High Street runs east. Without Mill Lane, a westbound car turns round at `westEndM`. */
+  function addSideRoad(sideRoadM: number, tags = {}, westEndM = -5000) {
+    // prettier-ignore
+    return addNetwork(
+      [{ name: 'High Street' }, [westEndM, 0], [sideRoadM, 0]],
+      [{ name: 'High Street' }, [sideRoadM, 0], [1000, 0]],
+      [{ name: 'Mill Lane', highway: 'residential', ...tags }, [sideRoadM, 0], [sideRoadM, 3000]],
+    );
+  }
+
+  const findRoutes = addSideRoad(-400);
+
+  it('is returned when driving on takes over 3 minutes more', async () => {
+    const routes = await findRoutes([0, 0], [900, 0]);
+    expect(routes.at(-1).steps.map(({ instruction }) => instruction)).toEqual([
+      'Head west on High Street',
+      'Turn right onto Mill Lane',
+      'Make a U-turn to stay on Mill Lane',
+      'Turn left onto High Street',
+      'Arrive at your destination',
+    ]);
+  });
+
+  it('turns 15 m into the side road', async () => {
+    const routes = await findRoutes([0, 0], [900, 0]);
+    expect(routes.at(-1).steps[1].distanceM).toBe(15);
+  });
+
+  it.each([
+    ['driving on takes under 3 minutes more', addSideRoad(-400, {}, -700)],
+    ['the side road is too near to announce', addSideRoad(-60)],
+    ['the side road is over 90 s away', addSideRoad(-3000)],
+    ['the side road is one-way', addSideRoad(-400, { oneway: 'yes' })],
+    ['the side road is a driveway', addSideRoad(-400, { highway: 'service', service: 'driveway' })],
+    ['the side road is a main road', addSideRoad(-400, { highway: 'primary' })],
+  ])('is absent when %s', async (_title, findOtherRoutes) => {
+    expect(await findOtherRoutes([0, 0], [900, 0])).toHaveLength(2);
+  });
+});
+
 describe('a toll-free route', () => {
   // prettier-ignore
   const findRoutes = addNetwork(

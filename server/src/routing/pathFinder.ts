@@ -1,34 +1,25 @@
-import type { Coordinate, RouteRequest } from '@pacenote/contract';
+import { type RouteRequest, U_TURN_PENALTY_S } from '@pacenote/contract';
 import type { Actor } from '@valhallajs/valhallajs';
 
-import type { ValhallaManeuver } from './maneuver';
+import { findSideRoad } from './findSideRoad';
 import { promoteFastestPath } from './promoteFastestPath';
 import { decodeShape } from './shape';
 import { MAX_ALTERNATE_COUNT, MAX_ROAD_DISTANCE_M } from './valhallaActor';
+import {
+  type Endpoints,
+  locateEdges,
+  type Location,
+  type Path,
+  requestPaths,
+} from './valhallaRequests';
 import { ApiError } from '../apiError';
 import { getDistanceM } from '../geo/geometry';
 
-/** The fields used of a leg in Valhalla's `route` response. */
-export interface Path {
-  /** Polyline with 6 decimals, latitude first. */
-  shape: string;
-  maneuvers: ValhallaManeuver[];
-  /** `time` is in seconds. */
-  summary: { time: number; has_toll: boolean; has_ferry: boolean };
+/** A path with the endpoints that it was found for. */
+interface DirectedPath {
+  endpoints: Endpoints;
+  path: Path;
 }
-
-/** A coordinate with Valhalla's options for snapping it to a road. */
-type Location = Coordinate & Record<string, unknown>;
-
-type LocatedEdge = Record<'correlated_lat' | 'correlated_lon' | 'percent_along', number>;
-
-interface Endpoints {
-  origin: Location;
-  destination: Location;
-}
-
-/** Distance limit exceeded, disconnected regions, no road nearby, unreachable, no path. */
-const NO_ROUTE_CODES: unknown[] = [154, 170, 171, 441, 442, 443];
 
 /** A car can start on a motorway, a slip road or a ferry, but it cannot stop there. */
 const ORDINARY_ROAD = { max_road_class: 'trunk', exclude_ramp: true, exclude_ferry: true };
@@ -51,37 +42,8 @@ const SNAP_ATTEMPTS = [
 const OPPOSITE_ROAD_RADIUS_M = 40;
 const HEADING_TOLERANCE_DEG = 60;
 
-const ROUTE_OPTIONS = {
-  costing: 'auto',
-  directions_type: 'maneuvers',
-  turn_lanes: true,
-  // Departing now applies timed restrictions. Only the bidirectional search finds alternates.
-  date_time: { type: 0 },
-  prioritize_bidirectional: true,
-};
 const TOLL_FREE_OPTIONS = { costing_options: { auto: { exclude_tolls: true, use_tolls: 0 } } };
-
-/** Returns the best path and then its alternates, or no path when none exists. */
-export async function requestPaths(
-  actor: Actor,
-  { origin, destination }: Endpoints,
-  options: object = {},
-): Promise<Path[]> {
-  try {
-    const request = { locations: [origin, destination], ...ROUTE_OPTIONS, ...options };
-    const { trip, alternates = [] } = await actor.route(request);
-    return [{ trip }, ...alternates].map((route) => route.trip.legs[0]);
-  } catch (error) {
-    if (NO_ROUTE_CODES.includes((error as { code?: unknown }).code)) return [];
-    throw error;
-  }
-}
-
-/** Returns where `location` snaps to, once for each direction of each road. */
-async function locateEdges(actor: Actor, location: Location): Promise<LocatedEdge[]> {
-  const results = await actor.locate({ locations: [location], costing: 'auto' });
-  return results[0].edges ?? [];
-}
+const TURNING_POINT_OPTIONS = { type: 'via', minimum_reachability: 0, node_snap_tolerance: 0 };
 
 function getLastShapeIndex({ maneuvers }: Path): number {
   return maneuvers[maneuvers.length - 1].begin_shape_index;
@@ -135,18 +97,39 @@ async function findTollFreePaths(
   return (await requestPaths(actor, endpoints, TOLL_FREE_OPTIONS)).filter(isTollFree);
 }
 
-/** Returns the best path along `bearingDeg`, with the endpoints that it was found for. */
+/** Returns the best path along `bearingDeg`. */
 async function findDirectedPath(
   actor: Actor,
   { origin, destination }: Endpoints,
   bearingDeg: number,
-): Promise<{ endpoints: Endpoints; path: Path } | undefined> {
+): Promise<DirectedPath | undefined> {
   const departurePoint = await findDeparturePoint(actor, origin, bearingDeg);
   if (!departurePoint) return undefined;
   const endpoints = { origin: departurePoint, destination };
   const [path] = await requestPaths(actor, endpoints);
   // Valhalla ignores `heading` when no path satisfies it.
   return path && departsTowards(path, bearingDeg) ? { endpoints, path } : undefined;
+}
+
+/**
+ * Valhalla reverses only at a dead end, so driving on can mean a long detour. When every one of
+ * `knownPaths` along `bearingDeg` is one, this returns a path that turns round in a side road.
+ */
+async function findTurnaroundPaths(
+  actor: Actor,
+  { endpoints, path }: DirectedPath,
+  bearingDeg: number,
+  knownPaths: Path[],
+): Promise<Path[]> {
+  const maxTimeS = Math.min(...knownPaths.map(({ summary }) => summary.time)) + U_TURN_PENALTY_S;
+  const isUsable = (candidate: Path): boolean =>
+    candidate.summary.time <= maxTimeS && departsTowards(candidate, bearingDeg);
+  if (knownPaths.some(isUsable)) return [];
+
+  const sideRoadPoint = await findSideRoad(actor, path.shape);
+  if (!sideRoadPoint) return [];
+  const turningPoint = { ...sideRoadPoint, ...TURNING_POINT_OPTIONS };
+  return (await requestPaths(actor, { ...endpoints, turningPoint })).filter(isUsable);
 }
 
 async function createNoRouteError(actor: Actor, { from, to }: RouteRequest): Promise<ApiError> {
@@ -194,7 +177,10 @@ export async function findAdditionalPaths(
   ]);
 
   const paths = [...bestPaths, ...tollFreePaths];
-  if (opposite) paths.push(opposite.path);
+  if (opposite) {
+    paths.push(opposite.path);
+    paths.push(...(await findTurnaroundPaths(actor, opposite, oppositeDeg, paths)));
+  }
   // A failed search is the slowest, so it is skipped when no path in `paths` is toll-free.
   if (opposite && paths.some(isTollFree)) {
     paths.push(...(await findTollFreePaths(actor, opposite.endpoints, oppositeDeg, paths)));

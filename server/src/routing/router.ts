@@ -3,12 +3,13 @@ import type { Actor } from '@valhallajs/valhallajs';
 
 import { buildSteps } from './buildSteps';
 import type { Edge } from './decodeTrace';
-import { findAdditionalPaths, findBestPaths, type Path, requestPaths } from './pathFinder';
+import { findAdditionalPaths, findBestPaths } from './pathFinder';
 import { buildRoadSegments } from './roadSegments';
 import { selectViaRoads } from './selectViaRoads';
 import type { EncodedRoute } from './serializeRoutes';
 import { traceEdges } from './traceEdges';
 import { createValhallaActor } from './valhallaActor';
+import { type Path, requestPaths } from './valhallaRequests';
 import { getDistanceM } from '../geo/geometry';
 
 interface TracedPath {

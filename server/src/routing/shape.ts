@@ -1,3 +1,5 @@
+import type { Coordinate } from '@pacenote/contract';
+
 /** The points of a path, in microdegrees. */
 export interface Points {
   lats: number[];
@@ -26,4 +28,8 @@ export function decodeShape(shape: string): Points {
     shift = 0;
   }
   return points;
+}
+
+export function getCoordinate({ lats, lons }: Points, index: number): Coordinate {
+  return { lat: lats[index] / 1_000_000, lon: lons[index] / 1_000_000 };
 }

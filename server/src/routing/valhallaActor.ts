@@ -30,7 +30,7 @@ const SERVICE_CONFIG = {
   service_limits: {
     auto: {
       max_distance: 5_000_000,
-      max_locations: 2,
+      max_locations: 3,
       max_matrix_distance: 0,
       max_matrix_location_pairs: 0,
     },

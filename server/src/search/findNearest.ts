@@ -2,14 +2,8 @@ import type { Coordinate } from '@pacenote/contract';
 
 import type { Candidate } from './indexSchema';
 import type { SearchIndex } from './searchIndex';
-import {
-  type CodeRange,
-  coverCircle,
-  decodeZCode,
-  encodeZCode,
-  MAX_Z_CODE,
-  METERS_PER_DEGREE,
-} from '../geo/zOrder';
+import { METERS_PER_DEGREE } from '../geo/geometry';
+import { type CodeRange, coverCircle, decodeZCode, encodeZCode, MAX_Z_CODE } from '../geo/zOrder';
 
 interface Match {
   code: number;
