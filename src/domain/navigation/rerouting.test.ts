@@ -250,6 +250,23 @@ describe('a response that takes 5 s at 60 km/h', () => {
     expect(getDistanceM(from, buildCoordinate(0, 183))).toBeLessThan(1);
   });
 
+  it('is replaced by a lookahead request when it starts with a U-turn', () => {
+    const harness = waitForResponse();
+
+    harness.receiveRoute(buildTurnAt(100, -500));
+
+    expect(harness.getEvents('requestRoute')).toHaveLength(1);
+    expect(harness.spokenTexts).toEqual([]);
+  });
+
+  it('is accepted with a U-turn at the third attempt', () => {
+    const harness = waitForResponse();
+
+    for (let count = 0; count < 3; count++) harness.receiveRoute(buildTurnAt(100, -500));
+
+    expect(harness.spokenTexts).toEqual(['Make a U-turn when possible']);
+  });
+
   it('is accepted at the third attempt, even when its first turn is too near', () => {
     const harness = waitForResponse();
 

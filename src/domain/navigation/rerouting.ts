@@ -27,6 +27,11 @@ const MIN_DISPLACEMENT_M = {
   afterUTurn: 300,
   afterClientError: 500,
 };
+/**
+ * A car that is further from the origin of a request can have passed the junction at which the
+ * forward route turns off, so the response does not show that a U-turn is needed.
+ */
+const MAX_U_TURN_DISPLACEMENT_M = 30;
 /** Added to the reaction time, because the response is matched to a fix up to 1 s old. */
 const LOOKAHEAD_MARGIN_S = 1.5;
 
@@ -71,12 +76,12 @@ export function rejectCandidate(
 ): GuidanceUpdate | null {
   const { lastFix, reroute, timeMs } = state;
   if (entry === 'ahead' || lastFix === null || reroute.request === null) return null;
-  const { attempt, sentAtMs } = reroute.request;
+  const { attempt, from: origin, sentAtMs } = reroute.request;
   const recalculatingState = setRerouteStatus(state, 'recalculating');
 
   // The lookahead point can be on another road, so its route is never accepted with a U-turn.
   if (attempt === 'lookahead') return sendRequest(recalculatingState, lastFix, 'last');
-  if (entry === 'uTurn') return null;
+  if (entry === 'uTurn' && getDistanceM(origin, lastFix) <= MAX_U_TURN_DISPLACEMENT_M) return null;
   if (attempt === 'first') {
     const lookaheadS = (timeMs - sentAtMs) / 1000 + REACTION_TIME_S + LOOKAHEAD_MARGIN_S;
     const headingDeg = getTravelHeadingDeg(lastFix) ?? 0;

@@ -39,6 +39,19 @@ describe('rankRoutes', () => {
     expect(getRanking(options)).toEqual(['ahead']);
   });
 
+  it.each([
+    { oneWayM: 60, expected: ['ahead'] },
+    { oneWayM: 90, expected: ['back', 'ahead'] },
+  ])(
+    'gives $expected at 50 km/h when the road is one-way in $oneWayM m',
+    ({ oneWayM, expected }) => {
+      const roadSegments = [{ fromIndex: 0 }, { fromIndex: 1, isOneWay: true }];
+      const ahead = buildOption('ahead', oneWayM, 3000, { roadSegments });
+
+      expect(getRanking([buildOption('back', -500, 600), ahead])).toEqual(expected);
+    },
+  );
+
   it('returns the entry uTurn when the only route is opposed', () => {
     const [{ entry }] = rankRoutes(buildOption('back', -500, 600), NORTHBOUND, false);
 

@@ -1,10 +1,7 @@
-import type { RouteResponse } from '@pacenote/contract';
+import { type RouteResponse, U_TURN_PENALTY_S } from '@pacenote/contract';
 
 import { fitRouteToCar, type RouteCandidate } from './routeEntry';
 import type { LocationFix } from '../../types/location';
-
-/** A route that needs a U-turn is chosen only when it saves more than this. */
-const U_TURN_PENALTY_S = 180;
 
 /**
  * The routes of `response` that the car at `fix` can take, best first, and at least one. With
@@ -19,6 +16,7 @@ export function rankRoutes(
   const candidates = [mainRoute, ...alternatives].map((option) => fitRouteToCar(option, fix));
   const [mainCandidate] = candidates;
   const hasAheadEntry = candidates.some(({ entry }) => entry === 'ahead');
+  const isOneWayAhead = candidates.some((candidate) => candidate.isOneWayAhead);
   const shortestTimeS = Math.min(
     ...candidates
       .filter(({ entry }) => entry === mainCandidate.entry)
@@ -32,6 +30,7 @@ export function rankRoutes(
     const timeS = candidate === mainCandidate ? shortestTimeS : route.timeS;
     return [
       Number(entry === 'wrongWay'),
+      Number(entry === 'uTurn' && isOneWayAhead),
       Number(avoidsTolls && route.hasToll === true),
       Number(entry === 'missed' && hasAheadEntry),
       timeS + (entry === 'uTurn' ? U_TURN_PENALTY_S : 0),

@@ -81,6 +81,19 @@ it('extends a route that leads back from 80 m behind the car to the car', () => 
   expect(route.distanceM).toBeCloseTo(1000, 0);
 });
 
+it('gives the entry missed to a route that turns off behind the car and loops back to it', () => {
+  const option = buildResponse([
+    [-80, 0],
+    [-50, 0],
+    [-50, 200],
+    [200, 200],
+    [200, 0],
+    [-1000, 0],
+  ]);
+
+  expect(fitRouteToCar(option, NORTHBOUND).entry).toBe('missed');
+});
+
 it('keeps a turn 2 m from the start when the fix of a parked car is 20 m beyond it', () => {
   const option = buildResponse([
     [0, 0],

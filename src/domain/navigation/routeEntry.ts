@@ -18,6 +18,8 @@ import { MAX_ACCURACY_M } from '../location/fixValidation';
 
 /** The minimum time for a prompt and for braking before a maneuver. */
 export const REACTION_TIME_S = 3;
+/** Firm but comfortable braking. */
+const BRAKING_DECELERATION_MPS2 = 3;
 /** A route that starts in line with the car, within this driving time, is extended to it. */
 const MAX_LEAD_IN_S = 15;
 /**
@@ -36,6 +38,8 @@ export interface RouteCandidate {
    * - `wrongWay`: the route leads in the opposite direction, on a one-way or divided road.
    */
   entry: 'ahead' | 'uTurn' | 'missed' | 'wrongWay';
+  /** True when the route continues in the car's direction and is one-way before the car can stop. */
+  isOneWayAhead?: boolean;
 }
 
 /** Moves the start of `option` to the car, and classifies its `entry`. */
@@ -61,10 +65,12 @@ export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): Rou
     getDistanceM(fix, start) <= getFixTravelDistanceM(fix, MAX_LEAD_IN_S) &&
     isAligned(getBearingDeg(fix, start), startBearingDeg);
   const route = isInLine ? extendRouteStart(option, fix) : option;
-  if (isInLine && isAligned(startBearingDeg, headingDeg)) return createForwardCandidate(route, fix);
+  const startsForwards = isAligned(startBearingDeg, headingDeg);
+  if (isInLine && startsForwards) return createForwardCandidate(route, fix);
 
+  // A route that starts forwards can turn off behind the car and then loop back towards it.
   const { progressM } = matchFixToRoute(routePolyline, null, fix);
-  if (isOpposed(getRouteBearingDeg(routePolyline, progressM), headingDeg)) {
+  if (!startsForwards && isOpposed(getRouteBearingDeg(routePolyline, progressM), headingDeg)) {
     const roadIndex = createRoadIndex(option.roadSegments ?? [], routePolyline);
     return findRoadSegment(roadIndex, progressM)?.isOneWay
       ? { route: option, entry: 'wrongWay' }
@@ -80,12 +86,24 @@ function createForwardCandidate(route: RouteOption, fix: LocationFix): RouteCand
   const firstTurn = route.steps.find(
     ({ fromIndex, maneuverType }) => fromIndex > 0 && maneuverType !== 'arrive',
   );
-  if (firstTurn === undefined) return { route, entry: 'ahead' };
-  const { lengthM } = createRoutePolyline(route.geometry.slice(0, firstTurn.fromIndex + 1));
+  const firstOneWay = route.roadSegments?.find(({ isOneWay }) => isOneWay);
+  const reactionM = getFixTravelDistanceM(fix, REACTION_TIME_S);
+  const brakingM = ((fix.speedKmh ?? 0) / KMH_PER_MPS) ** 2 / (2 * BRAKING_DECELERATION_MPS2);
   return {
     route,
-    entry: lengthM >= getFixTravelDistanceM(fix, REACTION_TIME_S) ? 'ahead' : 'missed',
+    entry: startsWithin(route, firstTurn, reactionM) ? 'missed' : 'ahead',
+    isOneWayAhead: startsWithin(route, firstOneWay, reactionM + brakingM),
   };
+}
+
+/** Whether `section`, a step or a road segment of `route`, starts less than `distanceM` along it. */
+function startsWithin(
+  { geometry }: RouteOption,
+  section: { fromIndex: number } | undefined,
+  distanceM: number,
+): boolean {
+  if (section === undefined) return false;
+  return createRoutePolyline(geometry.slice(0, section.fromIndex + 1)).lengthM < distanceM;
 }
 
 /** The distance that the car covers in `durationS` at the speed of `fix`. */
