@@ -137,6 +137,19 @@ it('joins close maneuvers with "then"', () => {
   ]);
 });
 
+it('joins a double turn in the advance prompt when the approach from rest is short', () => {
+  const harness = startHarness([
+    [0, 0],
+    [60, 0],
+    [60, 6],
+    [500, 6],
+  ]);
+
+  harness.driveTo(59, 50);
+
+  expect(harness.spokenTexts[1]).toBe('In 60 metres, turn right onto Street 1, then turn left');
+});
+
 it('announces a third maneuver early when the second leaves no time for it', () => {
   const harness = startHarness([
     [0, 0],

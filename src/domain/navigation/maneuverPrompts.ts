@@ -1,5 +1,6 @@
 import { isFollowingRoute } from './direction';
 import { applyTransitions, type GuidanceState, type GuidanceUpdate } from './guidanceState';
+import { getStepLengthM } from './maneuvers';
 import {
   type Approach,
   createAdvancePrompt,
@@ -24,6 +25,9 @@ const MIN_CONTINUE_DISTANCE_M = 4850;
  */
 const THRESHOLD_TOLERANCE_FRACTION = 0.12;
 const MIN_THRESHOLD_TOLERANCE_M = 30;
+const MAX_SHORT_APPROACH_M = 80;
+/** A step up to this length ends before a prompt for the maneuver after it could. */
+const MAX_UNSPOKEN_STEP_LENGTH_M = 25;
 /** Up to this speed, a "then" clause may end after the junction. */
 const MAX_TURNING_SPEED_MPS = 60 / KMH_PER_MPS;
 
@@ -88,8 +92,7 @@ function speakAdvancePrompt(
 ): GuidanceUpdate {
   const { maneuver, distanceM, speedMps } = approach;
   const { getDurationS, isDetailSpoken } = state.voice;
-  // An estimate can lag the car, which makes the "then" clause of the final prompt late.
-  const thenSteps = state.position.isEstimated ? getThenSteps(state) : [];
+  const thenSteps = isFinalPromptAtRisk(state, approach) ? getThenSteps(state) : [];
   const prompt = { ...createAdvancePrompt(maneuver.step, distanceM, !isDetailSpoken), thenSteps };
   const durationS = getDurationS(prompt);
   const finalDurationS = getRequiredTimeS(state, createFinalPrompt(state, false));
@@ -110,6 +113,18 @@ function speakAdvancePrompt(
     state,
     isAtThreshold ? { ...prompt, distanceM: thresholdM } : prompt,
     Math.max(MIN_ADVANCE_DISTANCE_M, maxThresholdM),
+  );
+}
+
+/**
+ * Whether the "then" clause of the final prompt can come too late: an estimate can lag the car, and
+ * a car that accelerates on a short approach reaches the junction during the advance prompt.
+ */
+function isFinalPromptAtRisk({ maneuvers, position }: GuidanceState, approach: Approach): boolean {
+  return (
+    position.isEstimated ||
+    (approach.distanceM <= MAX_SHORT_APPROACH_M &&
+      getStepLengthM(maneuvers, position.nextManeuverIndex) <= MAX_UNSPOKEN_STEP_LENGTH_M)
   );
 }
 
