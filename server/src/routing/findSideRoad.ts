@@ -72,8 +72,9 @@ export async function findSideRoad(actor: Actor, shape: string): Promise<Coordin
 
   for (const { end_shape_index, traversability, tunnel, end_node } of trace.edges) {
     if (end_node.elapsed_time > MAX_JUNCTION_TIME_S) break;
-    if (tunnel || traversability !== 'both' || end_node.elapsed_time < MIN_JUNCTION_TIME_S)
+    if (tunnel || traversability !== 'both' || end_node.elapsed_time < MIN_JUNCTION_TIME_S) {
       continue;
+    }
     const sideRoad = end_node.intersecting_edges?.find(isTurningRoad);
     if (!sideRoad) continue;
     const junction = getCoordinate(decodeShape(trace.shape), end_shape_index);

@@ -23,12 +23,17 @@ function writeDigits(bytes: Buffer, offset: number, value: number, digitCount: n
   return offset + digitCount;
 }
 
+function countDigits(degrees: number): number {
+  if (degrees < 10) return 1;
+  return degrees < 100 ? 2 : 3;
+}
+
 /** Writes `microdegrees` as degrees with 6 decimals, and returns the offset after them. */
 function writeDegrees(bytes: Buffer, offset: number, microdegrees: number): number {
   if (microdegrees < 0) bytes[offset++] = MINUS;
   const magnitude = Math.abs(microdegrees);
   const degrees = (magnitude / 1_000_000) | 0;
-  offset = writeDigits(bytes, offset, degrees, degrees < 10 ? 1 : degrees < 100 ? 2 : 3);
+  offset = writeDigits(bytes, offset, degrees, countDigits(degrees));
   bytes[offset++] = PERIOD;
   return writeDigits(bytes, offset, magnitude % 1_000_000, 6);
 }
