@@ -1,7 +1,12 @@
 import { getDestination, getDestinationGapM } from './destination';
 import { OPPOSED_FIX_COUNT } from './direction';
 import type { GuidanceState } from './guidanceState';
-import { getRouteBearingDeg, getTravelHeadingDeg, isOpposed } from './heading';
+import {
+  getRouteBearingDeg,
+  getTravelHeadingDeg,
+  isOpposed,
+  MAX_ON_ROAD_DISTANCE_M,
+} from './heading';
 import { createManeuvers, createTurnArrow } from './maneuvers';
 import { setProgress } from './progress';
 import { createRoadIndex } from './roads';
@@ -31,6 +36,7 @@ export function createGuidanceState(
   const headingDeg = fix && getTravelHeadingDeg(fix);
   const isStartOpposed =
     headingDeg !== null &&
+    match.crossTrackDistanceM <= MAX_ON_ROAD_DISTANCE_M &&
     match.progressM < routePolyline.lengthM &&
     isOpposed(getRouteBearingDeg(routePolyline, match.progressM), headingDeg);
 

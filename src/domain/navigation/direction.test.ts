@@ -108,6 +108,27 @@ describe('on a divided road', () => {
   });
 });
 
+it('speaks no U-turn prompt on a parallel street 40 m from the route', () => {
+  const fix = buildFix({ ...buildCoordinate(500, 40), speedKmh: 20, headingDeg: 180 });
+  const route = buildRoute(buildResponse(CORNER));
+  const harness = new GuidanceHarness(startGuidance(route, fix, GUIDANCE_CONTEXT));
+
+  harness.driveStraight([500, 40], 180, 5, 20);
+
+  expect(harness.spokenTexts).not.toContain(U_TURN);
+});
+
+it('rejects every new route that leads back on a parallel street', () => {
+  const harness = startHarness();
+  harness.driveStraight([0, 0], 90, 10);
+
+  for (let count = 0; count < 3; count++) {
+    harness.receiveRoute([[45, 100], [45, 0], ...CORNER.slice(1)]);
+  }
+
+  expect(harness.state.navState).toMatchObject({ routeId: 'route-1', state: 'offRoute' });
+});
+
 it('ignores the heading of a stationary car', () => {
   expect(startSouthbound(0).trip.isUTurnRequired).toBe(false);
 });

@@ -1,5 +1,5 @@
 import type { GuidanceState } from './guidanceState';
-import { getTravelHeadingDeg, isOpposed } from './heading';
+import { getTravelHeadingDeg, isOpposed, MAX_ON_ROAD_DISTANCE_M } from './heading';
 import { findRoadSegment } from './roads';
 import type { RouteMatch } from './routeMatching';
 import type { LocationFix } from '../../types/location';
@@ -9,12 +9,13 @@ export const OPPOSED_FIX_COUNT = 3;
 
 /**
  * Increments `count` only for a matched fix. An unmatched fix with an opposed heading leaves it
- * unchanged.
+ * unchanged. The count starts only on the route's road, because a parallel street can be one-way.
  */
 export function countOpposedFixes(count: number, match: RouteMatch, fix: LocationFix): number {
   const headingDeg = getTravelHeadingDeg(fix);
   if (headingDeg === null) return count;
   if (!isOpposed(match.bearingDeg, headingDeg)) return 0;
+  if (count === 0 && match.crossTrackDistanceM > MAX_ON_ROAD_DISTANCE_M) return 0;
   return match.isMatched ? count + 1 : count;
 }
 

@@ -10,7 +10,7 @@ const MIN_TRAVEL_SPEED_KMH = 5;
 const MAX_ALIGNED_ANGLE_DEG = 50;
 const MIN_OPPOSED_ANGLE_DEG = 120;
 /** A car within this distance of a route can be on its road. */
-const MAX_ON_ROAD_DISTANCE_M = 25;
+export const MAX_ON_ROAD_DISTANCE_M = 25;
 /** A route's bearing is measured over this length, because one segment can be very short. */
 const BEARING_SAMPLE_LENGTH_M = 15;
 

@@ -10,7 +10,12 @@ import {
   type RerouteState,
 } from './guidanceState';
 import { getTravelHeadingDeg } from './heading';
-import { getFixTravelDistanceM, REACTION_TIME_S, type RouteCandidate } from './routeEntry';
+import {
+  getFixTravelDistanceM,
+  isLegalEntry,
+  REACTION_TIME_S,
+  type RouteCandidate,
+} from './routeEntry';
 import { announceOffRoute } from './statusPrompts';
 import type { ApiFailure } from '../../types/api';
 import type { NavState } from '../../types/navigation';
@@ -88,8 +93,8 @@ export function rejectCandidate(
     const from = offsetCoordinate(lastFix, headingDeg, getFixTravelDistanceM(lastFix, lookaheadS));
     return sendRequest(recalculatingState, from, 'lookahead');
   }
-  // `wrongWay` keeps the previous route until `MIN_DISPLACEMENT_M` permits another request.
-  return entry === 'wrongWay' ? { state: setRerouteStatus(state, 'offRoute'), events: [] } : null;
+  // The previous route stays until `MIN_DISPLACEMENT_M` permits another request.
+  return isLegalEntry(entry) ? null : { state: setRerouteStatus(state, 'offRoute'), events: [] };
 }
 
 function leaveRoute(previous: GuidanceState): GuidanceUpdate {

@@ -32,8 +32,8 @@ export function rankRoutes(
       Number(entry === 'wrongWay'),
       Number(entry === 'uTurn' && isOneWayAhead),
       Number(avoidsTolls && route.hasToll === true),
-      Number(entry === 'missed' && hasAheadEntry),
-      timeS + (entry === 'uTurn' ? U_TURN_PENALTY_S : 0),
+      Number((entry === 'missed' || entry === 'opposedRoad') && hasAheadEntry),
+      timeS + (entry === 'uTurn' || entry === 'opposedRoad' ? U_TURN_PENALTY_S : 0),
     ];
   }
 

@@ -94,6 +94,24 @@ it('gives the entry missed to a route that turns off behind the car and loops ba
   expect(fitRouteToCar(option, NORTHBOUND).entry).toBe('missed');
 });
 
+it('gives the entry opposedRoad to an opposed route on a parallel street', () => {
+  const option = buildResponse([
+    [0, 45],
+    [-1000, 45],
+  ]);
+
+  expect(fitRouteToCar(option, NORTHBOUND).entry).toBe('opposedRoad');
+});
+
+it('gives the entry uTurn to a route that leads back from 40 m behind a car that has braked', () => {
+  const option = buildResponse([
+    [-40, 0],
+    [-1000, 0],
+  ]);
+
+  expect(fitRouteToCar(option, { ...NORTHBOUND, speedKmh: 7 }).entry).toBe('uTurn');
+});
+
 it('keeps a turn 2 m from the start when the fix of a parked car is 20 m beyond it', () => {
   const option = buildResponse([
     [0, 0],

@@ -6,6 +6,7 @@ import {
   getTravelHeadingDeg,
   isAligned,
   isOpposed,
+  MAX_ON_ROAD_DISTANCE_M,
 } from './heading';
 import { extendRouteStart, trimRouteStart } from './moveRouteStart';
 import { createRoadIndex, findRoadSegment } from './roads';
@@ -22,6 +23,8 @@ export const REACTION_TIME_S = 3;
 const BRAKING_DECELERATION_MPS2 = 3;
 /** A route that starts in line with the car, within this driving time, is extended to it. */
 const MAX_LEAD_IN_S = 15;
+/** The same limit for a slow car, which can have braked since the request. */
+const SLOW_LEAD_IN_M = 50;
 /**
  * A car that drove straight past a turn projects onto the turn's point. The route is trimmed this
  * far before the projection, so that it keeps the turn and counts as `missed`.
@@ -35,9 +38,10 @@ export interface RouteCandidate {
    * - `ahead`: the route continues in the car's direction.
    * - `uTurn`: the route leads in the opposite direction, on a two-way road.
    * - `missed`: the route is on another road, or its first maneuver is too near to be made.
+   * - `opposedRoad`: the route leads in the opposite direction, on a road that the car is not on.
    * - `wrongWay`: the route leads in the opposite direction, on a one-way or divided road.
    */
-  entry: 'ahead' | 'uTurn' | 'missed' | 'wrongWay';
+  entry: 'ahead' | 'uTurn' | 'missed' | 'opposedRoad' | 'wrongWay';
   /** True when the route continues in the car's direction and is one-way before the car can stop. */
   isOneWayAhead?: boolean;
 }
@@ -61,20 +65,22 @@ export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): Rou
 
   const start = toCoordinate(option.geometry[0]);
   const startBearingDeg = getRouteBearingDeg(routePolyline, 0);
+  const maxLeadInM = Math.max(getFixTravelDistanceM(fix, MAX_LEAD_IN_S), SLOW_LEAD_IN_M);
   const isInLine =
-    getDistanceM(fix, start) <= getFixTravelDistanceM(fix, MAX_LEAD_IN_S) &&
-    isAligned(getBearingDeg(fix, start), startBearingDeg);
+    getDistanceM(fix, start) <= maxLeadInM && isAligned(getBearingDeg(fix, start), startBearingDeg);
   const route = isInLine ? extendRouteStart(option, fix) : option;
   const startsForwards = isAligned(startBearingDeg, headingDeg);
   if (isInLine && startsForwards) return createForwardCandidate(route, fix);
 
+  const { progressM, crossTrackDistanceM } = matchFixToRoute(routePolyline, null, fix);
   // A route that starts forwards can turn off behind the car and then loop back towards it.
-  const { progressM } = matchFixToRoute(routePolyline, null, fix);
   if (!startsForwards && isOpposed(getRouteBearingDeg(routePolyline, progressM), headingDeg)) {
     const roadIndex = createRoadIndex(option.roadSegments ?? [], routePolyline);
-    return findRoadSegment(roadIndex, progressM)?.isOneWay
-      ? { route: option, entry: 'wrongWay' }
-      : { route, entry: 'uTurn' };
+    if (findRoadSegment(roadIndex, progressM)?.isOneWay) {
+      return { route: option, entry: 'wrongWay' };
+    }
+    const isOnRoad = isInLine || crossTrackDistanceM <= MAX_ON_ROAD_DISTANCE_M;
+    return { route, entry: isOnRoad ? 'uTurn' : 'opposedRoad' };
   }
   // A route without road segments can be a straight line, which starts at any angle to the heading.
   const isStraightLine =
@@ -104,6 +110,11 @@ function startsWithin(
 ): boolean {
   if (section === undefined) return false;
   return createRoutePolyline(geometry.slice(0, section.fromIndex + 1)).lengthM < distanceM;
+}
+
+/** False when the route needs a U-turn on a road that is not known to be two-way. */
+export function isLegalEntry(entry: RouteCandidate['entry']): boolean {
+  return entry !== 'wrongWay' && entry !== 'opposedRoad';
 }
 
 /** The distance that the car covers in `durationS` at the speed of `fix`. */
