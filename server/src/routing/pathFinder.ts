@@ -66,19 +66,22 @@ function departsTowards(path: Path, bearingDeg: number): boolean {
   return Math.cos(((getDepartureBearingDeg(path) - bearingDeg) * Math.PI) / 180) > 0;
 }
 
+function addHeading(location: Location, heading: number, radiusM: number): Location {
+  return { heading, heading_tolerance: HEADING_TOLERANCE_DEG, ...location, radius: radiusM };
+}
+
 /** Returns the nearest point to `origin` on a road that a car can leave along `bearingDeg`. */
 async function findDeparturePoint(
   actor: Actor,
   origin: Location,
   bearingDeg: number,
 ): Promise<Location | undefined> {
-  const heading = { heading: bearingDeg, heading_tolerance: HEADING_TOLERANCE_DEG };
-  const edges = await locateEdges(actor, { ...origin, ...heading, radius: OPPOSITE_ROAD_RADIUS_M });
+  const edges = await locateEdges(actor, addHeading(origin, bearingDeg, OPPOSITE_ROAD_RADIUS_M));
   const [nearestPoint] = edges
     .filter((edge) => edge.percent_along < 1)
     .map((edge) => ({ lat: edge.correlated_lat, lon: edge.correlated_lon }))
     .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second));
-  return nearestPoint && { ...origin, ...nearestPoint, ...heading, radius: 0 };
+  return nearestPoint && addHeading({ ...origin, ...nearestPoint }, bearingDeg, 0);
 }
 
 function isTollFree(path: Path): boolean {
@@ -151,8 +154,8 @@ export async function findBestPaths(
   for (const { snap, destinationFilter } of SNAP_ATTEMPTS) {
     const endpoints = {
       // Snapped to a junction, the origin would lose the direction of the road that the car is on.
-      origin: { ...request.from, ...snap, node_snap_tolerance: 0 },
-      destination: { ...request.to, ...snap, search_filter: destinationFilter },
+      origin: { node_snap_tolerance: 0, ...request.from, ...snap },
+      destination: { search_filter: destinationFilter, ...request.to, ...snap },
     };
     const paths = await requestPaths(actor, endpoints, { alternates: MAX_ALTERNATE_COUNT });
     if (paths.length > 0) return { endpoints, bestPaths: promoteFastestPath(paths) };
