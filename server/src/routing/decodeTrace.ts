@@ -19,7 +19,7 @@ export interface Edge {
   guideSign?: ValhallaSign;
 }
 
-interface Trace {
+export interface Trace {
   /** Polyline with 6 decimals, latitude first. `Edge.fromIndex` is an index into it. */
   shape: string;
   edges: Edge[];

@@ -104,7 +104,28 @@ describe('a route that turns round in a side road', () => {
     );
   }
 
+  function addGatedSideRoad() {
+    const gate: Point = [-400, 6 - networkCount * NETWORK_SPACING_M];
+    builder.setVertexTags(gate, { barrier: 'gate', access: 'private' });
+    // prettier-ignore
+    return addNetwork(
+      [{}, [-5000, 0], [-400, 0], [1000, 0]],
+      [{ highway: 'residential' }, [-400, 0], [-400, 6], [-400, 3000]],
+    );
+  }
+
   const findRoutes = addSideRoad(-400);
+  // prettier-ignore
+  const findShallowBranchRoutes = addNetwork(
+    [{}, [-5000, 0], [-400, 0], [1000, 0]],
+    [{ highway: 'residential' }, [-400, 0], [-3400, 530]],
+  );
+  // prettier-ignore
+  const findSecondSideRoadRoutes = addNetwork(
+    [{ name: 'High Street' }, [-5000, 0], [-600, 0], [-400, 0], [1000, 0]],
+    [{ highway: 'residential', access: 'private' }, [-400, 0], [-400, 3000]],
+    [{ name: 'Mill Lane', highway: 'residential' }, [-600, 0], [-600, -3000]],
+  );
 
   it('is returned when driving on takes over 3 minutes more', async () => {
     const routes = await findRoutes([0, 0], [900, 0]);
@@ -122,12 +143,28 @@ describe('a route that turns round in a side road', () => {
     expect(routes.at(-1).steps[1].distanceM).toBe(15);
   });
 
+  it('has a road segment for the side road', async () => {
+    const routes = await findRoutes([0, 0], [900, 0]);
+    const names = routes.at(-1).roadSegments.map(({ name }) => name);
+    expect(names).toEqual(['High Street', 'Mill Lane', 'High Street']);
+  });
+
+  it('uses the second side road when the first is private', async () => {
+    const routes = await findSecondSideRoadRoutes([0, 0], [900, 0]);
+    expect(routes.at(-1).steps[1].instruction).toBe('Turn left onto Mill Lane');
+  });
+
   it.each([
     ['driving on takes under 3 minutes more', addSideRoad(-400, {}, -700)],
     ['the side road is too near to announce', addSideRoad(-60)],
     ['the side road is over 90 s away', addSideRoad(-3000)],
     ['the side road is one-way', addSideRoad(-400, { oneway: 'yes' })],
     ['the side road is a driveway', addSideRoad(-400, { highway: 'service', service: 'driveway' })],
+    ['the side road is private', addSideRoad(-400, { access: 'private' })],
+    ['the side road is a tunnel', addSideRoad(-400, { tunnel: 'yes' })],
+    ['the side road is mud', addSideRoad(-400, { surface: 'mud' })],
+    ['the side road branches off at 10°', findShallowBranchRoutes],
+    ['the side road has a gate 6 m in', addGatedSideRoad()],
     ['the side road is a main road', addSideRoad(-400, { highway: 'primary' })],
   ])('is absent when %s', async (_title, findOtherRoutes) => {
     expect(await findOtherRoutes([0, 0], [900, 0])).toHaveLength(2);

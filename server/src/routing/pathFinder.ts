@@ -1,7 +1,7 @@
 import { type RouteRequest, U_TURN_PENALTY_S } from '@pacenote/contract';
 import type { Actor } from '@valhallajs/valhallajs';
 
-import { findSideRoad } from './findSideRoad';
+import { findTurnaroundPath } from './findTurnaroundPath';
 import { promoteFastestPath } from './promoteFastestPath';
 import { decodeShape } from './shape';
 import { MAX_ALTERNATE_COUNT, MAX_ROAD_DISTANCE_M } from './valhallaActor';
@@ -43,7 +43,6 @@ const OPPOSITE_ROAD_RADIUS_M = 40;
 const HEADING_TOLERANCE_DEG = 60;
 
 const TOLL_FREE_OPTIONS = { costing_options: { auto: { exclude_tolls: true, use_tolls: 0 } } };
-const TURNING_POINT_OPTIONS = { type: 'via', minimum_reachability: 0, node_snap_tolerance: 0 };
 
 function getLastShapeIndex({ maneuvers }: Path): number {
   return maneuvers[maneuvers.length - 1].begin_shape_index;
@@ -115,24 +114,21 @@ async function findDirectedPath(
 }
 
 /**
- * Valhalla reverses only at a dead end, so driving on can mean a long detour. When every one of
- * `knownPaths` along `bearingDeg` is one, this returns a path that turns round in a side road.
+ * Valhalla reverses only at a dead end, so driving on can mean a long detour. This searches for a
+ * path that turns round in a side road, unless `knownPaths` has a short one along `bearingDeg`.
  */
-async function findTurnaroundPaths(
+async function findDetourReplacement(
   actor: Actor,
   { endpoints, path }: DirectedPath,
   bearingDeg: number,
   knownPaths: Path[],
-): Promise<Path[]> {
+): Promise<Path | undefined> {
   const maxTimeS = Math.min(...knownPaths.map(({ summary }) => summary.time)) + U_TURN_PENALTY_S;
   const isUsable = (candidate: Path): boolean =>
     candidate.summary.time <= maxTimeS && departsTowards(candidate, bearingDeg);
-  if (knownPaths.some(isUsable)) return [];
-
-  const sideRoadPoint = await findSideRoad(actor, path.shape);
-  if (!sideRoadPoint) return [];
-  const turningPoint = { ...sideRoadPoint, ...TURNING_POINT_OPTIONS };
-  return (await requestPaths(actor, { ...endpoints, turningPoint })).filter(isUsable);
+  return knownPaths.some(isUsable)
+    ? undefined
+    : findTurnaroundPath(actor, endpoints, path, isUsable);
 }
 
 async function createNoRouteError(actor: Actor, { from, to }: RouteRequest): Promise<ApiError> {
@@ -182,7 +178,8 @@ export async function findAdditionalPaths(
   const paths = [...bestPaths, ...tollFreePaths];
   if (opposite) {
     paths.push(opposite.path);
-    paths.push(...(await findTurnaroundPaths(actor, opposite, oppositeDeg, paths)));
+    const turnaroundPath = await findDetourReplacement(actor, opposite, oppositeDeg, paths);
+    if (turnaroundPath) paths.push(turnaroundPath);
   }
   // A failed search is the slowest, so it is skipped when no path in `paths` is toll-free.
   if (opposite && paths.some(isTollFree)) {

@@ -30,6 +30,10 @@ export function decodeShape(shape: string): Points {
   return points;
 }
 
-export function getCoordinate({ lats, lons }: Points, index: number): Coordinate {
-  return { lat: lats[index] / 1_000_000, lon: lons[index] / 1_000_000 };
+export function slicePoints({ lats, lons }: Points, startIndex: number, endIndex?: number): Points {
+  return { lats: lats.slice(startIndex, endIndex), lons: lons.slice(startIndex, endIndex) };
+}
+
+export function listCoordinates({ lats, lons }: Points): Coordinate[] {
+  return lats.map((lat, index) => ({ lat: lat / 1_000_000, lon: lons[index] / 1_000_000 }));
 }

@@ -1,7 +1,7 @@
 import type { Actor } from '@valhallajs/valhallajs';
 
-import { decodeTrace, type Edge } from './decodeTrace';
-import { decodeShape, type Points } from './shape';
+import { decodeTrace, type Edge, type Trace } from './decodeTrace';
+import { decodeShape, listCoordinates, type Points, slicePoints } from './shape';
 import { type Path, requestTrace } from './valhallaRequests';
 
 const TRACE_ATTRIBUTES = [
@@ -18,11 +18,12 @@ const TRACE_ATTRIBUTES = [
 ];
 
 /** A trace can add or drop points at either end, so each edge is located by its first point. */
-function alignEdges(edges: Edge[], tracePoints: Points, { lats, lons }: Points): Edge[] {
+function alignEdges({ shape, edges }: Trace, { lats, lons }: Points): Edge[] {
+  const traced = decodeShape(shape);
   let previousIndex = 0;
   return edges.flatMap((edge, edgeIndex) => {
     if (edgeIndex === 0) return edge;
-    const [lat, lon] = [tracePoints.lats[edge.fromIndex], tracePoints.lons[edge.fromIndex]];
+    const [lat, lon] = [traced.lats[edge.fromIndex], traced.lons[edge.fromIndex]];
     for (let index = previousIndex; index < lats.length - 1; index++) {
       if (lats[index] !== lat || lons[index] !== lon) continue;
       previousIndex = index;
@@ -32,14 +33,37 @@ function alignEdges(edges: Edge[], tracePoints: Points, { lats, lons }: Points):
   });
 }
 
-/** Returns the edges along a path, or none when Valhalla cannot match it to its graph. */
-export async function traceEdges(actor: Actor, { shape }: Path): Promise<Edge[]> {
+/** `line` is `encoded_polyline` or `shape`. A failed trace removes only the road attributes. */
+async function traceLine(actor: Actor, line: object): Promise<Trace> {
   // The JSON format has no guide signs.
-  const options = { encoded_polyline: shape, format: 'pbf' };
-  const bytes = await requestTrace<Buffer>(actor, options, TRACE_ATTRIBUTES);
-  // A failed trace removes only the road attributes, so the route is still returned.
-  if (!bytes) return [];
-  const trace = decodeTrace(bytes);
-  if (trace.shape === shape) return trace.edges;
-  return alignEdges(trace.edges, decodeShape(trace.shape), decodeShape(shape));
+  const bytes = await requestTrace<Buffer>(actor, { format: 'pbf', ...line }, TRACE_ATTRIBUTES);
+  return bytes ? decodeTrace(bytes) : { shape: '', edges: [] };
+}
+
+async function tracePoints(actor: Actor, points: Points): Promise<Edge[]> {
+  return alignEdges(await traceLine(actor, { shape: listCoordinates(points) }), points);
+}
+
+/** A trace cannot reverse inside an edge, so each side of `turningIndex` has its own. */
+async function traceTurnaround(
+  actor: Actor,
+  points: Points,
+  turningIndex: number,
+): Promise<Edge[]> {
+  const [outbound, inbound] = await Promise.all([
+    tracePoints(actor, slicePoints(points, 0, turningIndex + 1)),
+    tracePoints(actor, slicePoints(points, turningIndex)),
+  ]);
+  if (outbound.length === 0 || inbound.length === 0) return [];
+  return [
+    ...outbound,
+    ...inbound.map((edge) => ({ ...edge, fromIndex: turningIndex + edge.fromIndex })),
+  ];
+}
+
+/** Returns the edges along a path, or none when Valhalla cannot match it to its graph. */
+export async function traceEdges(actor: Actor, { shape, turningIndex }: Path): Promise<Edge[]> {
+  if (turningIndex !== undefined) return traceTurnaround(actor, decodeShape(shape), turningIndex);
+  const trace = await traceLine(actor, { encoded_polyline: shape });
+  return trace.shape === shape ? trace.edges : alignEdges(trace, decodeShape(shape));
 }

@@ -10,6 +10,8 @@ export interface Path {
   maneuvers: ValhallaManeuver[];
   /** `time` is in seconds. */
   summary: { time: number; has_toll: boolean; has_ferry: boolean };
+  /** Not Valhalla's: the index into `shape` at which the path turns round in a side road. */
+  turningIndex?: number;
 }
 
 /** A coordinate with Valhalla's options for snapping it to a road. */
@@ -19,8 +21,6 @@ type LocatedEdge = Record<'correlated_lat' | 'correlated_lon' | 'percent_along',
 
 export interface Endpoints {
   origin: Location;
-  /** A point between the two, at which the path can reverse. */
-  turningPoint?: Location;
   destination: Location;
 }
 
@@ -39,12 +39,11 @@ const ROUTE_OPTIONS = {
 /** Returns the best path and then its alternates, or no path when none exists. */
 export async function requestPaths(
   actor: Actor,
-  { origin, turningPoint, destination }: Endpoints,
+  { origin, destination }: Endpoints,
   options: object = {},
 ): Promise<Path[]> {
   try {
-    const locations = turningPoint ? [origin, turningPoint, destination] : [origin, destination];
-    const request = { locations, ...ROUTE_OPTIONS, ...options };
+    const request = { locations: [origin, destination], ...ROUTE_OPTIONS, ...options };
     const { trip, alternates = [] } = await actor.route(request);
     return [{ trip }, ...alternates].map((route) => route.trip.legs[0]);
   } catch (error) {
@@ -54,8 +53,12 @@ export async function requestPaths(
 }
 
 /** Returns where `location` snaps to, once for each direction of each road. */
-export async function locateEdges(actor: Actor, location: Location): Promise<LocatedEdge[]> {
-  const results = await actor.locate({ locations: [location], costing: 'auto' });
+export async function locateEdges<Edge = LocatedEdge>(
+  actor: Actor,
+  location: Location,
+  options: object = {},
+): Promise<Edge[]> {
+  const results = await actor.locate({ locations: [location], costing: 'auto', ...options });
   return results[0].edges ?? [];
 }
 
