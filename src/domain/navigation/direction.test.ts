@@ -12,6 +12,7 @@ import {
 import { buildResponse, buildRoute } from '../../../test/navigation/routeBuilders';
 
 const U_TURN = 'Make a U-turn when possible';
+const TWO_WAY = [{ fromIndex: 0 }];
 const ONE_WAY = [{ fromIndex: 0, isOneWay: true }];
 
 /** The route leads north. */
@@ -118,15 +119,39 @@ it('speaks no U-turn prompt on a parallel street 40 m from the route', () => {
   expect(harness.spokenTexts).not.toContain(U_TURN);
 });
 
-it('rejects every new route that leads back on a parallel street', () => {
+it('rejects a new route that leads back on a parallel street, without a second request', () => {
   const harness = startHarness();
-  harness.driveStraight([0, 0], 90, 10);
+  harness.driveStraight([0, 0], 90, 8);
+  const westbound = buildResponse([[45, 80], [45, 0], ...CORNER.slice(1)]);
 
-  for (let count = 0; count < 3; count++) {
-    harness.receiveRoute([[45, 100], [45, 0], ...CORNER.slice(1)]);
-  }
+  harness.receiveResponse({ ...westbound, roadSegments: TWO_WAY });
 
   expect(harness.state.navState).toMatchObject({ routeId: 'route-1', state: 'offRoute' });
+});
+
+describe('a car that turns round 100 m before the route does', () => {
+  function turnRoundEarly() {
+    const harness = startHarness([
+      [0, 0],
+      [500, 0],
+      [-1000, 0],
+    ]);
+    harness.driveTo(400);
+    harness.driveStraight([400, 0], 180, 5);
+    return harness;
+  }
+
+  it('gets no U-turn prompt', () => {
+    expect(turnRoundEarly().spokenTexts).not.toContain(U_TURN);
+  });
+
+  it('continues on the way back', () => {
+    expect(turnRoundEarly().trip.remainingDistanceM).toBeCloseTo(1350, -1);
+  });
+
+  it('has only the distance that it drove in tripDistanceM', () => {
+    expect(turnRoundEarly().trip.tripDistanceM).toBeCloseTo(450, -2);
+  });
 });
 
 it('ignores the heading of a stationary car', () => {

@@ -25,6 +25,7 @@ const MIN_CONTINUE_DISTANCE_M = 4850;
  */
 const THRESHOLD_TOLERANCE_FRACTION = 0.12;
 const MIN_THRESHOLD_TOLERANCE_M = 30;
+/** A car that accelerates from rest covers this distance during two prompts. */
 const MAX_SHORT_APPROACH_M = 80;
 /** A step up to this length ends before a prompt for the maneuver after it could. */
 const MAX_UNSPOKEN_STEP_LENGTH_M = 25;

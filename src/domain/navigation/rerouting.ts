@@ -12,7 +12,7 @@ import {
 import { getTravelHeadingDeg } from './heading';
 import {
   getFixTravelDistanceM,
-  isLegalEntry,
+  isAcceptableEntry,
   REACTION_TIME_S,
   type RouteCandidate,
 } from './routeEntry';
@@ -86,15 +86,18 @@ export function rejectCandidate(
 
   // The lookahead point can be on another road, so its route is never accepted with a U-turn.
   if (attempt === 'lookahead') return sendRequest(recalculatingState, lastFix, 'last');
-  if (entry === 'uTurn' && getDistanceM(origin, lastFix) <= MAX_U_TURN_DISPLACEMENT_M) return null;
-  if (attempt === 'first') {
+  const isOpposed = entry === 'uTurn' || entry === 'opposedRoad';
+  const isConclusive = isOpposed && getDistanceM(origin, lastFix) <= MAX_U_TURN_DISPLACEMENT_M;
+  if (attempt === 'first' && !isConclusive) {
     const lookaheadS = (timeMs - sentAtMs) / 1000 + REACTION_TIME_S + LOOKAHEAD_MARGIN_S;
     const headingDeg = getTravelHeadingDeg(lastFix) ?? 0;
     const from = offsetCoordinate(lastFix, headingDeg, getFixTravelDistanceM(lastFix, lookaheadS));
     return sendRequest(recalculatingState, from, 'lookahead');
   }
   // The previous route stays until `MIN_DISPLACEMENT_M` permits another request.
-  return isLegalEntry(entry) ? null : { state: setRerouteStatus(state, 'offRoute'), events: [] };
+  return isAcceptableEntry(entry)
+    ? null
+    : { state: setRerouteStatus(state, 'offRoute'), events: [] };
 }
 
 function leaveRoute(previous: GuidanceState): GuidanceUpdate {

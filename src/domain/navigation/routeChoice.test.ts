@@ -52,6 +52,14 @@ describe('rankRoutes', () => {
     },
   );
 
+  it('takes a toll road that is one-way before the car can stop, even with avoidsTolls', () => {
+    const tollRoad = buildOption('toll', 500, 600, { ...ONE_WAY, hasToll: true });
+
+    const ranking = getRanking([tollRoad, buildOption('back', -500, 700)], NORTHBOUND, true);
+
+    expect(ranking).toEqual(['toll']);
+  });
+
   it('returns the entry uTurn when the only route is opposed', () => {
     const [{ entry }] = rankRoutes(buildOption('back', -500, 600), NORTHBOUND, false);
 

@@ -21,10 +21,8 @@ import { MAX_ACCURACY_M } from '../location/fixValidation';
 export const REACTION_TIME_S = 3;
 /** Firm but comfortable braking. */
 const BRAKING_DECELERATION_MPS2 = 3;
-/** A route that starts in line with the car, within this driving time, is extended to it. */
+/** A route that starts ahead in line with the car, within this driving time, is extended to it. */
 const MAX_LEAD_IN_S = 15;
-/** The same limit for a slow car, which can have braked since the request. */
-const SLOW_LEAD_IN_M = 50;
 /**
  * A car that drove straight past a turn projects onto the turn's point. The route is trimmed this
  * far before the projection, so that it keeps the turn and counts as `missed`.
@@ -64,28 +62,30 @@ export function fitRouteToCar(option: RouteOption, fix: LocationFix | null): Rou
   }
 
   const start = toCoordinate(option.geometry[0]);
+  const startDistanceM = getDistanceM(fix, start);
   const startBearingDeg = getRouteBearingDeg(routePolyline, 0);
-  const maxLeadInM = Math.max(getFixTravelDistanceM(fix, MAX_LEAD_IN_S), SLOW_LEAD_IN_M);
-  const isInLine =
-    getDistanceM(fix, start) <= maxLeadInM && isAligned(getBearingDeg(fix, start), startBearingDeg);
-  const route = isInLine ? extendRouteStart(option, fix) : option;
   const startsForwards = isAligned(startBearingDeg, headingDeg);
-  if (isInLine && startsForwards) return createForwardCandidate(route, fix);
+  const isInLine = isAligned(getBearingDeg(fix, start), startBearingDeg);
+  if (startsForwards && isInLine && startDistanceM <= getFixTravelDistanceM(fix, MAX_LEAD_IN_S)) {
+    return createForwardCandidate(extendRouteStart(option, fix), fix);
+  }
 
+  // A route without road segments can be a straight line, which starts at any angle to the heading.
+  const hasRoads = option.roadSegments !== undefined;
   const { progressM, crossTrackDistanceM } = matchFixToRoute(routePolyline, null, fix);
   // A route that starts forwards can turn off behind the car and then loop back towards it.
-  if (!startsForwards && isOpposed(getRouteBearingDeg(routePolyline, progressM), headingDeg)) {
-    const roadIndex = createRoadIndex(option.roadSegments ?? [], routePolyline);
-    if (findRoadSegment(roadIndex, progressM)?.isOneWay) {
-      return { route: option, entry: 'wrongWay' };
-    }
-    const isOnRoad = isInLine || crossTrackDistanceM <= MAX_ON_ROAD_DISTANCE_M;
-    return { route, entry: isOnRoad ? 'uTurn' : 'opposedRoad' };
+  if (startsForwards || !isOpposed(getRouteBearingDeg(routePolyline, progressM), headingDeg)) {
+    const isStraightLine = !hasRoads && startDistanceM <= MAX_ACCURACY_M;
+    return { route: option, entry: isStraightLine ? 'ahead' : 'missed' };
   }
-  // A route without road segments can be a straight line, which starts at any angle to the heading.
-  const isStraightLine =
-    option.roadSegments === undefined && getDistanceM(fix, start) <= MAX_ACCURACY_M;
-  return { route: option, entry: isStraightLine ? 'ahead' : 'missed' };
+
+  const roadIndex = createRoadIndex(option.roadSegments ?? [], routePolyline);
+  if (findRoadSegment(roadIndex, progressM)?.isOneWay) return { route: option, entry: 'wrongWay' };
+  if (progressM === 0 && (isInLine || !hasRoads)) {
+    return { route: extendRouteStart(option, fix), entry: 'uTurn' };
+  }
+  const isOnRoad = crossTrackDistanceM <= MAX_ON_ROAD_DISTANCE_M;
+  return { route: option, entry: isOnRoad ? 'uTurn' : 'opposedRoad' };
 }
 
 function createForwardCandidate(route: RouteOption, fix: LocationFix): RouteCandidate {
@@ -113,7 +113,7 @@ function startsWithin(
 }
 
 /** False when the route needs a U-turn on a road that is not known to be two-way. */
-export function isLegalEntry(entry: RouteCandidate['entry']): boolean {
+export function isAcceptableEntry(entry: RouteCandidate['entry']): boolean {
   return entry !== 'wrongWay' && entry !== 'opposedRoad';
 }
 
