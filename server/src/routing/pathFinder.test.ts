@@ -114,6 +114,14 @@ describe('a route that turns round in a side road', () => {
     );
   }
 
+  function addSideRoadWithoutLeftTurnOut() {
+    const junction: Point = [-400, -networkCount * NETWORK_SPACING_M];
+    const findNetworkRoutes = addSideRoad(-400);
+    const [highStreet, millLane] = builder.data.ways.slice(-2);
+    builder.addTurnRestriction('no_left_turn', millLane.id, junction, highStreet.id);
+    return findNetworkRoutes;
+  }
+
   const findRoutes = addSideRoad(-400);
   // prettier-ignore
   const findShallowBranchRoutes = addNetwork(
@@ -165,6 +173,7 @@ describe('a route that turns round in a side road', () => {
     ['the side road is mud', addSideRoad(-400, { surface: 'mud' })],
     ['the side road branches off at 10°', findShallowBranchRoutes],
     ['the side road has a gate 6 m in', addGatedSideRoad()],
+    ['the turn out of the side road is forbidden', addSideRoadWithoutLeftTurnOut()],
     ['the side road is a main road', addSideRoad(-400, { highway: 'primary' })],
   ])('is absent when %s', async (_title, findOtherRoutes) => {
     expect(await findOtherRoutes([0, 0], [900, 0])).toHaveLength(2);
