@@ -9,7 +9,7 @@ export interface Bounds {
 }
 
 export const METERS_PER_DEGREE = 111_195;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const EMPTY_BOUNDS: Bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
 
 export function getDistanceM(first: Coordinate, second: Coordinate): number {

@@ -3,10 +3,10 @@ import type { Actor } from '@valhallajs/valhallajs';
 
 import { decodeShape, listCoordinates, slicePoints } from './shape';
 import { locateEdges, type Location, requestTrace } from './valhallaRequests';
-import { getDistanceM, offsetCoordinate } from '../geo/geometry';
+import { getDistanceM, offsetCoordinate, RADIANS_PER_DEGREE } from '../geo/geometry';
 
 /** The fields used of Valhalla's `trace_attributes` response. */
-interface Trace {
+interface JunctionTrace {
   shape: string;
   edges: {
     end_shape_index: number;
@@ -72,18 +72,18 @@ const TURNING_USES = ['road', 'service_road', 'living_street', 'culdesac', 'trac
 const FIRM_SURFACES = ['paved_smooth', 'paved', 'paved_rough', 'compacted'];
 
 function isMinorBranch(edge: IntersectingEdge, approachBearingDeg: number): boolean {
-  const branchAngle = ((edge.begin_heading - approachBearingDeg) * Math.PI) / 180;
+  const branchAngleRad = (edge.begin_heading - approachBearingDeg) * RADIANS_PER_DEGREE;
   return (
     edge.driveability === 'both' &&
     TURNING_USES.includes(edge.use) &&
     MINOR_ROAD_CLASSES.includes(edge.road_class) &&
-    Math.abs(Math.sin(branchAngle)) >= MIN_BRANCH_SINE
+    Math.abs(Math.sin(branchAngleRad)) >= MIN_BRANCH_SINE
   );
 }
 
 async function listSideRoads(actor: Actor, shape: string): Promise<SideRoad[]> {
   const prefix = listCoordinates(slicePoints(decodeShape(shape), 0, MAX_TRACED_POINT_COUNT));
-  const trace = await requestTrace<Trace>(actor, { shape: prefix }, TRACE_ATTRIBUTES);
+  const trace = await requestTrace<JunctionTrace>(actor, { shape: prefix }, TRACE_ATTRIBUTES);
   if (!trace) return [];
 
   const coordinates = listCoordinates(decodeShape(trace.shape));
@@ -123,6 +123,7 @@ export async function* findTurningPoints(actor: Actor, shape: string): AsyncGene
   const sideRoads = await listSideRoads(actor, shape);
   for (const sideRoad of sideRoads.slice(0, MAX_SIDE_ROAD_COUNT)) {
     const point = offsetCoordinate(sideRoad.junction, sideRoad.bearingDeg, TURNING_DEPTH_M);
+    // A path can reverse at a `via` location, and stays one leg.
     const location = { type: 'via', minimum_reachability: 0, node_snap_tolerance: 0, ...point };
     const [edge] = await locateEdges<EdgeDetails>(actor, location, { verbose: true });
     if (edge && canTurnOnEdge(edge, sideRoad)) yield location;

@@ -13,7 +13,7 @@ import {
   requestPaths,
 } from './valhallaRequests';
 import { ApiError } from '../apiError';
-import { getDistanceM } from '../geo/geometry';
+import { getDistanceM, RADIANS_PER_DEGREE } from '../geo/geometry';
 
 /** A path with the endpoints that it was found for. */
 interface DirectedPath {
@@ -62,11 +62,17 @@ function getDepartureBearingDeg(path: Path): number {
 }
 
 function departsTowards(path: Path, bearingDeg: number): boolean {
-  return Math.cos(((getDepartureBearingDeg(path) - bearingDeg) * Math.PI) / 180) > 0;
+  return Math.cos((getDepartureBearingDeg(path) - bearingDeg) * RADIANS_PER_DEGREE) > 0;
 }
 
-function addHeading(location: Location, heading: number, radiusM: number): Location {
-  return { heading, heading_tolerance: HEADING_TOLERANCE_DEG, ...location, radius: radiusM };
+/** The spread is not first, because V8 adds properties to a cloned object on a slow path. */
+function addHeading(location: Location, headingDeg: number, radiusM: number): Location {
+  return {
+    heading: headingDeg,
+    heading_tolerance: HEADING_TOLERANCE_DEG,
+    ...location,
+    radius: radiusM,
+  };
 }
 
 /** Returns the nearest point to `origin` on a road that a car can leave along `bearingDeg`. */
@@ -160,8 +166,9 @@ export async function findBestPaths(
 }
 
 /**
- * The request has no heading and no preference, so this adds to `bestPaths`: the best
- * path in the opposite direction, and a toll-free path for each direction that has none.
+ * The request has no heading and no preference, so this adds to `bestPaths`: the best path in the
+ * opposite direction, one that turns round in a side road when that is a long detour, and a
+ * toll-free path for each direction that has none.
  */
 export async function findAdditionalPaths(
   actor: Actor,
@@ -180,10 +187,10 @@ export async function findAdditionalPaths(
     paths.push(opposite.path);
     const turnaroundPath = await findDetourReplacement(actor, opposite, oppositeDeg, paths);
     if (turnaroundPath) paths.push(turnaroundPath);
-  }
-  // A failed search is the slowest, so it is skipped when no path in `paths` is toll-free.
-  if (opposite && paths.some(isTollFree)) {
-    paths.push(...(await findTollFreePaths(actor, opposite.endpoints, oppositeDeg, paths)));
+    // A failed search is the slowest, so it is skipped when no path in `paths` is toll-free.
+    if (paths.some(isTollFree)) {
+      paths.push(...(await findTollFreePaths(actor, opposite.endpoints, oppositeDeg, paths)));
+    }
   }
   return paths.filter(
     (path, index) =>
