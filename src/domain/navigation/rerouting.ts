@@ -13,6 +13,7 @@ import { getTravelHeadingDeg } from './heading';
 import {
   getFixTravelDistanceM,
   isAcceptableEntry,
+  isReversingEntry,
   REACTION_TIME_S,
   type RouteCandidate,
 } from './routeEntry';
@@ -86,8 +87,8 @@ export function rejectCandidate(
 
   // The lookahead point can be on another road, so its route is never accepted with a U-turn.
   if (attempt === 'lookahead') return sendRequest(recalculatingState, lastFix, 'last');
-  const isOpposed = entry === 'uTurn' || entry === 'opposedRoad';
-  const isConclusive = isOpposed && getDistanceM(origin, lastFix) <= MAX_U_TURN_DISPLACEMENT_M;
+  const isConclusive =
+    isReversingEntry(entry) && getDistanceM(origin, lastFix) <= MAX_U_TURN_DISPLACEMENT_M;
   if (attempt === 'first' && !isConclusive) {
     const lookaheadS = (timeMs - sentAtMs) / 1000 + REACTION_TIME_S + LOOKAHEAD_MARGIN_S;
     const headingDeg = getTravelHeadingDeg(lastFix) ?? 0;

@@ -1,6 +1,6 @@
 import { type RouteResponse, U_TURN_PENALTY_S } from '@pacenote/contract';
 
-import { fitRouteToCar, type RouteCandidate } from './routeEntry';
+import { fitRouteToCar, isReversingEntry, type RouteCandidate } from './routeEntry';
 import type { LocationFix } from '../../types/location';
 
 /**
@@ -33,7 +33,7 @@ export function rankRoutes(
       Number(entry === 'uTurn' && isOneWayAhead),
       Number(avoidsTolls && route.hasToll === true),
       Number((entry === 'missed' || entry === 'opposedRoad') && hasAheadEntry),
-      timeS + (entry === 'uTurn' || entry === 'opposedRoad' ? U_TURN_PENALTY_S : 0),
+      timeS + (isReversingEntry(entry) ? U_TURN_PENALTY_S : 0),
     ];
   }
 

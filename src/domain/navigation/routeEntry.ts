@@ -112,6 +112,11 @@ function startsWithin(
   return createRoutePolyline(geometry.slice(0, section.fromIndex + 1)).lengthM < distanceM;
 }
 
+/** True when the route leads in the opposite direction on a two-way road. */
+export function isReversingEntry(entry: RouteCandidate['entry']): boolean {
+  return entry === 'uTurn' || entry === 'opposedRoad';
+}
+
 /** False when the route needs a U-turn on a road that is not known to be two-way. */
 export function isAcceptableEntry(entry: RouteCandidate['entry']): boolean {
   return entry !== 'wrongWay' && entry !== 'opposedRoad';
