@@ -84,25 +84,15 @@ export function buildGuidance(trip: Trip, { location, settings }: CarSnapshot): 
 }
 
 function buildManeuver({ id, drivingSide }: Route, step: Step): CarManeuver {
-  const {
-    index,
-    maneuverType,
-    instruction,
-    roadName,
-    roundaboutExit,
-    exitNumber,
-    roadRefs,
-    towards,
-  } = step;
   return {
-    id: `${id}:${index}`,
-    maneuverType,
+    id: `${id}:${step.index}`,
     drivingSide,
-    instruction,
-    roadName,
-    roundaboutExit,
-    exitNumber,
-    roadRefs,
-    towards,
+    maneuverType: step.maneuverType,
+    instruction: step.instruction,
+    roadName: step.roadName,
+    roundaboutExit: step.roundaboutExit,
+    exitNumber: step.exitNumber,
+    roadRefs: step.roadRefs,
+    towards: step.towards,
   };
 }
