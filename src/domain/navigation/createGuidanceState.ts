@@ -54,7 +54,7 @@ export function createGuidanceState(
       alongTrackM: progressM,
       isEstimated: false,
       nextManeuverIndex: 0,
-      turnArrow: createTurnArrow(routePolyline, maneuvers[0]),
+      turnArrow: createTurnArrow(routePolyline, maneuvers, 0),
       trimmedLine: trimRouteLine(routePolyline, null, progressM),
     },
     recentTopSpeedMps: 0,

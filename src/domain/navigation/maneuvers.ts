@@ -72,13 +72,23 @@ export function getThenStep(maneuvers: Maneuver[], index: number): Step | null {
 
 export function createTurnArrow(
   routePolyline: RoutePolyline,
-  { step, alongTrackM, exitM }: Maneuver,
+  maneuvers: Maneuver[],
+  index: number,
 ): TurnArrow | null {
+  const { step, alongTrackM, exitM } = maneuvers[index];
   if (step.maneuverType === 'arrive' || exitM === 0 || exitM === routePolyline.lengthM) return null;
   const startM = Math.min(alongTrackM, exitM - TURN_ARROW_PART_LENGTH_M);
+  // Beyond a U-turn, the arrow would overlap itself and its head would point backwards.
+  const next = maneuvers.at(index + 1);
+  const isBeforeUTurn =
+    next !== undefined && next.step.maneuverType.startsWith('uturn') && next.alongTrackM > exitM;
+  const endM = Math.min(
+    exitM + TURN_ARROW_PART_LENGTH_M,
+    isBeforeUTurn ? next.alongTrackM : Infinity,
+  );
   return {
     approach: slicePolyline(routePolyline, startM, exitM),
-    exit: slicePolyline(routePolyline, exitM, exitM + TURN_ARROW_PART_LENGTH_M),
+    exit: slicePolyline(routePolyline, exitM, endM),
   };
 }
 

@@ -28,7 +28,7 @@ export function movePosition(
     turnArrow:
       index === position.nextManeuverIndex
         ? position.turnArrow
-        : createTurnArrow(routePolyline, maneuvers[index]),
+        : createTurnArrow(routePolyline, maneuvers, index),
     trimmedLine: trimRouteLine(routePolyline, position.trimmedLine, alongTrackM),
   };
 }

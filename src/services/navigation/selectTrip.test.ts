@@ -71,6 +71,24 @@ describe('the turn arrow', () => {
     expect(getDistanceM(toCoordinate(exit.at(-1)), buildCoordinate(1000, 150))).toBeLessThan(1);
   });
 
+  it('ends at a U-turn 15 m after the turn', () => {
+    const response = buildResponse([
+      [0, 0],
+      [500, 0],
+      [500, 15],
+      [500, 0],
+      [-500, 0],
+    ]);
+    const harness = startHarnessWithResponse(
+      overrideStep(response, 2, { maneuverType: 'uturn-left' }),
+    );
+    harness.driveTo(400);
+
+    const { exit } = harness.trip.turnArrow;
+
+    expect(getDistanceM(toCoordinate(exit.at(-1)), buildCoordinate(500, 15))).toBeLessThan(1);
+  });
+
   it('keeps its identity across fixes', () => {
     const harness = startHarness();
     harness.driveTo(500);
